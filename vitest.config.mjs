@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+import aliases from './tools/aliases.js';
+
+// Rules, server and dev tooling run on Node. The app's own tests run on Jest.
+export default defineConfig({
+  resolve: { alias: aliases },
+  test: {
+    include: ['{packages,server,dev,tools,bench}/**/*.test.{js,mjs}'],
+    globalSetup: 'dev/testing/prepareImage.js',
+    // Each file starts its own server, so files can share a worker and its compiled PGlite.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Far from Abidjan, so that any use of local time shows.
+    env: { TZ: 'Pacific/Kiritimati' },
+  },
+});
