@@ -1,0 +1,22 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Every rule takes an instant as a Date, an ISO string or milliseconds. */
+export const toMs = instant => new Date(instant).getTime();
+
+export const shift = (instant, ms) => new Date(toMs(instant) + ms);
+
+/** The calendar day in Abidjan, which is on UTC all year, as YYYY-MM-DD. */
+export const dayOf = instant => new Date(instant).toISOString().slice(0, 10);
+
+export const startOfDay = instant => new Date(Math.floor(toMs(instant) / DAY) * DAY);
+
+export function ageInMonths(birthDate, now) {
+  const [bornYear, bornMonth, bornDay] = birthDate.split('-').map(Number);
+  const [year, month, day] = dayOf(now).split('-').map(Number);
+  return (year - bornYear) * 12 + month - bornMonth - (day < bornDay ? 1 : 0);
+}
+
+export const ageInYears = (birthDate, now) => Math.floor(ageInMonths(birthDate, now) / 12);
