@@ -1,0 +1,138 @@
+import { randomInt } from 'node:crypto';
+import { DAY, HOUR, isEmail, MINUTE, shift, SIGN_IN_CODE_LENGTH } from '@nogoya/rules';
+import { isSameSecret } from '../platform/keys.js';
+import { addressLimit, limit } from '../platform/limits.js';
+import { instant, record, text } from '../platform/shapes.js';
+import {
+  addressPaused,
+  codeLapsed,
+  codeNotSent,
+  codeWrong,
+  mailboxRefused,
+  resendTooSoon,
+  smsCeilingReached,
+  tooManySends,
+} from './refusals.js';
+
+const CODE_LIFE_MS = 10 * MINUTE;
+const RESEND_DELAY_MS = MINUTE;
+const MAX_TRIES = 5;
+const PURPOSE = 'sign-in code';
+
+const sends = limit({ name: 'code sends', max: 5, windowMs: HOUR, refuse: tooManySends });
+const sendsPerNetwork = addressLimit({ name: 'code sends by network', max: 1000, windowMs: HOUR });
+const smsCeiling = limit({
+  name: 'sms ceiling',
+  max: settings => settings.sms.codesPerHour,
+  windowMs: HOUR,
+  refuse: smsCeilingReached,
+});
+export const wrongCodes = limit({
+  name: 'wrong codes',
+  max: 20,
+  windowMs: DAY,
+  pauseMs: DAY,
+  refuse: addressPaused,
+});
+
+export const CODE_SENT = record({ to: text, resendAt: instant, expiresAt: instant });
+
+const WORDING = {
+  fr: (code, minutes) => ({
+    subject: 'Votre code Nogoya',
+    text: `Nogoya : votre code est ${code}. Il expire dans ${minutes} min. Ne le communiquez à personne.`,
+  }),
+  en: (code, minutes) => ({
+    subject: 'Your Nogoya code',
+    text: `Nogoya: your code is ${code}. It expires in ${minutes} min. Do not share it with anyone.`,
+  }),
+};
+
+const isLive = (row, now) => row?.expiresAt > now && row.tries < MAX_TRIES;
+const codeOf = ({ keys }, row) =>
+  keys.open(PURPOSE, Buffer.from(row.sealedCode, 'base64')).toString();
+
+function newCode({ keys, now }) {
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const sealedCode = keys.seal(PURPOSE, Buffer.from(code)).toString('base64');
+  return { sealedCode, tries: 0, expiresAt: shift(now, CODE_LIFE_MS) };
+}
+
+const updateCode = ({ db }, address, changes) =>
+  db
+    .updateTable('signInCodes')
+    .set(changes)
+    .where('address', '=', address)
+    .returningAll()
+    .executeTakeFirst();
+
+async function takeTurnToSend(ctx, address) {
+  // The upsert locks the address's row, whether or not it was there.
+  const row = await ctx.db
+    .insertInto('signInCodes')
+    .values({ address, ...newCode(ctx) })
+    .onConflict(conflict => conflict.column('address').doUpdateSet({ address }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  await wrongCodes.check(ctx, address);
+  const retryAt = row.sentAt && shift(row.sentAt, RESEND_DELAY_MS);
+  if (retryAt > ctx.now) throw resendTooSoon({ retryAt, expiresAt: row.expiresAt });
+  await sends.spend(ctx, address);
+  await sendsPerNetwork.spend(ctx);
+  if (!isEmail(address)) await smsCeiling.spend(ctx, 'all');
+
+  // A resend repeats the live code, so that a slow SMS still works when it comes.
+  return updateCode(ctx, address, { ...(!isLive(row, ctx.now) && newCode(ctx)), sentAt: ctx.now });
+}
+
+/** Sends the code that proves a phone number or an e-mail address. */
+export async function sendCode(ctx, address) {
+  const row = await ctx.transaction(tx => takeTurnToSend(tx, address));
+  const validMinutes = Math.ceil((row.expiresAt - ctx.now) / MINUTE);
+  const gateway = isEmail(address) ? ctx.mail : ctx.sms;
+  try {
+    await gateway.send({
+      to: address,
+      validMinutes,
+      ...WORDING[ctx.language](codeOf(ctx, row), validMinutes),
+    });
+  } catch (err) {
+    if (err.final && err.cause?.command === 'RCPT TO') throw mailboxRefused();
+    ctx.log.error({ err }, 'sign-in code not sent');
+    await updateCode(ctx, address, { sentAt: null });
+    await sends.giveBack(ctx, address);
+    throw codeNotSent();
+  }
+  return { to: address, resendAt: shift(ctx.now, RESEND_DELAY_MS), expiresAt: row.expiresAt };
+}
+
+/**
+ * Runs `work` if the code is right, and uses the code up with it. To refuse while keeping what it
+ * has counted, and the code, `work` returns the refusal in place of throwing it.
+ */
+export async function withCode(ctx, address, code, work) {
+  const outcome = await ctx.transaction(async tx => {
+    const row = await tx.db
+      .selectFrom('signInCodes')
+      .selectAll()
+      .where('address', '=', address)
+      .forUpdate()
+      .executeTakeFirst();
+    await wrongCodes.check(tx, address);
+    if (!isLive(row, tx.now)) throw codeLapsed();
+
+    if (!isSameSecret(codeOf(tx, row), code)) {
+      const { tries } = await updateCode(tx, address, { tries: row.tries + 1 });
+      await wrongCodes.spend(tx, address);
+      return codeWrong({ triesLeft: MAX_TRIES - tries });
+    }
+
+    const result = await work(tx);
+    if (!(result instanceof Error))
+      await tx.db.deleteFrom('signInCodes').where('address', '=', address).execute();
+    return result;
+  });
+  if (outcome instanceof Error) throw outcome;
+  return outcome;
+}

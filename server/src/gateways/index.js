@@ -1,0 +1,16 @@
+import { createKannel } from './kannel.js';
+import { loadPush } from './push.js';
+import { createSmtp } from './smtp.js';
+import { createStorage } from './storage.js';
+import { createWallets } from './wallets.js';
+
+/** Everything outside the database that the server talks to, at the addresses of the settings. */
+export async function createGateways(settings, clock) {
+  return {
+    mail: createSmtp(settings.mail),
+    sms: createKannel(settings.sms),
+    storage: createStorage(settings.files),
+    wallets: createWallets(settings, clock),
+    push: await loadPush(settings.pushModule),
+  };
+}

@@ -1,0 +1,39 @@
+import { SECOND } from '@nogoya/rules';
+import { GatewayError } from './GatewayError.js';
+
+const TIMEOUT_MS = 8 * SECOND;
+const PART_LENGTH = 160;
+// The basic table of GSM 03.38. Kannel turns any other letter into "?" and still answers 202.
+const GSM_7 = /^[A-Za-z0-9 \n@£$¥èéùìòÇØøÅå_ÆæßÉ!"#¤%&'()*+,\-./:;<=>?¡ÄÖÑÜ§¿äöñüà]+$/;
+
+export const fitsOneSms = text => GSM_7.test(text) && text.length <= PART_LENGTH;
+
+/** Sends SMS through Kannel's `sendsms` interface. */
+export function createKannel({ url, username, password, from }) {
+  return {
+    /** `validMinutes` tells the operator when to give up, for a text that goes stale. */
+    async send({ to, text, validMinutes }) {
+      if (!fitsOneSms(text)) throw new GatewayError('sms_does_not_fit', { final: true });
+      const query = new URLSearchParams({
+        username,
+        password,
+        from,
+        to,
+        text,
+        charset: 'UTF-8',
+        coding: '0',
+      });
+      if (validMinutes) query.set('validity', validMinutes);
+
+      const response = await fetch(`${url}/cgi-bin/sendsms?${query}`, {
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      }).catch(cause => {
+        throw new GatewayError('kannel_unreachable', { cause });
+      });
+      await response.text();
+      if (response.status !== 202) {
+        throw new GatewayError(`kannel_${response.status}`, { final: response.status < 500 });
+      }
+    },
+  };
+}

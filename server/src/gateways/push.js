@@ -1,0 +1,17 @@
+import { pathToFileURL } from 'node:url';
+
+/**
+ * The push interface. The module named by PUSH_MODULE exports, as its default,
+ *
+ *   { send(messages): Promise<{ deadTokens?: string[] } | void> }
+ *
+ * where a message is `{ token, notice }`. A rejection means "try these again later", and a repeat
+ * carries the same `notice.id`. With no module, notices reach patients by the other ways.
+ */
+export async function loadPush(modulePath) {
+  if (!modulePath) return { send: async () => {} };
+  const { default: push } = await import(pathToFileURL(modulePath));
+  if (typeof push?.send !== 'function')
+    throw new TypeError('PUSH_MODULE must export { send } as its default');
+  return push;
+}

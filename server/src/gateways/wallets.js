@@ -1,0 +1,2 @@
+/** The mobile money adapters, by provider. */
+export const createWallets = () => ({});

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@nogoya/rules';
+
+// PostgreSQL refuses a NOTIFY payload of 8000 bytes.
+const PART_LENGTH = 7800;
+const RETRY_DELAY_MS = SECOND;
+const MAX_WAITING_FRAMES = 10_000;
+
+/** Published on this process alone, when frames from the others may have been missed. */
+export const GAP_CHANNEL = 'gap';
+
+/** Carries frames to a channel's subscribers: at once on this process, in batches to the others. */
+export async function createBus(database, log) {
+  const processId = randomUUID();
+  const subscribers = new Map();
+  let waiting = [];
+  let flushing = null;
+  let received = '';
+  let closed = false;
+
+  const deliver = (channel, frame) =>
+    subscribers.get(channel)?.forEach(listener => listener(frame));
+
+  function toPayloads(batch) {
+    const encoded = Buffer.from(JSON.stringify(batch)).toString('base64');
+    const count = Math.ceil(encoded.length / PART_LENGTH);
+    return Array.from({ length: count }, (_, index) => {
+      const part = encoded.slice(index * PART_LENGTH, (index + 1) * PART_LENGTH);
+      return `${processId} ${index + 1} ${count} ${part}`;
+    });
+  }
+
+  // The parts of a batch are sent in one transaction, so they arrive together and in order.
+  function onPayload(payload) {
+    const [sender, number, count, part] = payload.split(' ');
+    if (sender === processId) return;
+    received = number === '1' ? part : received + part;
+    if (number !== count) return;
+    for (const [channel, frame] of JSON.parse(Buffer.from(received, 'base64')))
+      deliver(channel, frame);
+  }
+
+  async function flush() {
+    await nextTurn();
+    while (waiting.length > 0) {
+      const batch = waiting;
+      waiting = [];
+      try {
+        await database.broadcast(toPayloads(batch));
+      } catch (err) {
+        log.warn({ err }, 'broadcast failed');
+        if (closed) break;
+        waiting = [...batch, ...waiting].slice(-MAX_WAITING_FRAMES);
+        await sleep(RETRY_DELAY_MS);
+      }
+    }
+    flushing = null;
+  }
+
+  await database.listen({ onPayload, onGap: () => deliver(GAP_CHANNEL) });
+
+  return {
+    publish(channel, frame) {
+      deliver(channel, frame);
+      waiting.push([channel, frame]);
+      flushing ??= flush();
+    },
+
+    /** Gives the function that ends the subscription. */
+    subscribe(channel, listener) {
+      const listeners = subscribers.get(channel) ?? new Set();
+      subscribers.set(channel, listeners.add(listener));
+      return () => {
+        if (listeners.delete(listener) && listeners.size === 0) subscribers.delete(channel);
+      };
+    },
+
+    flushed: () => flushing,
+
+    async close() {
+      closed = true;
+      await flushing;
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { badInput, LANGUAGES, SECOND, SOCKET_SIGNED_OUT } from '@nogoya/rules';
+import { callerChannel, sessionChannel, socketChannel } from './channels.js';
+import { forbidden, signedOut } from './refusals.js';
+import { toRefusal } from './toRefusal.js';
+import { readJson, shapeRefusal } from './validation.js';
+
+const MAX_WAITING_FRAMES = 32;
+const CLOSE_GRACE_MS = 2 * SECOND;
+
+const unknownFrame = badInput('unknown_frame', {
+  fr: 'Ce type de trame est inconnu.',
+  en: 'This type of frame is unknown.',
+});
+
+/** One client's socket: who it belongs to, and its frames handled one at a time, in order. */
+export class Connection {
+  id = randomUUID();
+  caller = null;
+  #socket;
+  #language;
+  #parts;
+  #clock;
+  #queue = Promise.resolve();
+  #waiting = 0;
+  #quietSweeps = 0;
+  #subscriptions = [];
+
+  constructor(socket, language, parts) {
+    this.#socket = socket;
+    this.#language = language;
+    this.#parts = parts;
+    this.#clock = parts.newContext().clock;
+    socket.on('error', () => {}); // ws closes the socket itself, with the code that fits.
+    socket.on('pong', () => this.#heard());
+    socket.on('message', data => this.#enqueue(data));
+    this.ended = new Promise(resolve => socket.once('close', resolve)).then(() => this.#end());
+  }
+
+  send(frame) {
+    if (!this.closeIfExpired()) this.#socket.send(JSON.stringify(frame));
+  }
+
+  close(code) {
+    this.#socket.close(code);
+    setTimeout(() => this.#socket.terminate(), CLOSE_GRACE_MS).unref();
+  }
+
+  closeIfExpired() {
+    const expired = this.caller?.expiresAt <= this.#clock.now();
+    if (expired) this.close(SOCKET_SIGNED_OUT);
+    return expired;
+  }
+
+  /** Ends a socket that has stopped answering, or that never said who it is. */
+  sweep() {
+    if (this.closeIfExpired()) return;
+    if (++this.#quietSweeps > 2) this.#socket.terminate();
+    else if (this.#quietSweeps === 2) this.#socket.ping();
+  }
+
+  #heard() {
+    if (this.caller) this.#quietSweeps = 0;
+  }
+
+  #context() {
+    return this.#parts.newContext({ caller: this.caller, language: this.#language, socket: this });
+  }
+
+  #enqueue(data) {
+    this.#heard();
+    if (++this.#waiting === MAX_WAITING_FRAMES) this.#socket.pause();
+    this.#queue = this.#queue.then(async () => {
+      await this.#receive(data);
+      if (--this.#waiting === 0) this.#socket.resume();
+    });
+  }
+
+  async #receive(data) {
+    const ctx = this.#context();
+    let frame;
+    try {
+      frame = readJson(data);
+      await (frame?.type === 'auth' ? this.#signIn(ctx, frame) : this.#dispatch(ctx, frame));
+    } catch (error) {
+      const refusal = toRefusal(error, ctx.log);
+      const { type, clientTempId, appointmentId } = frame ?? {};
+      const body = refusal.bodyIn(this.#language);
+      this.#socket.send(
+        JSON.stringify({ ...body, type: 'error', refused: type, clientTempId, appointmentId }),
+      );
+      if (refusal.status === 401 && (this.caller || type === 'auth')) this.close(SOCKET_SIGNED_OUT);
+    }
+  }
+
+  /** A later `auth` frame of the same session renews the token, so a call never has to reconnect. */
+  async #signIn(ctx, { token, language }) {
+    if (LANGUAGES.includes(language)) this.#language = language;
+    const caller = await this.#parts.authenticate(ctx, typeof token === 'string' ? token : '');
+    if (caller.role === 'staff') throw forbidden();
+    if (this.caller && this.caller.sessionId !== caller.sessionId) throw signedOut();
+    if (!this.caller) {
+      const send = frame => this.send(frame);
+      this.#subscriptions = [
+        ctx.bus.subscribe(callerChannel(caller), send),
+        ctx.bus.subscribe(socketChannel(this.id), send),
+        ctx.bus.subscribe(sessionChannel(caller.sessionId), () => {
+          this.caller.expiresAt = new Date(0);
+          this.closeIfExpired();
+        }),
+      ];
+    }
+    this.caller = { ...caller };
+    this.#heard();
+    this.send({ type: 'ready', now: ctx.now });
+  }
+
+  #dispatch(ctx, frame) {
+    if (!this.caller || this.caller.expiresAt <= ctx.now) throw signedOut();
+    if (frame?.type === 'ping') return this.send({ type: 'pong', now: ctx.now });
+    const operation = this.#parts.operations.get(frame?.type);
+    if (!operation) throw unknownFrame();
+    if (!operation.access.includes(this.caller.role)) throw forbidden();
+    const checked = { ...frame };
+    if (!operation.validate(checked)) throw shapeRefusal(operation.validate.errors);
+    return operation.handle(ctx, checked);
+  }
+
+  async #end() {
+    await this.#queue;
+    this.#subscriptions.forEach(unsubscribe => unsubscribe());
+    if (!this.caller) return;
+    const ctx = this.#context();
+    for (const handle of this.#parts.closeHandlers) {
+      await handle(ctx).catch(err => ctx.log.error({ err }, 'socket clean-up failed'));
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import { notFound } from './refusals.js';
+
+const CONTEXT = {
+  /** Selects the caller's own rows of a table that has a `patientId` or `doctorId` column. */
+  own(table) {
+    const { role, id } = this.caller;
+    return this.db.selectFrom(table).where(`${table}.${role}Id`, '=', id);
+  },
+
+  /** One of the caller's rows, locked on request. Somebody else's is a 404. */
+  findOwn(table, id, { lock = false } = {}) {
+    return this.own(table)
+      .selectAll()
+      .where('id', '=', id)
+      .$if(lock, query => query.forNoKeyUpdate())
+      .executeTakeFirstOrThrow(() => notFound());
+  },
+
+  /**
+   * Runs `work` with a context whose `db` is one transaction. Inside another it joins that one.
+   * Nothing in it may wait on the network: a slow gateway would hold its locks and connection.
+   */
+  async transaction(work) {
+    if (this.committed) return work(this);
+    const committed = [];
+    const result = await this.db.transaction().execute(db => work(this.with({ db, committed })));
+    committed.forEach(action => action());
+    return result;
+  },
+
+  /** Sends a frame to a channel's sockets on every process, once the transaction has committed. */
+  publish(channel, frame) {
+    if (this.committed) this.committed.push(() => this.bus.publish(channel, frame));
+    else this.bus.publish(channel, frame);
+  },
+
+  with(fields) {
+    return Object.assign(Object.create(this), fields);
+  },
+};
+
+/** Gives the maker of the context that each request, frame and job run works with. */
+export function createContext(parts) {
+  const base = CONTEXT.with(parts);
+  return fields => base.with({ now: parts.clock.now(), ...fields });
+}

@@ -1,0 +1,63 @@
+import { AREAS } from './areas.js';
+import { authenticate } from './accounts/authenticate.js';
+import { logStaffAction } from './accounts/accessLog.js';
+import { createBus } from './platform/bus.js';
+import { createContext } from './platform/context.js';
+import { createHttp } from './platform/http.js';
+import { createHub } from './platform/hub.js';
+import { createJobs } from './platform/jobs.js';
+import { createKeys } from './platform/keys.js';
+
+/**
+ * The server, as a function of its parts: `settings`, `database`, `clock`, `log` and `gateways`
+ * (mail, sms, storage, wallets, push). `moreAreas` adds routes and jobs to the product's own.
+ */
+export async function createServer({ settings, database, clock, log, gateways, moreAreas = [] }) {
+  const areas = [...AREAS, ...moreAreas];
+  const gather = name => areas.flatMap(area => area[name] ?? []);
+
+  const bus = await createBus(database, log);
+  const keys = createKeys(settings.secrets);
+  const newContext = createContext({
+    settings,
+    db: database.db,
+    clock,
+    log,
+    bus,
+    keys,
+    ...gateways,
+  });
+  const jobs = createJobs(gather('jobs'), newContext, log);
+  const app = await createHttp({
+    settings,
+    clock,
+    log,
+    newContext,
+    authenticate,
+    logStaffAction,
+    routes: gather('routes'),
+  });
+  const hub = createHub({
+    server: app.server,
+    newContext,
+    authenticate,
+    frames: gather('frames'),
+    closeHandlers: gather('onSocketClose'),
+  });
+  for (const plugin of gather('plugin')) await plugin(app, newContext);
+
+  return {
+    app,
+    jobs,
+    hub,
+    newContext,
+
+    /** Stops taking work, lets what is under way finish, then lets go of the database. */
+    async close() {
+      await Promise.all([hub.close(), jobs.stop()]);
+      await app.close();
+      await bus.close();
+      await database.close();
+    },
+  };
+}
