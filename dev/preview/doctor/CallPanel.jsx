@@ -1,0 +1,3 @@
+export default function CallPanel() {
+  return <section className="panel" aria-label="Call" />;
+}

@@ -1,0 +1,3 @@
+export default function ChatPanel() {
+  return <section className="panel" aria-label="Chat" />;
+}

@@ -1,0 +1,26 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '@api/queryClient';
+import CrashBoundary from '@components/CrashBoundary';
+import ToastHost from '@components/ToastHost';
+import RootNavigator from '@navigation/RootNavigator';
+import { launch } from '@services/launch';
+
+export default function App() {
+  useEffect(() => launch(), []);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
+          <ToastHost />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,21 @@
+import { Refusal } from '@nogoya/rules';
+import { i18n } from '@i18n';
+
+/** A call that failed. `code` is the server's, or 'unreachable' when no answer came from it. */
+export class ApiError extends Error {
+  constructor(status, { code = 'unreachable', message, ...details } = {}) {
+    super(code);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.wording = message;
+    this.details = details;
+  }
+}
+
+/** The sentence to show the patient for anything that was thrown. */
+export function explain(error) {
+  if (error instanceof Refusal) return error.messageIn(i18n.language);
+  if (error instanceof ApiError) return error.wording ?? i18n.t('common.failure.unreachable');
+  return i18n.t('common.failure.unexpected');
+}

@@ -1,0 +1,21 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { updateAccount } from '@store/session';
+import { api } from './client';
+import { queryClient } from './queryClient';
+
+export const profileQuery = queryOptions({
+  queryKey: ['profile'],
+  queryFn: () => api.get('/me'),
+  meta: { saved: 'first' },
+});
+
+export const useProfile = () => useQuery(profileQuery);
+
+export const useSaveProfile = () =>
+  useMutation({
+    mutationFn: profile => api.put('/me', profile),
+    onSuccess(profile) {
+      queryClient.setQueryData(profileQuery.queryKey, profile);
+      return updateAccount({ hasProfile: true });
+    },
+  });

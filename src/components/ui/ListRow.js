@@ -1,0 +1,46 @@
+import { mdiChevronRight } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '@hooks/useLargeText';
+import { GAPS } from '@theme';
+import Icon from './Icon';
+import IconDisc from './IconDisc';
+import { Stack } from './Stack';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** An icon, a title and a detail. One that can be tapped ends in a chevron, unless given an `end`. */
+export default function ListRow({ icon, tone, title, detail, end, ...props }) {
+  const Surface = props.onPress ? Touchable : View;
+  const isLarge = useLargeText();
+  const isDark = tone === 'onDark';
+
+  return (
+    <Surface style={styles.row} {...props}>
+      {icon && !isLarge && <IconDisc icon={icon} tone={tone} />}
+      <Stack grow style={styles.words}>
+        <Text variant="smallStrong" color={isDark ? 'inverse' : 'text'}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="note" color={isDark ? 'stageSoft' : 'soft'}>
+            {detail}
+          </Text>
+        ) : null}
+        {isLarge && end && <View style={styles.below}>{end}</View>}
+      </Stack>
+      {end ? !isLarge && end : props.onPress && <Icon path={mdiChevronRight} color="soft" />}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAPS.md,
+    paddingVertical: GAPS.md,
+  },
+  words: { gap: 1 },
+  below: { alignItems: 'flex-start', marginTop: GAPS.xs },
+});

@@ -1,0 +1,96 @@
+import { mdiClose } from '@mdi/js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  PanResponder,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '@hooks/useReducedMotion';
+import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
+import IconButton from './IconButton';
+import { Row } from './Stack';
+import Text from './Text';
+
+const SWIPE_START = 8;
+const SWIPE_TO_CLOSE = 48;
+
+/** A panel over the foot of the screen. Back, the scrim and a swipe down all close it. */
+export default function Sheet({ open, title, onClose, children, ...props }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isStill = useReducedMotion();
+  const swipe = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (event, { dy }) => dy > SWIPE_START,
+        onPanResponderRelease: (event, { dy }) => dy > SWIPE_TO_CLOSE && onClose(),
+      }),
+    [onClose],
+  );
+
+  return (
+    <Modal
+      visible={open}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isStill ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      {...props}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.outside, { minHeight: insets.top + GAPS.widest }]}
+        />
+        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+          <View {...swipe.panHandlers}>
+            <View style={styles.handle} />
+            <Row style={styles.head}>
+              <Text variant="heading" role="heading" grow>
+                {title}
+              </Text>
+              <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />
+            </Row>
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: COLORS.scrim },
+  outside: { flexGrow: 1 },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.column,
+    alignSelf: 'center',
+    borderTopLeftRadius: CORNERS.xxl,
+    borderTopRightRadius: CORNERS.xxl,
+    backgroundColor: COLORS.card,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: GAPS.sm,
+    alignSelf: 'center',
+    borderRadius: CORNERS.pill,
+    backgroundColor: COLORS.edge,
+  },
+  head: { paddingLeft: GAPS.xl, paddingRight: GAPS.sm, paddingVertical: GAPS.xs },
+  content: { gap: GAPS.md, paddingHorizontal: GAPS.xl, paddingBottom: GAPS.xl },
+});

@@ -1,0 +1,3 @@
+import { bytesToHex, randomBytes } from '@noble/ciphers/utils.js';
+
+export const randomId = () => bytesToHex(randomBytes(12));

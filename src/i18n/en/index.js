@@ -1,0 +1,13 @@
+export { default as appointments } from './appointments';
+export { default as auth } from './auth';
+export { default as booking } from './booking';
+export { default as call } from './call';
+export { default as chat } from './chat';
+export { default as common } from './common';
+export { default as doctors } from './doctors';
+export { default as documents } from './documents';
+export { default as home } from './home';
+export { default as prescriptions } from './prescriptions';
+export { default as profile } from './profile';
+export { default as record } from './record';
+export { default as reminders } from './reminders';

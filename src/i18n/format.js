@@ -1,0 +1,94 @@
+import {
+  ageInMonths,
+  DAY,
+  formatMoney,
+  HOUR,
+  MINUTE,
+  SECOND,
+  specialtyName,
+  startOfDay,
+  toMs,
+} from '@nogoya/rules';
+import moment from 'moment';
+import 'moment/locale/fr';
+import { i18n } from '.';
+
+// Every time is shown as Abidjan's, which is UTC.
+const inAbidjan = instant => moment.utc(instant).locale(i18n.language);
+const capitalised = text => text[0].toUpperCase() + text.slice(1);
+const twoDigits = number => String(number).padStart(2, '0');
+const isThisYear = (instant, now) => inAbidjan(instant).isSame(now, 'year');
+const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** "10:00" */
+export const formatTime = instant => inAbidjan(instant).format('HH:mm');
+
+/** "7 janvier 2027" */
+export const formatDate = instant => inAbidjan(instant).format(i18n.t('common.time.datePattern'));
+
+/** "7 janv.", with the year when it is not this one. */
+export const formatShortDate = (instant, now) =>
+  inAbidjan(instant).format(isThisYear(instant, now) ? 'D MMM' : 'D MMM YYYY');
+
+/** "Janvier 2027" */
+export const formatMonth = instant => capitalised(inAbidjan(instant).format('MMMM YYYY'));
+
+/** "ven" */
+export const formatWeekday = instant => inAbidjan(instant).format('ddd').replace('.', '');
+
+/** "Aujourd’hui", "Demain", "Hier" or "Ven. 8 janv." */
+export function formatDay(instant, now) {
+  const near = NEAR_DAYS[(startOfDay(instant) - startOfDay(now)) / DAY];
+  return near
+    ? i18n.t(`common.time.${near}`)
+    : capitalised(`${inAbidjan(instant).format('ddd')} ${formatShortDate(instant, now)}`);
+}
+
+export const isPhoneInAnotherZone = () => new Date().getTimezoneOffset() !== 0;
+
+/** "Ven. 8 janv. à 10:00", labelled as Abidjan time on a phone that is set to another zone. */
+export function formatWhen(instant, now) {
+  const when = i18n.t('common.time.dayAt', {
+    day: formatDay(instant, now),
+    time: formatTime(instant),
+  });
+  return isPhoneInAnotherZone() ? i18n.t('common.time.inAbidjan', { when }) : when;
+}
+
+/** "4 min", "3 h" or "2 jours" */
+export function formatSpan(ms) {
+  if (ms >= DAY) return i18n.t('common.time.days', { count: Math.round(ms / DAY) });
+  if (ms >= HOUR) return i18n.t('common.time.hours', { hours: Math.floor(ms / HOUR) });
+  return i18n.t('common.time.minutes', { minutes: Math.max(1, Math.round(ms / MINUTE)) });
+}
+
+/** "il y a 5 min" */
+export function formatAgo(instant, now) {
+  const ms = toMs(now) - toMs(instant);
+  return ms < MINUTE
+    ? i18n.t('common.time.justNow')
+    : i18n.t('common.time.ago', { span: formatSpan(ms) });
+}
+
+/** "9:41", for a countdown. */
+export function formatTimer(ms) {
+  const seconds = Math.max(0, Math.ceil(ms / SECOND));
+  return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
+}
+
+/** "4 ans", or "8 mois" under two years. */
+export function formatAge(birthDate, now) {
+  const months = ageInMonths(birthDate, now);
+  if (months < 1) return i18n.t('common.age.newborn');
+  return months < 24
+    ? i18n.t('common.age.months', { count: months })
+    : i18n.t('common.age.years', { years: Math.floor(months / 12) });
+}
+
+/** An amount inside a sentence, where a line must not break it. Alone, it is an <Amount>. */
+export const formatInlineMoney = xof => formatMoney(xof).replace(/ /g, '\u00a0');
+
+export const formatSpecialty = specialty => specialtyName(specialty, i18n.language);
+
+/** "Dr Aminata Koné" */
+export const formatDoctor = ({ fullName }) => `Dr ${fullName}`;

@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'react-native';
+import Breakdown from '@components/Breakdown';
+import { hideSplash } from '@device/splash';
+import { useReducedMotion } from '@hooks/useReducedMotion';
+import CallFrame from '@screens/call/CallFrame';
+import { navigationRef, openWaitingScreen } from '@services/navigator';
+import { resumeSession } from '@services/session';
+import { useSession } from '@store/session';
+import { COLORS } from '@theme';
+import { SCREEN_GROUPS } from './screenGroups';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: COLORS.action, background: COLORS.page },
+};
+
+const selectStage = ({ status, account }) =>
+  status === 'signedIn' && !account.hasProfile ? 'settingUp' : status;
+
+function onReady() {
+  hideSplash();
+  openWaitingScreen();
+}
+
+export default function RootNavigator() {
+  const stage = useSession(selectStage);
+  const isStill = useReducedMotion();
+  if (stage === 'starting') return null;
+  if (stage === 'unreadable') return <Breakdown onRetry={resumeSession} />;
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      onReady={onReady}
+      onStateChange={openWaitingScreen}
+    >
+      <StatusBar barStyle="dark-content" />
+      <CallFrame>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
+        >
+          {SCREEN_GROUPS[stage].map(screen => (
+            <Stack.Screen key={screen.name} {...screen} />
+          ))}
+        </Stack.Navigator>
+      </CallFrame>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export default function CallFrame({ children }) {
+  return children;
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, TopBar } from '@components/ui';
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  return <Screen head={<TopBar large title={t('common.tabs.Home')} />} />;
+}

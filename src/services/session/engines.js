@@ -1,0 +1,18 @@
+import { startCalls } from '../call';
+import { startChat } from '../chat';
+import { startLiveAppointments } from '../liveAppointments';
+import { startReminders } from '../reminders';
+import { startSavedCache } from '../savedCache';
+
+/**
+ * What runs while a patient is signed in. Each is given the account's vault before the first
+ * screen shows, so it never waits on the network. It gives back `stop({ asked })`, which leaves
+ * nothing of the account on the phone. When the patient did not ask, unsent work is kept.
+ */
+export const ENGINES = [
+  startSavedCache,
+  startLiveAppointments,
+  startChat,
+  startCalls,
+  startReminders,
+];

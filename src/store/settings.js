@@ -1,0 +1,35 @@
+import { SECOND, toMs } from '@nogoya/rules';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { disk } from '@device/disk';
+import { phoneLocale } from '@device/system';
+
+// An answer's time is stale by the time it took to arrive, so small differences are noise.
+const CLOCK_TOLERANCE_MS = 3 * SECOND;
+
+/** What belongs to the phone and not to an account. Nothing here is personal. */
+export const useSettings = create(
+  persist(
+    () => ({
+      language: phoneLocale().startsWith('en') ? 'en' : 'fr',
+      clockOffsetMs: 0,
+      saveData: false,
+      service: null,
+    }),
+    {
+      name: 'settings',
+      version: 1,
+      skipHydration: true,
+      storage: createJSONStorage(() => ({ getItem: disk.get, setItem: disk.set })),
+    },
+  ),
+);
+
+/** The server's time in milliseconds. Every deadline uses it, since the phone's may be wrong. */
+export const serverNow = () => Date.now() + useSettings.getState().clockOffsetMs;
+
+export function noteServerTime(instant) {
+  if (Math.abs(toMs(instant) - serverNow()) > CLOCK_TOLERANCE_MS) {
+    useSettings.setState({ clockOffsetMs: toMs(instant) - Date.now() });
+  }
+}

@@ -1,0 +1,41 @@
+export const COLORS = {
+  action: '#0B7285',
+  deep: '#005F73',
+  accent: '#5DBCD2',
+  mist: '#B8E4EE',
+  tint: '#E8F7FA',
+  sun: '#F9A03F',
+
+  page: '#F4F7F8',
+  card: '#FFFFFF',
+  line: '#E3EAED',
+  edge: '#C9D4D9',
+  outline: '#7C8B93',
+
+  text: '#1A2B32',
+  soft: '#5C6B73',
+  inverse: '#FFFFFF',
+
+  good: '#276F2B',
+  goodWash: '#E6F4E7',
+  waiting: '#9A4508',
+  waitingWash: '#FFF1DE',
+  danger: '#C62828',
+  dangerWash: '#FDECEC',
+
+  stage: '#0F172A',
+  stageSoft: '#CBD5E1',
+  glass: 'rgba(255, 255, 255, 0.14)',
+  scrim: 'rgba(15, 23, 42, 0.6)',
+  clear: 'transparent',
+};
+
+/** Text and ground that go together, each pair at a contrast of 4.5 or more. */
+export const TONES = {
+  info: { ink: 'deep', ground: COLORS.tint },
+  good: { ink: 'good', ground: COLORS.goodWash },
+  waiting: { ink: 'waiting', ground: COLORS.waitingWash },
+  danger: { ink: 'danger', ground: COLORS.dangerWash },
+  neutral: { ink: 'soft', ground: COLORS.line },
+  onDark: { ink: 'inverse', ground: COLORS.glass },
+};
