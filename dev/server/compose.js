@@ -49,7 +49,7 @@ export async function startDevServer({
   const clock = await openDevClock(store, frozenAt);
 
   const url = `http://${HOST}:${port || (await freePort())}`;
-  const standIns = await startStandIns({ store, clock, serverUrl: url });
+  const standIns = await startStandIns({ db: database.db, store, clock, serverUrl: url });
   const settings = readSettings({
     PUBLIC_URL: url,
     DATABASE_URL: databaseUrl ?? 'postgres://embedded',

@@ -1,5 +1,48 @@
-export const createLocalPush = deliver => ({
-  async send(messages) {
-    for (const { token, notice } of messages) await deliver({ channel: 'push', token, notice });
-  },
-});
+import { fields, text } from '@nogoya/server/platform/shapes.js';
+import { devRoute } from '../server/devRoutes.js';
+
+/**
+ * The server's end of the local push version: it files each notice in the inbox, where the app's
+ * end collects it. Setting `outage` to 'refuse' or 'hang' plays a fault.
+ */
+export function createLocalPush({ db, store, deliver }) {
+  const standIn = {
+    outage: null,
+
+    async send(messages) {
+      if (standIn.outage === 'refuse') throw new Error('The push service is down');
+      if (standIn.outage === 'hang') return new Promise(() => {});
+      for (const { tokens, notice } of messages) {
+        const account = await db
+          .selectFrom('patients')
+          .selectAll()
+          .where('id', '=', notice.patientId)
+          .executeTakeFirst();
+        const to = account.signInPhone ?? account.signInEmail;
+        await deliver({
+          channel: 'push',
+          to,
+          text: `${notice.title}. ${notice.body}`,
+          tokens,
+          notice,
+        });
+      }
+    },
+
+    routes: [
+      devRoute({
+        method: 'GET',
+        url: '/dev/push',
+        query: fields({ token: text }),
+        handle: async (ctx, { query }) => ({
+          items: (await store.list('inbox', { tokens: [query.token] }, 10)).map(
+            ({ notice }) => notice,
+          ),
+        }),
+      }),
+    ],
+
+    close() {},
+  };
+  return standIn;
+}

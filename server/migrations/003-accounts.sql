@@ -15,6 +15,8 @@ create table patients (
   consented_at timestamptz,
   sms_reminders boolean not null default true,
   message_notices boolean not null default true,
+  -- Kept after deletion only until an open refund has been announced.
+  parting_contact text,
   created_at timestamptz not null,
   deleted_at timestamptz
 );

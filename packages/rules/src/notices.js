@@ -1,3 +1,149 @@
+import { formatMoney } from './money.js';
 import { HOUR, MINUTE } from './time.js';
 
 export const REMINDER_LEADS = { h24: 24 * HOUR, min15: 15 * MINUTE };
+export const REMINDER_KINDS = Object.keys(REMINDER_LEADS);
+
+const NOT_HELD = {
+  fr: ['Consultation annulée', 'La consultation du {when} n’a pas pu avoir lieu.{refund}'],
+  en: ['Consultation cancelled', 'The consultation of {when} could not take place.{refund}'],
+};
+
+/**
+ * The title and the text of each kind of notice. They show on a locked, shared phone and go out by
+ * SMS, so they name no person, place or medical detail, and use only letters that GSM-7 has.
+ * Details: `refund` (true when one was requested) and `amountXof`.
+ */
+const WORDING = {
+  h24: {
+    fr: ['Rappel de rendez-vous', 'Votre rendez-vous a lieu le {when} (heure d’Abidjan).'],
+    en: ['Appointment reminder', 'Your appointment is on {when} (Abidjan time).'],
+  },
+  min15: {
+    fr: [
+      'Votre rendez-vous approche',
+      'Il commence le {when} (heure d’Abidjan). Ouvrez l’application pour vous préparer.',
+    ],
+    en: [
+      'Your appointment is near',
+      'It starts on {when} (Abidjan time). Open the app to get ready.',
+    ],
+  },
+  doctor_waiting: {
+    fr: ['Le médecin vous attend', 'Ouvrez l’application pour rejoindre votre rendez-vous.'],
+    en: ['The doctor is waiting', 'Open the app to join your appointment.'],
+  },
+  message: {
+    fr: ['Nouveau message', 'Ouvrez l’application pour le lire.'],
+    en: ['New message', 'Open the app to read it.'],
+  },
+  prescription: {
+    fr: ['Nouveau document', 'Un document vous attend dans votre dossier.'],
+    en: ['New document', 'A document is waiting in your record.'],
+  },
+  prescription_revoked: {
+    fr: ['Ordonnance révoquée', 'Ne l’utilisez plus. Ouvrez l’application pour savoir laquelle.'],
+    en: ['Prescription revoked', 'Do not use it. Open the app to see which one.'],
+  },
+  slot_withdrawn: {
+    fr: ['Créneau retiré', 'Le créneau du {when} n’est plus proposé.'],
+    en: ['Slot withdrawn', 'The slot of {when} is no longer offered.'],
+  },
+  doctor_cancelled: {
+    fr: ['Rendez-vous annulé', 'Le médecin a annulé votre rendez-vous du {when}.{refund}'],
+    en: ['Appointment cancelled', 'The doctor had to cancel your appointment of {when}.{refund}'],
+  },
+  doctor_absent: {
+    fr: [
+      'Rendez-vous annulé',
+      'Le médecin n’a pas pu assurer votre rendez-vous du {when}.{refund}',
+    ],
+    en: [
+      'Appointment cancelled',
+      'The doctor could not attend your appointment of {when}.{refund}',
+    ],
+  },
+  missed_each_other: NOT_HELD,
+  not_held: NOT_HELD,
+  patient_absent: {
+    fr: ['Rendez-vous manqué', 'Vous avez manqué votre rendez-vous du {when}.'],
+    en: ['Appointment missed', 'You missed your appointment of {when}.'],
+  },
+  paid_late: {
+    fr: ['Rendez-vous confirmé', 'Votre paiement est arrivé. Votre rendez-vous a lieu le {when}.'],
+    en: ['Appointment confirmed', 'Your payment arrived. Your appointment is on {when}.'],
+  },
+  paid_too_late: {
+    fr: ['Remboursement demandé', 'Votre paiement est arrivé trop tard pour garder le créneau.'],
+    en: ['Refund requested', 'Your payment arrived too late to keep the slot.'],
+  },
+  paid_when_closed: {
+    fr: [
+      'Remboursement demandé',
+      'Votre paiement est arrivé après la fermeture de la réservation.',
+    ],
+    en: ['Refund requested', 'Your payment arrived after the booking was closed.'],
+  },
+  paid_twice: {
+    fr: ['Remboursement demandé', 'Vous avez payé deux fois. Le second paiement vous sera rendu.'],
+    en: ['Refund requested', 'You paid twice. The second payment will be returned.'],
+  },
+  problem_decided: {
+    fr: ['Réponse à votre signalement', 'Ouvrez l’application pour la lire.{refund}'],
+    en: ['Answer to your report', 'Open the app to read it.{refund}'],
+  },
+  refund_paid: {
+    fr: ['Remboursement effectué', '{amount} ont été renvoyés sur le compte qui a payé.'],
+    en: ['Refund paid', '{amount} went back to the wallet that paid.'],
+  },
+  phone_changed: {
+    fr: [
+      'Numéro modifié',
+      'Le numéro de votre compte a changé. Si ce n’est pas vous, appelez l’assistance.',
+    ],
+    en: [
+      'Number changed',
+      'The number of your account has changed. If this was not you, call support.',
+    ],
+  },
+  birth_date_changed: {
+    fr: [
+      'Profil modifié',
+      'La date de naissance de votre compte a changé. Si ce n’est pas vous, appelez l’assistance.',
+    ],
+    en: [
+      'Profile changed',
+      'The date of birth on your account has changed. If this was not you, call support.',
+    ],
+  },
+};
+
+const PHRASES = {
+  fr: { at: 'à', refund: ' Remboursement demandé.', sender: 'Nogoya :' },
+  en: { at: 'at', refund: ' Refund requested.', sender: 'Nogoya:' },
+};
+
+const BLANKS = {
+  when({ startsAt }, phrases) {
+    const iso = new Date(startsAt).toISOString();
+    return `${iso.slice(8, 10)}/${iso.slice(5, 7)}/${iso.slice(0, 4)} ${phrases.at} ${iso.slice(11, 16)}`;
+  },
+  refund: ({ refund }, phrases) => (refund ? phrases.refund : ''),
+  amount: ({ amountXof }) => formatMoney(amountXof),
+};
+
+export const NOTICE_KINDS = Object.keys(WORDING);
+
+/** Gives `{ title, body }`. */
+export function wordNotice({ kind, details }, language) {
+  const [title, body] = WORDING[kind][language];
+  return {
+    title,
+    body: body.replace(/{(\w+)}/g, (blank, name) => BLANKS[name](details, PHRASES[language])),
+  };
+}
+
+export function wordNoticeAsSms(notice, language) {
+  const { title, body } = wordNotice(notice, language);
+  return `${PHRASES[language].sender} ${title}. ${body}`.replace(/’/g, "'");
+}

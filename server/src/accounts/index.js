@@ -3,10 +3,22 @@ import forgetLapsed from './forgetLapsed.js';
 import getProfile from './getProfile.js';
 import refreshSession from './refreshSession.js';
 import requestCode from './requestCode.js';
+import listDependants from './listDependants.js';
+import { addDependant, updateDependant } from './saveDependant.js';
 import saveProfile from './saveProfile.js';
 import signIn from './signIn.js';
 
 export default {
-  routes: [requestCode, signIn, refreshSession, endSession, getProfile, saveProfile],
+  routes: [
+    requestCode,
+    signIn,
+    refreshSession,
+    endSession,
+    getProfile,
+    saveProfile,
+    listDependants,
+    addDependant,
+    updateDependant,
+  ],
   jobs: [forgetLapsed],
 };

@@ -3,9 +3,9 @@ import { pathToFileURL } from 'node:url';
 /**
  * The push interface. The module named by PUSH_MODULE exports, as its default,
  *
- *   { send(messages): Promise<{ deadTokens?: string[] } | void> }
+ *   { async send(messages) }
  *
- * where a message is `{ token, notice }`. A rejection means "try these again later", and a repeat
+ * where a message is `{ tokens, notice }`. A rejection means "try these again later", and a repeat
  * carries the same `notice.id`. With no module, notices reach patients by the other ways.
  */
 export async function loadPush(modulePath) {

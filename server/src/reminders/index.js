@@ -1,1 +1,11 @@
-export default { routes: [] };
+import forgetOld from './forgetOld.js';
+import listNotices from './listNotices.js';
+import { pushDue } from './pushDue.js';
+import registerPushToken from './registerPushToken.js';
+import reportShown from './reportShown.js';
+import { emailFallback, smsFallback } from './sendFallbacks.js';
+
+export default {
+  routes: [listNotices, reportShown, registerPushToken],
+  jobs: [pushDue, smsFallback, emailFallback, forgetOld],
+};

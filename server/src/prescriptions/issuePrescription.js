@@ -1,0 +1,133 @@
+import { randomInt } from 'node:crypto';
+import {
+  badInput,
+  dayOf,
+  proseReader,
+  refusal,
+  threadState,
+  VERIFY_CODE_ALPHABET,
+  VERIFY_CODE_LENGTH,
+} from '@nogoya/rules';
+import { sql } from 'kysely';
+import { arrayOf, byId, day, fields, nullable, text } from '../platform/shapes.js';
+import { announce, PRESCRIPTION } from './prescription.js';
+
+const USUAL_VALIDITY = '3 months';
+
+const notNow = refusal(409, 'cannot_prescribe', {
+  fr: 'Une ordonnance se rédige entre le début de la consultation et la fermeture de la conversation.',
+  en: 'A prescription is issued between the start of the consultation and the closing of its thread.',
+});
+const alreadyLapsed = badInput('valid_until_past', {
+  fr: 'La date de fin de validité (validUntil) est déjà passée.',
+  en: 'The end of validity (validUntil) has already passed.',
+});
+
+const line = (name, fr, en) =>
+  proseReader({ name, label: { fr, en }, min: 1, max: 200, oneLine: true });
+const readDrugName = line('drug_name', 'Le nom du médicament', 'The drug name');
+const readDosage = line('dosage', 'La dose', 'The dosage');
+const readFrequency = line('frequency', 'La fréquence', 'The frequency');
+const readInstructions = proseReader({
+  name: 'instructions',
+  label: { fr: 'La consigne', en: 'The instruction' },
+  max: 1000,
+});
+
+const readItem = item => ({
+  drugName: readDrugName(item.drugName),
+  dosage: readDosage(item.dosage),
+  frequency: readFrequency(item.frequency),
+  durationDays: item.durationDays,
+  instructions: readInstructions(item.instructions),
+});
+
+const ITEM = fields(
+  {
+    drugName: text,
+    dosage: text,
+    frequency: text,
+    durationDays: { type: 'integer', minimum: 1, maximum: 366 },
+  },
+  { instructions: nullable(text) },
+);
+
+const newVerifyCode = () =>
+  Array.from(
+    { length: VERIFY_CODE_LENGTH },
+    () => VERIFY_CODE_ALPHABET[randomInt(VERIFY_CODE_ALPHABET.length)],
+  ).join('');
+
+async function personSeen({ db }, { patientId, dependantId }) {
+  const {
+    fullName,
+    birthDate,
+    sex,
+    weightKg = null,
+  } = await db
+    .selectFrom(dependantId ? 'dependants' : 'patients')
+    .selectAll()
+    .where('id', '=', dependantId ?? patientId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => notNow());
+  return { fullName, birthDate, sex, weightKg };
+}
+
+const prescriber = ({ db, caller }) =>
+  db
+    .selectFrom('doctors')
+    .innerJoin('hospitals', 'hospitals.id', 'doctors.hospitalId')
+    .select([
+      'fullName',
+      'specialty',
+      'licenceNo',
+      'hospitals.name as hospitalName',
+      'hospitals.city',
+    ])
+    .where('doctors.id', '=', caller.id)
+    .executeTakeFirstOrThrow();
+
+async function insertWithFreeCode(ctx, values) {
+  const row = await ctx.db
+    .insertInto('prescriptions')
+    .values({ ...values, verifyCode: newVerifyCode() })
+    .onConflict(conflict => conflict.column('verifyCode').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  return row ?? insertWithFreeCode(ctx, values);
+}
+
+export default {
+  method: 'POST',
+  url: '/clinic/appointments/:id/prescriptions',
+  summary: 'Issues a prescription, valid for 3 months unless validUntil says otherwise',
+  access: ['doctor'],
+  params: byId,
+  body: fields({ items: arrayOf(ITEM, { minItems: 1, maxItems: 50 }) }, { validUntil: day }),
+  response: PRESCRIPTION,
+
+  handle(ctx, { params, body }) {
+    const items = body.items.map(readItem);
+    const today = dayOf(ctx.now);
+    if (body.validUntil < today) throw alreadyLapsed();
+
+    return ctx.transaction(async tx => {
+      const appointment = await tx.findOwn('appointments', params.id, { lock: true });
+      if (appointment.status === 'confirmed' || threadState(appointment, tx.now) !== 'open')
+        throw notNow();
+
+      const row = await insertWithFreeCode(tx, {
+        appointmentId: appointment.id,
+        patientId: appointment.patientId,
+        dependantId: appointment.dependantId,
+        doctorId: appointment.doctorId,
+        person: await personSeen(tx, appointment),
+        doctor: await prescriber(tx),
+        items: sql`${JSON.stringify(items)}::text::jsonb`,
+        issuedAt: tx.now,
+        validUntil: body.validUntil ?? sql`${today}::date + ${USUAL_VALIDITY}::interval`,
+      });
+      return announce(tx, 'prescription', row);
+    });
+  },
+};

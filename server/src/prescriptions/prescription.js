@@ -1,0 +1,74 @@
+import { SEXES } from '@nogoya/rules';
+import { patientChannel } from '../platform/channels.js';
+import {
+  arrayOf,
+  day,
+  instant,
+  nullable,
+  number,
+  oneOf,
+  record,
+  text,
+  uuid,
+  whole,
+} from '../platform/shapes.js';
+import { queueNotice } from '../reminders/notices.js';
+
+const SHOWN_TO_DOCTOR = 50;
+
+export const PRESCRIPTION = record({
+  id: uuid,
+  appointmentId: uuid,
+  patientId: uuid,
+  dependantId: nullable(uuid),
+  doctorId: uuid,
+  issuedAt: instant,
+  validUntil: day,
+  revokedAt: nullable(instant),
+  verifyCode: text,
+  verifyUrl: text,
+  person: record({ fullName: text, birthDate: day, sex: oneOf(SEXES), weightKg: nullable(number) }),
+  doctor: record({
+    fullName: text,
+    specialty: text,
+    licenceNo: text,
+    hospitalName: text,
+    city: text,
+  }),
+  items: arrayOf(
+    record({
+      drugName: text,
+      dosage: text,
+      frequency: text,
+      durationDays: whole,
+      instructions: nullable(text),
+    }),
+  ),
+});
+
+export const toPrescription = ({ settings }, row) => ({
+  ...row,
+  verifyUrl: `${settings.publicUrl}/verify/${row.verifyCode}`,
+});
+
+/** The latest prescriptions of the account holder, or of one dependant, and of nobody else. */
+export async function prescriptionsOfPerson(ctx, { patientId, dependantId }) {
+  const rows = await ctx.db
+    .selectFrom('prescriptions')
+    .selectAll()
+    .where('patientId', '=', patientId)
+    .where('dependantId', 'is not distinct from', dependantId ?? null)
+    .orderBy('issuedAt', 'desc')
+    .limit(SHOWN_TO_DOCTOR)
+    .execute();
+  return rows.map(row => toPrescription(ctx, row));
+}
+
+/** Tells the patient of a new or a revoked prescription, and gives it as the API does. */
+export async function announce(ctx, kind, row) {
+  const { id, patientId, appointmentId } = row;
+  const prescription = toPrescription(ctx, row);
+  await queueNotice(ctx, { kind, patientId, appointmentId, details: { prescriptionId: id } });
+  ctx.publish(patientChannel(patientId), { type: 'prescription', prescription });
+  return prescription;
+}
