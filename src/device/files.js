@@ -1,0 +1,117 @@
+import { SECOND } from '@nogoya/rules';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+const SILENCE_LIMIT_MS = 60 * SECOND;
+
+const { fs } = BlobUtil;
+
+/** In the folder that the system may empty, and the only one that can be shared from. */
+export const cachePath = name => `${fs.dirs.CacheDir}/${name}`;
+
+/** In the app's private storage, which lasts. */
+export const privatePath = name => `${fs.dirs.DocumentDir}/${name}`;
+
+// Every function here takes a bare path: Android does not decode a file:// address, and iOS does.
+export const toUri = path => `file://${encodeURI(path)}`;
+export const toPath = uri =>
+  uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+
+export const fileExists = path => fs.exists(path);
+export const fileSize = async path => (await fs.stat(path)).size;
+export const writeText = (path, text) => fs.writeFile(path, text, 'utf8');
+export const readBase64 = path => fs.readFile(path, 'base64');
+export const sliceFile = (from, to, start, end) => fs.slice(from, to, start, end);
+export const listFolder = async path => ((await fs.exists(path)) ? fs.ls(path) : []);
+
+/** Removes a file or a whole folder, if it is there. */
+export async function removeFile(path) {
+  await fs.unlink(path).catch(async error => {
+    if (await fs.exists(path)) throw error;
+  });
+}
+
+export async function emptyCacheFolder() {
+  const names = await listFolder(fs.dirs.CacheDir);
+  await Promise.allSettled(names.map(name => removeFile(cachePath(name))));
+}
+
+async function makeRoomFor(path) {
+  const folder = path.slice(0, path.lastIndexOf('/'));
+  if (await fs.exists(folder)) return removeFile(path);
+  await fs.mkdir(folder).catch(error => {
+    if (error.code !== 'EEXIST') throw error;
+  });
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(folder);
+}
+
+/** Replaces what is at `to`, and makes its folder. */
+export async function moveFile(from, to) {
+  await makeRoomFor(to);
+  await fs.mv(toPath(from), to);
+}
+
+export async function copyFile(from, to) {
+  await makeRoomFor(to);
+  await fs.cp(from, to);
+}
+
+/** Shows a file in the phone's own reader. Rejects with the code ENOAPP when there is none. */
+export const openInReader = (path, mimeType) =>
+  Platform.OS === 'ios'
+    ? BlobUtil.ios.presentPreview(path)
+    : BlobUtil.android.actionViewIntent(path, mimeType);
+
+async function transfer({ method, url, headers = {}, body, savedTo, onProgress, signal }) {
+  if (signal?.aborted) throw new Error('canceled');
+  const options = { timeout: SILENCE_LIMIT_MS, ...(savedTo && { path: savedTo }) };
+  const task = BlobUtil.config(options).fetch(method, url, headers, body);
+  const cancel = () => task.cancel();
+
+  // On Android a download to a file has no timeout of its own.
+  let watchdog = setTimeout(cancel, SILENCE_LIMIT_MS);
+  task[body ? 'uploadProgress' : 'progress'](bytes => {
+    clearTimeout(watchdog);
+    watchdog = setTimeout(cancel, SILENCE_LIMIT_MS);
+    onProgress?.(bytes);
+  });
+  signal?.addEventListener('abort', cancel);
+  try {
+    return await task;
+  } finally {
+    clearTimeout(watchdog);
+    signal?.removeEventListener('abort', cancel);
+  }
+}
+
+function describe(response) {
+  const { status, headers } = response.info();
+  const entries = Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]);
+  return { status, headers: Object.fromEntries(entries) };
+}
+
+/**
+ * Fetches `url` into `path` and gives `{ status, headers }`. Only a whole answer of status 200
+ * leaves a file. It rejects when the link fails, when `signal` aborts, or after a silent minute.
+ */
+export async function downloadFile({ path, ...request }) {
+  const draft = `${path}.part`;
+  await makeRoomFor(draft);
+  try {
+    const answer = describe(await transfer({ ...request, method: 'GET', savedTo: draft }));
+    if (answer.status !== 200) return answer;
+    if ((await fileSize(draft)) < Number(answer.headers['content-length'])) {
+      throw new Error('Download interrupted.');
+    }
+    await moveFile(draft, path);
+    return answer;
+  } finally {
+    await removeFile(draft);
+  }
+}
+
+/** Sends the file at `path` as a request's body, and gives `{ status, headers, text }`. */
+export async function uploadFile({ path, ...request }) {
+  const response = await transfer({ ...request, body: BlobUtil.wrap(path) });
+  return { ...describe(response), text: await response.text() };
+}
