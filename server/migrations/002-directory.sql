@@ -18,8 +18,16 @@ create table doctors (
   fee_xof integer not null check (fee_xof >= 0),
   active boolean not null default true,
   search_text text not null default '',
-  next_slot_at timestamptz
+  specialty_key text generated always as (split_part(search_text, ' ', 2)) stored,
+  city_key text generated always as (split_part(search_text, ' ', 4)) stored,
+  next_slot_at timestamptz,
+  -- The order of the search: a doctor with no free slot comes last.
+  soonest_at timestamptz generated always as (coalesce(next_slot_at, '9999-01-01T00:00:00Z')) stored
 );
+create index doctors_soonest on doctors (soonest_at, id) where active;
+create index doctors_by_specialty on doctors (specialty_key, soonest_at, id) where active;
+create index doctors_by_city on doctors (city_key, soonest_at, id) where active;
+create index doctors_by_hospital on doctors (hospital_id, soonest_at, id);
 
 create table slots (
   id uuid primary key default gen_random_uuid(),

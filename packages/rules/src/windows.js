@@ -7,6 +7,10 @@ export const CHANGE_LEAD_MS = 2 * HOUR;
 export const JOIN_EARLY_MS = 5 * MINUTE;
 export const JOIN_LATE_MS = 30 * MINUTE;
 export const FOLLOW_UP_MS = 7 * DAY;
+const PROBLEM_REPORT_MS = 7 * DAY;
+
+export const isHoldLapsed = ({ status, heldUntil }, now) =>
+  status === 'pending_payment' && toMs(now) >= toMs(heldUntil);
 
 export const earliestBookableAt = now => shift(now, BOOKING_LEAD_MS);
 
@@ -45,4 +49,10 @@ export function threadState(appointment, now) {
   if (status === 'confirmed' || status === 'in_progress') return 'open';
   const inFollowUp = status === 'completed' && toMs(now) < toMs(threadClosesAt(appointment));
   return inFollowUp ? 'open' : 'read_only';
+}
+
+export function canReportProblem(appointment, now) {
+  if (!['completed', 'no_show'].includes(appointment.status)) return false;
+  const endedAt = appointment.completedAt ?? joinClosesAt(appointment);
+  return toMs(now) <= toMs(endedAt) + PROBLEM_REPORT_MS;
 }

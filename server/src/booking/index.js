@@ -1,1 +1,5 @@
-export default { routes: [] };
+import clinicActions from './clinicActions.js';
+import getAppointment from './getAppointment.js';
+import listAppointments from './listAppointments.js';
+
+export default { routes: [listAppointments, getAppointment, ...clinicActions] };

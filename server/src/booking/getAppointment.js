@@ -1,0 +1,12 @@
+import { byId } from '../platform/shapes.js';
+import { APPOINTMENT_DETAIL, describeAppointment } from './appointment.js';
+
+export default {
+  method: 'GET',
+  url: '/appointments/:id',
+  summary: 'One appointment, with its payments, refunds and reminders',
+  access: ['patient', 'doctor'],
+  params: byId,
+  response: APPOINTMENT_DETAIL,
+  handle: (ctx, { params }) => describeAppointment(ctx, params.id),
+};
