@@ -1,4 +1,5 @@
-const { join } = require('node:path');
+const { resolve } = require('node:path');
+const { PUSH_GATEWAY } = require('./appSettings');
 
 const FOLDERS = [
   'api',
@@ -15,7 +16,10 @@ const FOLDERS = [
   'theme',
 ];
 
+const fromRoot = path => resolve(__dirname, '..', path);
+
 /** The one list of import aliases, for Babel, Vite, Vitest and ESLint. */
-module.exports = Object.fromEntries(
-  FOLDERS.map(folder => [`@${folder}`, join(__dirname, '..', 'src', folder)]),
-);
+module.exports = {
+  ...Object.fromEntries(FOLDERS.map(folder => [`@${folder}`, fromRoot(`src/${folder}`)])),
+  '@push-gateway': fromRoot(PUSH_GATEWAY || 'src/device/PushGateway.js'),
+};

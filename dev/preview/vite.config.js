@@ -36,6 +36,7 @@ export default defineConfig(({ mode }) => ({
       ...Object.entries({
         ...shims,
         '@env': here('phone/env.js'),
+        '@push-gateway': here('../stand-ins/pushGateway.js'),
         'react-native': 'react-native-web',
         // Its locale files require the CommonJS build, which must be the same copy.
         moment: here('../../node_modules/moment/moment.js'),

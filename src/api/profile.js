@@ -19,3 +19,11 @@ export const useSaveProfile = () =>
       return updateAccount({ hasProfile: true });
     },
   });
+
+/** Changes any of `language`, `smsReminders` and `messageNotices`. */
+export async function saveChoices(choices) {
+  queryClient.setQueryData(profileQuery.queryKey, await api.patch('/me', choices));
+}
+
+export const useSaveChoices = () =>
+  useMutation({ mutationFn: saveChoices, scope: { id: 'choices' } });

@@ -92,3 +92,7 @@ export const formatSpecialty = specialty => specialtyName(specialty, i18n.langua
 
 /** "Dr Aminata Koné" */
 export const formatDoctor = ({ fullName }) => `Dr ${fullName}`;
+
+/** "12,5" in French and "12.5" in English. */
+export const formatDecimal = number =>
+  String(number).replace('.', i18n.language === 'fr' ? ',' : '.');

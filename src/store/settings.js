@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { disk } from '@device/disk';
 import { phoneLocale } from '@device/system';
+import { i18n } from '@i18n';
 
 // An answer's time is stale by the time it took to arrive, so small differences are noise.
 const CLOCK_TOLERANCE_MS = 3 * SECOND;
@@ -23,6 +24,10 @@ export const useSettings = create(
       storage: createJSONStorage(() => ({ getItem: disk.get, setItem: disk.set })),
     },
   ),
+);
+
+useSettings.subscribe(
+  ({ language }) => language !== i18n.language && i18n.changeLanguage(language),
 );
 
 /** The server's time in milliseconds. Every deadline uses it, since the phone's may be wrong. */

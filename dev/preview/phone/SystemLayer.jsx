@@ -1,6 +1,7 @@
 import { mdiAirplane, mdiBattery70, mdiSignalCellular2 } from '@mdi/js';
 import { useNow } from '@hooks/useNow';
 import { formatTime } from '@i18n/format';
+import Notifications from './Notifications.jsx';
 import { phone } from './phone.js';
 import { useStatusBars } from './reactNative.jsx';
 
@@ -28,6 +29,7 @@ export default function SystemLayer() {
           <Glyph path={mdiBattery70} />
         </span>
       </div>
+      <Notifications />
       {!inFront && (
         <div className="launcher">
           {opened ? `The phone opened ${opened}` : 'Nogoya is in the background.'}

@@ -9,6 +9,7 @@ import '../../../index.js';
 import { phone, watchSwitch } from './phone.js';
 import { offerBackPress } from './reactNative.jsx';
 import SystemLayer from './SystemLayer.jsx';
+import { tray } from './tray.js';
 
 function pressBack() {
   if (offerBackPress()) return;
@@ -22,6 +23,6 @@ watchSwitch('clockJumps', () => queryClient.invalidateQueries());
 // As on a phone, a tab that is not in front is not drawn.
 enableScreens();
 
-Object.assign(window, { phone, pressBack });
+Object.assign(window, { phone, tray, pressBack });
 AppRegistry.runApplication(name, { rootTag: document.getElementById('app') });
 createRoot(document.getElementById('system')).render(<SystemLayer />);

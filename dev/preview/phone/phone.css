@@ -58,3 +58,31 @@ textarea {
   font: 600 15px Inter;
   cursor: pointer;
 }
+.notification {
+  position: fixed;
+  inset: 92px 8px auto;
+  z-index: 10001;
+  display: flex;
+  border-radius: 20px;
+  background: white;
+  box-shadow: 0 8px 28px rgb(15 23 42 / 35%);
+}
+.notification button {
+  display: grid;
+  align-content: center;
+  gap: 2px;
+  padding: 12px 16px;
+  border: 0;
+  background: none;
+  color: #1a2b32;
+  font: 13px/1.35 Inter;
+  text-align: left;
+  cursor: pointer;
+}
+.notification button:first-child {
+  flex: 1;
+}
+.notification small {
+  color: #0b7285;
+  font-weight: 600;
+}

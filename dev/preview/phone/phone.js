@@ -17,6 +17,8 @@ export const phone = create(
       notifications: true,
       exactAlarms: true,
       batterySaving: false,
+      killsAlarms: false,
+      captureBlocked: false,
       fingerprint: true,
       fontScale: 1,
       /** The permissions that the app has asked for so far. */

@@ -39,6 +39,10 @@ export const Share = {
   },
 };
 
+export const NativeModules = {
+  NogoyaDevice: { blockScreenCapture: captureBlocked => phone.setState({ captureBlocked }) },
+};
+
 export const Vibration = { vibrate() {} };
 
 const backHandlers = new Set();

@@ -5,6 +5,7 @@ import refreshSession from './refreshSession.js';
 import requestCode from './requestCode.js';
 import listDependants from './listDependants.js';
 import { addDependant, updateDependant } from './saveDependant.js';
+import saveChoices from './saveChoices.js';
 import saveProfile from './saveProfile.js';
 import signIn from './signIn.js';
 
@@ -16,6 +17,7 @@ export default {
     endSession,
     getProfile,
     saveProfile,
+    saveChoices,
     listDependants,
     addDependant,
     updateDependant,

@@ -31,7 +31,7 @@ export const removeReminders = ({ db }, appointmentId) =>
     .execute();
 
 /** Replaces an appointment's reminders with those still ahead, in the caller's transaction. */
-export async function scheduleReminders(ctx, { id, patientId, startsAt }) {
+export async function scheduleReminders(ctx, { id, patientId, startsAt, mode }) {
   await removeReminders(ctx, id);
   const ahead = REMINDER_KINDS.map((kind, index) => {
     const sendAt = shift(startsAt, -REMINDER_LEADS[kind]);
@@ -39,7 +39,7 @@ export async function scheduleReminders(ctx, { id, patientId, startsAt }) {
       patientId,
       appointmentId: id,
       kind,
-      details: { startsAt },
+      details: { startsAt, mode },
       sendAt,
       // Each gives way to the next, so that after an outage only the latest goes out.
       expiresAt: shift(startsAt, -(REMINDER_LEADS[REMINDER_KINDS[index + 1]] ?? 0)),

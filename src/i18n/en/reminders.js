@@ -1,1 +1,77 @@
-export default {};
+export default {
+  title: 'Notifications',
+  offline: 'Reminders already set will still ring.',
+  channels: {
+    reminders: 'Appointment reminders',
+    messages: 'Messages and updates',
+    call: 'Call in progress',
+  },
+  toFix_one: 'One setting to fix',
+  toFix_other: '{{count}} settings to fix',
+  toFixWhy: 'So that you miss no reminder',
+  allSet: 'All set',
+  allSetWhy: 'This phone can ring, even with no network',
+  fix: 'Fix',
+  needs: {
+    notifications: { name: 'Notifications', met: 'Allowed', risk: 'Off: nothing is shown' },
+    alarms: { name: 'On-time alarms', met: 'Allowed', risk: 'Denied: a reminder may be late' },
+    battery: { name: 'Battery saving', met: 'Lifted', risk: 'May block your reminders' },
+  },
+  fallback: { sms: 'Backup SMS', email: 'Backup e-mail', when: 'If this phone cannot ring' },
+  messages: 'Doctor’s messages',
+  messagesHidden: 'The text stays hidden',
+  discreet: 'Notifications and SMS never name the doctor, the reason or a drug.',
+  test: {
+    action: 'Test a reminder',
+    set: 'It will ring in {{seconds}} seconds',
+    hint: 'Close Nogoya for a full test.',
+    title: 'Test reminder',
+    body: 'This is how your reminders will show on this phone.',
+  },
+  battery: {
+    title: 'Let Nogoya ring',
+    why: 'To save battery, some phones silence apps that are closed. Menu names vary a little from one model to another.',
+    brand: 'Phone brand',
+    other: 'Other',
+    steps: {
+      system: 'Tap “Open Settings”, show all apps, choose Nogoya, then “Don’t optimise”.',
+      phoneMaster:
+        'In Phone Master, open “Toolbox”, then “Auto-start management”, and turn Nogoya on.',
+      tecno: 'In Settings, open “Battery Lab” and turn off power saving management for apps.',
+      infinix: 'In Settings, open “Power Marathon” and turn off “Power Boost”.',
+      pin: 'In the recent apps, put the padlock on Nogoya.',
+      autoStart: 'If your phone has an “Auto-start” setting, turn it on for Nogoya.',
+    },
+  },
+  setup: {
+    askTitle: 'Do not miss your appointment',
+    askReason:
+      'Nogoya tells you ahead of time, even with no network, and when the doctor is waiting.',
+    allow: 'Turn on reminders',
+    ready_one: 'Reminder set for 15 min before, even with no network.',
+    ready_other: 'Reminders set for 24 h and 15 min before, even with no network.',
+    denied: {
+      sms: 'Notifications are off. Your reminders will come by SMS.',
+      email: 'Notifications are off. Your reminders will come by e-mail.',
+      none: 'Notifications and backup reminders are off. You will get no reminder.',
+    },
+    tipTitle: 'So that the reminder rings on time',
+    tip: 'Battery saving can silence it, above all on Tecno, Infinix and itel.',
+  },
+  list: {
+    title: 'Reminders',
+    h24: '24 hours before',
+    min15: '15 minutes before',
+    shown: 'Shown',
+    sent: 'Sent',
+    past: 'Time passed',
+    planned: 'Scheduled',
+    sentBy: { sms: 'SMS sent', email: 'E-mail sent' },
+    plannedBy: { sms: 'By SMS', email: 'By e-mail', none: 'Off' },
+  },
+  calendar: {
+    add: 'Add to my calendar',
+    title: 'Nogoya appointment',
+    description: 'Open the Nogoya app a few minutes before, somewhere quiet.',
+  },
+};

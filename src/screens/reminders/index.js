@@ -1,1 +1,3 @@
-export default [];
+import NotificationsScreen from './NotificationsScreen';
+
+export default [{ name: 'Notifications', component: NotificationsScreen }];

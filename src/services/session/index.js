@@ -1,25 +1,16 @@
-import { SECOND } from '@nogoya/rules';
 import { queryClient } from '@api/queryClient';
 import { socket } from '@api/socket';
-import { disk } from '@device/disk';
-import { secrets } from '@device/secrets';
 import { loadPreferences } from '@store/preferences';
-import { forgetAccount, loadAccount, saveAccount, useSession } from '@store/session';
-import { openVault } from '@store/vault';
+import { forgetAccount, saveAccount, useSession } from '@store/session';
 import { forgetWaitingScreen } from '../navigator';
+import { openAccount, wakeAccount } from './account';
 import { ENGINES } from './engines';
 import { queueFarewell, sendFarewells } from './farewells';
 
-const INSTALL_MARK = 'installed';
-const SECRETS_PATIENCE_MS = 8 * SECOND;
-
 let stops = [];
 
-async function enter(account) {
-  const vault = await openVault(account.patientId);
-  await loadPreferences(vault);
-  useSession.setState({ account, vault });
-  for (const start of ENGINES) stops.push(await start(vault));
+async function startEngines() {
+  for (const start of ENGINES) stops.push(await start(useSession.getState().vault));
   socket.start();
   useSession.setState({ status: 'signedIn', wasCutOff: false });
 }
@@ -43,27 +34,13 @@ async function leave({ asked }) {
   useSession.setState({ status: 'signedOut', wasCutOff: !asked });
 }
 
-async function findAccount() {
-  // The iOS Keychain outlives an uninstall, and AsyncStorage does not.
-  if (!(await disk.get(INSTALL_MARK))) {
-    await secrets.clear();
-    await disk.set(INSTALL_MARK, 'yes');
-  }
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(reject, SECRETS_PATIENCE_MS, new Error('Encrypted storage is silent'));
-    loadAccount()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
-
 /** Opens the saved session, with no network. A store that cannot be read now is no sign-out. */
 export async function resumeSession() {
   if (useSession.getState().status === 'signedIn') return;
   try {
-    const account = await findAccount();
-    if (account) await enter(account);
+    if (await wakeAccount()) await startEngines();
     else useSession.setState({ status: 'signedOut' });
+    sendFarewells();
   } catch {
     useSession.setState({ status: 'unreadable' });
   }
@@ -71,7 +48,8 @@ export async function resumeSession() {
 
 export async function beginSession(account) {
   await saveAccount(account);
-  await enter(account);
+  await openAccount(account);
+  await startEngines();
 }
 
 /** Wipes the account from this phone at once, and tells the server when it can be reached. */

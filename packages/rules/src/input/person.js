@@ -21,6 +21,10 @@ const nameLength = badInput('name_length', {
   fr: 'Un nom compte 2 à 100 caractères.',
   en: 'A name has 2 to 100 characters.',
 });
+const sexMissing = badInput('sex_missing', {
+  fr: 'Choisissez une réponse.',
+  en: 'Choose an answer.',
+});
 const weightMalformed = badInput('weight_malformed', {
   fr: 'Entrez un poids entre 0,5 et 300 kg, par exemple 12,5.',
   en: 'Enter a weight between 0.5 and 300 kg, such as 12.5.',
@@ -34,6 +38,11 @@ export function readFullName(typed) {
   const length = countCharacters(name);
   if (length < NAME_LENGTH.min || length > NAME_LENGTH.max) throw nameLength();
   return name;
+}
+
+export function readSex(chosen) {
+  if (!SEXES.includes(chosen)) throw sexMissing();
+  return chosen;
 }
 
 /** Gives kilograms, or null when nothing was typed. */

@@ -1,0 +1,72 @@
+import { mdiBatteryAlertVariantOutline, mdiBellOffOutline, mdiBellRingOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, ListRow, Notice, RowGroup, Text } from '@components/ui';
+import { allowNotifications, useReadiness } from '@services/reminders/readiness';
+import { syncNotices } from '@services/reminders/sync';
+import { savePreferences, usePreferences } from '@store/preferences';
+import { useFallback } from './useFallback';
+
+function BatteryTip() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isFirstTime] = useState(() => !usePreferences.getState().hasSeenBatteryTip);
+  useEffect(() => void savePreferences({ hasSeenBatteryTip: true }), []);
+  if (!isFirstTime) return null;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={mdiBatteryAlertVariantOutline}
+        tone="waiting"
+        title={t('reminders.setup.tipTitle')}
+        detail={t('reminders.setup.tip')}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+    </RowGroup>
+  );
+}
+
+/** After a confirmation: asks for notifications with the reason, then says how reminders will come. */
+export default function ReminderSetup({ appointment }) {
+  const { t } = useTranslation();
+  const { notifications, alarms, battery } = useReadiness();
+  const hasAsked = usePreferences(preferences => preferences.hasAskedNotifications);
+  const fallback = useFallback();
+  const count = appointment.reminders?.length ?? 0;
+  // The socket may be down, and the alarms must be set before the app is closed.
+  useEffect(() => void syncNotices(), []);
+
+  if (!notifications && !hasAsked) {
+    return (
+      <Card>
+        <Text variant="strong">{t('reminders.setup.askTitle')}</Text>
+        <Text variant="small" color="soft">
+          {t('reminders.setup.askReason')}
+        </Text>
+        <Button
+          variant="tinted"
+          icon={mdiBellRingOutline}
+          label={t('reminders.setup.allow')}
+          onPress={allowNotifications}
+        />
+      </Card>
+    );
+  }
+  if (count === 0) return null;
+  if (!notifications)
+    return (
+      <Notice
+        tone="waiting"
+        icon={mdiBellOffOutline}
+        text={t(`reminders.setup.denied.${fallback}`)}
+      />
+    );
+  return (
+    <>
+      <Notice icon={mdiBellRingOutline} text={t('reminders.setup.ready', { count })} />
+      {!(alarms && battery) && <BatteryTip />}
+    </>
+  );
+}
