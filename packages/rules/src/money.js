@@ -1,3 +1,9 @@
+export const CURRENCY = 'XOF';
+export const PROVIDER_NAMES = { wave: 'Wave', orange_money: 'Orange Money' };
+
+/** Where a provider sends the payer afterwards, whatever the outcome. */
+export const CHECKOUT_RETURN_PATH = '/payments/return';
+
 /** The price of a consultation in whole francs, with or without a promo code. */
 export function priceOf(feeXof, promo) {
   const offered = !promo

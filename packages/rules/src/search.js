@@ -1,22 +1,37 @@
-import { cleanText, withoutAccents } from './input/text.js';
-import { findSpecialty } from './specialties.js';
+import { cleanText, withoutAccents, withoutSeparators } from './input/text.js';
+import { SPECIALTIES } from './specialties.js';
 
 const COURTESY_TITLES = ['dr', 'dre', 'docteur', 'docteure', 'doctor', 'pr'];
 
-const fold = text =>
-  withoutAccents(text)
+/** Drops case, accents, spaces and punctuation, which people type in every way. */
+export const searchKey = text =>
+  withoutSeparators(withoutAccents(cleanText(text)))
     .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/œ/g, 'oe')
+    .replace(/['’‘ʼ`´"«»“”.,;:!?()/]/g, '');
 
-/** The text that a doctor is found by. A search matches when it holds each of the search's terms. */
+const wordsFor = ({ fr, en, titles }) => [fr, en, ...titles];
+
+const BY_ANY_NAME = new Map(
+  SPECIALTIES.flatMap(known => wordsFor(known).map(word => [searchKey(word), known])),
+);
+
+/** The same key for each name of a specialty, in either language. */
+export const specialtyKey = name => searchKey(BY_ANY_NAME.get(searchKey(name))?.fr ?? name);
+
+/**
+ * The text that a doctor is found by. A search matches when it holds each of the search's terms.
+ * The doctors table filters by its second and fourth words.
+ */
 export function searchTextOf({ fullName, specialty, hospitalName, city }) {
-  const known = findSpecialty(specialty);
-  const otherWords = known ? [known.en, ...known.titles] : [];
-  return [fullName, specialty, hospitalName, city, ...otherWords].map(fold).join(' ');
+  const known = BY_ANY_NAME.get(searchKey(specialty));
+  return [fullName, specialtyKey(specialty), hospitalName, city, ...(known ? wordsFor(known) : [])]
+    .map(searchKey)
+    .join(' ');
 }
 
 export const readSearchTerms = typed =>
   cleanText(typed)
     .split(/[\s.,]+/)
-    .map(fold)
+    .map(searchKey)
     .filter(term => term && !COURTESY_TITLES.includes(term));

@@ -7,7 +7,13 @@ export const CHANGE_LEAD_MS = 2 * HOUR;
 export const JOIN_EARLY_MS = 5 * MINUTE;
 export const JOIN_LATE_MS = 30 * MINUTE;
 export const FOLLOW_UP_MS = 7 * DAY;
+export const REFUND_WORKING_DAYS = 5;
 const PROBLEM_REPORT_MS = 7 * DAY;
+
+const endOf = ({ startsAt, durationMin }) => toMs(startsAt) + durationMin * MINUTE;
+
+/** Whether two slots or appointments share some time. Back to back, they do not. */
+export const isOverlapping = (a, b) => toMs(a.startsAt) < endOf(b) && toMs(b.startsAt) < endOf(a);
 
 export const isHoldLapsed = ({ status, heldUntil }, now) =>
   status === 'pending_payment' && toMs(now) >= toMs(heldUntil);
@@ -55,4 +61,14 @@ export function canReportProblem(appointment, now) {
   if (!['completed', 'no_show'].includes(appointment.status)) return false;
   const endedAt = appointment.completedAt ?? joinClosesAt(appointment);
   return toMs(now) <= toMs(endedAt) + PROBLEM_REPORT_MS;
+}
+
+/** Counts Monday to Friday, and knows no public holidays. */
+export function refundDueAt({ requestedAt }) {
+  let dueAt = new Date(requestedAt);
+  for (let left = REFUND_WORKING_DAYS; left > 0;) {
+    dueAt = shift(dueAt, DAY);
+    if (![0, 6].includes(dueAt.getUTCDay())) left--;
+  }
+  return dueAt;
 }

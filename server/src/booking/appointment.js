@@ -5,6 +5,7 @@ import { PAYMENT, paymentsOf, REFUND, refundsOf } from '../payments/payment.js';
 import { notFound } from '../platform/refusals.js';
 import {
   arrayOf,
+  byId,
   day,
   instant,
   nullable,
@@ -74,6 +75,15 @@ export const APPOINTMENT_DETAIL = record({
   },
 });
 
+/** What the operations of a patient on one appointment have in common. */
+export const patientAction = name => ({
+  method: 'POST',
+  url: `/appointments/:id/${name}`,
+  access: ['patient'],
+  params: byId,
+  response: APPOINTMENT_DETAIL,
+});
+
 // Subqueries, since PostgreSQL takes longer to plan four joins than to run them.
 const DOCTOR = sql`(
   select json_build_object('id', id, 'fullName', full_name, 'specialty', specialty,
@@ -85,8 +95,9 @@ const PERSON_NAME = sql`case when dependant_id is null
   else (select full_name from dependants where id = appointments.dependant_id)
 end`.as('personName');
 
-export const selectOwnAppointments = ctx =>
-  ctx.own('appointments').selectAll().select([DOCTOR, PERSON_NAME]);
+export const NAMES = [DOCTOR, PERSON_NAME];
+
+export const selectOwnAppointments = ctx => ctx.own('appointments').selectAll().select(NAMES);
 
 export const lockAppointment = ({ db }, id) =>
   db

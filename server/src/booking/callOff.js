@@ -1,4 +1,5 @@
-import { wrongStatus } from '@nogoya/rules';
+import { MINUTE, UPCOMING_STATUSES, wrongStatus } from '@nogoya/rules';
+import { sweep } from './sweep.js';
 import { applyEvent } from './transition.js';
 
 const EVENTS = {
@@ -14,3 +15,20 @@ export function callOff(tx, appointment) {
   if (!EVENTS[status]) throw wrongStatus({ status });
   return applyEvent(tx, appointment, EVENTS[status]);
 }
+
+/** Runs at each deactivation, and as a job for a booking that was under way at that moment. */
+export const callOffInactiveDoctors = {
+  name: 'cancel the appointments of deactivated doctors',
+  everyMs: MINUTE,
+  run: ctx =>
+    sweep(
+      ctx,
+      all =>
+        all
+          .where('status', 'in', UPCOMING_STATUSES)
+          .where('doctorId', 'in', eb =>
+            eb.selectFrom('doctors').select('id').where('active', '=', false),
+          ),
+      callOff,
+    ),
+};

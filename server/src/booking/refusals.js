@@ -12,10 +12,6 @@ export const slotTooSoon = refusal(409, 'slot_too_soon', {
   fr: 'Un créneau se réserve au plus tard 10 minutes avant son début.',
   en: 'A slot can be chosen until 10 minutes before it starts.',
 });
-export const slotTooFar = refusal(409, 'slot_too_far', {
-  fr: 'Ce créneau n’est pas encore ouvert : le calendrier couvre 14 jours.',
-  en: 'This slot is not open yet: the calendar covers 14 days.',
-});
 export const slotOverlaps = refusal(409, 'slot_overlaps', {
   fr: 'Vous avez déjà un rendez-vous à cette heure.',
   en: 'You already have an appointment at that time.',

@@ -1,4 +1,4 @@
-import { calendarEndsAt, earliestBookableAt, MINUTE, shift } from '@nogoya/rules';
+import { calendarEndsAt, earliestBookableAt } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { flag, instant, nullable, oneOf, record, uuid } from '../platform/shapes.js';
 
@@ -19,13 +19,11 @@ export const isBookable = now => sql`not slots.withdrawn
   and slots.starts_at >= ${earliestBookableAt(now)} and slots.starts_at < ${calendarEndsAt(now)}
   and (slots.status = 'free' or slots.held_until <= ${now})`;
 
-/** True of the slots or appointments of `table` that share some time with this one. */
-export function overlaps(table, { startsAt, durationMin }) {
-  const start = sql.ref(`${table}.startsAt`);
-  return sql`${start} > ${shift(startsAt, -Math.max(...SLOT_DURATIONS) * MINUTE)}
-    and ${start} < ${shift(startsAt, durationMin * MINUTE)}
-    and ${start} + ${sql.ref(`${table}.durationMin`)} * interval '1 minute' > ${startsAt}`;
-}
+const endOf = table => sql.raw(`${table}.starts_at + ${table}.duration_min * interval '1 minute'`);
+
+/** True when the rows of two tables share some time. Back to back, they do not. */
+export const overlaps = (a, b) =>
+  sql`${sql.ref(`${a}.startsAt`)} < ${endOf(b)} and ${sql.ref(`${b}.startsAt`)} < ${endOf(a)}`;
 
 /** Updates the slot only while it is free, so that of all who race for it one gets a row back. */
 export const takeSlot = (db, id, { status, heldUntil = null }) =>

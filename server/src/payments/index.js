@@ -1,1 +1,13 @@
-export default { routes: [] };
+import doubtQueue from './doubtQueue.js';
+import exportDay from './exportDay.js';
+import pay from './pay.js';
+import payRefunds from './payRefunds.js';
+import pollPayments from './pollPayments.js';
+import receiveCallback from './receiveCallback.js';
+import refundQueue from './refundQueue.js';
+import returnPage from './returnPage.js';
+
+export default {
+  routes: [pay, receiveCallback, returnPage, ...refundQueue, ...doubtQueue, exportDay],
+  jobs: [pollPayments, payRefunds],
+};

@@ -1,9 +1,10 @@
 import { PROVIDERS } from '@nogoya/rules';
+import { notFound } from '../platform/refusals.js';
 import { flag, instant, nullable, oneOf, record, text, uuid, whole } from '../platform/shapes.js';
 
 export const DOUBTS = ['mismatch', 'unanswered'];
 
-export const PAYMENT = record({
+export const PAYMENT_FIELDS = {
   id: uuid,
   appointmentId: uuid,
   provider: oneOf(PROVIDERS),
@@ -12,9 +13,14 @@ export const PAYMENT = record({
   status: oneOf(['initiated', 'pending', 'succeeded', 'failed', 'refunded']),
   confirming: { ...flag, description: 'True of the one payment that confirmed the appointment' },
   doubt: nullable(oneOf(DOUBTS)),
-  checkoutUrl: { ...nullable(text), description: 'Given while this is the checkout to pay' },
   createdAt: instant,
   updatedAt: instant,
+};
+
+export const PAYMENT = record({
+  ...PAYMENT_FIELDS,
+  unwanted: { ...flag, description: 'The hold has ended, or its provider or price has changed' },
+  checkoutUrl: { ...nullable(text), description: 'Given while this is the checkout to pay' },
 });
 
 export const REFUND = record({
@@ -31,6 +37,21 @@ export const REFUND = record({
 
 export const isAwaited = payment =>
   payment.status === 'pending' && !payment.unwanted && payment.nextPollAt !== null;
+
+export const findPayment = ({ db }, id) =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound());
+
+export const savePayment = ({ db, now }, id, changes) =>
+  db
+    .updateTable('payments')
+    .set({ ...changes, updatedAt: now })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 
 /** Oldest first. */
 export async function paymentsOf({ db }, appointmentId) {

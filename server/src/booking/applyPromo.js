@@ -1,0 +1,69 @@
+import { HOUR, priceOf, readPromoCode } from '@nogoya/rules';
+import { checkQuietly } from '../payments/checkPayment.js';
+import { giveUpCheckouts } from '../payments/checkouts.js';
+import { limit } from '../platform/limits.js';
+import { fields, text } from '../platform/shapes.js';
+import { describeAppointment, patientAction } from './appointment.js';
+import { checkStillHeld } from './holds.js';
+import { checkPromo, releaseReplacedPromos } from './promoUses.js';
+import { promoPaused, promoUnknown } from './refusals.js';
+
+const unknownCodes = limit({
+  name: 'unknown promo codes',
+  max: 10,
+  windowMs: HOUR,
+  pauseMs: HOUR,
+  refuse: promoPaused,
+});
+
+/** Prices a locked hold with `promo`, or with none. */
+export const setPromo = ({ db }, { id, priceXof }, promo) =>
+  db
+    .updateTable('appointments')
+    .set({ promoCodeId: promo?.id ?? null, ...priceOf(priceXof, promo) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+async function findPromo(tx, code) {
+  await unknownCodes.check(tx, tx.caller.id);
+  const promo = await tx.db
+    .selectFrom('promoCodes')
+    .selectAll()
+    .where('code', '=', code)
+    .executeTakeFirst();
+  if (!promo) await unknownCodes.spend(tx, tx.caller.id);
+  return promo;
+}
+
+async function changePromo(ctx, id, code) {
+  // An unknown code is refused after the commit, so that it counts towards the pause.
+  const { isUnknown, givenUp = [] } = await ctx.transaction(async tx => {
+    const hold = await tx.findOwn('appointments', id, { lock: true });
+    checkStillHeld(hold, tx.now);
+    const promo = code && (await findPromo(tx, code));
+    if (code && !promo) return { isUnknown: true };
+    if (promo) await checkPromo(tx, promo, hold);
+    if ((promo?.id ?? null) === hold.promoCodeId) return {};
+
+    await releaseReplacedPromos(tx, await setPromo(tx, hold, promo));
+    return { givenUp: await giveUpCheckouts(tx, id) };
+  });
+  if (isUnknown) throw promoUnknown();
+  await checkQuietly(ctx, givenUp);
+  return describeAppointment(ctx, id);
+}
+
+export const applyPromo = {
+  ...patientAction('promo'),
+  summary: 'Applies a promo code to a hold, in place of any other',
+  body: fields({ code: text }),
+  handle: (ctx, { params, body }) => changePromo(ctx, params.id, readPromoCode(body.code)),
+};
+
+export const removePromo = {
+  ...patientAction('promo'),
+  method: 'DELETE',
+  summary: 'Takes the promo code off a hold',
+  handle: (ctx, { params }) => changePromo(ctx, params.id, null),
+};

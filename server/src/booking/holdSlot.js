@@ -1,0 +1,82 @@
+import { HOLD_MS, HOUR, MODES, readReason, shift } from '@nogoya/rules';
+import { sql } from 'kysely';
+import { lockOwnProfile } from '../accounts/patient.js';
+import { isDuplicate } from '../directory/input.js';
+import { refreshNextSlots, takeSlot } from '../directory/slots.js';
+import { fields, nullable, oneOf, text, uuid } from '../platform/shapes.js';
+import { APPOINTMENT_DETAIL, describeAppointment, NAMES } from './appointment.js';
+import { expireLapsedHolds, lockHoldOf, releaseHold } from './holds.js';
+import { findOffer, refusalOf } from './offer.js';
+import { modeNotOffered, slotTaken, tooManyHolds } from './refusals.js';
+import { announceChange } from './transition.js';
+
+const UNPAID_HOLDS_PER_HOUR = 10;
+
+const recentUnpaid = ({ caller, now }) => sql`, array(
+  select status from appointments where patient_id = ${caller.id} and confirmed_at is null
+    and starts_at > ${shift(now, -HOUR)} and created_at > ${shift(now, -HOUR)}
+) as recent_unpaid`;
+
+/** Takes the slot and writes the hold in one statement. Gives nothing when the slot is not free. */
+async function writeHold(ctx, offer, { mode, reason = null }) {
+  const { db, caller, now } = ctx;
+  const refusal = refusalOf(offer, now);
+  if (refusal) throw refusal;
+  if (offer.recentUnpaid.length >= UNPAID_HOLDS_PER_HOUR) throw tooManyHolds();
+
+  const taking = takeSlot(db, offer.id, { status: 'held', heldUntil: shift(now, HOLD_MS) }).where(
+    sql`exists(select from patients where id = ${caller.id} and full_name is not null for share)`,
+  );
+  const { rows } = await sql`with slot as (${taking})
+    insert into appointments (patient_id, doctor_id, slot_id, starts_at, duration_min, held_until,
+      mode, reason, status, price_xof, total_xof, created_at)
+    select ${caller.id}, doctor_id, id, starts_at, duration_min, held_until,
+      ${mode}, ${reason}, 'pending_payment', ${offer.feeXof}, ${offer.feeXof}, ${now} from slot
+    returning *, ${sql.join(NAMES)}`.execute(db);
+  if (rows.length === 0) return undefined;
+
+  if (offer.startsAt <= offer.nextSlotAt) await refreshNextSlots(ctx, [offer.doctorId]);
+  announceChange(ctx, rows[0]);
+  return rows[0];
+}
+
+/** With the account locked: a repeat gives the same hold, and another slot replaces the old one. */
+async function holdInTurn(tx, offer, choice) {
+  await lockOwnProfile(tx);
+  const before = await lockHoldOf(tx, tx.caller.id);
+  if (before?.slotId === offer.id) {
+    await tx.db.updateTable('appointments').set(choice).where('id', '=', before.id).execute();
+    return before;
+  }
+  if (before) await releaseHold(tx, before);
+  const hold = await writeHold(tx, offer, choice);
+  if (!hold) throw slotTaken();
+  return hold;
+}
+
+export default {
+  method: 'POST',
+  url: '/appointments',
+  summary: 'Holds a slot for 10 minutes, in place of any other hold of the account',
+  access: ['patient'],
+  body: fields({ slotId: uuid, mode: oneOf(MODES) }, { reason: nullable(text) }),
+  response: APPOINTMENT_DETAIL,
+
+  async handle(ctx, { body: { slotId, mode, reason } }) {
+    const choice = { mode, reason: typeof reason === 'string' ? readReason(reason) : undefined };
+    const offer = await findOffer(ctx, { slotId, patientId: ctx.caller.id }, recentUnpaid(ctx));
+    if (!offer.modes.includes(mode)) throw modeNotOffered();
+
+    // Nearly every hold has nothing to undo first, and so needs no transaction.
+    if (offer.status === 'free' && !offer.recentUnpaid.includes('pending_payment')) {
+      const hold = await writeHold(ctx, offer, choice).catch(error => {
+        if (!isDuplicate(error)) throw error;
+      });
+      if (hold) return { ...hold, promoCode: null, payments: [], refunds: [], reminders: [] };
+    }
+
+    await expireLapsedHolds(ctx, { slotId });
+    const { id } = await ctx.transaction(tx => holdInTurn(tx, offer, choice));
+    return describeAppointment(ctx, id);
+  },
+};

@@ -1,0 +1,90 @@
+import { MODES, proseReader, searchTextOf } from '@nogoya/rules';
+import {
+  arrayOf,
+  flag,
+  instant,
+  nullable,
+  oneOf,
+  record,
+  text,
+  uuid,
+  whole,
+} from '../platform/shapes.js';
+import { lineReader, readFields, whenDuplicate } from './input.js';
+import { hospitalUnknown, licenceTaken } from './refusals.js';
+
+export const DOCTOR_FIELDS = {
+  hospitalId: uuid,
+  fullName: text,
+  specialty: text,
+  licenceNo: text,
+  languages: arrayOf(text, { maxItems: 20 }),
+  modes: arrayOf(oneOf(MODES), { minItems: 1, uniqueItems: true }),
+  feeXof: whole,
+};
+export const OPTIONAL_DOCTOR_FIELDS = { bio: text, active: flag };
+
+export const DOCTOR = record({
+  id: uuid,
+  ...DOCTOR_FIELDS,
+  ...OPTIONAL_DOCTOR_FIELDS,
+  hospitalName: text,
+  city: text,
+  nextSlotAt: nullable(instant),
+});
+
+const readName = lineReader('fullName');
+const readBio = proseReader({ name: 'bio', label: { fr: 'La bio', en: 'The bio' }, max: 2000 });
+
+const READERS = {
+  // The app puts the title back, so a stored one would show twice.
+  fullName: typed => readName(typed).replace(/^(dre?|docteure?|doctor)(\. ?| )(?=.)/i, ''),
+  specialty: lineReader('specialty'),
+  licenceNo: lineReader('licenceNo'),
+  languages: languages => languages.map(lineReader('languages')),
+  bio: typed => readBio(typed) ?? '',
+};
+
+export const selectDoctors = ({ db }) =>
+  db
+    .selectFrom('doctors')
+    .innerJoin('hospitals', 'hospitals.id', 'doctors.hospitalId')
+    .select(['doctors.id', ...Object.keys({ ...DOCTOR_FIELDS, ...OPTIONAL_DOCTOR_FIELDS })])
+    .select(['nextSlotAt', 'name as hospitalName', 'city']);
+
+/** Patients are offered the active doctors of accredited hospitals. */
+export const isListed = eb => eb.and([eb.ref('active'), eb.ref('accredited')]);
+
+async function toRows({ db }, doctors) {
+  const hospitals = await db
+    .selectFrom('hospitals')
+    .select(['id', 'name as hospitalName', 'city'])
+    .where('id', 'in', [...new Set(doctors.map(doctor => doctor.hospitalId))])
+    .execute();
+  return doctors.map(given => {
+    const hospital = hospitals.find(({ id }) => id === given.hospitalId.toLowerCase());
+    if (!hospital) throw hospitalUnknown();
+    const doctor = readFields(READERS, given);
+    return { ...doctor, searchText: searchTextOf({ ...doctor, ...hospital }) };
+  });
+}
+
+/** Adds any number of doctors in one statement, and gives their rows. */
+export const addDoctors = async (ctx, doctors) =>
+  ctx.db
+    .insertInto('doctors')
+    .values(await toRows(ctx, doctors))
+    .returningAll()
+    .execute()
+    .catch(whenDuplicate(licenceTaken));
+
+/** Saves `changes` to a doctor's row, and with them the text that the search finds it by. */
+export async function updateDoctor(ctx, { id, hospitalId, fullName, specialty }, changes) {
+  const [row] = await toRows(ctx, [{ hospitalId, fullName, specialty, ...changes }]);
+  await ctx.db
+    .updateTable('doctors')
+    .set(row)
+    .where('id', '=', id)
+    .execute()
+    .catch(whenDuplicate(licenceTaken));
+}

@@ -1,0 +1,77 @@
+import { revokeCredential } from '../accounts/credentials.js';
+import { callOffInactiveDoctors } from '../booking/callOff.js';
+import { fetchPage } from '../platform/paging.js';
+import { notFound } from '../platform/refusals.js';
+import { byId, fields, listOf, pageQuery, uuid } from '../platform/shapes.js';
+import {
+  addDoctors,
+  DOCTOR,
+  DOCTOR_FIELDS,
+  OPTIONAL_DOCTOR_FIELDS,
+  selectDoctors,
+  updateDoctor,
+} from './doctor.js';
+
+const selectDoctor = (ctx, id) => selectDoctors(ctx).where('doctors.id', '=', id);
+
+async function revokeCredentialsOf(tx, doctorId) {
+  const credentials = await tx.db
+    .selectFrom('credentials')
+    .select('id')
+    .where('doctorId', '=', doctorId)
+    .where('revokedAt', 'is', null)
+    .execute();
+  for (const { id } of credentials) await revokeCredential(tx, id);
+}
+
+const list = {
+  method: 'GET',
+  url: '/staff/doctors',
+  summary: 'Lists every doctor, listed for patients or not',
+  access: ['staff'],
+  query: pageQuery({ hospitalId: uuid }),
+  response: listOf(DOCTOR),
+  handle: (ctx, { query: { cursor, ...filters } }) =>
+    fetchPage(
+      selectDoctors(ctx).where(eb => eb.and(filters)),
+      { by: ['fullName', 'doctors.id'], direction: 'asc', cursor },
+    ),
+};
+
+const add = {
+  method: 'POST',
+  url: '/staff/doctors',
+  summary: 'Adds a doctor',
+  access: ['staff'],
+  body: fields(DOCTOR_FIELDS, OPTIONAL_DOCTOR_FIELDS),
+  response: DOCTOR,
+  async handle(ctx, { body }) {
+    const [{ id }] = await addDoctors(ctx, [body]);
+    return selectDoctor(ctx, id).executeTakeFirstOrThrow();
+  },
+};
+
+const change = {
+  method: 'PATCH',
+  url: '/staff/doctors/:id',
+  summary: 'Changes a doctor',
+  description:
+    'Deactivating revokes their credentials and cancels their appointments with refunds.',
+  access: ['staff'],
+  params: byId,
+  body: fields({}, { ...DOCTOR_FIELDS, ...OPTIONAL_DOCTOR_FIELDS }),
+  response: DOCTOR,
+  async handle(ctx, { params: { id }, body }) {
+    await ctx.transaction(async tx => {
+      const doctor = await selectDoctor(tx, id)
+        .forNoKeyUpdate('doctors')
+        .executeTakeFirstOrThrow(() => notFound());
+      await updateDoctor(tx, doctor, body);
+      if (body.active === false) await revokeCredentialsOf(tx, id);
+    });
+    if (body.active === false) await callOffInactiveDoctors.run(ctx);
+    return selectDoctor(ctx, id).executeTakeFirstOrThrow();
+  },
+};
+
+export default [list, add, change];

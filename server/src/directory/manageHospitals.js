@@ -1,0 +1,73 @@
+import { fetchPage } from '../platform/paging.js';
+import { notFound } from '../platform/refusals.js';
+import { byId, fields, flag, listOf, pageQuery, record, text, uuid } from '../platform/shapes.js';
+import { updateDoctor } from './doctor.js';
+import { lineReader, readFields } from './input.js';
+
+const FIELDS = { name: text, city: text, region: text, accredited: flag };
+const HOSPITAL = record({ id: uuid, ...FIELDS });
+const READERS = {
+  name: lineReader('name'),
+  city: lineReader('city'),
+  region: lineReader('region'),
+};
+
+const list = {
+  method: 'GET',
+  url: '/staff/hospitals',
+  summary: 'Lists the hospitals',
+  access: ['staff'],
+  query: pageQuery(),
+  response: listOf(HOSPITAL),
+  handle: ({ db }, { query: { cursor } }) =>
+    fetchPage(db.selectFrom('hospitals').selectAll(), {
+      by: ['name', 'id'],
+      direction: 'asc',
+      cursor,
+    }),
+};
+
+const add = {
+  method: 'POST',
+  url: '/staff/hospitals',
+  summary: 'Adds a hospital',
+  access: ['staff'],
+  body: fields(FIELDS),
+  response: HOSPITAL,
+  handle: ({ db }, { body }) =>
+    db
+      .insertInto('hospitals')
+      .values(readFields(READERS, body))
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+};
+
+const change = {
+  method: 'PATCH',
+  url: '/staff/hospitals/:id',
+  summary: 'Changes a hospital. Without accreditation its doctors take no new booking',
+  access: ['staff'],
+  params: byId,
+  body: fields({}, FIELDS),
+  response: HOSPITAL,
+  handle: (ctx, { params: { id }, body }) =>
+    ctx.transaction(async tx => {
+      const hospital = await tx.db
+        .updateTable('hospitals')
+        .set({ id, ...readFields(READERS, body) })
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirstOrThrow(() => notFound());
+      const doctors = await tx.db
+        .selectFrom('doctors')
+        .selectAll()
+        .where('hospitalId', '=', id)
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .execute();
+      for (const doctor of doctors) await updateDoctor(tx, doctor);
+      return hospital;
+    }),
+};
+
+export default [list, add, change];

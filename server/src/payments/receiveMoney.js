@@ -1,0 +1,66 @@
+import { lockHoldOf } from '../booking/holds.js';
+import { findOffer, refusalOf } from '../booking/offer.js';
+import { applyEvent, notifyPatient } from '../booking/transition.js';
+import { takeSlot } from '../directory/slots.js';
+import { paymentsOf, savePayment } from './payment.js';
+import { requestRefund } from './refunds.js';
+
+/** Takes an expired hold's slot back, if the patient can still be thought to want it. */
+async function regainSlot(tx, { slotId, patientId, createdAt }) {
+  if (refusalOf(await findOffer(tx, { slotId, patientId }), tx.now)) return false;
+  const isStillWaiting = await tx.db
+    .selectFrom('patients')
+    .select('id')
+    .where('id', '=', patientId)
+    .where('deletedAt', 'is', null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('appointments')
+            .select('id')
+            .where('patientId', '=', patientId)
+            .where('confirmedAt', '>', createdAt),
+        ),
+      ),
+    )
+    .executeTakeFirst();
+  if (!isStillWaiting) return false;
+
+  const newer = await lockHoldOf(tx, patientId);
+  if (newer?.slotId === slotId) await applyEvent(tx, newer, 'released', { statusBy: 'server' });
+  return Boolean(await takeSlot(tx.db, slotId, { status: 'booked' }).executeTakeFirst());
+}
+
+const isPersonRemoved = async ({ db }, { dependantId }) =>
+  dependantId &&
+  db
+    .selectFrom('dependants')
+    .select('id')
+    .where('id', '=', dependantId)
+    .where('deletedAt', 'is not', null)
+    .executeTakeFirst();
+
+async function outcomeOf(tx, appointment, payment) {
+  const others = (await paymentsOf(tx, appointment.id)).filter(({ id }) => id !== payment.id);
+  if (others.some(other => other.receivedAt && !other.doubt)) return 'paid_twice';
+  if (appointment.status === 'pending_payment') return 'paid';
+  if (appointment.status !== 'expired' || (await isPersonRemoved(tx, appointment)))
+    return 'paid_when_closed';
+  return (await regainSlot(tx, appointment)) ? 'paid_late' : 'paid_too_late';
+}
+
+/** Verified money either confirms its locked appointment, at its own price, or goes back whole. */
+export async function receiveMoney(tx, appointment, payment) {
+  const outcome = await outcomeOf(tx, appointment, payment);
+  if (outcome !== 'paid' && outcome !== 'paid_late') {
+    await requestRefund(tx, payment, outcome);
+    return notifyPatient(tx, appointment, outcome);
+  }
+  await savePayment(tx, payment.id, { confirming: true });
+  return applyEvent(tx, appointment, outcome, {
+    statusBy: 'provider',
+    promoCodeId: payment.promoCodeId,
+    totalXof: payment.amountXof,
+    discountXof: appointment.priceXof - payment.amountXof,
+  });
+}
