@@ -1,1 +1,13 @@
-export default { routes: [] };
+import enter from './enter.js';
+import join from './join.js';
+import leave, { leaveOnClose } from './leave.js';
+import rollCall, { answerRollCalls } from './rollCall.js';
+import signal from './signal.js';
+
+export default {
+  routes: [join],
+  frames: [enter, signal, leave],
+  jobs: [rollCall],
+  onSocketClose: leaveOnClose,
+  plugin: answerRollCalls,
+};

@@ -1,0 +1,17 @@
+import { joinOpensAt, joinState } from '@nogoya/rules';
+import { callClosed, callNotOpen, notVideo } from './refusals.js';
+
+/** Refuses outside the join window. Inside it, notes that the patient came. */
+export async function admit({ db, now, caller }, appointment) {
+  const state = joinState(appointment, now);
+  if (state === 'none') throw notVideo();
+  if (state === 'early') throw callNotOpen({ opensAt: joinOpensAt(appointment) });
+  if (state === 'closed') throw callClosed();
+
+  if (caller.role !== 'patient' || appointment.joinAttemptedAt) return;
+  await db
+    .updateTable('appointments')
+    .set({ joinAttemptedAt: now })
+    .where('id', '=', appointment.id)
+    .execute();
+}

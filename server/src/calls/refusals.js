@@ -1,0 +1,21 @@
+import { refusal } from '@nogoya/rules';
+
+const timeOf = instant => instant.toISOString().slice(11, 16);
+const dateOf = instant => instant.toISOString().slice(5, 10).split('-').reverse().join('/');
+
+export const notVideo = refusal(409, 'not_video', {
+  fr: 'Cette consultation a lieu par chat, sans appel vidéo.',
+  en: 'This consultation is by chat and has no video call.',
+});
+export const callNotOpen = refusal(409, 'call_not_open', {
+  fr: ({ opensAt }) => `L’appel ouvre le ${dateOf(opensAt)} à ${timeOf(opensAt)}, heure d’Abidjan.`,
+  en: ({ opensAt }) => `The call opens on ${dateOf(opensAt)} at ${timeOf(opensAt)}, Abidjan time.`,
+});
+export const callClosed = refusal(409, 'call_closed', {
+  fr: 'L’appel de ce rendez-vous est fermé.',
+  en: 'The call for this appointment is closed.',
+});
+export const notInCall = refusal(409, 'not_in_call', {
+  fr: 'Cet appareil n’est pas dans l’appel.',
+  en: 'This device is not in the call.',
+});

@@ -1,0 +1,45 @@
+import { socketChannel } from '../platform/channels.js';
+import { fields, flag, nullable, oneOf, text, uuid, whole } from '../platform/shapes.js';
+import { notInCall } from './refusals.js';
+import { PEER_ID, seatsOf } from './seats.js';
+
+const upTo = maxLength => ({ ...text, maxLength });
+
+const DESCRIPTION = fields({ type: oneOf(['offer', 'answer']), sdp: upTo(64_000) });
+const CANDIDATE = fields(
+  { candidate: upTo(1000) },
+  {
+    sdpMid: nullable(upTo(64)),
+    sdpMLineIndex: nullable(whole),
+    usernameFragment: nullable(upTo(256)),
+  },
+);
+const STATE = fields(
+  {},
+  { muted: flag, interrupted: flag, camera: oneOf(['on', 'off', 'away', 'weak_link']) },
+);
+
+/** Passes a frame to the other seat. Nothing of it is stored or logged. */
+export default {
+  type: 'call.signal',
+  access: ['patient', 'doctor'],
+  shape: fields(
+    { appointmentId: uuid },
+    { to: PEER_ID, description: DESCRIPTION, candidate: nullable(CANDIDATE), state: STATE },
+  ),
+
+  async handle(ctx, { appointmentId, to, description, candidate, state }) {
+    const { mine, theirs } = await seatsOf(ctx, appointmentId, ctx.caller.role);
+    if (mine?.socketId !== ctx.socket.id) throw notInCall();
+    if (!theirs || (to && to !== theirs.peerId)) return;
+
+    ctx.publish(socketChannel(theirs.socketId), {
+      type: 'call.signal',
+      appointmentId,
+      from: mine.peerId,
+      description,
+      candidate,
+      state,
+    });
+  },
+};

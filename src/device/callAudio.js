@@ -1,0 +1,42 @@
+import { DeviceEventEmitter, NativeEventEmitter, NativeModules, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+
+const FOCUS_LOSSES = ['AUDIOFOCUS_LOSS', 'AUDIOFOCUS_LOSS_TRANSIENT'];
+
+function listen(event, listener) {
+  // On iOS a module sends its events only once it has been told of a listener.
+  const events =
+    Platform.OS === 'ios'
+      ? new NativeEventEmitter(NativeModules.InCallManager)
+      : DeviceEventEmitter;
+  const subscription = events.addListener(event, listener);
+  return () => subscription.remove();
+}
+
+/** Keeps the screen awake and plays through a headset, or else the loudspeaker. Gives its undoing. */
+export function enterCallMode() {
+  InCallManager.start({ media: 'video' });
+  return () => {
+    InCallManager.abandonAudioFocus();
+    InCallManager.stop();
+  };
+}
+
+/** True for the loudspeaker, false for the earpiece, null for the phone's own choice. */
+export const forceSpeaker = isOn => InCallManager.setForceSpeakerphoneOn(isOn);
+
+/** Tells whether a headset is connected. Gives the function that stops. */
+export const watchHeadset = listener =>
+  Platform.OS === 'ios'
+    ? listen('WiredHeadset', ({ isPlugged }) => listener(isPlugged))
+    : listen('onAudioDeviceChanged', ({ availableAudioDeviceList }) =>
+        listener(/WIRED_HEADSET|BLUETOOTH/.test(availableAudioDeviceList)),
+      );
+
+/** Android: tells whether a phone call or another app has taken the sound. */
+export const watchFocusLoss = listener =>
+  listen('onAudioFocusChange', ({ eventText }) => listener(FOCUS_LOSSES.includes(eventText)));
+
+/** Android: asks for the sound back, which is refused during a phone call. */
+export const regainFocus = async () =>
+  (await InCallManager.requestAudioFocus()) === 'AUDIOFOCUS_REQUEST_GRANTED';

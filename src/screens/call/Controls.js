@@ -1,0 +1,127 @@
+import {
+  mdiCameraFlipOutline,
+  mdiMessageText,
+  mdiMicrophone,
+  mdiMicrophoneOff,
+  mdiPhoneHangup,
+  mdiVideo,
+  mdiVideoOff,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUnreadCount } from '@api/threads';
+import { Count, Icon, Text, Touchable } from '@components/ui';
+import { requestPermission } from '@device/permissions';
+import { openAppSettings } from '@device/system';
+import { makeChoice } from '@services/call';
+import { cameraStateOf } from '@services/call/engine/capture';
+import { showToast } from '@services/toast';
+import { COLORS, CORNERS, GAPS, SIZES, TONES } from '@theme';
+import { useCallState } from './useCallState';
+
+const OFF = { ink: 'stage', ground: COLORS.card };
+const DANGER = { ink: 'inverse', ground: COLORS.danger };
+
+function Control({ icon, label, look = TONES.onDark, count = 0, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      label={count > 0 ? t('common.tabs.unread', { label, count }) : label}
+      style={[styles.control, props.disabled && styles.disabled]}
+      {...props}
+    >
+      <View style={[styles.disc, { backgroundColor: look.ground }]}>
+        <Icon path={icon} size={24} color={look.ink} />
+        {count > 0 && <Count count={count} style={styles.count} />}
+      </View>
+      <Text variant="tab" color="inverse" maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const Switch = ({ isOn, icons: [on, off], ...props }) => (
+  <Control
+    role="switch"
+    aria-checked={isOn}
+    icon={isOn ? on : off}
+    look={isOn ? undefined : OFF}
+    {...props}
+  />
+);
+
+export default function Controls({ call, onHangUp }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { appointmentId } = call;
+  const { choices } = useCallState(call, 'choices');
+  const unread = useUnreadCount();
+  const camera = cameraStateOf(choices);
+
+  async function toggleCamera() {
+    if (camera !== 'off') return makeChoice(call, { cameraOff: true });
+    if (!(await requestPermission('camera'))) {
+      const settings = { detail: t('common.openSettings'), onPress: openAppSettings };
+      return showToast(t('call.permission.without.camera'), { tone: 'waiting', ...settings });
+    }
+    makeChoice(call, { cameraOff: false, soundOnly: false, hasCamera: true });
+    if (choices.hasCamera) return;
+    // The call was set up with no camera, and has to be set up again with one.
+    call.hangUp();
+    call.join();
+  }
+
+  const flip = () =>
+    call.flip().catch(() => showToast(t('call.control.cannotFlip'), { tone: 'waiting' }));
+
+  return (
+    <View style={styles.controls}>
+      <Switch
+        label={t('call.control.microphone')}
+        icons={[mdiMicrophone, mdiMicrophoneOff]}
+        isOn={!choices.muted}
+        onPress={() => makeChoice(call, { muted: !choices.muted })}
+      />
+      <Switch
+        label={t('call.device.camera')}
+        icons={[mdiVideo, mdiVideoOff]}
+        isOn={camera !== 'off'}
+        onPress={toggleCamera}
+      />
+      <Control
+        label={t('call.control.flip')}
+        icon={mdiCameraFlipOutline}
+        disabled={camera !== 'on'}
+        onPress={flip}
+      />
+      <Control
+        label={t('common.mode.chat')}
+        icon={mdiMessageText}
+        count={unread}
+        onPress={() => navigation.push('Thread', { appointmentId })}
+      />
+      <Control
+        label={t('call.control.hangUp')}
+        icon={mdiPhoneHangup}
+        look={DANGER}
+        onPress={onHangUp}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row' },
+  control: { flex: 1, alignItems: 'center', gap: GAPS.xs },
+  disabled: { opacity: 0.45 },
+  disc: {
+    width: SIZES.control,
+    height: SIZES.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNERS.pill,
+  },
+  count: { position: 'absolute', top: -2, right: -2 },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Avatar, Stack, Text } from '@components/ui';
+import { useLargeText } from '@hooks/useLargeText';
+import { COLORS, CORNERS, GAPS } from '@theme';
+import { SELF_VIEW } from './SelfView';
+
+/** What takes the place of the doctor's picture: the `reason`, and in `children` what to do. */
+export default function StageMessage({ reason, doctor, children }) {
+  const { t } = useTranslation();
+  const isLarge = useLargeText();
+  return (
+    <ScrollView style={styles.belowSelfView} contentContainerStyle={styles.content}>
+      <Stack center gap="sm" aria-live="polite" style={styles.message}>
+        {!isLarge && (
+          <View style={[styles.halo, styles.outerHalo]}>
+            <View style={styles.halo}>
+              <Avatar name={doctor.fullName} size={104} />
+            </View>
+          </View>
+        )}
+        <Text variant="heading" color="inverse" center role="heading">
+          {t(`call.stage.${reason}.title`)}
+        </Text>
+        <Text variant="small" color="stageSoft" center>
+          {t(`call.stage.${reason}.hint`)}
+        </Text>
+      </Stack>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  belowSelfView: { marginTop: SELF_VIEW.height + GAPS.sm },
+  content: { flexGrow: 1, gap: GAPS.md },
+  message: { flexGrow: 1 },
+  halo: { padding: GAPS.md, borderRadius: CORNERS.pill, backgroundColor: COLORS.glass },
+  outerHalo: { marginBottom: GAPS.sm },
+});

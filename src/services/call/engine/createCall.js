@@ -1,0 +1,220 @@
+import { SECOND, UPCOMING_STATUSES } from '@nogoya/rules';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { applyChoices, cameraStateOf, openCapture, pictureFrom } from './capture';
+import { openLink } from './link';
+import { isTrying, phaseAfter } from './phases';
+import { sayGoodbye, takeSeat } from './room';
+import { FIRST_CHOICES, FIRST_STATE, NO_LINK } from './state';
+
+const GIVE_UP_MS = 30 * SECOND;
+const START_OVER_MS = SECOND;
+
+/**
+ * One person's side of an appointment's call. `rtc` is the platform's WebRTC, `socket` a
+ * signed-in socket, and `requestJoin` gives the server's `{ iceServers }`.
+ */
+export function createCall({ appointmentId, role, rtc, socket, requestJoin, choices }) {
+  const store = createStore(() => ({ ...FIRST_STATE, choices: { ...FIRST_CHOICES, ...choices } }));
+  const { getState: get, setState: set } = store;
+  let attempt = null;
+  let seat = null;
+  let link = null;
+  let farId = null;
+  let toldState = null;
+  let giveUpTimer;
+  let startOverTimer;
+
+  function raise(event, changes) {
+    const before = get().phase;
+    const phase = phaseAfter(before, event);
+    if (!phase) return false;
+    if (phase !== before) clearTimeout(giveUpTimer);
+    if (phase !== before && isTrying(phase)) giveUpTimer = setTimeout(giveUp, GIVE_UP_MS);
+    set({ phase, ...changes });
+    return true;
+  }
+
+  function tellState() {
+    const { choices: chosen, isVideoHeld } = get();
+    const camera = cameraStateOf(chosen);
+    const state = {
+      muted: chosen.muted || chosen.interrupted,
+      interrupted: chosen.interrupted,
+      camera: camera === 'on' && isVideoHeld ? 'weak_link' : camera,
+    };
+    if (link && !shallow(state, toldState) && seat.signal({ to: farId, state })) toldState = state;
+  }
+
+  function closeLink() {
+    clearTimeout(startOverTimer);
+    link?.close();
+    link = farId = toldState = null;
+    set(NO_LINK);
+  }
+
+  function startOver() {
+    closeLink();
+    seat.startOver();
+  }
+
+  function connectTo({ peerId, adapts }) {
+    closeLink();
+    raise('peerCame');
+    farId = peerId;
+    let counted = { bytes: 0, at: performance.now() };
+
+    function report({ isUp, bytes, ...figures }) {
+      const at = performance.now();
+      set(state => ({
+        ...figures,
+        bytes: state.bytes + Math.max(0, bytes - counted.bytes),
+        talkedMs: state.talkedMs + (state.phase === 'live' ? at - counted.at : 0),
+      }));
+      counted = { bytes, at };
+      raise(isUp ? 'heard' : 'silence');
+      tellState();
+    }
+
+    link = openLink({
+      rtc,
+      adapts,
+      iceServers: attempt.iceServers,
+      stream: get().stream,
+      leads: role === 'patient',
+      getChoices: () => get().choices,
+      isFilming: () => cameraStateOf(get().choices) === 'on',
+      signalling: {
+        send: fields => seat.signal({ to: peerId, ...fields }),
+        socketAgeMs: seat.socketAgeMs,
+        reconnect: socket.reconnect,
+      },
+      on: {
+        report,
+        track({ track, streams }) {
+          if (track.kind === 'audio') set({ farAudio: track });
+          else set({ farStream: streams[0] ?? rtc.streamOf(track) });
+          choose();
+        },
+        broken() {
+          closeLink();
+          raise('silence');
+          startOverTimer = setTimeout(startOver, START_OVER_MS);
+        },
+      },
+    });
+  }
+
+  function onPresence(frame) {
+    const { event, peerId } = frame;
+    set({ presence: event });
+    if (peerId) {
+      if (peerId !== farId) connectTo(frame);
+      else if (event === 'entered') link.repeat();
+      toldState = null;
+      tellState();
+    } else if (!link || event === 'left' || event === 'chat') {
+      // A socket that merely dropped ends nothing: sound and picture do not go through it.
+      closeLink();
+      raise('peerLeft');
+    }
+  }
+
+  function release(reason) {
+    const { stream } = get();
+    closeLink();
+    attempt?.stop();
+    if (seat || reason === 'chat') {
+      sayGoodbye(socket, { appointmentId, peerId: seat?.release(), reason });
+    }
+    attempt = seat = null;
+    set({ stream: null, presence: null });
+    if (stream) rtc.releaseMedia(stream);
+  }
+
+  function end(ending, error = null) {
+    release(ending === 'chat' ? 'chat' : 'left');
+    raise('end', { ending, error });
+  }
+
+  function giveUp() {
+    const isFarEndGone = socket.isReady() && ['dropped', 'absent'].includes(get().presence);
+    // A doctor stays for the patient to come back. So does a patient whose own network is fine.
+    if (isFarEndGone || role === 'doctor') {
+      raise('peerLeft');
+      startOver();
+    } else {
+      release('left');
+      raise('gaveUp');
+    }
+  }
+
+  function choose(changes) {
+    const { stream, farAudio, choices: before } = get();
+    const chosen = { ...before, ...changes };
+    if (stream) applyChoices(stream, chosen);
+    if (farAudio) farAudio.enabled = !chosen.interrupted;
+    if (!shallow(chosen, before)) set({ choices: chosen });
+    link?.adjust();
+    tellState();
+  }
+
+  const seatEvents = {
+    presence: onPresence,
+    resumed: () => link?.resume(),
+    replaced: () => end('replaced'),
+    // A fault of the server passes, and a new socket enters again.
+    refused({ code }) {
+      if (code === 'server_fault') startOverTimer = setTimeout(socket.reconnect, START_OVER_MS);
+      else end('closed');
+    },
+    signal({ from, state, ...negotiation }) {
+      if (from !== farId) return;
+      if (state) set({ far: { ...get().far, ...state } });
+      link.receive(negotiation);
+    },
+  };
+
+  async function join() {
+    if (!raise('join', { ending: null, error: null })) return;
+    const mine = (attempt = {
+      stop: socket.on('status', frame => {
+        const isOver = !UPCOMING_STATUSES.includes(frame.status);
+        if (isOver && frame.appointmentId === appointmentId) end('closed');
+      }),
+    });
+    const failAs = ending => error => attempt === mine && end(ending, error);
+
+    function keep(stream) {
+      if (attempt !== mine) return rtc.releaseMedia(stream);
+      set({ stream });
+      choose({ hasCamera: stream.getVideoTracks().length > 0 });
+    }
+
+    const [joined] = await Promise.all([
+      requestJoin().catch(failAs('refused')),
+      openCapture(rtc, get().choices).then(keep, failAs('no_microphone')),
+    ]);
+    if (attempt !== mine) return;
+    mine.iceServers = joined.iceServers;
+    seat = takeSeat({ socket, appointmentId, on: seatEvents });
+    raise('opened');
+  }
+
+  return {
+    appointmentId,
+    store,
+    join,
+    choose,
+    hangUp: () => end('left'),
+    switchToChat: () => end('chat'),
+    restart: () => link?.restart(),
+
+    /** Rejects, and changes nothing, on a phone with one camera. */
+    async flip() {
+      const facing = get().choices.facing === 'user' ? 'environment' : 'user';
+      await get().stream?.getVideoTracks()[0]?.applyConstraints(pictureFrom(facing));
+      choose({ facing });
+    },
+  };
+}

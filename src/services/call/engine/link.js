@@ -1,0 +1,105 @@
+import { SECOND } from '@nogoya/rules';
+import { CLEAR, decide, FIRST_POLICY, gradeLink, RUNGS, VOICE } from './linkPolicy';
+import { FIRST_READING, read } from './linkReading';
+import { readSample } from './linkSample';
+import { createPeer } from './peer';
+import { ceilingOf, planFor, wishesFor } from './plan';
+
+const POLL_MS = SECOND / 2;
+// A silent voice sends a packet every 400 ms, so it takes longer to miss than a picture does.
+const SUSPECT = { busyMs: SECOND / 2, quietMs: 2 * SECOND };
+const SILENCE_SHOWN_MS = 2 * SECOND;
+// The patient's phone is the likelier to have moved, so it gets the first try at a repair.
+const FOLLOWER_DELAY_MS = 3 * SECOND;
+const REPAIR_AGAIN_MS = 5 * SECOND;
+const REPAIR_ROUND_TRIPS = 8;
+const FIRST_CONNECTION_MS = 12 * SECOND;
+const FROZEN_MS = 3 * SECOND;
+
+/**
+ * The connection to one far end, kept in the best state that the network allows. It reads the
+ * statistics, applies the policy, and repairs the path when packets stop coming.
+ */
+export function openLink({ adapts, getChoices, isFilming, signalling, on, ...peerOptions }) {
+  const openedAt = performance.now();
+  let reading = FIRST_READING;
+  let policy = FIRST_POLICY;
+  let upAt = null;
+  let repairedAt = null;
+  let isClosed = false;
+  let timer;
+
+  const settingsWithin = limitKbps => ({
+    plan: planFor(policy, limitKbps),
+    wishes: wishesFor(policy, ceilingOf(getChoices()), adapts),
+  });
+  const peer = createPeer({ ...peerOptions, ...settingsWithin(0), send: signalling.send, on });
+
+  const videoLimit = () =>
+    isFilming() ? Math.min(RUNGS[ceilingOf(getChoices())].videoKbps, peer.videoLimit()) : 0;
+  const adjust = () => peer.adjust(settingsWithin(videoLimit()));
+
+  function patienceMs() {
+    if (upAt === null) return FIRST_CONNECTION_MS;
+    const ownMs = (reading.wasBusy ? SUSPECT.busyMs : SUSPECT.quietMs) + (reading.roundTripMs ?? 0);
+    return ownMs + (peerOptions.leads ? 0 : FOLLOWER_DELAY_MS);
+  }
+
+  // A path that died has most likely taken the socket with it, and the socket cannot tell.
+  function repairIfDue(now) {
+    const downMs = now - (upAt ?? openedAt);
+    const againMs = REPAIR_AGAIN_MS + REPAIR_ROUND_TRIPS * (reading.roundTripMs ?? SECOND);
+    if (repairedAt === null ? downMs < patienceMs() : now - repairedAt < againMs) return;
+    if (repairedAt === null && signalling.socketAgeMs() < downMs + POLL_MS) peer.restart();
+    else signalling.reconnect();
+    repairedAt = now;
+  }
+
+  function take(sample) {
+    const before = policy;
+    reading = read(reading, sample);
+    // With little or no picture going out, the estimate says nothing about the link.
+    const isTested = policy.rung === VOICE || videoLimit() >= RUNGS[CLEAR].videoKbps;
+    policy = decide(policy, isTested ? reading : { ...reading, estimateKbps: undefined });
+    adjust();
+    if (policy.backlogDroppedAt !== before.backlogDroppedAt) peer.dropBacklog();
+
+    if (reading.heardAt === sample.at && peer.state() === 'connected') {
+      upAt = sample.at;
+      repairedAt = null;
+    }
+    on.report({
+      isUp: upAt !== null && sample.at - upAt < SILENCE_SHOWN_MS + (reading.roundTripMs ?? 0),
+      quality: reading.roundTripMs === undefined ? null : gradeLink(policy, reading),
+      isVideoHeld: upAt !== null && policy.rung === VOICE,
+      hasPicture: sample.at - reading.frameAt < FROZEN_MS,
+      bytes: sample.bytesBilled,
+    });
+  }
+
+  async function poll() {
+    const report = await peer.stats().catch(() => null);
+    if (isClosed) return;
+    const now = performance.now();
+    if (report) take(readSample(report, now));
+    repairIfDue(now);
+    timer = setTimeout(poll, upAt === now ? POLL_MS : POLL_MS / 2);
+  }
+  timer = setTimeout(poll, POLL_MS / 2);
+
+  return {
+    adjust,
+    receive: peer.receive,
+    repeat: peer.repeat,
+    restart: peer.restart,
+
+    /** The socket is back: finishes the repair that was waiting for it. */
+    resume: () => (repairedAt === null ? peer.repeat() : peer.restart()),
+
+    close() {
+      isClosed = true;
+      clearTimeout(timer);
+      peer.close();
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { SECOND } from '@nogoya/rules';
+
+const FLOOR_WINDOW_MS = 30 * SECOND;
+const LOSS_WINDOW_MS = 5 * SECOND;
+
+export const FIRST_READING = {
+  samples: [],
+  roundTrips: [],
+  heardAt: null,
+  silentMs: 0,
+  frameAt: -Infinity,
+  lossAt: -Infinity,
+  queueMs: 0,
+  loss: 0,
+  bufferMs: 0,
+};
+
+/** What the link is like now, from the reading before and one more sample. Pure. */
+export function read(before, sample) {
+  const { at } = sample;
+  const last = before.samples.at(-1);
+  const growth = (field, since = last) => Math.max(0, sample[field] - (since?.[field] ?? 0));
+  const within = ms => entry => at - entry.at <= ms;
+
+  const samples = [...before.samples.filter(within(LOSS_WINDOW_MS)), sample];
+  const news = sample.roundTrips.filter(
+    ({ count, ms }, index) => ms !== undefined && count !== last?.roundTrips[index].count,
+  );
+  const roundTrips = before.roundTrips.filter(within(FLOOR_WINDOW_MS));
+  if (news.length > 0) roundTrips.push({ at, ms: Math.min(...news.map(({ ms }) => ms)) });
+  const roundTripMs = roundTrips.at(-1)?.ms ?? before.roundTripMs;
+  const floorMs = Math.min(roundTripMs, ...roundTrips.map(({ ms }) => ms));
+
+  // The count can fall, when a restart discards an old path along with its bytes.
+  const isHeard = growth('bytesIn') > 0 || growth('packetsIn') > 0;
+  const heardAt = isHeard ? at : before.heardAt;
+  const lost = growth('lostIn', samples[0]);
+  const played = growth('bufferedSamples');
+
+  return {
+    at,
+    samples,
+    roundTrips,
+    roundTripMs,
+    /** How long packets now wait in a queue, beyond the path's own delay. */
+    queueMs: roundTripMs - floorMs || 0,
+    estimateKbps: sample.estimateKbps,
+    hasCollapsed: sample.estimateKbps < samples[0].estimateKbps / 2,
+    loss: lost / (lost + growth('packetsIn', samples[0])) || 0,
+    videoLossOut: sample.videoLossOut,
+    lossAt: growth('lostIn') + growth('voiceLost') > 0 ? at : before.lossAt,
+    heardAt,
+    silentMs: at - (heardAt ?? at),
+    /** Whether packets were coming thick and fast when they last came. */
+    wasBusy: isHeard ? growth('videoPacketsIn', before.samples.at(-2)) > 4 : before.wasBusy,
+    frameAt: growth('framesIn') > 0 ? at : before.frameAt,
+    isFarEndQuiet: growth('voicePacketsIn') <= 2,
+    bufferMs: played > 0 ? growth('bufferedMs') / played : before.bufferMs,
+  };
+}

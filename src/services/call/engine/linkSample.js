@@ -1,0 +1,46 @@
+import { SECOND } from '@nogoya/rules';
+
+// IP, UDP and relay headers, which the statistics leave out and the carrier bills.
+const HEADER_BYTES = 32;
+
+const sum = (entries, field) => entries.reduce((total, entry) => total + (entry[field] ?? 0), 0);
+const scaled = (value, factor) => (value === undefined ? undefined : value * factor);
+
+/** The few figures of a statistics report that the link policy reads. Counters only grow. */
+export function readSample(report, at) {
+  const entries = [...report.values()];
+  const all = type => entries.filter(entry => entry.type === type);
+  const one = (type, kind) => all(type).find(entry => entry.kind === kind) ?? {};
+  const transports = all('transport');
+  const pair = report.get(transports[0]?.selectedCandidatePairId) ?? {};
+  const voice = one('inbound-rtp', 'audio');
+  const video = one('inbound-rtp', 'video');
+  const sentVoice = one('remote-inbound-rtp', 'audio');
+  const sentVideo = one('remote-inbound-rtp', 'video');
+  const roundTrip = (count, seconds) => ({ count, ms: scaled(seconds, SECOND) });
+
+  return {
+    at,
+    bytesIn: sum(transports, 'bytesReceived'),
+    bytesBilled:
+      sum(transports, 'bytesReceived') +
+      sum(transports, 'bytesSent') +
+      (sum(transports, 'packetsReceived') + sum(transports, 'packetsSent')) * HEADER_BYTES,
+    estimateKbps: scaled(pair.availableOutgoingBitrate, 1 / 1000),
+    // Each keeps its last value for seconds, so its count tells whether it is news.
+    roundTrips: [
+      roundTrip(pair.responsesReceived, pair.currentRoundTripTime),
+      roundTrip(sentVoice.roundTripTimeMeasurements, sentVoice.roundTripTime),
+      roundTrip(sentVideo.roundTripTimeMeasurements, sentVideo.roundTripTime),
+    ],
+    packetsIn: sum([voice, video], 'packetsReceived'),
+    lostIn: sum([voice, video], 'packetsLost'),
+    voiceLost: sum([voice, sentVoice], 'packetsLost'),
+    videoLossOut: sentVideo.fractionLost ?? 0,
+    voicePacketsIn: voice.packetsReceived ?? 0,
+    videoPacketsIn: video.packetsReceived ?? 0,
+    framesIn: video.framesDecoded ?? 0,
+    bufferedMs: (voice.jitterBufferMinimumDelay ?? 0) * SECOND,
+    bufferedSamples: voice.jitterBufferEmittedCount ?? 0,
+  };
+}

@@ -1,0 +1,61 @@
+const newPeerId = () => Math.random().toString(36).slice(2, 12);
+
+/**
+ * This device's seat in an appointment's call, kept across reconnections of the socket. A peer id
+ * names one attempt: when either side's changes, both start a new connection.
+ */
+export function takeSeat({ socket, appointmentId, on }) {
+  let peerId;
+  let isConfirmed;
+  let connectedAt = -Infinity;
+
+  const send = (type, fields) => socket.send({ type, appointmentId, ...fields });
+  const enter = () => send('call.enter', { peerId, adapts: true, resume: isConfirmed });
+  const listen = (type, listener) =>
+    socket.on(type, frame => frame.appointmentId === appointmentId && listener(frame));
+
+  function startOver() {
+    peerId = newPeerId();
+    isConfirmed = false;
+    enter();
+    socket.wake();
+  }
+
+  const stops = [
+    listen('call.peer', frame => {
+      isConfirmed ||= frame.event === 'present' || frame.event === 'absent';
+      if (isConfirmed) on.presence(frame);
+    }),
+    listen('call.signal', on.signal),
+    listen('call.replaced', on.replaced),
+    listen('error', frame => frame.refused === 'call.enter' && on.refused(frame)),
+    socket.on('ready', () => {
+      connectedAt = performance.now();
+      enter();
+      on.resumed();
+    }),
+  ];
+  startOver();
+
+  return {
+    startOver,
+    signal: fields => send('call.signal', fields),
+    socketAgeMs: () => performance.now() - connectedAt,
+
+    /** Stops listening, and gives the peer id that the seat was held under. */
+    release() {
+      stops.forEach(stop => stop());
+      return peerId;
+    },
+  };
+}
+
+/** Tells the other side why this one went, now or as soon as the socket is back. */
+export function sayGoodbye(socket, fields) {
+  const send = () => socket.send({ type: 'call.leave', ...fields });
+  if (send()) return;
+  const stop = socket.on('ready', () => {
+    stop();
+    send();
+  });
+}

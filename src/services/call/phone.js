@@ -1,0 +1,66 @@
+import { isInFront, watchAppState } from '@device/appState';
+import {
+  enterCallMode,
+  forceSpeaker,
+  regainFocus,
+  watchFocusLoss,
+  watchHeadset,
+} from '@device/callAudio';
+import { blockScreenCapture, watchAudioInterruptions } from '@device/native';
+import { startCallService, stopCallService } from '@device/notifications';
+import { i18n } from '@i18n';
+import { useCurrentCall } from '@store/call';
+
+export function setSpeaker(isSpeakerOn) {
+  const isPhonesOwnChoice = isSpeakerOn !== useCurrentCall.getState().hasHeadset;
+  useCurrentCall.setState({ isSpeakerOn });
+  forceSpeaker(isPhonesOwnChoice ? null : isSpeakerOn);
+}
+
+function noteHeadset(hasHeadset) {
+  if (hasHeadset === useCurrentCall.getState().hasHeadset) return;
+  useCurrentCall.setState({ hasHeadset });
+  setSpeaker(!hasHeadset);
+}
+
+/** Sets the phone up for as long as a call holds `stream`. Gives the function that undoes it all. */
+export function takeOverPhone(call, stream) {
+  const interrupt = interrupted => call.choose({ interrupted });
+  let service = null;
+
+  // Android takes the microphone from an app in the background unless this runs, and lets it
+  // start only while the app is in front. Without it the call still works on screen.
+  function keepMicrophone() {
+    service ??= startCallService({
+      title: i18n.t('call.service.title'),
+      body: i18n.t('call.service.body'),
+      withCamera: stream.getVideoTracks().length > 0,
+    }).catch(() => {});
+  }
+
+  async function onAppState(state) {
+    call.choose({ inBackground: state === 'background' });
+    if (state !== 'active') return;
+    keepMicrophone();
+    // An app that took the sound for good, such as a music player, never hands it back.
+    if (call.store.getState().choices.interrupted && (await regainFocus())) interrupt(false);
+  }
+
+  useCurrentCall.setState({ isSpeakerOn: true, hasHeadset: false });
+  const undoings = [
+    watchAppState(onAppState),
+    watchHeadset(noteHeadset),
+    watchFocusLoss(interrupt),
+    watchAudioInterruptions(interrupt),
+    enterCallMode(),
+  ];
+  blockScreenCapture(true);
+  onAppState(isInFront() ? 'active' : 'background');
+
+  return () => {
+    undoings.forEach(undo => undo());
+    blockScreenCapture(false);
+    service?.then(stopCallService);
+    interrupt(false);
+  };
+}
