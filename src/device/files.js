@@ -110,8 +110,8 @@ export async function downloadFile({ path, ...request }) {
   }
 }
 
-/** Sends the file at `path` as a request's body, and gives `{ status, headers, text }`. */
-export async function uploadFile({ path, ...request }) {
-  const response = await transfer({ ...request, body: BlobUtil.wrap(path) });
+/** Sends `text`, the file at `path` or no body at all, and gives `{ status, headers, text }`. */
+export async function sendRequest({ path, text, ...request }) {
+  const response = await transfer({ ...request, body: path ? BlobUtil.wrap(path) : text });
   return { ...describe(response), text: await response.text() };
 }

@@ -61,11 +61,12 @@ const fs = {
 
 async function exchange({ path }, { body, ...request }) {
   // A file that is missing goes out as zero bytes, with no error.
-  const sent = body && ((await fileSystem.read(body.slice(WRAPPED.length))) ?? new Uint8Array());
+  const file =
+    body?.startsWith(WRAPPED) && ((await fileSystem.read(body.slice(WRAPPED.length))) ?? []);
   const { status, headers, data } = await axios
     .request({
       ...request,
-      data: sent?.slice().buffer,
+      data: file ? new Uint8Array(file).buffer : body,
       responseType: 'arraybuffer',
       validateStatus: null,
       maxRedirects: 0,

@@ -1,1 +1,10 @@
-export default { routes: [] };
+import listMessages from './listMessages.js';
+import listThreads from './listThreads.js';
+import markRead from './markRead.js';
+import relayTyping from './relayTyping.js';
+import sendMessage from './sendMessage.js';
+
+export default {
+  routes: [listThreads, listMessages],
+  frames: [sendMessage, markRead, relayTyping],
+};

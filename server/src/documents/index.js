@@ -1,1 +1,34 @@
-export default { routes: [] };
+import multipart from '@fastify/multipart';
+import deleteDocument from './deleteDocument.js';
+import { sweepLooseFiles } from './files.js';
+import getDocument from './getDocument.js';
+import getThumbnail from './getThumbnail.js';
+import { followLink, makeLink } from './links.js';
+import listDocuments from './listDocuments.js';
+import postDocument from './postDocument.js';
+import renameDocument from './renameDocument.js';
+import finishUpload from './uploads/finishUpload.js';
+import { forgetLapsedUploads } from './uploads/store.js';
+import tusRoutes, { TUS_CONTENT_TYPE } from './uploads/tusRoutes.js';
+
+export default {
+  routes: [
+    listDocuments,
+    postDocument,
+    getDocument,
+    renameDocument,
+    deleteDocument,
+    getThumbnail,
+    makeLink,
+    followLink,
+    ...tusRoutes,
+    finishUpload,
+  ],
+  jobs: [sweepLooseFiles, forgetLapsedUploads],
+
+  async plugin(app) {
+    await app.register(multipart);
+    // The route reads this body itself, as it arrives.
+    app.addContentTypeParser(TUS_CONTENT_TYPE, (request, body, done) => done(null));
+  },
+};

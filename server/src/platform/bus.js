@@ -6,14 +6,20 @@ import { SECOND } from '@nogoya/rules';
 const PART_LENGTH = 7800;
 const RETRY_DELAY_MS = SECOND;
 const MAX_WAITING_FRAMES = 10_000;
+const PULSE_CHANNEL = 'pulse';
+const PULSE_MS = 2 * SECOND;
+const MISSED_PULSES = 5;
 
 /** Published on this process alone, when frames from the others may have been missed. */
 export const GAP_CHANNEL = 'gap';
+/** Likewise, when another process has died, maybe between a commit and its broadcast. */
+export const PEER_LOST_CHANNEL = 'peer lost';
 
 /** Carries frames to a channel's subscribers: at once on this process, in batches to the others. */
 export async function createBus(database, log) {
   const processId = randomUUID();
   const subscribers = new Map();
+  const silenceOfPeers = new Map();
   let waiting = [];
   let flushing = null;
   let received = '';
@@ -37,8 +43,29 @@ export async function createBus(database, log) {
     if (sender === processId) return;
     received = number === '1' ? part : received + part;
     if (number !== count) return;
-    for (const [channel, frame] of JSON.parse(Buffer.from(received, 'base64')))
+    // A process that has just started learns of this one at once.
+    if (!silenceOfPeers.has(sender) && !closed) broadcast(PULSE_CHANNEL, {});
+    silenceOfPeers.set(sender, 0);
+    for (const [channel, frame] of JSON.parse(Buffer.from(received, 'base64'))) {
+      if (channel === PULSE_CHANNEL && frame.isLast) silenceOfPeers.delete(sender);
       deliver(channel, frame);
+    }
+  }
+
+  // Silence is counted in this process's own pulses, so that its own stall accuses nobody.
+  function pulse() {
+    broadcast(PULSE_CHANNEL, {});
+    for (const [peer, silence] of silenceOfPeers) {
+      silenceOfPeers.set(peer, silence + 1);
+      if (silence < MISSED_PULSES) continue;
+      silenceOfPeers.delete(peer);
+      deliver(PEER_LOST_CHANNEL);
+    }
+  }
+
+  function broadcast(channel, frame) {
+    waiting.push([channel, frame]);
+    flushing ??= flush();
   }
 
   async function flush() {
@@ -59,12 +86,13 @@ export async function createBus(database, log) {
   }
 
   await database.listen({ onPayload, onGap: () => deliver(GAP_CHANNEL) });
+  pulse();
+  const pulsing = setInterval(pulse, PULSE_MS).unref();
 
   return {
     publish(channel, frame) {
       deliver(channel, frame);
-      waiting.push([channel, frame]);
-      flushing ??= flush();
+      broadcast(channel, frame);
     },
 
     /** Gives the function that ends the subscription. */
@@ -80,6 +108,8 @@ export async function createBus(database, log) {
 
     async close() {
       closed = true;
+      clearInterval(pulsing);
+      broadcast(PULSE_CHANNEL, { isLast: true });
       await flushing;
     },
   };

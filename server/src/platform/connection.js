@@ -6,6 +6,7 @@ import { toRefusal } from './toRefusal.js';
 import { readJson, shapeRefusal } from './validation.js';
 
 const MAX_WAITING_FRAMES = 32;
+const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 const CLOSE_GRACE_MS = 2 * SECOND;
 
 const unknownFrame = badInput('unknown_frame', {
@@ -21,6 +22,8 @@ export class Connection {
   #language;
   #parts;
   #clock;
+  #token;
+  #isSentAway = false;
   #queue = Promise.resolve();
   #waiting = 0;
   #quietSweeps = 0;
@@ -37,11 +40,13 @@ export class Connection {
     this.ended = new Promise(resolve => socket.once('close', resolve)).then(() => this.#end());
   }
 
-  send(frame) {
-    if (!this.closeIfExpired()) this.#socket.send(JSON.stringify(frame));
+  /** A frame that is published to a whole channel names in `notToSocket` the one to leave out. */
+  send({ notToSocket, ...frame }) {
+    if (notToSocket !== this.id && !this.closeIfExpired()) this.#write(frame);
   }
 
   close(code) {
+    this.#isSentAway = true;
     this.#socket.close(code);
     setTimeout(() => this.#socket.terminate(), CLOSE_GRACE_MS).unref();
   }
@@ -59,6 +64,23 @@ export class Connection {
     else if (this.#quietSweeps === 2) this.#socket.ping();
   }
 
+  /** Has the client fetch what it may have missed. Its session's end may be one of those things. */
+  async resync() {
+    if (!this.caller) return;
+    try {
+      await this.#parts.authenticate(this.#context(), this.#token);
+    } catch (error) {
+      if (error.status === 401) return this.close(SOCKET_SIGNED_OUT);
+    }
+    this.send({ type: 'resync' });
+  }
+
+  #write(frame) {
+    // A client that has stopped reading catches up when it comes back.
+    if (this.#socket.bufferedAmount > MAX_UNSENT_BYTES) this.#socket.terminate();
+    else this.#socket.send(JSON.stringify(frame));
+  }
+
   #heard() {
     if (this.caller) this.#quietSweeps = 0;
   }
@@ -71,7 +93,9 @@ export class Connection {
     this.#heard();
     if (++this.#waiting === MAX_WAITING_FRAMES) this.#socket.pause();
     this.#queue = this.#queue.then(async () => {
-      await this.#receive(data);
+      await this.#parts.pace(this.caller?.id ?? this.id);
+      // After a frame that closed the socket, the next one would be stored out of its turn.
+      if (!this.#isSentAway) await this.#receive(data);
       if (--this.#waiting === 0) this.#socket.resume();
     });
   }
@@ -86,9 +110,7 @@ export class Connection {
       const refusal = toRefusal(error, ctx.log);
       const { type, clientTempId, appointmentId } = frame ?? {};
       const body = refusal.bodyIn(this.#language);
-      this.#socket.send(
-        JSON.stringify({ ...body, type: 'error', refused: type, clientTempId, appointmentId }),
-      );
+      this.#write({ ...body, type: 'error', refused: type, clientTempId, appointmentId });
       if (refusal.status === 401 && (this.caller || type === 'auth')) this.close(SOCKET_SIGNED_OUT);
     }
   }
@@ -111,6 +133,7 @@ export class Connection {
       ];
     }
     this.caller = { ...caller };
+    this.#token = token;
     this.#heard();
     this.send({ type: 'ready', now: ctx.now });
   }

@@ -1,12 +1,15 @@
 import { SECOND } from '@nogoya/rules';
 import { WebSocketServer } from 'ws';
-import { GAP_CHANNEL } from './bus.js';
+import { GAP_CHANNEL, PEER_LOST_CHANNEL } from './bus.js';
 import { Connection } from './connection.js';
 import { languageOf } from './language.js';
+import { createPace } from './pace.js';
 import { compileShape, MAX_JSON_BYTES } from './validation.js';
 
 const SWEEP_MS = 20 * SECOND;
 const SERVICE_RESTART = 1012;
+/** For one person, over all their sockets on this process. */
+const FRAME_RATE = { burst: 1000, perSecond: 200 };
 
 /**
  * Serves `/socket`. A frame operation is `{ type, access, shape, handle(ctx, frame) }`, and
@@ -16,7 +19,8 @@ export function createHub({ server, newContext, authenticate, frames, closeHandl
   const operations = new Map(
     frames.map(frame => [frame.type, { ...frame, validate: compileShape(frame.shape) }]),
   );
-  const parts = { newContext, authenticate, operations, closeHandlers };
+  const pace = createPace(FRAME_RATE);
+  const parts = { newContext, authenticate, operations, closeHandlers, pace: pace.take };
   const connections = new Set();
   const sockets = new WebSocketServer({
     noServer: true,
@@ -35,12 +39,17 @@ export function createHub({ server, newContext, authenticate, frames, closeHandl
 
   // A client that reconnects catches up from the database, which mends whatever was missed.
   const sendAway = () => connections.forEach(connection => connection.close(SERVICE_RESTART));
-  newContext().bus.subscribe(GAP_CHANNEL, sendAway);
+  const { bus } = newContext();
+  bus.subscribe(GAP_CHANNEL, sendAway);
+  // One by one and without closing, since the lost process's own clients are arriving too.
+  bus.subscribe(PEER_LOST_CHANNEL, async () => {
+    for (const connection of [...connections]) await connection.resync();
+  });
 
-  const sweeper = setInterval(
-    () => connections.forEach(connection => connection.sweep()),
-    SWEEP_MS,
-  );
+  const sweeper = setInterval(() => {
+    connections.forEach(connection => connection.sweep());
+    pace.forgetRested();
+  }, SWEEP_MS);
 
   return {
     count: () => connections.size,

@@ -1,7 +1,33 @@
+import { mdiMagnify, mdiMessageTextOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Screen, TopBar } from '@components/ui';
+import { useThreads } from '@api/threads';
+import PagedList from '@components/PagedList';
+import { Button, Outcome, Screen, TopBar } from '@components/ui';
+import ThreadCard from './ThreadCard';
 
-export default function InboxScreen() {
+const drawThread = ({ item }) => <ThreadCard thread={item} />;
+
+export default function InboxScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen head={<TopBar large title={t('common.tabs.Inbox')} />} />;
+  return (
+    <Screen scroll={false} head={<TopBar large title={t('common.tabs.Inbox')} />}>
+      <PagedList
+        query={useThreads()}
+        renderItem={drawThread}
+        empty={
+          <Outcome
+            icon={mdiMessageTextOutline}
+            title={t('chat.inbox.empty')}
+            hint={t('chat.inbox.emptyHint')}
+          >
+            <Button
+              icon={mdiMagnify}
+              label={t('common.findDoctor')}
+              onPress={() => navigation.navigate('Doctors')}
+            />
+          </Outcome>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,18 @@
+import { expect } from './fixtures.js';
+import { tap } from './phone.js';
+
+export async function openThread(app, doctorName = 'Aminata Koné') {
+  await app.getByRole('tab', { name: /^Messages/ }).click();
+  await app.getByRole('button', { name: new RegExp(`^Dr ${doctorName},`) }).click();
+  await expect(app.getByTestId('messages')).toBeVisible();
+}
+
+export const composer = app => app.getByRole('textbox', { name: /^(Your|Votre) message$/ });
+
+export async function write(app, text, sendLabel = 'Send') {
+  await composer(app).fill(text);
+  await tap(app, sendLabel);
+}
+
+/** The bubbles, newest first. */
+export const bubbles = app => app.getByTestId('message');

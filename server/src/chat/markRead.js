@@ -1,0 +1,38 @@
+import { fields, uuid, whole } from '../platform/shapes.js';
+import { settleNotices } from '../reminders/notices.js';
+import { OTHER_ROLE, tellThread } from './thread.js';
+
+export default {
+  type: 'read',
+  access: ['patient', 'doctor'],
+  shape: fields({ appointmentId: uuid }, { seq: whole }),
+
+  handle: (ctx, { appointmentId, seq = whole.maximum }) =>
+    ctx.transaction(async tx => {
+      const { db, now: readAt, caller } = tx;
+      // Locked, so that a message stored meanwhile does not have its notice settled unseen.
+      const appointment = await tx.findOwn('appointments', appointmentId, { lock: true });
+      const isUnread = eb =>
+        eb.and({ appointmentId, senderRole: OTHER_ROLE[caller.role], readAt: null });
+
+      const marked = await db
+        .updateTable('messages')
+        .set({ readAt })
+        .where(isUnread)
+        .where('seq', '<=', seq)
+        .returning('seq')
+        .execute();
+      if (marked.length === 0) return;
+      tellThread(tx, appointment, {
+        type: 'read',
+        appointmentId: appointment.id,
+        readerRole: caller.role,
+        seq: marked.reduce((highest, message) => Math.max(highest, message.seq), 0),
+        readAt,
+      });
+
+      if (caller.role !== 'patient') return;
+      const left = await db.selectFrom('messages').select('seq').where(isUnread).limit(1).execute();
+      if (left.length === 0) await settleNotices(tx, { kind: 'message', appointmentId });
+    }),
+};

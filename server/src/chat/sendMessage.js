@@ -1,0 +1,73 @@
+import { cleanText, isInStartWindow, joinOpensAt, readMessage } from '@nogoya/rules';
+import { applyEvent } from '../booking/transition.js';
+import { findDocument } from '../documents/document.js';
+import { notFound } from '../platform/refusals.js';
+import { fields, nullable, text, uuid } from '../platform/shapes.js';
+import { queueNotice } from '../reminders/notices.js';
+import { inTurn } from './inTurn.js';
+import { toFrameMessage, withAttachments } from './message.js';
+import { checkThreadIsOpen, lastSeqOf, tellThread } from './thread.js';
+
+/** Whether a message from the doctor, written now, starts the consultation. */
+async function startsConsultation({ db, now }, appointment) {
+  if (appointment.status !== 'confirmed' || !isInStartWindow(appointment, now)) return false;
+  if (appointment.mode === 'chat' || appointment.joinAttemptedAt) return true;
+  const fromPatient = await db
+    .selectFrom('messages')
+    .select('id')
+    .where(eb => eb.and({ appointmentId: appointment.id, senderRole: 'patient' }))
+    .where('sentAt', '>=', joinOpensAt(appointment))
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(fromPatient);
+}
+
+async function store(tx, { appointmentId, clientTempId, body, attachmentId }) {
+  // The lock gives the thread one order, whichever processes its two ends are on.
+  const appointment = await tx.findOwn('appointments', appointmentId, { lock: true });
+  const identity = { appointmentId, senderRole: tx.caller.role, clientTempId };
+  const repeats = await tx.db
+    .selectFrom('messages')
+    .selectAll()
+    .where(eb => eb.and(identity))
+    .execute();
+  if (repeats.length > 0) return toFrameMessage((await withAttachments(tx, repeats))[0]);
+
+  checkThreadIsOpen(appointment, tx.now);
+  const attachment = attachmentId ? await findDocument(tx, attachmentId) : undefined;
+  if (attachment && attachment.patientId !== appointment.patientId) throw notFound();
+
+  const stored = await tx.db
+    .insertInto('messages')
+    .values({
+      ...identity,
+      seq: eb => eb(lastSeqOf(appointmentId), '+', 1),
+      body: attachment && !cleanText(body) ? null : readMessage(body),
+      attachmentId,
+      sentAt: tx.clock.now(),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const message = toFrameMessage({ ...stored, attachment });
+  tellThread(tx, appointment, { type: 'message', message, notToSocket: tx.socket.id });
+
+  if (tx.caller.role === 'doctor') {
+    if (await startsConsultation(tx, appointment)) await applyEvent(tx, appointment, 'started');
+    await queueNotice(tx, { kind: 'message', patientId: appointment.patientId, appointmentId });
+  }
+  return message;
+}
+
+export default {
+  type: 'message',
+  access: ['patient', 'doctor'],
+  shape: fields(
+    { appointmentId: uuid, clientTempId: { ...text, maxLength: 64 } },
+    { body: nullable(text), attachmentId: nullable(uuid) },
+  ),
+
+  async handle(ctx, frame) {
+    const message = await inTurn(ctx, frame, () => ctx.transaction(tx => store(tx, frame)));
+    ctx.socket.send({ type: 'ack', clientTempId: frame.clientTempId, message });
+  },
+};

@@ -1,0 +1,50 @@
+import { DOCUMENT_TYPES, HOUR, readDocumentTitle } from '@nogoya/rules';
+import { checkThreadIsOpen } from '../chat/thread.js';
+import { limit } from '../platform/limits.js';
+import { fields, nullable, oneOf, text, uuid } from '../platform/shapes.js';
+import { addDocument, findByUploadKey } from './addDocument.js';
+import { threadMissing } from './refusals.js';
+
+export const uploadLimit = limit({ name: 'upload', max: 300, windowMs: HOUR });
+
+/** What a caller says about a file, by either route. A repeated `clientTempId` adds nothing. */
+export const DETAILS = fields(
+  { title: text, type: oneOf(DOCUMENT_TYPES) },
+  {
+    appointmentId: nullable(uuid),
+    dependantId: nullable(uuid),
+    clientTempId: { ...text, maxLength: 64 },
+  },
+);
+
+/** A file sent in a thread goes to the record of the person seen. */
+async function findRecord(ctx, { appointmentId, dependantId }) {
+  if (appointmentId) {
+    const appointment = await ctx.findOwn('appointments', appointmentId);
+    checkThreadIsOpen(appointment, ctx.now);
+    return {
+      appointmentId,
+      patientId: appointment.patientId,
+      dependantId: appointment.dependantId,
+    };
+  }
+  if (ctx.caller.role === 'doctor') throw threadMissing();
+  if (dependantId) await ctx.findOwn('dependants', dependantId);
+  return { patientId: ctx.caller.id, dependantId };
+}
+
+/** Adds the caller's file to the right record. `readBytes` is not called for a repeat. */
+export async function receiveDocument(ctx, details, readBytes) {
+  const uploadKey = details.clientTempId ? `${ctx.caller.id} ${details.clientTempId}` : null;
+  const earlier = uploadKey && (await findByUploadKey(ctx, uploadKey));
+  if (earlier) return earlier;
+
+  return addDocument(ctx, {
+    title: readDocumentTitle(details.title),
+    type: details.type,
+    uploadedBy: ctx.caller.role,
+    uploadKey,
+    ...(await findRecord(ctx, details)),
+    bytes: await readBytes(),
+  });
+}

@@ -1,0 +1,26 @@
+import { badInput, refusal } from '@nogoya/rules';
+
+export const fileMissing = badInput('file_missing', {
+  fr: 'Joignez un seul fichier, dans le champ « file ».',
+  en: 'Attach exactly one file, in the field "file".',
+});
+export const threadMissing = badInput('thread_missing', {
+  fr: 'Un médecin envoie un document dans un rendez-vous (appointmentId).',
+  en: 'A doctor sends a document within an appointment (appointmentId).',
+});
+export const documentIsShared = refusal(409, 'document_is_shared', {
+  fr: 'Un document échangé avec un médecin ne peut être ni renommé ni supprimé.',
+  en: 'A document exchanged with a doctor cannot be renamed or deleted.',
+});
+export const linkExpired = refusal(403, 'link_expired', {
+  fr: 'Ce lien a expiré ou n’est pas valide.',
+  en: 'This link has expired or is not valid.',
+});
+export const wrongOffset = refusal(409, 'wrong_offset', {
+  fr: 'Cet envoi doit reprendre à un autre endroit (Upload-Offset).',
+  en: 'This upload has to resume from another byte (Upload-Offset).',
+});
+export const badUploadRequest = badInput('bad_upload_request', {
+  fr: ({ cause }) => `Cette demande ne suit pas le protocole tus 1.0 (${cause}).`,
+  en: ({ cause }) => `This request does not follow the tus 1.0 protocol (${cause}).`,
+});

@@ -1,0 +1,60 @@
+import { Buffer } from 'buffer';
+import { sendRequest } from '@device/files';
+import { ApiError } from './ApiError';
+
+/**
+ * The calls of a resumable upload (tus 1.0). `withToken(call)` runs a call with an access token.
+ * Each takes `{ signal }` last, and throws an ApiError.
+ */
+export function createUploadCalls({ serverUrl, withToken, getLanguage }) {
+  const call = (method, path, { headers, json, ...request }) =>
+    withToken(async token => {
+      const answer = await sendRequest({
+        ...request,
+        method,
+        url: serverUrl + path,
+        text: json && JSON.stringify(json),
+        headers: {
+          Authorization: `Bearer ${token}`,
+          'Accept-Language': getLanguage(),
+          'Tus-Resumable': '1.0.0',
+          ...(json && { 'Content-Type': 'application/json' }),
+          ...headers,
+        },
+      }).catch(() => null);
+      if (!answer?.headers['nogoya-time']) throw new ApiError(0);
+      const body = answer.text ? JSON.parse(answer.text) : undefined;
+      if (answer.status >= 400) throw new ApiError(answer.status, body);
+      return { ...answer, body };
+    });
+
+  const offsetOf = ({ headers }) => Number(headers['upload-offset']);
+
+  return {
+    /** Gives the upload's address. */
+    async open({ sizeBytes, mimeType }, options) {
+      const headers = {
+        'Upload-Length': String(sizeBytes),
+        'Upload-Metadata': `filetype ${Buffer.from(mimeType).toString('base64')}`,
+      };
+      return (await call('POST', '/uploads', { ...options, headers, json: {} })).headers.location;
+    },
+
+    askOffset: (address, options) => call('HEAD', address, options).then(offsetOf),
+
+    /** Sends the file at `options.path` as the bytes from `offset` on. */
+    send: (address, offset, options) =>
+      call('PATCH', address, {
+        ...options,
+        headers: {
+          'Content-Type': 'application/offset+octet-stream',
+          'Upload-Offset': String(offset),
+        },
+      }).then(offsetOf),
+
+    finish: async (address, details, options) =>
+      (await call('POST', `${address}/document`, { ...options, json: details })).body,
+
+    giveUp: address => call('DELETE', address, {}),
+  };
+}

@@ -1,0 +1,1 @@
+export { Camera, useCameraDevice } from 'react-native-vision-camera';

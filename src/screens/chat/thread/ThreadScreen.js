@@ -1,0 +1,57 @@
+import { threadState } from '@nogoya/rules';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppointment } from '@api/appointments';
+import { useMessages } from '@api/messages';
+import { useListedThread } from '@api/threads';
+import NotLoaded from '@components/NotLoaded';
+import OfflineNotice from '@components/OfflineNotice';
+import { Screen, TopBar } from '@components/ui';
+import { useNow } from '@hooks/useNow';
+import { catchUpThread } from '@services/chat';
+import { GAPS } from '@theme';
+import ClosedFooter from './ClosedFooter';
+import Composer from './Composer';
+import MessageList from './MessageList';
+import ThreadHead from './ThreadHead';
+
+export default function ThreadScreen({ route }) {
+  const { appointmentId, attach } = route.params;
+  const { t } = useTranslation();
+  const now = useNow();
+  const loading = useAppointment(appointmentId);
+  const listed = useListedThread(appointmentId);
+  const timeline = useMessages(appointmentId, catchUpThread);
+  // Offline, the inbox may be all that the phone knows of an old appointment.
+  const appointment = loading.data ?? listed;
+
+  if (!appointment) {
+    return (
+      <Screen head={<TopBar title={t('common.tabs.Inbox')} />}>
+        <NotLoaded query={loading} />
+      </Screen>
+    );
+  }
+
+  const isOpen = threadState(appointment, now) === 'open';
+  return (
+    <Screen
+      scroll={false}
+      head={<ThreadHead appointment={appointment} now={now} />}
+      footer={
+        isOpen ? (
+          <Composer appointmentId={appointmentId} startsWithCamera={attach === 'camera'} />
+        ) : (
+          <ClosedFooter appointment={appointment} />
+        )
+      }
+    >
+      <OfflineNotice text={isOpen && t('chat.offline')} style={styles.offline} />
+      <MessageList appointment={appointment} isOpen={isOpen} now={now} {...timeline} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  offline: { marginHorizontal: GAPS.lg, marginVertical: GAPS.xs },
+});

@@ -1,0 +1,74 @@
+import { mdiDeleteOutline, mdiPencilOutline } from '@mdi/js';
+import { readDocumentTitle } from '@nogoya/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteDocument, forgetDocument, useRenameDocument } from '@api/documents';
+import FailureNotice from '@components/FailureNotice';
+import { Button, ConfirmSheet, FormField, IconButton, Row, Sheet } from '@components/ui';
+import { useReadForm } from '@hooks/useReadForm';
+import { removeDownload } from '@services/downloads';
+import { showToast } from '@services/toast';
+
+/** Rename and Delete, for an upload of the patient's that no doctor has been sent. */
+export default function OwnerActions({ document }) {
+  const { id, title } = document;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+
+  const form = useReadForm({ title: readDocumentTitle }, { title });
+  const renaming = useRenameDocument(id);
+  const rename = form.submit(changes => renaming.mutate(changes, { onSuccess: close }));
+
+  const removing = useMutation({
+    mutationFn: () => deleteDocument(id).then(() => removeDownload(document)),
+    onSuccess() {
+      close();
+      if (navigation.isFocused()) navigation.goBack();
+      forgetDocument(id);
+      showToast(t('documents.remove.done'));
+    },
+  });
+
+  return (
+    <Row gap="sm">
+      <IconButton
+        icon={mdiPencilOutline}
+        variant="onDark"
+        label={t('documents.rename.action')}
+        onPress={() => setSheet('rename')}
+      />
+      <IconButton
+        icon={mdiDeleteOutline}
+        variant="onDark"
+        label={t('documents.remove.action')}
+        onPress={() => setSheet('remove')}
+      />
+      <Sheet open={sheet === 'rename'} title={t('documents.rename.title')} onClose={close}>
+        <FormField
+          form={form}
+          name="title"
+          label={t('documents.rename.field')}
+          enterKeyHint="done"
+          onSubmitEditing={rename}
+        />
+        <FailureNotice error={renaming.error} />
+        <Button label={t('common.save')} busy={renaming.isPending} onPress={rename} />
+      </Sheet>
+      <ConfirmSheet
+        open={sheet === 'remove'}
+        title={t('documents.remove.title')}
+        text={t('documents.remove.text', { title })}
+        confirmLabel={t('documents.remove.confirm')}
+        busy={removing.isPending}
+        onConfirm={() => removing.mutate()}
+        onClose={close}
+      >
+        <FailureNotice error={removing.error} />
+      </ConfirmSheet>
+    </Row>
+  );
+}

@@ -1,0 +1,26 @@
+import { mdiMessageTextOutline } from '@mdi/js';
+import { findThread } from '@api/threads';
+import { isInFront } from '@device/appState';
+import { buzz } from '@device/haptics';
+import { i18n } from '@i18n';
+import { formatDoctor } from '@i18n/format';
+import { currentScreen, openScreen } from '../navigator';
+import { showToast } from '../toast';
+
+/** Tells of a doctor's message that came while another screen is in front. It quotes no text. */
+export function announce({ appointmentId, senderRole }) {
+  const screen = currentScreen();
+  const isInThread = screen?.name === 'Thread' && screen.params.appointmentId === appointmentId;
+  if (senderRole !== 'doctor' || isInThread || !isInFront()) return;
+
+  const doctor = findThread(appointmentId)?.doctor;
+  buzz.tap();
+  showToast(i18n.t('chat.notice.title'), {
+    tone: 'info',
+    icon: mdiMessageTextOutline,
+    detail: i18n.t('chat.notice.detail', {
+      doctor: doctor ? formatDoctor(doctor) : i18n.t('chat.yourDoctor'),
+    }),
+    onPress: () => openScreen('Thread', { appointmentId }),
+  });
+}

@@ -1,0 +1,110 @@
+import { PDF } from '@nogoya/rules';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { explain } from '@api/ApiError';
+import { refreshDocuments, rememberDocument } from '@api/documents';
+import { socket } from '@api/socket';
+import { withAccessToken } from '@api/tokens';
+import { createUploadCalls } from '@api/uploads';
+import { SERVER_URL } from '@config';
+import { copyFile, listFolder, privatePath, removeFile } from '@device/files';
+import { i18n } from '@i18n';
+import { useSession } from '@store/session';
+import { serverNow } from '@store/settings';
+import { keepAsDownloaded } from '../downloads';
+import { discardPicked } from '../uploads/pick';
+import { resumeUpload } from '../uploads/resume';
+import { openOutbox } from './openOutbox';
+
+const useOutbox = create(() => ({ items: [] }));
+
+const calls = createUploadCalls({
+  serverUrl: SERVER_URL,
+  withToken: withAccessToken,
+  getLanguage: () => i18n.language,
+});
+
+let outbox;
+let folder;
+
+/** An item holds no path, because iOS moves the app's folder at each update. */
+export const unsentFilePath = ({ id, file }) =>
+  `${folder}/${id}.${file.mimeType === PDF ? 'pdf' : 'jpg'}`;
+
+export const useUnsentCount = () => useOutbox(({ items }) => items.length);
+
+/** A thread's unsent items, in order. */
+export const useUnsent = appointmentId =>
+  useOutbox(useShallow(({ items }) => items.filter(item => item.appointmentId === appointmentId)));
+
+/** Uploads to the record: `{ id, details: { title, type, dependantId }, file, sentBytes, refusal }`. */
+export const usePendingUploads = () => useUnsent(null);
+
+export const sendText = (appointmentId, body) =>
+  outbox.add({ appointmentId, body, queuedAt: serverNow() });
+
+async function addFile({ path, ...file }, fields) {
+  await outbox.add({ ...fields, file, sentBytes: 0, queuedAt: serverNow() }, item =>
+    copyFile(path, unsentFilePath(item)),
+  );
+  await discardPicked([{ path }]);
+}
+
+/** Sends a picked file, or a document of the record, with `body` as its caption. */
+export function sendFile(appointmentId, file, body) {
+  if (file.id) return outbox.add({ appointmentId, body, attachment: file, queuedAt: serverNow() });
+  const details = { title: file.title, type: file.mimeType === PDF ? 'other' : 'photo' };
+  return addFile(file, { appointmentId, body, details });
+}
+
+/** Adds a picked file to the record. `details` is `{ title, type, dependantId }`. */
+export const queueUpload = (file, details) => addFile(file, { appointmentId: null, details });
+
+export const retryUnsent = id => outbox.retry(id);
+
+/** Cancels an upload, or deletes what was refused. */
+export function discardUnsent(id) {
+  const item = outbox.discard(id);
+  if (!item?.file) return;
+  // What is left behind goes anyway: the file at the next launch, the upload within a week.
+  Promise.allSettled([
+    removeFile(unsentFilePath(item)),
+    item.checkpoint && calls.giveUp(item.checkpoint.address),
+  ]);
+}
+
+function upload(item, listeners) {
+  const file = { ...item.file, path: unsentFilePath(item) };
+  const details = { ...item.details, appointmentId: item.appointmentId, clientTempId: item.id };
+  return resumeUpload(calls, { file, details, checkpoint: item.checkpoint }, listeners);
+}
+
+async function onUploaded(item, document, markUploaded) {
+  const path = unsentFilePath(item);
+  // With no room for the copy, the file is fetched when it is next opened.
+  await keepAsDownloaded(path, document).catch(() => {});
+  rememberDocument(document);
+  refreshDocuments();
+  await markUploaded();
+  await discardPicked([{ path }]);
+}
+
+async function removeStrayFiles() {
+  const { items } = useOutbox.getState();
+  const wanted = items.filter(item => item.file).map(unsentFilePath);
+  const paths = (await listFolder(folder)).map(name => `${folder}/${name}`);
+  await Promise.allSettled(paths.filter(path => !wanted.includes(path)).map(removeFile));
+}
+
+export async function startOutbox(vault) {
+  const ownFolder = (folder = privatePath(`unsent-${useSession.getState().account.patientId}`));
+  const onChange = items => useOutbox.setState({ items });
+  outbox = await openOutbox({ vault, socket, upload, explain, onChange, onUploaded });
+  await removeStrayFiles();
+
+  return async ({ asked }) => {
+    outbox.stop();
+    onChange([]);
+    if (asked) await removeFile(ownFolder);
+  };
+}
