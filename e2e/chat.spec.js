@@ -2,7 +2,7 @@ import { fillThread, say, storedBodies, storedMessages } from '@nogoya/dev/testi
 import { DAY, HOUR } from '@nogoya/rules';
 import { expect, test } from './support/fixtures.js';
 import { pressBack, readSwitches, setSwitches, shown, tap } from './support/phone.js';
-import { bubbles, composer, openThread, write } from './support/thread.js';
+import { bubbles, composer, countRedrawnBubbles, openThread, write } from './support/thread.js';
 
 const inEnglish = ({ patient }) => ({ patient, language: 'en' });
 
@@ -18,8 +18,14 @@ test('patient and doctor write, and see each other type and read', async ({
   await write(app, 'Bonjour <b>docteur</b>');
   await expect(bubbles(app)).toHaveText([/Bonjour <b>docteur<\/b>.*Sent/]);
 
-  const chat = (await openDoctorPage(appointment)).getByRole('region', { name: 'Chat' });
-  await expect(bubbles(app)).toHaveText([/Read/]);
+  expect(await countRedrawnBubbles(app, () => composer(app).pressSequentially('Merci'))).toBe(0);
+
+  let chat;
+  const redrawnByReadMark = await countRedrawnBubbles(app, async () => {
+    chat = (await openDoctorPage(appointment)).getByRole('region', { name: 'Chat' });
+    await expect(bubbles(app)).toHaveText([/Read/]);
+  });
+  expect(redrawnByReadMark).toBe(1);
   await chat.getByRole('textbox', { name: 'Message' }).fill('Paracétamol 500 mg');
   await expect(shown(app, 'The doctor is typing…')).toBeVisible();
   await tap(chat, 'Send');
@@ -156,4 +162,21 @@ test('a long thread loads older pages without moving, and jumps back to the late
 
   await tap(app, 'Jump to the latest message');
   await expect(bubbles(app).filter({ hasText: 'Message 200' })).toBeInViewport();
+});
+
+test('a thread opens at its first unread message, however far back that is', async ({
+  world,
+  openApp,
+}) => {
+  const appointment = await world.appointment();
+  await fillThread(
+    world,
+    appointment,
+    90,
+    seq => seq > 40 && { senderRole: 'doctor', readAt: null },
+  );
+  const app = await openApp(inEnglish(appointment));
+  await openThread(app);
+  await expect(shown(app, 'Unread messages', { exact: true })).toBeInViewport();
+  await expect(bubbles(app).filter({ hasText: 'Message 41' })).toBeInViewport();
 });

@@ -16,3 +16,15 @@ export async function write(app, text, sendLabel = 'Send') {
 
 /** The bubbles, newest first. */
 export const bubbles = app => app.getByTestId('message');
+
+/** Counts the bubbles that React draws again during `act`, by the props that it keeps on each node. */
+export async function countRedrawnBubbles(app, act) {
+  const readProps = () =>
+    [...document.querySelectorAll('[data-testid=message]')].map(node => {
+      const key = Object.keys(node).find(name => name.startsWith('__reactProps'));
+      return { node, key, props: node[key] };
+    });
+  const before = await app.evaluateHandle(readProps);
+  await act();
+  return before.evaluate(all => all.filter(({ node, key, props }) => node[key] !== props).length);
+}

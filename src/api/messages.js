@@ -23,15 +23,11 @@ queryClient.setQueryDefaults(ALL, { structuralSharing: false });
 export const messageCache = {
   get: id => queryClient.getQueryData(keyOf(id))?.pages.flat(),
   set: (id, messages) => queryClient.setQueryData(keyOf(id), toPages(messages)),
+  mountedIds: () =>
+    queryClient.getQueriesData({ queryKey: ALL, type: 'active' }).map(([[, id]]) => id),
 };
 
 export const fetchMessages = (id, range) => api.get(`/appointments/${id}/messages`, range);
-
-export const mountedThreadIds = () =>
-  queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ALL, type: 'active' })
-    .map(({ queryKey }) => queryKey[1]);
 
 /** A thread's `messages`, and the `query` whose `catchUp(id)` brings them up to date. */
 export function useMessages(id, catchUp) {

@@ -18,7 +18,7 @@ export const useListedThread = id =>
   useInfiniteQuery({ ...THREADS, select: data => itemsOf(data).find(thread => thread.id === id) })
     .data;
 
-export const listThreads = () => itemsOf(queryClient.getQueryData(queryKey));
+const listThreads = () => itemsOf(queryClient.getQueryData(queryKey));
 export const findThread = id => listThreads().find(thread => thread.id === id);
 
 const fetchThreads = () => queryClient.fetchInfiniteQuery({ ...THREADS, staleTime: 0 });
@@ -27,7 +27,7 @@ const isFetching = () => queryClient.isFetching({ queryKey }) > 0;
 /** Reads the inbox again. A read that is under way may predate the cause, so it does not count. */
 export async function refreshThreads() {
   if (isFetching()) await fetchThreads().catch(() => {});
-  await fetchThreads();
+  return itemsOf(await fetchThreads());
 }
 
 /** Changes a listed thread without asking the server. False when only a refresh can be sure. */

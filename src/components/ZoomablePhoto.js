@@ -60,6 +60,7 @@ export default function ZoomablePhoto({ photo, path }) {
         onLayout={measure}
         onStartShouldSetResponder={() => Boolean(live.frame)}
         onResponderGrant={grab}
+        onResponderStart={drag}
         onResponderMove={drag}
         style={styles.frame}
       >

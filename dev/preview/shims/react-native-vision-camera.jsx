@@ -25,7 +25,7 @@ export function Camera({ ref, device, isActive, photo, resizeMode, onInitialized
       .then(stream => (element.srcObject = stream))
       .catch(() => void onError?.(failure('device/no-device')));
     return () => opening.then(stream => stream?.getTracks().forEach(track => track.stop()));
-  }, [isActive, device, onError]);
+  }, [isActive, onError]);
 
   useImperativeHandle(ref, () => ({
     async focus() {

@@ -2,6 +2,8 @@ import { badInput, refusal } from './refusal.js';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const PHOTO_LONG_SIDE = 2000;
+/** The same on phone and server, since a JPEG saved again at its own quality loses least. */
+export const PHOTO_QUALITY = 80;
 export const DOCUMENT_TYPES = ['lab', 'imaging', 'report', 'photo', 'other'];
 export const PDF = 'application/pdf';
 

@@ -82,7 +82,8 @@ function upload(item, listeners) {
 async function onUploaded(item, document, markUploaded) {
   const path = unsentFilePath(item);
   // With no room for the copy, the file is fetched when it is next opened.
-  await keepAsDownloaded(path, document).catch(() => {});
+  if (item.file.mimeType === document.mimeType)
+    await keepAsDownloaded(path, document).catch(() => {});
   rememberDocument(document);
   refreshDocuments();
   await markUploaded();

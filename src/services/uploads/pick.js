@@ -1,4 +1,4 @@
-import { checkFileSize, cleanLine, fileDamaged, PDF, PHOTO_LONG_SIDE } from '@nogoya/rules';
+import { checkFileSize, cleanLine, PDF, PHOTO_LONG_SIDE, PHOTO_QUALITY } from '@nogoya/rules';
 import { fileSize, removeFile } from '@device/files';
 import { choosePdf, copyChosen } from '@device/pdfPicker';
 import { chooseFromLibrary } from '@device/photoLibrary';
@@ -11,7 +11,6 @@ import { openScreen } from '../navigator';
 // Each picker gives a list of `{ path, title, mimeType, sizeBytes, width, height }`, ready to send
 // and empty when the patient backs out. It throws a refusal before any data is used.
 
-const PHOTO_QUALITY = 0.8;
 const TITLE_LENGTH = 100;
 
 async function measured(file) {
@@ -27,10 +26,12 @@ async function measured(file) {
 
 /** Makes a file to send of a picture in the cache, and removes the original with its tags. */
 export async function preparePhoto(path) {
-  const photo = await redrawAsJpeg(path, { longSide: PHOTO_LONG_SIDE, quality: PHOTO_QUALITY })
-    .catch(() => Promise.reject(fileDamaged()))
-    .finally(() => removeFile(path));
   const title = i18n.t('documents.photoOf', { date: formatDate(serverNow()) });
+  const size = { longSide: PHOTO_LONG_SIDE, quality: PHOTO_QUALITY / 100 };
+  const photo = await redrawAsJpeg(path, size).catch(() => null);
+  // Android reads no HEIC before version 9. The server converts it, or says what is wrong with it.
+  if (!photo) return measured({ path, title, mimeType: 'image/heic' });
+  await removeFile(path);
   return measured({ ...photo, title, mimeType: 'image/jpeg' });
 }
 

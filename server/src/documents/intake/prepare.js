@@ -5,13 +5,13 @@ import {
   MAX_FILE_BYTES,
   PDF,
   PHOTO_LONG_SIDE,
+  PHOTO_QUALITY,
 } from '@nogoya/rules';
 import sharp from 'sharp';
 import { decodeHeic } from './heic.js';
 import { identify } from './identify.js';
 
 const THUMBNAIL_LONG_SIDE = 400;
-const PHOTO_QUALITY = 85;
 const THUMBNAIL_QUALITY = 55;
 
 // No picture is seen twice, so a cache would only keep medical pixels in memory.

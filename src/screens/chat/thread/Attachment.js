@@ -14,7 +14,7 @@ import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
 
 export const PHOTO_WIDTH = 220;
 
-const photoHeight = ({ width, height }) =>
+const photoHeight = ({ width = 4, height = 3 }) =>
   Math.round(Math.min(260, Math.max(132, (PHOTO_WIDTH * height) / width)));
 
 const shareSent = ({ sentBytes, file }) => Math.min(1, sentBytes / file.sizeBytes);

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { PDF } from '@nogoya/rules';
+import axios from 'axios';
+import { runnerImport } from 'vite';
+import WebSocket from 'ws';
+import previewConfig from '../preview/vite.config.js';
+
+globalThis.WebSocket = WebSocket;
+
+const here = name => fileURLToPath(new URL(name, import.meta.url));
+const { alias } = previewConfig({ mode: 'production' }).resolve;
+const { module: app } = await runnerImport(here('engines.js'), {
+  resolve: { alias: [{ find: /^react-native$/, replacement: here('reactNative.js') }, ...alias] },
+});
+
+const NO_INBOX = { noteMessage: () => true, noteRead: () => true, refreshThreads: async () => [] };
+const never = () => new Promise(() => {});
+
+/**
+ * The app's own socket, vault, outbox, uploads and catch-up, with no screen, on one `link`. Its
+ * `threadIds` count as open. `diskDelayMs()` slows each write, and `aroundFetch` wraps each fetch.
+ */
+export async function openHandset({
+  link,
+  token,
+  threadIds,
+  diskDelayMs,
+  aroundFetch = fetchPage => fetchPage(),
+}) {
+  const vault = await app.openVault(randomUUID());
+  const headers = { Authorization: `Bearer ${token}` };
+  const http = axios.create({ baseURL: link.url, headers, timeout: 10_000 });
+  const calls = app.createUploadCalls({
+    serverUrl: link.url,
+    withToken: call => call(token),
+    getLanguage: () => 'en',
+  });
+  const upload = ({ id, appointmentId, file, checkpoint }, listeners) => {
+    const details = { title: 'Analyse', type: 'lab', appointmentId, clientTempId: id };
+    return app.resumeUpload(calls, { file, details, checkpoint }, listeners);
+  };
+
+  const handset = {
+    held: new Map(),
+    unsent: [],
+    /** The bodies in a thread, oldest first. */
+    bodies: id => (handset.held.get(id) ?? []).map(({ body }) => body).reverse(),
+    write: (appointmentId, body) => handset.outbox.add({ appointmentId, body }),
+
+    async attach(appointmentId, bytes, body) {
+      const path = app.pathOfUri(await app.saveInCache('file', bytes));
+      const file = { path, sizeBytes: bytes.length, mimeType: PDF };
+      await handset.outbox.add({ appointmentId, body, file });
+    },
+
+    async launch() {
+      let isKilled = false;
+      // A kill stops a write on either side of the disk: it is lost, or kept and never confirmed.
+      const pause = () => sleep(diskDelayMs()).then(() => isKilled && never());
+      const slowly =
+        write =>
+        (...given) =>
+          pause()
+            .then(() => write(...given))
+            .then(pause);
+      const disk = diskDelayMs
+        ? { ...vault, set: slowly(vault.set), remove: slowly(vault.remove) }
+        : vault;
+
+      const held = (handset.held = new Map(handset.held));
+      const url = `${link.url.replace('http', 'ws')}/socket`;
+      const socket = app.createSocket({ url, getToken: async () => token });
+      const threads = app.followThreads({
+        socket,
+        now: Date.now,
+        inbox: NO_INBOX,
+        cache: {
+          get: id => held.get(id),
+          set: (id, all) => held.set(id, all),
+          mountedIds: () => threadIds,
+        },
+        fetchMessages: (id, params) =>
+          aroundFetch(
+            async () => (await http.get(`/appointments/${id}/messages`, { params })).data,
+          ),
+      });
+      const outbox = await app.openOutbox({
+        socket,
+        upload,
+        vault: disk,
+        explain: error => error.wording,
+        onChange: items => (handset.unsent = items),
+        onUploaded: (item, document, markUploaded) => markUploaded(),
+      });
+      function kill() {
+        isKilled = true;
+        [outbox, threads, socket].forEach(part => part.stop());
+        link.cut();
+      }
+      socket.start();
+      return Object.assign(handset, { socket, threads, outbox, kill });
+    },
+
+    restart() {
+      handset.kill();
+      return handset.launch();
+    },
+  };
+  return handset.launch();
+}

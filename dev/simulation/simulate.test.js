@@ -1,0 +1,18 @@
+import { MINUTE } from '@nogoya/rules';
+import { expect, test } from 'vitest';
+import { simulate } from './simulate.js';
+
+test(
+  'cuts, lost acks and restarts of app and server lose, double and reorder nothing',
+  { timeout: 4 * MINUTE },
+  async () => {
+    const { stored, faults, events } = await simulate({
+      seed: 1,
+      messages: 400,
+      serverRestarts: 1,
+    });
+    expect(faults).toEqual({ lost: 0, doubled: 0, reordered: 0, staleScreens: 0 });
+    expect(stored).toBeGreaterThanOrEqual(400);
+    expect(Object.values(events)).not.toContain(0);
+  },
+);

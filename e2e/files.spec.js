@@ -1,0 +1,205 @@
+import { say } from '@nogoya/dev/testing/chat.js';
+import {
+  fetchBytes,
+  inspectPicture,
+  makeJpeg,
+  makePdf,
+  postDocument,
+} from '@nogoya/dev/testing/files.js';
+import { makeHeic } from '@nogoya/dev/testing/heic.js';
+import { MINUTE } from '@nogoya/rules';
+import { endSessions } from '@nogoya/server/accounts/sessions.js';
+import { choose, filesOnPhone } from './support/files.js';
+import { expect, test } from './support/fixtures.js';
+import { pressBack, readSwitches, setSwitches, shown, tap } from './support/phone.js';
+import { bubbles, openThread, write } from './support/thread.js';
+
+async function inThread({ world, openApp }, options) {
+  const appointment = await world.appointment();
+  const doctor = await appointment.doctor.socket();
+  const app = await openApp({ patient: appointment.patient, language: 'en', ...options });
+  await openThread(app);
+  return { appointment, doctor, app, received: async () => (await doctor.next('message')).message };
+}
+
+async function attach(app, source, files) {
+  await tap(app, 'Attach a file');
+  await choose(app, source, files);
+}
+
+const caption = app => app.getByRole('textbox', { name: 'Add a caption' });
+
+async function sendPreviewed(app, text = '') {
+  await caption(app).fill(text);
+  await tap(app, 'Send');
+  await expect(caption(app)).toBeHidden();
+}
+
+test('files queued offline outlive the app, and arrive whole and in their place', async ({
+  world,
+  openApp,
+}) => {
+  const { appointment, app, received } = await inThread({ world, openApp });
+  const pdf = makePdf(200_000);
+  await setSwitches(app, { online: false });
+  await attach(app, 'Choose from the gallery', {
+    'sideways.jpg': await makeJpeg({ width: 3000, height: 4000, orientation: 6 }),
+    'iphone.heic': makeHeic(),
+  });
+  await sendPreviewed(app, 'Les boutons');
+  await attach(app, 'Choose a PDF', { "Résultat d'analyse 100%.pdf": pdf });
+  await sendPreviewed(app);
+  await write(app, 'Voilà');
+  await expect(shown(app, 'offline – queued')).toHaveCount(4);
+
+  await app.reload();
+  await setSwitches(app, { online: true });
+  const [photo, heic, report, text] = [
+    await received(),
+    await received(),
+    await received(),
+    await received(),
+  ];
+  const bytesOf = message => fetchBytes(appointment.doctor, message.attachment);
+  expect([photo.body, report.attachment.title, text.body]).toEqual([
+    'Les boutons',
+    "Résultat d'analyse 100%",
+    'Voilà',
+  ]);
+  expect(await inspectPicture(await bytesOf(photo))).toMatchObject({
+    width: 1500,
+    height: 2000,
+    isUpright: true,
+  });
+  expect(await inspectPicture(await bytesOf(heic))).toMatchObject({
+    format: 'jpeg',
+    isUpright: true,
+  });
+  expect((await bytesOf(report)).equals(pdf)).toBe(true);
+  await expect
+    .poll(async () => (await filesOnPhone(app)).filter(path => !path.includes('/documents/')))
+    .toEqual([]);
+});
+
+test('a file over 10 MB, a cancelled one and one from the record upload nothing', async ({
+  world,
+  openApp,
+}) => {
+  const { appointment, app, received } = await inThread({ world, openApp });
+  const { body: document } = await postDocument(appointment.patient, makePdf());
+  await attach(app, 'Choose a PDF', { 'scan.pdf': makePdf(12 * 2 ** 20) });
+  await expect(shown(app, 'Max 10 MB')).toBeVisible();
+
+  await setSwitches(app, { online: false });
+  await choose(app, 'Choose a PDF', { 'wrong.pdf': makePdf() });
+  await sendPreviewed(app);
+  await tap(app, 'Cancel sending');
+  await setSwitches(app, { online: true });
+
+  await tap(app, 'Attach a file');
+  await tap(app, 'From my record');
+  await app.getByRole('button', { name: /^Analyse de sang/ }).click();
+  await sendPreviewed(app);
+  expect((await received()).attachmentId).toBe(document.id);
+  await expect(bubbles(app)).toHaveCount(1);
+  expect(await world.db.selectFrom('uploads').selectAll().execute()).toEqual([]);
+  expect(await filesOnPhone(app)).toEqual([]);
+});
+
+test('the camera explains a refused permission, then takes and retakes a photo for the doctor', async ({
+  world,
+  openApp,
+  openDoctorPage,
+}) => {
+  const { appointment, app } = await inThread({ world, openApp }, { switches: { camera: false } });
+  await tap(app, 'Take a photo');
+  await tap(app, 'Open Settings');
+  await setSwitches(app, { camera: true, inFront: true });
+
+  await tap(app, 'Flash', 'switch');
+  await tap(app, 'Take the photo');
+  await caption(app).fill('Son bras');
+  await pressBack(app);
+  await tap(app, 'Continue');
+  await tap(app, 'Retake');
+  await tap(app, 'Flip camera');
+  await expect(app.getByRole('switch', { name: 'Flash' })).toBeDisabled();
+  await tap(app, 'Take the photo');
+  await tap(app, 'Send');
+
+  const message = (await openDoctorPage(appointment))
+    .getByRole('listitem')
+    .filter({ hasText: 'Son bras' });
+  await expect(message.getByRole('img')).toHaveJSProperty('naturalWidth', 1920);
+});
+
+test('a download outlasts an expired link and a cut, is then readable offline, and goes with the session', async ({
+  world,
+  openApp,
+}) => {
+  const { appointment, doctor, app } = await inThread({ world, openApp });
+  const { body: document } = await postDocument(appointment.doctor, makePdf(24_607), {
+    appointmentId: appointment.id,
+  });
+  await say(doctor, appointment, { attachmentId: document.id });
+
+  const mishaps = [
+    route => world.advance(6 * MINUTE).then(() => route.continue()),
+    async route => {
+      const response = await route.fetch();
+      await route.fulfill({
+        headers: response.headers(),
+        body: (await response.body()).subarray(0, 8192),
+      });
+    },
+  ];
+  await app.route('**/files/*', route => mishaps.shift()(route), { times: 2 });
+  const openIt = () => tap(app, 'Analyse de sang, PDF · 25 KB');
+  await openIt();
+  await expect(shown(app, /No connection/)).toBeVisible();
+  expect([mishaps, await filesOnPhone(app)]).toEqual([[], []]);
+  await tap(app, 'Retry');
+  await tap(app, 'Share');
+  await expect.poll(async () => (await readSwitches(app)).shared?.type).toBe('application/pdf');
+
+  await pressBack(app);
+  await setSwitches(app, { online: false });
+  await openIt();
+  await tap(app, 'Open the PDF');
+  await expect.poll(async () => (await readSwitches(app)).opened).toMatch(/\.pdf$/);
+
+  await endSessions(world.newContext(), appointment.patientId);
+  await setSwitches(app, { online: true, inFront: true });
+  await expect.poll(() => filesOnPhone(app)).toEqual([]);
+});
+
+test('a doctor’s photo shows as a thumbnail, is fetched on tap, and zooms', async ({
+  world,
+  openApp,
+  openDoctorPage,
+}) => {
+  const { appointment, app } = await inThread({ world, openApp });
+  const desk = await openDoctorPage(appointment);
+  const buffer = await makeJpeg({ width: 1600, height: 1200 });
+  await desk
+    .getByLabel('Attach a file')
+    .setInputFiles({ name: 'Radio.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(bubbles(app).locator('img')).toHaveJSProperty('naturalWidth', 400);
+
+  await app.getByRole('button', { name: /^Radio, Photo/ }).click();
+  const viewer = app.getByRole('img', { name: 'Radio' });
+  await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  const shownWidth = async () => Math.round((await viewer.locator('img').boundingBox()).width);
+  await tap(app, 'Zoom in');
+  await expect.poll(shownWidth).toBe(720);
+
+  const screen = await app.context().newCDPSession(app);
+  const pinch = (type, ...xs) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((x, id) => ({ x, y: 300, id })),
+    });
+  await pinch('touchStart', 150, 210);
+  await pinch('touchMove', 120, 240);
+  await expect.poll(shownWidth).toBe(1440);
+});
