@@ -6,6 +6,7 @@ import { queryClient } from '@api/queryClient';
 import CrashBoundary from '@components/CrashBoundary';
 import ToastHost from '@components/ToastHost';
 import RootNavigator from '@navigation/RootNavigator';
+import LockGate from '@screens/profile/lock/LockGate';
 import { launch } from '@services/launch';
 
 export default function App() {
@@ -16,7 +17,9 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <CrashBoundary>
-            <RootNavigator />
+            <LockGate>
+              <RootNavigator />
+            </LockGate>
           </CrashBoundary>
           <ToastHost />
         </QueryClientProvider>

@@ -8,6 +8,7 @@
     <link rel="stylesheet" href="./desk.css" />
   </head>
   <body>
-    <iframe title="Phone" src="./app.html" width="360" height="760"></iframe>
+    <div id="page"></div>
+    <script type="module" src="./desk/main.jsx"></script>
   </body>
 </html>

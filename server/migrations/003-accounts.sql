@@ -77,3 +77,5 @@ create table access_log (
   at timestamptz not null
 );
 create index access_log_by_patient on access_log (patient_id, at desc);
+create index patients_by_phone on patients (phone);
+create index patients_parting on patients (id) where parting_contact is not null;

@@ -12,7 +12,7 @@ import reminders from './reminders/index.js';
 
 /**
  * An area is `{ routes, frames, jobs, onSocketClose, plugin }`, each optional. Reminders come
- * last so that one pass over the jobs also sends the notices that the other jobs queue.
+ * late so that one pass over the jobs also sends the notices that the other jobs queue.
  */
 export const AREAS = [
   platform,
@@ -24,6 +24,6 @@ export const AREAS = [
   documents,
   chat,
   prescriptions,
-  record,
   reminders,
+  record,
 ];

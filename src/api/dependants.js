@@ -25,3 +25,13 @@ export const useSaveDependant = id =>
       queryClient.invalidateQueries({ queryKey });
     },
   });
+
+export const useRemoveDependant = () =>
+  useMutation({
+    mutationFn: id => api.delete(`/dependants/${id}`),
+    // Their appointments, threads and documents may be in any saved copy.
+    onSuccess() {
+      queryClient.removeQueries({ type: 'inactive' });
+      return queryClient.invalidateQueries();
+    },
+  });

@@ -1,17 +1,30 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { api } from './client';
-import { queryClient } from './queryClient';
 
-// Every page is fetched, because any prescription may be needed at a pharmacy with no network.
-async function fetchAll(cursor) {
-  const { items, nextCursor } = await api.get('/prescriptions', { cursor });
-  return nextCursor ? [...items, ...(await fetchAll(nextCursor))] : items;
+/**
+ * Any prescription may be needed at a pharmacy with no network, so the phone holds them all.
+ * One is only ever added or revoked: pages are read until the two totals agree with the server's.
+ */
+async function fetchAll({ client, queryKey }) {
+  const known = client.getQueryData(queryKey) ?? [];
+  const fetched = new Map();
+  let cursor;
+  do {
+    const page = await api.get('/prescriptions', { cursor });
+    for (const item of page.items) fetched.set(item.id, item);
+    const merged = [...fetched.values(), ...known.filter(({ id }) => !fetched.has(id))];
+    const revoked = merged.filter(({ revokedAt }) => revokedAt);
+    cursor = page.nextCursor;
+    if (cursor && merged.length === page.total && revoked.length === page.revokedTotal)
+      return merged;
+  } while (cursor);
+  return [...fetched.values()];
 }
 
 export const prescriptionsQuery = queryOptions({
   queryKey: ['prescriptions'],
-  queryFn: () => fetchAll(),
+  queryFn: fetchAll,
   meta: { saved: 'first' },
 });
 
@@ -22,14 +35,3 @@ export const usePrescriptionsOf = appointmentId =>
   usePrescriptions(
     useCallback(all => all.filter(one => one.appointmentId === appointmentId), [appointmentId]),
   );
-
-export function notePrescription(prescription) {
-  queryClient.setQueryData(
-    prescriptionsQuery.queryKey,
-    known =>
-      known &&
-      [prescription, ...known.filter(({ id }) => id !== prescription.id)].sort((a, b) =>
-        a.issuedAt < b.issuedAt ? 1 : -1,
-      ),
-  );
-}

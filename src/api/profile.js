@@ -27,3 +27,15 @@ export async function saveChoices(choices) {
 
 export const useSaveChoices = () =>
   useMutation({ mutationFn: saveChoices, scope: { id: 'choices' } });
+
+/** Leaves Profile Setup when another phone, or a save whose answer was lost, has made the profile. */
+export const useProfileMadeElsewhere = () =>
+  useQuery({
+    queryKey: ['profileExists'],
+    queryFn: () =>
+      api
+        .get('/me')
+        .then(() => updateAccount({ hasProfile: true }))
+        .then(() => true),
+    meta: { saved: false },
+  });

@@ -1,4 +1,4 @@
-import { readBirthDate, readFullName, readNotes, readSex, SEXES } from '@nogoya/rules';
+import { dayFirst, readBirthDate, readFullName, readNotes, readChoice, SEXES } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import BirthDateField from './BirthDateField';
 import { Choices, FormField } from './ui';
@@ -6,13 +6,13 @@ import { Choices, FormField } from './ui';
 export const PERSON_READERS = {
   fullName: readFullName,
   birthDate: readBirthDate,
-  sex: readSex,
+  sex: readChoice,
   notes: readNotes,
 };
 
 export const personDefaults = person => ({
   fullName: person?.fullName ?? '',
-  birthDate: person?.birthDate?.split('-').reverse().join('/') ?? '',
+  birthDate: person ? dayFirst(person.birthDate) : '',
   sex: person?.sex ?? null,
   notes: person?.notes ?? '',
 });

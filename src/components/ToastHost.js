@@ -2,6 +2,7 @@ import { SECOND } from '@nogoya/rules';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useLocked } from '@store/lock';
 import { GAPS, SHADOWS, SIZES } from '@theme';
 import { Notice, Touchable } from './ui';
 
@@ -30,6 +31,7 @@ const LAYOUTS = {
 
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
+  if (useLocked()) return null;
   return (
     <Toast config={LAYOUTS} type="nogoya" topOffset={top + GAPS.sm} visibilityTime={5 * SECOND} />
   );

@@ -5,6 +5,8 @@ import { initReactI18next } from 'react-i18next';
 import * as en from './en';
 import * as fr from './fr';
 
+export const LANGUAGE_NAMES = { fr: 'Français', en: 'English' };
+
 const frenchSpacing = {
   type: 'postProcessor',
   name: 'frenchSpacing',

@@ -6,7 +6,7 @@ import chat from '@screens/chat';
 import doctors from '@screens/doctors';
 import documents from '@screens/documents';
 import prescriptions from '@screens/prescriptions';
-import profile from '@screens/profile';
+import profile, { settingUp } from '@screens/profile';
 import record from '@screens/record';
 import reminders from '@screens/reminders';
 import Tabs from './Tabs';
@@ -14,7 +14,7 @@ import Tabs from './Tabs';
 /** The stack's screens at each stage of a session. Each area lists the props of its own. */
 export const SCREEN_GROUPS = {
   signedOut: auth,
-  settingUp: [],
+  settingUp,
   signedIn: [
     { name: 'Tabs', component: Tabs },
     ...doctors,

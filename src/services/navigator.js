@@ -1,4 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { useLocked } from '@store/lock';
 
 export const navigationRef = createNavigationContainerRef();
 
@@ -6,7 +7,7 @@ let waiting = null;
 
 /** Opens the screen that was asked for while the signed-in screens were not there yet. */
 export function openWaitingScreen() {
-  if (!waiting || !navigationRef.isReady()) return;
+  if (!waiting || useLocked.getState() || !navigationRef.isReady()) return;
   if (!navigationRef.getRootState()?.routeNames.includes(waiting.name)) return;
   const { name, params } = waiting;
   waiting = null;

@@ -5,7 +5,7 @@ import { CACHE } from '@store/vault';
 
 // Android's AsyncStorage holds 6 MB in all, and cannot read back a value over about 2 MB.
 const BUDGET_BYTES = 3_500_000;
-const MAX_ENTRY_CHARACTERS = 450_000;
+const MAX_ENTRY_CHARACTERS = 1_200_000;
 const SAVED_PAGES = 5;
 const SAVE_DELAY_MS = 300;
 const FIRST = `${CACHE}first:`;

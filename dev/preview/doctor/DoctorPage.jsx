@@ -1,6 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { devApi } from '../serverCalls.js';
+import { usePolled } from '../usePolled.js';
 import Consultation from './Consultation.jsx';
 import { useDoctorSession } from './useDoctorSession.js';
 
@@ -15,12 +14,7 @@ function SignedIn({ appointment }) {
 /** Plays whichever doctor was booked last, through the same API as a real clinician console. */
 export default function DoctorPage() {
   const [chosenId, choose] = useState(new URLSearchParams(location.search).get('appointment'));
-  const { data } = useQuery({
-    queryKey: ['booked'],
-    queryFn: () => devApi.get('/dev/appointments'),
-    refetchInterval: 1500,
-  });
-  const booked = data?.items ?? [];
+  const booked = usePolled('/dev/appointments')?.items ?? [];
   const appointment = booked.find(({ id }) => id === chosenId) ?? booked[0];
 
   return (

@@ -1,10 +1,5 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createRoot } from 'react-dom/client';
+import { showPage } from '../showPage.jsx';
 import DoctorPage from './DoctorPage.jsx';
 import './doctor.css';
 
-createRoot(document.getElementById('page')).render(
-  <QueryClientProvider client={new QueryClient()}>
-    <DoctorPage />
-  </QueryClientProvider>,
-);
+showPage(<DoctorPage />);

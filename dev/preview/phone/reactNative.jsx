@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { phone, watchSwitch } from './phone.js';
 
 export * from 'react-native-web';
+export { Image } from './Image.jsx';
 
 export const Platform = {
   OS: 'android',

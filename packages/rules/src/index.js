@@ -9,6 +9,7 @@ export * from './input/text.js';
 export * from './money.js';
 export * from './notices.js';
 export * from './prescriptions.js';
+export * from './record.js';
 export * from './refusal.js';
 export * from './search.js';
 export * from './service.js';

@@ -1,5 +1,5 @@
 import { formatMoney } from './money.js';
-import { HOUR, MINUTE } from './time.js';
+import { dayFirst, HOUR, MINUTE, timeOf } from './time.js';
 
 export const REMINDER_LEADS = { h24: 24 * HOUR, min15: 15 * MINUTE };
 export const REMINDER_KINDS = Object.keys(REMINDER_LEADS);
@@ -124,10 +124,7 @@ const PHRASES = {
 };
 
 const BLANKS = {
-  when({ startsAt }, phrases) {
-    const iso = new Date(startsAt).toISOString();
-    return `${iso.slice(8, 10)}/${iso.slice(5, 7)}/${iso.slice(0, 4)} ${phrases.at} ${iso.slice(11, 16)}`;
-  },
+  when: ({ startsAt }, phrases) => `${dayFirst(startsAt)} ${phrases.at} ${timeOf(startsAt)}`,
   refund: ({ refund }, phrases) => (refund ? phrases.refund : ''),
   amount: ({ amountXof }) => formatMoney(amountXof),
 };

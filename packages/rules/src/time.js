@@ -20,3 +20,9 @@ export function ageInMonths(birthDate, now) {
 }
 
 export const ageInYears = (birthDate, now) => Math.floor(ageInMonths(birthDate, now) / 12);
+
+/** "07/01/2027", for an SMS or a printed page. */
+export const dayFirst = instant => dayOf(instant).split('-').reverse().join('/');
+
+/** "10:00" in Abidjan. */
+export const timeOf = instant => new Date(instant).toISOString().slice(11, 16);

@@ -1,6 +1,9 @@
+import { changePhone, requestPhoneCode } from './changePhone.js';
 import endSession from './endSession.js';
 import forgetLapsed from './forgetLapsed.js';
 import getProfile from './getProfile.js';
+import listAccesses from './listAccesses.js';
+import { recoveryRoutes } from './recovery.js';
 import refreshSession from './refreshSession.js';
 import requestCode from './requestCode.js';
 import listDependants from './listDependants.js';
@@ -8,6 +11,7 @@ import { addDependant, updateDependant } from './saveDependant.js';
 import saveChoices from './saveChoices.js';
 import saveProfile from './saveProfile.js';
 import signIn from './signIn.js';
+import signOutOthers from './signOutOthers.js';
 
 export default {
   routes: [
@@ -21,6 +25,11 @@ export default {
     listDependants,
     addDependant,
     updateDependant,
+    requestPhoneCode,
+    changePhone,
+    signOutOthers,
+    listAccesses,
+    ...recoveryRoutes,
   ],
   jobs: [forgetLapsed],
 };

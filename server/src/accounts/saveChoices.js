@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@nogoya/rules';
 import { fields, flag, oneOf } from '../platform/shapes.js';
+import { updatePatient } from './contactChanges.js';
 import { lockOwnProfile, PATIENT, toPatient } from './patient.js';
 
 export default {
@@ -13,13 +14,6 @@ export default {
   handle: (ctx, { body }) =>
     ctx.transaction(async tx => {
       const { id, language } = await lockOwnProfile(tx);
-      return toPatient(
-        await tx.db
-          .updateTable('patients')
-          .set({ language, ...body })
-          .where('id', '=', id)
-          .returningAll()
-          .executeTakeFirstOrThrow(),
-      );
+      return toPatient(await updatePatient(tx, id, { language, ...body }));
     }),
 };

@@ -1,6 +1,7 @@
 import { LANGUAGES, readBirthDate, readFullName, readNotes, readPhone, SEXES } from '@nogoya/rules';
 import { signedOut } from '../platform/refusals.js';
 import { fields, nullable, oneOf, text } from '../platform/shapes.js';
+import { announceChange, updatePatient } from './contactChanges.js';
 import { PATIENT, selectAccount, toPatient } from './patient.js';
 import { phoneIsProven } from './refusals.js';
 
@@ -37,13 +38,12 @@ export default {
       if (before.signInPhone && before.signInPhone !== profile.phone) throw phoneIsProven();
 
       const consent = { consentVersion: body.consentVersion ?? 'unknown', consentedAt: tx.now };
-      const saved = await tx.db
-        .updateTable('patients')
-        .set({ ...profile, ...(!before.consentedAt && consent) })
-        .where('id', '=', before.id)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      return toPatient(saved);
+      if (before.birthDate && before.birthDate !== profile.birthDate) {
+        await announceChange(tx, 'birth_date_changed', before);
+      }
+      return toPatient(
+        await updatePatient(tx, before.id, { ...profile, ...(!before.consentedAt && consent) }),
+      );
     });
   },
 };

@@ -1,4 +1,4 @@
-import { dayOf, formatVerifyCode, html, initialsOf, prescriptionState } from '@nogoya/rules';
+import { dayFirst, formatVerifyCode, html, initialsOf, prescriptionState } from '@nogoya/rules';
 
 const WORDS = {
   fr: {
@@ -49,7 +49,6 @@ const WORDS = {
   },
 };
 
-const dayFirst = instant => dayOf(instant).split('-').reverse().join('/');
 const fact = (label, value) =>
   html`<div>
     <dt>${label}</dt>

@@ -1,1 +1,9 @@
-export default { routes: [] };
+import { deleteAccountAsStaff, deleteOwnAccount, forgetPartingContacts } from './deleteAccount.js';
+import exportRecord from './export/exportRecord.js';
+import listEntries from './listEntries.js';
+import removeDependant from './removeDependant.js';
+
+export default {
+  routes: [listEntries, exportRecord, removeDependant, deleteOwnAccount, deleteAccountAsStaff],
+  jobs: [forgetPartingContacts],
+};

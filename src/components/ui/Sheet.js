@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@hooks/useReducedMotion';
+import { useLocked } from '@store/lock';
 import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
 import IconButton from './IconButton';
 import { Row } from './Stack';
@@ -25,6 +26,7 @@ export default function Sheet({ open, title, onClose, children, ...props }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isStill = useReducedMotion();
+  const isLocked = useLocked();
   const swipe = useMemo(
     () =>
       PanResponder.create({
@@ -36,7 +38,7 @@ export default function Sheet({ open, title, onClose, children, ...props }) {
 
   return (
     <Modal
-      visible={open}
+      visible={open && !isLocked}
       aria-label={title}
       transparent
       statusBarTranslucent

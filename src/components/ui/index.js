@@ -14,6 +14,7 @@ export { default as FormField } from './FormField';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconDisc } from './IconDisc';
+export { default as Labelled } from './Labelled';
 export { default as ListRow } from './ListRow';
 export { default as Notice } from './Notice';
 export { default as Outcome } from './Outcome';

@@ -1,1 +1,22 @@
-export default {};
+export default {
+  title: 'Prescriptions',
+  one: 'Prescription',
+  empty: 'No prescriptions yet',
+  emptyHint: 'After a consultation, your prescription arrives here and stays readable offline.',
+  missing: 'This prescription is no longer in your record',
+  byFor: '{{doctor}} · for {{name}}',
+  state: { valid: 'Valid', expired: 'Expired', revoked: 'Revoked, do not use' },
+  advice: {
+    expired: 'Book again if you still need this treatment.',
+    revoked: 'Ask the doctor what to take instead.',
+  },
+  saved: 'Readable offline',
+  for: 'For',
+  issuedOn: 'Issued on',
+  validUntil: 'Valid until',
+  qr: 'Verification QR code',
+  code: 'Verification code',
+  codeHint: 'The pharmacy scans this code to verify the prescription.',
+  checked: 'Status checked {{ago}}',
+  share: 'Share as PDF',
+};

@@ -1,1 +1,47 @@
-export default {};
+export default {
+  title: 'Record',
+  upload: 'Upload document',
+  search: 'Title, drug or doctor',
+  kinds: {
+    all: 'All',
+    prescription: 'Prescriptions',
+    document: 'Documents',
+    consultation: 'Consultations',
+  },
+  types: {
+    lab: 'Lab result',
+    imaging: 'Imaging',
+    report: 'Report',
+    photo: 'Photo',
+    other: 'Other',
+  },
+  me: 'Me',
+  everybody: 'Family',
+  for: 'for {{name}}',
+  myPrescriptions: 'My prescriptions',
+  prescriptionsSaved_one: '{{count}} readable even offline',
+  prescriptionsSaved_other: '{{count}} readable even offline',
+  consultation: { video: 'Video consultation', chat: 'Chat consultation' },
+  prescription_one: 'Prescription · {{count}} drug',
+  prescription_other: 'Prescription · {{count}} drugs',
+  revoked: 'Revoked prescription',
+  empty: 'Your record is empty',
+  emptyHint:
+    'Your consultations and prescriptions will be filed here. Add your lab results and X-rays too.',
+  nothingFound: 'Nothing found',
+  showAll: 'Show everything',
+  add: {
+    title: 'Title',
+    example: 'For example: blood test',
+    type: 'Type',
+    person: 'Who is this for?',
+    private: 'A doctor sees it only if you send it to them.',
+    later: 'The document will leave as soon as the network is back.',
+    submit: 'Add to my record',
+  },
+  pending: {
+    sending: 'Uploading · {{percent}}%',
+    queued: 'Waiting for the network · {{percent}}%',
+    cancel: 'Cancel the upload',
+  },
+};

@@ -1,1 +1,22 @@
-export default {};
+export default {
+  title: 'Ordonnances',
+  one: 'Ordonnance',
+  empty: 'Aucune ordonnance pour l’instant',
+  emptyHint: 'Après une consultation, votre ordonnance arrive ici et reste lisible sans réseau.',
+  missing: 'Cette ordonnance n’est plus dans votre dossier',
+  byFor: '{{doctor}} · pour {{name}}',
+  state: { valid: 'Valide', expired: 'Expirée', revoked: 'Révoquée, ne pas utiliser' },
+  advice: {
+    expired: 'Consultez à nouveau si vous avez encore besoin de ce traitement.',
+    revoked: 'Demandez au médecin ce qu’il faut prendre à la place.',
+  },
+  saved: 'Lisible hors ligne',
+  for: 'Pour',
+  issuedOn: 'Rédigée le',
+  validUntil: 'Valable jusqu’au',
+  qr: 'Code QR de vérification',
+  code: 'Code de vérification',
+  codeHint: 'La pharmacie scanne ce code pour vérifier l’ordonnance.',
+  checked: 'Validité vérifiée {{ago}}',
+  share: 'Partager en PDF',
+};

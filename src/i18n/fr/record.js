@@ -1,1 +1,47 @@
-export default {};
+export default {
+  title: 'Dossier',
+  upload: 'Ajouter un document',
+  search: 'Titre, médicament ou médecin',
+  kinds: {
+    all: 'Tout',
+    prescription: 'Ordonnances',
+    document: 'Documents',
+    consultation: 'Consultations',
+  },
+  types: {
+    lab: 'Analyse',
+    imaging: 'Imagerie',
+    report: 'Compte rendu',
+    photo: 'Photo',
+    other: 'Autre',
+  },
+  me: 'Moi',
+  everybody: 'Famille',
+  for: 'pour {{name}}',
+  myPrescriptions: 'Mes ordonnances',
+  prescriptionsSaved_one: '{{count}} lisible même sans réseau',
+  prescriptionsSaved_other: '{{count}} lisibles même sans réseau',
+  consultation: { video: 'Consultation vidéo', chat: 'Consultation par messages' },
+  prescription_one: 'Ordonnance · {{count}} médicament',
+  prescription_other: 'Ordonnance · {{count}} médicaments',
+  revoked: 'Ordonnance révoquée',
+  empty: 'Votre dossier est vide',
+  emptyHint:
+    'Vos consultations et ordonnances s’y rangeront. Ajoutez-y aussi vos analyses et vos radios.',
+  nothingFound: 'Aucun résultat',
+  showAll: 'Tout afficher',
+  add: {
+    title: 'Titre',
+    example: 'Par exemple : analyse de sang',
+    type: 'Type',
+    person: 'Pour qui ?',
+    private: 'Un médecin ne le voit que si vous le lui envoyez.',
+    later: 'Le document partira dès le retour du réseau.',
+    submit: 'Ajouter au dossier',
+  },
+  pending: {
+    sending: 'Envoi en cours · {{percent}}\u00a0%',
+    queued: 'En attente du réseau · {{percent}}\u00a0%',
+    cancel: 'Annuler l’envoi',
+  },
+};

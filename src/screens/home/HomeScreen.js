@@ -1,7 +1,55 @@
+import { mdiMagnify } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Screen, TopBar } from '@components/ui';
+import { useAppointments } from '@api/appointments';
+import { itemsOf, queryClient } from '@api/queryClient';
+import EmergencyBanner from '@components/EmergencyBanner';
+import NotLoaded from '@components/NotLoaded';
+import OfflineNotice from '@components/OfflineNotice';
+import PullToRefresh from '@components/PullToRefresh';
+import { Button, Screen } from '@components/ui';
+import { useNow } from '@hooks/useNow';
+import Greeting from './Greeting';
+import LockOffer from './LockOffer';
+import News from './News';
+import NextAppointment from './NextAppointment';
+import NoAppointment from './NoAppointment';
+import { pickNext } from './pickNext';
+import ReminderBanner from './ReminderBanner';
+import Specialties from './Specialties';
+import UnfinishedBooking from './UnfinishedBooking';
 
-export default function HomeScreen() {
+const refresh = () => queryClient.refetchQueries({ type: 'active' });
+
+export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen head={<TopBar large title={t('common.tabs.Home')} />} />;
+  const upcoming = useAppointments('upcoming');
+  const appointments = itemsOf(upcoming.data);
+  const next = pickNext(appointments, useNow());
+  const hold = appointments.find(({ status }) => status === 'pending_payment');
+  const findDoctor = (
+    <Button
+      icon={mdiMagnify}
+      label={t('common.findDoctor')}
+      onPress={() => navigation.navigate('Doctors')}
+    />
+  );
+
+  return (
+    <Screen refreshControl={<PullToRefresh onRefresh={refresh} />}>
+      <Greeting />
+      <EmergencyBanner />
+      {upcoming.data ? (
+        <OfflineNotice query={upcoming} />
+      ) : (
+        <NotLoaded query={upcoming} cards={1} />
+      )}
+      {hold && <UnfinishedBooking appointment={hold} />}
+      {next && <ReminderBanner appointment={next} />}
+      {next && <NextAppointment appointment={next} />}
+      {upcoming.data && !next && <NoAppointment>{findDoctor}</NoAppointment>}
+      <News />
+      {next ? findDoctor : <Specialties />}
+      <LockOffer />
+    </Screen>
+  );
 }

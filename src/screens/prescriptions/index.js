@@ -1,1 +1,7 @@
-export default [];
+import PrescriptionScreen from './PrescriptionScreen';
+import PrescriptionsScreen from './PrescriptionsScreen';
+
+export default [
+  { name: 'Prescriptions', component: PrescriptionsScreen },
+  { name: 'Prescription', component: PrescriptionScreen },
+];

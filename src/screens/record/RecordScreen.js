@@ -1,7 +1,115 @@
+import { mdiMagnify, mdiPill, mdiPlus } from '@mdi/js';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, TopBar } from '@components/ui';
+import { StyleSheet } from 'react-native';
+import { usePrescriptions } from '@api/prescriptions';
+import { itemsOf } from '@api/queryClient';
+import { useRecord } from '@api/record';
+import Vignette from '@components/art/Vignette';
+import AttachSheet from '@components/AttachSheet';
+import PagedList from '@components/PagedList';
+import {
+  Button,
+  Chip,
+  ListRow,
+  Outcome,
+  RowGroup,
+  Screen,
+  TopBar,
+  usePagePadding,
+} from '@components/ui';
+import { useSettled } from '@hooks/useSettled';
+import PendingUploads from './PendingUploads';
+import RecordEntry from './RecordEntry';
+import RecordFilters from './RecordFilters';
 
-export default function RecordScreen() {
+const NO_FILTERS = { q: '' };
+
+const isOtherMonth = (entry, other) => entry.at.slice(0, 7) !== other?.at.slice(0, 7);
+
+export default function RecordScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen head={<TopBar large title={t('common.tabs.Record')} />} />;
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isPicking, setPicking] = useState(false);
+  const query = useRecord({ ...filters, q: useSettled(filters.q.trim()) });
+  const entries = useMemo(() => itemsOf(query.data), [query.data]);
+  const prescriptionCount = usePrescriptions().data?.length;
+  const isFiltered = Object.values(filters).some(Boolean);
+
+  const header = (
+    <>
+      <RowGroup>
+        <ListRow
+          icon={mdiPill}
+          title={t('record.myPrescriptions')}
+          detail={
+            prescriptionCount ? t('record.prescriptionsSaved', { count: prescriptionCount }) : null
+          }
+          onPress={() => navigation.navigate('Prescriptions')}
+        />
+      </RowGroup>
+      <PendingUploads />
+      {(filters !== NO_FILTERS || entries.length > 0) && (
+        <RecordFilters
+          filters={filters}
+          onChange={changes => setFilters({ ...filters, ...changes })}
+        />
+      )}
+    </>
+  );
+  const empty = isFiltered ? (
+    <Outcome icon={mdiMagnify} title={t('record.nothingFound')}>
+      <Button variant="tinted" label={t('record.showAll')} onPress={() => setFilters({ q: '' })} />
+    </Outcome>
+  ) : (
+    <Outcome
+      picture={<Vignette of="folder" />}
+      title={t('record.empty')}
+      hint={t('record.emptyHint')}
+    />
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      head={
+        <TopBar
+          large
+          title={t('record.title')}
+          end={
+            <Chip
+              selected
+              icon={mdiPlus}
+              label={t('record.upload')}
+              onPress={() => setPicking(true)}
+            />
+          }
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        header={header}
+        empty={empty}
+        contentContainerStyle={[usePagePadding(), styles.joined]}
+        renderItem={({ item, index }) => (
+          <RecordEntry
+            entry={item}
+            opensMonth={isOtherMonth(item, entries[index - 1])}
+            closesMonth={isOtherMonth(item, entries[index + 1])}
+          />
+        )}
+      />
+      <AttachSheet
+        open={isPicking}
+        title={t('record.upload')}
+        onClose={() => setPicking(false)}
+        onPicked={([file]) => navigation.navigate('AddDocument', { file })}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  joined: { gap: 0 },
+});

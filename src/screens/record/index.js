@@ -1,1 +1,3 @@
-export default [];
+import AddDocumentScreen from './AddDocumentScreen';
+
+export default [{ name: 'AddDocument', component: AddDocumentScreen }];

@@ -1,6 +1,9 @@
 import { startCalls } from '../call';
 import { startChat } from '../chat';
+import { startLanguageSync } from '../language';
 import { startLiveAppointments } from '../liveAppointments';
+import { startLock } from '../lock';
+import { startOfflineCopies } from '../offlineCopies';
 import { startReminders } from '../reminders';
 import { startSavedCache } from '../savedCache';
 
@@ -10,7 +13,10 @@ import { startSavedCache } from '../savedCache';
  * nothing of the account on the phone. When the patient did not ask, unsent work is kept.
  */
 export const ENGINES = [
+  startLock,
   startSavedCache,
+  startOfflineCopies,
+  startLanguageSync,
   startLiveAppointments,
   startChat,
   startCalls,

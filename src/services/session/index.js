@@ -1,7 +1,8 @@
+import { api } from '@api/client';
 import { queryClient } from '@api/queryClient';
 import { socket } from '@api/socket';
 import { loadPreferences } from '@store/preferences';
-import { forgetAccount, saveAccount, useSession } from '@store/session';
+import { forgetAccount, saveAccount, updateAccount, useSession } from '@store/session';
 import { forgetWaitingScreen } from '../navigator';
 import { openAccount, wakeAccount } from './account';
 import { ENGINES } from './engines';
@@ -53,12 +54,29 @@ export async function beginSession(account) {
 }
 
 /** Wipes the account from this phone at once, and tells the server when it can be reached. */
-export async function signOut() {
-  const { refreshToken } = useSession.getState().account;
-  await leave({ asked: true });
-  await queueFarewell(refreshToken);
+async function leaveAndTell({ asked }) {
+  const { account } = useSession.getState();
+  if (!account) return;
+  await leave({ asked });
+  await queueFarewell(account.refreshToken);
   sendFarewells();
 }
 
+export const signOut = () => leaveAndTell({ asked: true });
+
+/** Follows a forgotten or wrong PIN. Anybody can cause that, so unsent messages are kept. */
+export const lockOut = () => leaveAndTell({ asked: false });
+
 /** Ends a session that the server has refused. Unsent messages wait for that account's return. */
-export const cutOff = () => leave({ asked: false });
+export const cutOff = () =>
+  leave({ asked: useSession.getState().account?.isBeingDeleted === true });
+
+export async function deleteAccount() {
+  // The socket may learn that the session is over before this answer comes, or in its place.
+  await updateAccount({ isBeingDeleted: true });
+  await api.delete('/me').catch(async error => {
+    if (error.code !== 'unreachable') await updateAccount({ isBeingDeleted: false });
+    throw error;
+  });
+  await leave({ asked: true });
+}

@@ -21,9 +21,13 @@ const nameLength = badInput('name_length', {
   fr: 'Un nom compte 2 à 100 caractères.',
   en: 'A name has 2 to 100 characters.',
 });
-const sexMissing = badInput('sex_missing', {
+const choiceMissing = badInput('choice_missing', {
   fr: 'Choisissez une réponse.',
   en: 'Choose an answer.',
+});
+const consentMissing = badInput('consent_missing', {
+  fr: 'Cochez cette case pour continuer.',
+  en: 'Tick this box to continue.',
 });
 const weightMalformed = badInput('weight_malformed', {
   fr: 'Entrez un poids entre 0,5 et 300 kg, par exemple 12,5.',
@@ -40,9 +44,14 @@ export function readFullName(typed) {
   return name;
 }
 
-export function readSex(chosen) {
-  if (!SEXES.includes(chosen)) throw sexMissing();
+export function readChoice(chosen) {
+  if (!chosen) throw choiceMissing();
   return chosen;
+}
+
+export function readConsent(isGiven) {
+  if (!isGiven) throw consentMissing();
+  return true;
 }
 
 /** Gives kilograms, or null when nothing was typed. */

@@ -1,0 +1,53 @@
+/** Public hospitals, by a short key: name, city, region. */
+// prettier-ignore
+export const HOSPITALS = {
+  cocody:      ['CHU de Cocody', 'Abidjan', 'Abidjan'],
+  treichville: ['CHU de Treichville', 'Abidjan', 'Abidjan'],
+  angre:       ["CHU d'Angré", 'Abidjan', 'Abidjan'],
+  bouake:      ['CHU de Bouaké', 'Bouaké', 'Gbêkê'],
+  yakro:       ['CHR de Yamoussoukro', 'Yamoussoukro', 'Yamoussoukro'],
+  korhogo:     ['CHR de Korhogo', 'Korhogo', 'Poro'],
+  daloa:       ['CHR de Daloa', 'Daloa', 'Haut-Sassandra'],
+  sanPedro:    ['CHR de San-Pédro', 'San-Pédro', 'San-Pédro'],
+  man:         ['CHR de Man', 'Man', 'Tonkpi'],
+  abengourou:  ["CHR d'Abengourou", 'Abengourou', 'Indénié-Djuablin'],
+  odienne:     ["CHR d'Odienné", 'Odienné', 'Kabadougou'],
+  bondoukou:   ['CHR de Bondoukou', 'Bondoukou', 'Gontougo'],
+};
+
+/** Made-up doctors: name, specialty, hospital, fee, languages besides French, hours, bio. */
+// prettier-ignore
+export const DOCTORS = [
+  ['Aminata Koné', 'Pédiatrie', 'cocody', 10_000, ['Dioula', 'Anglais'], 'day', 'Suit les nourrissons et les enfants depuis douze ans : fièvres, croissance, vaccins.'],
+  ['Yao Kouassi', 'Pédiatrie', 'bouake', 8000, ['Baoulé'], 'afternoon', 'Ancien des urgences pédiatriques, il traite surtout le paludisme et l’asthme de l’enfant.'],
+  ['Mariam Soro', 'Pédiatrie', 'korhogo', 7500, ['Sénoufo', 'Dioula'], 'morning', 'Conseille les familles sur l’allaitement, le sevrage et la nutrition des tout-petits.'],
+  ['Jean Bamba', 'Pédiatrie', 'daloa', 7500, ['Dioula'], 'evening', 'Accompagne les enfants drépanocytaires et leurs parents entre deux visites.'],
+  ['Fatou Diallo', 'Médecine générale', 'treichville', 5000, ['Dioula', 'Anglais'], 'onCall', 'Médecin de garde. Répond aux problèmes courants et oriente vers le bon spécialiste.'],
+  ['Serge Gnahoré', 'Médecine générale', 'daloa', 4000, ['Bété'], 'day', 'Médecin de famille depuis vingt ans : fièvres, douleurs, renouvellement de traitement.'],
+  ['Adjoua Konan', 'Médecine générale', 'yakro', 4000, ['Baoulé'], 'morning', 'Suit l’hypertension et le diabète au long cours, et explique vos résultats d’analyses.'],
+  ['Ibrahim Touré', 'Médecine générale', 'odienne', 3000, ['Malinké', 'Dioula'], 'afternoon', 'A exercé dix ans en centre de santé rural. Habitué aux consultations en audio seul.'],
+  ['Grâce Tia', 'Médecine générale', 'man', 3000, ['Yacouba'], 'evening', 'Reçoit adultes et adolescents, le soir après le travail ou l’école.'],
+  ['Kobenan Adou', 'Médecine générale', 'bondoukou', 3000, ['Koulango', 'Abron'], 'morning', 'Médecine de premier recours, prévention et suivi des personnes âgées.'],
+  ['Estelle Hié', 'Médecine générale', 'sanPedro', 4000, ['Anglais'], 'day', 'Formée en médecine du travail : maux de dos, fatigue, troubles du sommeil.'],
+  ['Marie-Laure Aka', 'Gynécologie', 'angre', 12_000, ['Agni', 'Anglais'], 'day', 'Suivi de grossesse, contraception et troubles des règles, en toute discrétion.'],
+  ['Salimata Ouattara', 'Gynécologie', 'bouake', 10_000, ['Dioula'], 'morning', 'Obstétricienne. Répond aux questions entre deux visites prénatales et après l’accouchement.'],
+  ['Hervé Ehui', 'Gynécologie', 'abengourou', 8000, ['Agni'], 'afternoon', 'Consulte pour l’infertilité du couple, les fibromes et la ménopause.'],
+  ['Nadège Zadi', 'Gynécologie', 'sanPedro', 8000, ['Bété'], 'evening', 'Santé des jeunes femmes, infections et dépistage du cancer du col.'],
+  ["Paul N'Guessan", 'Cardiologie', 'treichville', 15_000, ['Baoulé', 'Anglais'], 'afternoon', 'Hypertension, insuffisance cardiaque et lecture d’électrocardiogrammes.'],
+  ['Rokia Cissé', 'Cardiologie', 'bouake', 12_000, ['Dioula'], 'morning', 'Ajuste les traitements de la tension à partir de vos mesures à domicile.'],
+  ['Christelle Yapi', 'Dermatologie', 'treichville', 12_000, ['Attié'], 'day', 'Acné, eczéma, taches et suites de dépigmentation. Une photo nette l’aide beaucoup.'],
+  ['Moussa Fofana', 'Dermatologie', 'yakro', 9000, ['Dioula'], 'chatOnly', 'Donne son avis sur photos : mycoses, plaies qui tardent à guérir, chute de cheveux.'],
+  ['Affoué Brou', 'Diabétologie', 'angre', 12_000, ['Baoulé'], 'morning', 'Équilibre du diabète, insuline et alimentation adaptée à la cuisine ivoirienne.'],
+  ['Lassina Coulibaly', 'Diabétologie', 'korhogo', 8000, ['Sénoufo', 'Dioula'], 'afternoon', 'Suit le diabète de type 2 et prépare ses patients aux périodes de jeûne.'],
+  ['Olivier Djédjé', 'Gastro-entérologie', 'cocody', 12_000, ['Dida'], 'afternoon', 'Douleurs d’estomac, troubles du transit et suivi des hépatites B et C.'],
+  ['Kadidia Sylla', 'Infectiologie', 'treichville', 10_000, ['Dioula', 'Anglais'], 'day', 'Fièvres prolongées, VIH et conseils de vaccination, en toute confidentialité.'],
+  ['Armand Guéi', 'Infectiologie', 'man', 7500, ['Guéré'], 'morning', 'Paludisme, typhoïde et parasitoses de l’adulte.'],
+  ['Béatrice Assi', 'Neurologie', 'cocody', 15_000, ['Anglais'], 'morning', 'Migraines, épilepsie et suivi après un accident vasculaire cérébral.'],
+  ['Drissa Sanogo', 'Ophtalmologie', 'bouake', 10_000, ['Dioula'], 'afternoon', 'Œil rouge, baisse de la vue et suivi du glaucome entre deux contrôles.'],
+  ['Prisca Tanoh', 'ORL', 'angre', 10_000, ['Agni'], 'day', 'Otites, sinusites, angines à répétition et vertiges.'],
+  ['Souleymane Doumbia', 'Pneumologie', 'cocody', 12_000, ['Malinké'], 'morning', 'Asthme, toux qui dure et suivi du traitement de la tuberculose.'],
+  ['Élise Kacou', 'Psychiatrie', 'angre', 12_000, ['Anglais'], 'evening', 'Anxiété, dépression et insomnie. Prend le temps d’écouter, sans jugement.'],
+  ['Nanourou Yéo', 'Psychiatrie', 'bouake', 9000, ['Sénoufo'], 'afternoon', 'Accompagne les addictions, le deuil et les familles de patients.'],
+  ['Jeanne Séri', 'Rhumatologie', 'daloa', 9000, ['Bété'], 'morning', 'Arthrose, goutte et douleurs du dos.'],
+  ['Franck Amani', 'Urologie', 'yakro', 10_000, ['Baoulé'], 'afternoon', 'Prostate, calculs et infections urinaires.'],
+];

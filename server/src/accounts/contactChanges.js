@@ -1,0 +1,29 @@
+import { refusal } from '@nogoya/rules';
+import { queueNotice } from '../reminders/notices.js';
+
+const phoneTaken = refusal(409, 'phone_taken', {
+  fr: 'Ce numéro sert déjà à un autre compte Nogoya. L’assistance peut le libérer.',
+  en: 'This number already signs in to another Nogoya account. Support can free it.',
+});
+
+export const updatePatient = ({ db }, id, changes) =>
+  db
+    .updateTable('patients')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const contactOf = patient => patient.signInPhone ?? patient.signInEmail;
+
+/** Tells the contact that the account had before the change, in case somebody else made it. */
+export const announceChange = (ctx, kind, before) =>
+  queueNotice(ctx, { kind, patientId: before.id, to: contactOf(before) });
+
+export async function moveToNumber(ctx, patient, phone) {
+  const moved = await updatePatient(ctx, patient.id, { phone, signInPhone: phone }).catch(error => {
+    throw error.constraint === 'patients_sign_in_phone_key' ? phoneTaken() : error;
+  });
+  if (phone !== patient.phone) await announceChange(ctx, 'phone_changed', patient);
+  return moved;
+}

@@ -1,0 +1,120 @@
+import { isEmail, readAddress, readBirthDate, readPhone } from '@nogoya/rules';
+import { notFound } from '../platform/refusals.js';
+import {
+  byId,
+  day,
+  fields,
+  flag,
+  instant,
+  listOf,
+  nullable,
+  record,
+  text,
+  uuid,
+} from '../platform/shapes.js';
+import { logAccess } from './accessLog.js';
+import { wrongBirthDates } from './birthDateCheck.js';
+import { wrongCodes } from './codes.js';
+import { announceChange, moveToNumber, updatePatient } from './contactChanges.js';
+import { selectAccount, toPatient } from './patient.js';
+import { endSessions } from './sessions.js';
+
+/** Enough to check who is calling, and nothing medical. */
+const IDENTITY = record({
+  id: uuid,
+  fullName: text,
+  birthDate: day,
+  phone: text,
+  phoneProven: flag,
+  email: nullable(text),
+  createdAt: instant,
+});
+
+const findAccounts = {
+  method: 'POST',
+  url: '/staff/patients/search',
+  summary: 'Finds the accounts that have, or last had, a phone number or an e-mail address',
+  access: ['staff'],
+  body: fields({ to: text }),
+  response: listOf(IDENTITY),
+
+  async handle(ctx, { body }) {
+    const address = readAddress(body.to);
+    const rows = await ctx.db
+      .selectFrom('patients')
+      .selectAll()
+      .where(isEmail(address) ? 'signInEmail' : 'phone', '=', address)
+      .where('fullName', 'is not', null)
+      .orderBy('createdAt')
+      .execute();
+    for (const { id } of rows) await logAccess(ctx, { action: 'account_found', patientId: id });
+    return { items: rows.map(toPatient), nextCursor: null };
+  },
+};
+
+const recoveryStep = ({ path, action, change, ...described }) => ({
+  ...described,
+  method: 'POST',
+  url: `/staff/patients/:id/${path}`,
+  access: ['staff'],
+  params: byId,
+  response: IDENTITY,
+  handle: (ctx, { params, body }) =>
+    ctx.transaction(async tx => {
+      const patient = await selectAccount(tx, params.id)
+        .where('fullName', 'is not', null)
+        .forUpdate()
+        .executeTakeFirstOrThrow(() => notFound());
+      await logAccess(tx, { action, patientId: patient.id });
+      return toPatient(await change(tx, patient, body));
+    }),
+});
+
+export const recoveryRoutes = [
+  findAccounts,
+
+  recoveryStep({
+    path: 'move-number',
+    action: 'number_moved',
+    summary: 'Moves an account to a new number after a lost SIM, and ends its sessions',
+    body: fields({ phone: text }),
+    async change(ctx, patient, body) {
+      await endSessions(ctx, patient.id);
+      return moveToNumber(ctx, patient, readPhone(body.phone));
+    },
+  }),
+
+  recoveryStep({
+    path: 'detach-number',
+    action: 'number_detached',
+    summary: 'Frees a recycled number, so that its new owner starts empty, and ends the sessions',
+    async change(ctx, patient) {
+      await endSessions(ctx, patient.id);
+      return updatePatient(ctx, patient.id, { signInPhone: null });
+    },
+  }),
+
+  recoveryStep({
+    path: 'correct-birth-date',
+    action: 'birth_date_corrected',
+    summary: 'Corrects a date of birth',
+    body: fields({ birthDate: text }),
+    async change(ctx, patient, body) {
+      const birthDate = readBirthDate(body.birthDate, ctx.now);
+      if (birthDate !== patient.birthDate) await announceChange(ctx, 'birth_date_changed', patient);
+      return updatePatient(ctx, patient.id, { birthDate });
+    },
+  }),
+
+  recoveryStep({
+    path: 'lift-block',
+    action: 'block_lifted',
+    summary: 'Lifts the block that follows wrong codes or wrong dates of birth',
+    async change(ctx, patient) {
+      await wrongBirthDates.reset(ctx, patient.id);
+      await wrongCodes.reset(ctx, patient.signInPhone);
+      await wrongCodes.reset(ctx, patient.signInEmail);
+      return patient;
+    },
+  }),
+];

@@ -1,0 +1,72 @@
+import {
+  canChange,
+  dayFirst,
+  MINUTE,
+  refusal,
+  shift,
+  timeOf,
+  UPCOMING_STATUSES,
+} from '@nogoya/rules';
+import { applyEvent } from '../booking/transition.js';
+import { releaseHold } from '../booking/holds.js';
+import { removeDocuments } from '../documents/files.js';
+
+const appointmentTooNear = refusal(409, 'appointment_too_near', {
+  fr: ({ until }) =>
+    `Un rendez-vous est en cours ou commence dans moins de 2 heures. Réessayez quand il sera terminé, le ${dayFirst(until)} vers ${timeOf(until)}.`,
+  en: ({ until }) =>
+    `An appointment is in progress or under 2 hours away. Try again once it has ended, on ${dayFirst(until)} around ${timeOf(until)}.`,
+});
+
+async function closeAppointments(ctx, isTheirs) {
+  const upcoming = await ctx.db
+    .selectFrom('appointments')
+    .selectAll()
+    .where(isTheirs)
+    .where('status', 'in', UPCOMING_STATUSES)
+    .orderBy('startsAt')
+    .forNoKeyUpdate()
+    .execute();
+
+  const blocking = upcoming.findLast(
+    one => one.status !== 'pending_payment' && !canChange(one, ctx.now),
+  );
+  if (blocking) {
+    throw appointmentTooNear({
+      until: shift(Math.max(blocking.startsAt, ctx.now), blocking.durationMin * MINUTE),
+    });
+  }
+  for (const appointment of upcoming) {
+    await (appointment.status === 'confirmed'
+      ? applyEvent(ctx, appointment, 'patient_cancelled')
+      : releaseHold(ctx, appointment));
+  }
+}
+
+/**
+ * Erases the record of a whole account, `{ patientId }`, or of one `{ patientId, dependantId }`,
+ * in the caller's transaction. Prescriptions, appointment dates, money and the access log stay.
+ */
+export async function eraseRecord(ctx, whose) {
+  const { db } = ctx;
+  const isTheirs = eb => eb.and(whose);
+  const appointmentIds = db.selectFrom('appointments').select('id').where(isTheirs);
+
+  await closeAppointments(ctx, isTheirs);
+  // This takes the lock that a new message needs, so none slips in behind the erasure.
+  await db.updateTable('appointments').set({ reason: null }).where(isTheirs).execute();
+  await db
+    .updateTable('problemReports')
+    .set({ answer: null })
+    .where('appointmentId', 'in', appointmentIds)
+    .execute();
+  const theirRowsOf = table => db.deleteFrom(table).where('appointmentId', 'in', appointmentIds);
+  await theirRowsOf('messages').execute();
+  await theirRowsOf('callStays').execute();
+  await theirRowsOf('notices').where('patientId', '=', whose.patientId).execute();
+  const documents = await db.selectFrom('documents').select('id').where(isTheirs).execute();
+  await removeDocuments(
+    ctx,
+    documents.map(({ id }) => id),
+  );
+}

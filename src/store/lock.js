@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** True while the lock screen covers the app. */
+export const useLocked = create(() => false);
