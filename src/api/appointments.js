@@ -1,10 +1,22 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { itemsOf, pagesOf, queryClient } from './queryClient';
+import { findInLists } from './findInLists';
+import { pagesOf, queryClient } from './queryClient';
 
 const ALL = ['appointments'];
 const LISTS = [...ALL, 'list'];
 const keyOf = id => [...ALL, 'one', id];
+
+function refresh(queryKey) {
+  // A first load that is under way may have been answered before the change.
+  queryClient.cancelQueries({ queryKey });
+  return queryClient.invalidateQueries({ queryKey });
+}
+
+/** Reads the lists again, with one appointment or with all. */
+export function refreshAppointments(id) {
+  (id ? [LISTS, keyOf(id)] : [ALL]).forEach(refresh);
+}
 
 /** `when` is 'upcoming', soonest first, or 'past', latest first. */
 export const appointmentsQuery = when => ({
@@ -15,28 +27,57 @@ export const appointmentsQuery = when => ({
 
 export const useAppointments = when => useInfiniteQuery(appointmentsQuery(when));
 
-const findListed = id =>
-  queryClient
-    .getQueriesData({ queryKey: LISTS })
-    .flatMap(([, data]) => itemsOf(data))
-    .find(appointment => appointment.id === id);
+export const findListedAppointment = id => findInLists(LISTS, id);
+
+async function fetchAppointment(id) {
+  const appointment = await api.get(`/appointments/${id}`);
+  const listed = findListedAppointment(id);
+  if (listed && listed.status !== appointment.status) refresh(LISTS);
+  return appointment;
+}
 
 /** Until it has loaded once, `data` is a list's copy, which has no payments, refunds or reminders. */
 export function useAppointment(id, options) {
   const query = useQuery({
     queryKey: keyOf(id),
-    queryFn: () => api.get(`/appointments/${id}`),
+    queryFn: () => fetchAppointment(id),
     enabled: Boolean(id),
     ...options,
   });
-  return query.data ? query : { ...query, data: findListed(id) };
+  return query.data ? query : { ...query, data: findListedAppointment(id) };
 }
 
-/** Reads the lists again, with one appointment or with all. */
-export function refreshAppointments(id) {
-  for (const queryKey of id ? [LISTS, keyOf(id)] : [ALL]) {
-    // A first load that is under way may have been answered before the change.
-    queryClient.cancelQueries({ queryKey });
-    queryClient.invalidateQueries({ queryKey });
-  }
-}
+const useChange = mutationFn =>
+  useMutation({
+    mutationFn,
+    onSuccess(appointment) {
+      const queryKey = keyOf(appointment.id);
+      // A read that is under way may be older than this answer, or newer.
+      const isReading = queryClient.isFetching({ queryKey }) > 0;
+      queryClient.setQueryData(queryKey, known => ({ ...known, ...appointment }));
+      if (isReading) refresh(queryKey);
+      refresh(LISTS);
+    },
+    // After a timeout the change may have been made, and after a refusal the copy may be stale.
+    onError: error => error.status !== 400 && refreshAppointments(),
+  });
+
+export const useHoldSlot = () => useChange(choice => api.post('/appointments', choice));
+
+/** `action` is 'release', 'cancel', 'reschedule' or 'problem'. */
+export const useAppointmentAction = (id, action) =>
+  useChange(body => api.post(`/appointments/${id}/${action}`, body));
+
+/** Applies a code, or with null takes the code off. */
+export const usePromo = id =>
+  useChange(code =>
+    code
+      ? api.post(`/appointments/${id}/promo`, { code })
+      : api.delete(`/appointments/${id}/promo`),
+  );
+
+export const usePay = id =>
+  useMutation({
+    mutationFn: order => api.post(`/appointments/${id}/pay`, order),
+    onSettled: () => refreshAppointments(id),
+  });

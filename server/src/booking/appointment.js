@@ -1,4 +1,4 @@
-import { MODES, PROBLEM_KINDS, SEXES, STATUSES, threadState } from '@nogoya/rules';
+import { MODES, PROBLEM_KINDS, PROVIDERS, SEXES, STATUSES, threadState } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { logAccess } from '../accounts/accessLog.js';
 import { PAYMENT, paymentsOf, REFUND, refundsOf } from '../payments/payment.js';
@@ -56,6 +56,7 @@ export const PROBLEM = record({
 export const APPOINTMENT_DETAIL = record({
   ...APPOINTMENT.properties,
   promoCode: nullable(text),
+  lastProvider: { ...nullable(oneOf(PROVIDERS)), description: 'What the account chose last' },
   receiptNo: nullable(whole),
   payments: arrayOf(PAYMENT),
   refunds: arrayOf(REFUND),
@@ -94,6 +95,11 @@ const PERSON_NAME = sql`case when dependant_id is null
   then (select full_name from patients where id = appointments.patient_id)
   else (select full_name from dependants where id = appointments.dependant_id)
 end`.as('personName');
+const PROMO_CODE = sql`(select code from promo_codes where id = promo_code_id)`.as('promoCode');
+const LAST_PROVIDER = sql`(
+  select provider from payments join appointments own on own.id = appointment_id
+  where own.patient_id = appointments.patient_id order by attempt desc limit 1
+)`.as('lastProvider');
 
 export const NAMES = [DOCTOR, PERSON_NAME];
 
@@ -132,7 +138,7 @@ async function personSeen(ctx, appointment) {
 /** One of the caller's appointments, as APPOINTMENT_DETAIL. */
 export async function describeAppointment(ctx, id) {
   const appointment = await selectOwnAppointments(ctx)
-    .select(sql`(select code from promo_codes where id = promo_code_id)`.as('promoCode'))
+    .select([PROMO_CODE, ...(ctx.caller.role === 'patient' ? [LAST_PROVIDER] : [])])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound());
   const [payments, refunds, reminders, problem] = await Promise.all([

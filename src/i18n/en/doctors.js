@@ -1,1 +1,52 @@
-export default {};
+export default {
+  title: 'Doctors',
+  search: 'Name or specialty',
+  searching: 'Searching…',
+  count_one: '{{count}} doctor',
+  count_other: '{{count}} doctors · soonest available first',
+  countMore: 'Over {{count}} doctors · soonest available first',
+  full: 'Full for 14 days',
+  seeSlots: 'See slots',
+  filter: {
+    specialty: 'Specialty',
+    hospitalId: 'Hospital',
+    city: 'City',
+    search: 'Search',
+    none: 'No results.',
+    remove: 'Remove the filter {{label}}',
+  },
+  none: {
+    title: 'No doctor found',
+    hint: 'Check the spelling or remove a filter. A doctor in another city can see you remotely too.',
+    later: 'No doctor is consulting at the moment. Come back a little later.',
+    showAll: 'Show all doctors',
+  },
+  gone: {
+    title: 'This doctor no longer consults on Nogoya',
+    hint: 'Other doctors can see you.',
+  },
+  licence: 'Medical licence no.\u00a0{{number}}',
+  language: {
+    francais: 'French',
+    fr: 'French',
+    anglais: 'English',
+    en: 'English',
+    arabe: 'Arabic',
+  },
+  mode: 'Kind of consultation',
+  only: { video: 'By video only', chat: 'By chat only' },
+  day: 'Day',
+  part: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+  busy: 'At the greyed times you already have an appointment.',
+  noSlots: {
+    title: 'No free slot',
+    hint: 'This doctor is fully booked for the next 14 days. Come back later, or choose another.',
+  },
+  chooseSlot: 'Choose a time',
+  replace: {
+    title: 'Change slot?',
+    text: 'A slot is already held for you: {{doctor}} · {{when}}. It will be released if you take this one.',
+    confirm: 'Take this slot',
+    keep: 'Keep the other one',
+  },
+};

@@ -1,1 +1,52 @@
-export default {};
+export default {
+  title: 'Médecins',
+  search: 'Nom ou spécialité',
+  searching: 'Recherche…',
+  count_one: '{{count}} médecin',
+  count_other: '{{count}} médecins · les plus tôt disponibles d’abord',
+  countMore: 'Plus de {{count}} médecins · premiers disponibles en tête',
+  full: 'Complet sur 14 jours',
+  seeSlots: 'Voir les créneaux',
+  filter: {
+    specialty: 'Spécialité',
+    hospitalId: 'Hôpital',
+    city: 'Ville',
+    search: 'Rechercher',
+    none: 'Aucun résultat.',
+    remove: 'Retirer le filtre {{label}}',
+  },
+  none: {
+    title: 'Aucun médecin trouvé',
+    hint: 'Vérifiez l’orthographe ou retirez un filtre. Un médecin d’une autre ville peut aussi vous recevoir à distance.',
+    later: 'Aucun médecin ne consulte pour le moment. Revenez un peu plus tard.',
+    showAll: 'Voir tous les médecins',
+  },
+  gone: {
+    title: 'Ce médecin ne consulte plus sur Nogoya',
+    hint: 'D’autres médecins peuvent vous recevoir.',
+  },
+  licence: 'Ordre des médecins n°\u00a0{{number}}',
+  language: {
+    francais: 'Français',
+    fr: 'Français',
+    anglais: 'Anglais',
+    en: 'Anglais',
+    arabe: 'Arabe',
+  },
+  mode: 'Mode de consultation',
+  only: { video: 'En vidéo uniquement', chat: 'Par messages uniquement' },
+  day: 'Jour',
+  part: { morning: 'Matin', afternoon: 'Après-midi', evening: 'Soir' },
+  busy: 'Aux heures grisées, vous avez déjà un rendez-vous.',
+  noSlots: {
+    title: 'Aucun créneau libre',
+    hint: 'Ce médecin est complet pour les 14 prochains jours. Revenez plus tard ou choisissez-en un autre.',
+  },
+  chooseSlot: 'Choisissez une heure',
+  replace: {
+    title: 'Changer de créneau ?',
+    text: 'Un créneau vous est déjà gardé : {{doctor}} · {{when}}. Il sera libéré si vous prenez celui-ci.',
+    confirm: 'Prendre ce créneau',
+    keep: 'Garder l’ancien',
+  },
+};

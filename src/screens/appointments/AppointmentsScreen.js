@@ -1,7 +1,39 @@
+import { mdiCalendarBlankOutline, mdiHistory } from '@mdi/js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, TopBar } from '@components/ui';
+import { useAppointments } from '@api/appointments';
+import PagedList from '@components/PagedList';
+import { Button, Outcome, Screen, Segments, TopBar } from '@components/ui';
+import AppointmentCard from './AppointmentCard';
 
-export default function AppointmentsScreen() {
+const EMPTY_ICONS = { upcoming: mdiCalendarBlankOutline, past: mdiHistory };
+
+const renderAppointment = ({ item }) => <AppointmentCard appointment={item} />;
+
+export default function AppointmentsScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen head={<TopBar large title={t('common.tabs.Appointments')} />} />;
+  const [when, setWhen] = useState('upcoming');
+  const options = Object.keys(EMPTY_ICONS).map(value => ({
+    value,
+    label: t(`appointments.${value}.tab`),
+  }));
+
+  return (
+    <Screen scroll={false} head={<TopBar large title={t('appointments.title')} />}>
+      <PagedList
+        query={useAppointments(when)}
+        renderItem={renderAppointment}
+        header={<Segments options={options} value={when} onChange={setWhen} />}
+        empty={
+          <Outcome
+            icon={EMPTY_ICONS[when]}
+            title={t(`appointments.${when}.empty`)}
+            hint={t(`appointments.${when}.hint`)}
+          >
+            <Button label={t('common.findDoctor')} onPress={() => navigation.navigate('Doctors')} />
+          </Outcome>
+        }
+      />
+    </Screen>
+  );
 }

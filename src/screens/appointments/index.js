@@ -1,1 +1,7 @@
-export default [];
+import AppointmentScreen from './AppointmentScreen';
+import RescheduleScreen from './RescheduleScreen';
+
+export default [
+  { name: 'Appointment', component: AppointmentScreen },
+  { name: 'Reschedule', component: RescheduleScreen },
+];

@@ -1,1 +1,3 @@
-export default [];
+import DoctorScreen from './DoctorScreen';
+
+export default [{ name: 'Doctor', component: DoctorScreen }];

@@ -1,0 +1,125 @@
+import { mdiCheck, mdiLockOutline, mdiShareVariantOutline } from '@mdi/js';
+import {
+  countCharacters,
+  cleanText,
+  PROVIDER_NAMES,
+  PROVIDERS,
+  readReason,
+  REASON_LENGTH,
+} from '@nogoya/rules';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependants } from '@api/dependants';
+import DoctorLine from '@components/DoctorLine';
+import EmergencyBanner from '@components/EmergencyBanner';
+import { Button, Card, Choices, FormField, Notice, Stack, Text } from '@components/ui';
+import { useNow } from '@hooks/useNow';
+import { useReadForm } from '@hooks/useReadForm';
+import { formatInlineMoney, formatTime, formatWhen } from '@i18n/format';
+import { draftFor, saveDraft } from '@services/bookingDraft';
+import { useOnline } from '@store/connection';
+import ChangeRule from '../appointments/ChangeRule';
+import HoldFrame from './HoldFrame';
+import OrangeHint from './OrangeHint';
+import PersonChoice from './PersonChoice';
+import PriceCard from './PriceCard';
+import PromoField, { usePromoField } from './PromoField';
+
+const PROVIDER_OPTIONS = PROVIDERS.map(value => ({ value, label: PROVIDER_NAMES[value] }));
+
+export default function BookingForm({ appointment, payment }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isOnline = useOnline();
+  const dependants = useDependants();
+  const promo = usePromoField(appointment);
+  const [draft] = useState(() => draftFor(appointment));
+  const form = useReadForm({ reason: readReason }, { reason: draft.reason });
+  const [chosenId, setChosenId] = useState(draft.dependantId);
+  const [provider = appointment.lastProvider ?? PROVIDERS[0], setProvider] = useState();
+
+  const { id: appointmentId, totalXof } = appointment;
+  const reason = form.watch('reason');
+  // Null is the account holder, who is assumed only when there is nobody else.
+  const dependantId = dependants.data?.length === 0 ? null : chosenId;
+  const isPersonMissing = form.formState.isSubmitted && dependantId === undefined;
+  const isBlocked = !isOnline || promo.isPending;
+
+  useEffect(() => {
+    saveDraft({ appointmentId, reason, dependantId: chosenId });
+  }, [appointmentId, reason, chosenId]);
+
+  const submitTo = start =>
+    form.submit(read => {
+      // A code that was typed and not applied must not be lost to a payment at the full price.
+      if (promo.isWaiting) promo.apply();
+      else if (dependantId !== undefined) start({ ...read, provider, dependantId });
+    });
+
+  const footer = (
+    <>
+      {isPersonMissing && <Notice tone="danger" role="alert" text={t('booking.person.missing')} />}
+      <Button
+        icon={totalXof > 0 ? mdiLockOutline : mdiCheck}
+        label={
+          totalXof > 0
+            ? t('booking.pay', { amount: formatInlineMoney(totalXof) })
+            : t('booking.confirmFree')
+        }
+        disabled={isBlocked}
+        busy={payment.isPending}
+        onPress={submitTo(payment.open)}
+      />
+    </>
+  );
+
+  return (
+    <HoldFrame appointment={appointment} error={payment.error} footer={footer}>
+      <Card>
+        <DoctorLine
+          doctor={appointment.doctor}
+          detail={`${t(`common.mode.${appointment.mode}`)} · ${formatWhen(appointment.startsAt, now)}`}
+        />
+      </Card>
+      <PersonChoice dependants={dependants} value={dependantId} onChange={setChosenId} />
+      <FormField
+        form={form}
+        name="reason"
+        multiline
+        label={t('booking.reason.label')}
+        placeholder={t('booking.reason.example')}
+        hint={t('booking.reason.hint', {
+          length: countCharacters(cleanText(reason)),
+          max: REASON_LENGTH.max,
+        })}
+      />
+      <PromoField promo={promo} disabled={!isOnline || payment.isPending} />
+      {totalXof > 0 && (
+        <Choices
+          label={t('booking.provider')}
+          options={PROVIDER_OPTIONS}
+          value={provider}
+          onChange={setProvider}
+        />
+      )}
+      {totalXof > 0 && <OrangeHint provider={provider} />}
+      <PriceCard appointment={appointment} />
+      <Stack gap="xs">
+        <Text variant="note" color="soft">
+          {t('booking.heldUntil', { time: formatTime(appointment.heldUntil) })}.
+        </Text>
+        <ChangeRule appointment={appointment} />
+      </Stack>
+      <EmergencyBanner />
+      {totalXof > 0 && (
+        <Button
+          variant="tinted"
+          icon={mdiShareVariantOutline}
+          label={t('booking.share.action')}
+          disabled={isBlocked || payment.isPending}
+          onPress={submitTo(payment.share)}
+        />
+      )}
+    </HoldFrame>
+  );
+}

@@ -1,0 +1,109 @@
+import { mdiCloudOffOutline, mdiOpenInNew, mdiRefresh } from '@mdi/js';
+import { PROVIDER_NAMES } from '@nogoya/rules';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { refreshAppointments, useAppointment } from '@api/appointments';
+import OfflineNotice from '@components/OfflineNotice';
+import { Button, Notice, Outcome, Screen, Skeleton, Stack, TopBar } from '@components/ui';
+import { openOutside, WebPage } from '@device/webPage';
+import { judgeLink } from '@services/checkoutLinks';
+import { showFailure } from '@services/toast';
+import { COLORS, GAPS } from '@theme';
+import OrangeHint from './OrangeHint';
+
+const renderLoading = () => (
+  <View style={[StyleSheet.absoluteFill, styles.cover]}>
+    <Skeleton cards={2} />
+  </View>
+);
+
+/** True once the server says that there is nothing left to pay at this address. */
+function useIsOver(appointmentId, url) {
+  const appointment = useAppointment(appointmentId).data;
+  const isAwaited = Boolean(appointment?.payments?.some(payment => payment.checkoutUrl === url));
+  const [wasAwaited, setWasAwaited] = useState(false);
+  if (isAwaited && !wasAwaited) setWasAwaited(true);
+  return appointment?.status !== 'pending_payment' || (wasAwaited && !isAwaited);
+}
+
+/** The provider's own page. However it ends, the booking behind it asks the server what happened. */
+export default function CheckoutScreen({ route, navigation }) {
+  const { appointmentId, url, provider } = route.params;
+  const { t } = useTranslation();
+  const [hasReturned, setReturned] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const [isWaveMissing, setWaveMissing] = useState(false);
+  const isOver = useIsOver(appointmentId, url) || hasReturned;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOver) return;
+      refreshAppointments(appointmentId);
+      navigation.goBack();
+    }, [isOver, appointmentId, navigation]),
+  );
+
+  function mayLoad(link) {
+    const verdict = judgeLink(link, url);
+    if (verdict === 'return') setReturned(true);
+    if (verdict === 'system') openOutside(link).catch(showFailure);
+    if (verdict === 'wave') {
+      openOutside(link.startsWith('wave:') ? link : `wave://capture/${url}`).catch(() =>
+        setWaveMissing(true),
+      );
+    }
+    return verdict === 'load';
+  }
+
+  const onArrive = link => judgeLink(link, url) === 'return' && setReturned(true);
+
+  return (
+    <Screen
+      scroll={false}
+      head={<TopBar title={t('booking.checkout.title', { provider: PROVIDER_NAMES[provider] })} />}
+      footer={
+        <Button
+          variant="link"
+          icon={mdiOpenInNew}
+          label={t('booking.checkout.inBrowser')}
+          onPress={() => openOutside(url).catch(showFailure)}
+        />
+      }
+    >
+      <Stack gap="sm" style={styles.notes}>
+        <OfflineNotice />
+        <OrangeHint provider={provider} />
+        {isWaveMissing && (
+          <Notice tone="waiting" role="alert" text={t('booking.checkout.noWave')} />
+        )}
+      </Stack>
+      {hasFailed ? (
+        <Outcome
+          icon={mdiCloudOffOutline}
+          tone="waiting"
+          title={t('booking.checkout.notLoaded')}
+          style={styles.cover}
+        >
+          <Button icon={mdiRefresh} label={t('booking.retry')} onPress={() => setFailed(false)} />
+        </Outcome>
+      ) : (
+        <Stack grow>
+          <WebPage
+            url={url}
+            mayLoad={mayLoad}
+            onArrive={onArrive}
+            onFailure={() => setFailed(true)}
+            renderLoading={renderLoading}
+          />
+        </Stack>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { paddingHorizontal: GAPS.lg, paddingBottom: GAPS.sm },
+  cover: { paddingHorizontal: GAPS.lg, backgroundColor: COLORS.page },
+});

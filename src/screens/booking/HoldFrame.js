@@ -1,0 +1,76 @@
+import { mdiTimerOutline } from '@mdi/js';
+import { MINUTE, SECOND, toMs } from '@nogoya/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppointmentAction } from '@api/appointments';
+import FailureNotice from '@components/FailureNotice';
+import OfflineNotice from '@components/OfflineNotice';
+import { Badge, Button, ConfirmSheet, Screen, TopBar } from '@components/ui';
+import { useNow } from '@hooks/useNow';
+import { formatTimer } from '@i18n/format';
+import { useOnline } from '@store/connection';
+import { hasOpenPayment } from './steps';
+
+function Countdown({ until }) {
+  const { t } = useTranslation();
+  const leftMs = toMs(until) - useNow(SECOND);
+  return (
+    <Badge
+      tone={leftMs < MINUTE ? 'danger' : 'waiting'}
+      icon={mdiTimerOutline}
+      label={t('booking.held', { timer: formatTimer(leftMs) })}
+    />
+  );
+}
+
+function ReleaseSlot({ appointment }) {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const release = useAppointmentAction(appointment.id, 'release');
+  return (
+    <>
+      <Button
+        variant="dangerLink"
+        label={t('booking.release.action')}
+        disabled={!useOnline()}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        open={isAsking}
+        title={t('booking.release.title')}
+        text={t(hasOpenPayment(appointment) ? 'booking.release.ifPaid' : 'booking.release.text')}
+        confirmLabel={t('booking.release.confirm')}
+        keepLabel={t('booking.release.keep')}
+        busy={release.isPending}
+        onConfirm={() => release.mutate()}
+        onClose={() => setAsking(false)}
+      >
+        <FailureNotice error={release.error} />
+      </ConfirmSheet>
+    </>
+  );
+}
+
+/** What every step of a live hold shows: its countdown, the offline notice and the way out. */
+export default function HoldFrame({ appointment, error, footer, children }) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  return (
+    <Screen
+      head={<TopBar title={t('booking.title')} end={<Countdown until={appointment.heldUntil} />} />}
+      footer={
+        <>
+          {isOnline ? (
+            <FailureNotice error={error} />
+          ) : (
+            <OfflineNotice text={t('booking.offline')} />
+          )}
+          {footer}
+        </>
+      }
+    >
+      {children}
+      <ReleaseSlot appointment={appointment} />
+    </Screen>
+  );
+}

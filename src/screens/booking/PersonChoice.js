@@ -1,0 +1,61 @@
+import { mdiPlus } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import DependantSheet from '@components/DependantSheet';
+import { Chip, Row, Stack, Text } from '@components/ui';
+import { formatAge } from '@i18n/format';
+import { serverNow } from '@store/settings';
+
+/** `value` is a dependant's id, null for the account holder, or undefined until one is chosen. */
+export default function PersonChoice({ dependants, value, onChange }) {
+  const { t } = useTranslation();
+  const [isAdding, setAdding] = useState(false);
+  const people = [
+    { id: null, label: t('booking.person.me') },
+    ...(dependants.data ?? []).map(({ id, fullName, birthDate }) => ({
+      id,
+      label: `${fullName}, ${formatAge(birthDate, serverNow())}`,
+    })),
+  ];
+
+  return (
+    <Stack>
+      <Text variant="label" color="soft">
+        {t('booking.person.label')}
+      </Text>
+      <Row
+        wrap
+        gap="sm"
+        role="radiogroup"
+        aria-label={t('booking.person.label')}
+        style={styles.chips}
+      >
+        {people.map(({ id, label }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={label}
+            selected={id === value}
+            onPress={() => onChange(id)}
+          />
+        ))}
+        <Chip icon={mdiPlus} label={t('booking.person.add')} onPress={() => setAdding(true)} />
+      </Row>
+      {value ? (
+        <Text variant="note" color="soft">
+          {t('booking.person.beside')}
+        </Text>
+      ) : null}
+      <DependantSheet
+        open={isAdding}
+        onClose={() => setAdding(false)}
+        onSaved={({ id }) => onChange(id)}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

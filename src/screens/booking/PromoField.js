@@ -1,0 +1,75 @@
+import { mdiCheckCircle } from '@mdi/js';
+import { readPromoCode } from '@nogoya/rules';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { explain } from '@api/ApiError';
+import { usePromo } from '@api/appointments';
+import { Button, FormField, Icon } from '@components/ui';
+import { useLargeText } from '@hooks/useLargeText';
+import { useReadForm } from '@hooks/useReadForm';
+import { GAPS } from '@theme';
+
+export function usePromoField({ id, promoCode }) {
+  const { mutate, isPending } = usePromo(id);
+  const form = useReadForm({ code: readPromoCode }, { code: promoCode ?? '' });
+  const { reset } = form;
+  const typed = form.watch('code').trim();
+  useEffect(() => reset({ code: promoCode ?? '' }), [reset, promoCode]);
+
+  const change = code =>
+    mutate(code, {
+      onSuccess: saved => reset({ code: saved.promoCode ?? '' }),
+      onError: error => form.setError('code', { message: explain(error) }, { shouldFocus: true }),
+    });
+
+  return {
+    form,
+    isPending,
+    isApplied: typed === promoCode,
+    isWaiting: Boolean(typed) && typed !== promoCode && !form.formState.errors.code,
+    apply: form.submit(({ code }) => change(code)),
+    remove: () => change(null),
+  };
+}
+
+export default function PromoField({
+  promo: { form, isPending, isApplied, apply, remove },
+  disabled,
+}) {
+  const { t } = useTranslation();
+  const isLarge = useLargeText();
+  const action = (
+    <Button
+      variant={isLarge ? 'tinted' : 'link'}
+      label={t(isApplied ? 'booking.promo.remove' : 'booking.promo.apply')}
+      busy={isPending}
+      disabled={disabled}
+      onPress={isApplied ? remove : apply}
+      style={styles.action}
+    />
+  );
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="code"
+        label={t('booking.promo.label')}
+        placeholder={t('booking.promo.optional')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="done"
+        onSubmitEditing={disabled ? undefined : apply}
+        before={isApplied && <Icon path={mdiCheckCircle} size={20} color="good" />}
+        after={!isLarge && action}
+      />
+      {isLarge && action}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: GAPS.xs },
+});

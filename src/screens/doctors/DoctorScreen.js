@@ -1,0 +1,153 @@
+import { mdiAccountOffOutline, mdiMessageTextOutline, mdiTimerOutline, mdiVideo } from '@mdi/js';
+import { MODES } from '@nogoya/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHoldSlot } from '@api/appointments';
+import { useDoctor } from '@api/doctors';
+import FailureNotice from '@components/FailureNotice';
+import NotLoaded from '@components/NotLoaded';
+import OfflineNotice from '@components/OfflineNotice';
+import {
+  Amount,
+  Button,
+  ConfirmSheet,
+  ListRow,
+  Outcome,
+  Row,
+  RowGroup,
+  Screen,
+  Stack,
+  Text,
+  TopBar,
+} from '@components/ui';
+import { formatDoctor, formatTime, formatWhen } from '@i18n/format';
+import { useOnline } from '@store/connection';
+import DoctorProfile from './DoctorProfile';
+import SlotCalendar from './SlotCalendar';
+import { useCalendar } from './useCalendar';
+
+const MODE_ICONS = { video: mdiVideo, chat: mdiMessageTextOutline };
+
+function ModeChoice({ modes, value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="sm" role="radiogroup" aria-label={t('doctors.mode')}>
+      {modes.map(mode => (
+        <Button
+          key={mode}
+          grow
+          role="radio"
+          aria-checked={mode === value}
+          variant={mode === value ? 'main' : 'tinted'}
+          icon={MODE_ICONS[mode]}
+          label={t(modes.length > 1 ? `common.mode.${mode}` : `doctors.only.${mode}`)}
+          onPress={() => onChange(mode)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function BookableDoctor({ doctor, navigation }) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const holdSlot = useHoldSlot();
+  const calendar = useCalendar(doctor.id);
+  const { slot, hold, now } = calendar;
+  const modes = MODES.filter(one => doctor.modes.includes(one));
+  const [chosenMode, setMode] = useState();
+  const mode = modes.includes(chosenMode) ? chosenMode : modes[0];
+  const [isAsking, setAsking] = useState(false);
+
+  const openBooking = ({ id }) => navigation.navigate('Booking', { appointmentId: id });
+
+  function book() {
+    setAsking(false);
+    holdSlot.mutate(
+      { slotId: slot.id, mode },
+      { onSuccess: openBooking, onError: calendar.refresh },
+    );
+  }
+
+  const footer = (
+    <>
+      <FailureNotice error={holdSlot.error} />
+      <Row wrap>
+        <Stack>
+          <Text variant="note" color="soft">
+            {slot ? formatWhen(slot.startsAt, now) : t('doctors.chooseSlot')}
+          </Text>
+          <Amount xof={doctor.feeXof} variant="heading" />
+        </Stack>
+        <Button
+          grow
+          label={t('common.continue')}
+          disabled={!slot || !isOnline}
+          busy={holdSlot.isPending}
+          onPress={hold && hold.slotId !== slot?.id ? () => setAsking(true) : book}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen head={<TopBar />} footer={footer}>
+      <OfflineNotice query={calendar.query} text={t('booking.offline')} />
+      <DoctorProfile doctor={doctor} />
+      {hold?.doctorId === doctor.id && (
+        <RowGroup>
+          <ListRow
+            icon={mdiTimerOutline}
+            tone="waiting"
+            title={t('booking.finish')}
+            detail={t('booking.heldUntil', { time: formatTime(hold.heldUntil) })}
+            onPress={() => openBooking(hold)}
+          />
+        </RowGroup>
+      )}
+      <ModeChoice modes={modes} value={mode} onChange={setMode} />
+      <SlotCalendar calendar={calendar} onChoose={holdSlot.reset} />
+      {hold && slot && (
+        <ConfirmSheet
+          open={isAsking}
+          variant="main"
+          title={t('doctors.replace.title')}
+          text={t('doctors.replace.text', {
+            doctor: formatDoctor(hold.doctor),
+            when: formatWhen(hold.startsAt, now),
+          })}
+          confirmLabel={t('doctors.replace.confirm')}
+          keepLabel={t('doctors.replace.keep')}
+          onConfirm={book}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function DoctorScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const query = useDoctor(route.params.doctorId);
+  const isGone = query.error?.status === 404;
+  if (query.data && !isGone) return <BookableDoctor doctor={query.data} navigation={navigation} />;
+
+  return (
+    <Screen head={<TopBar />}>
+      {isGone ? (
+        <Outcome
+          icon={mdiAccountOffOutline}
+          title={t('doctors.gone.title')}
+          hint={t('doctors.gone.hint')}
+        >
+          <Button
+            label={t('common.findDoctor')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Doctors' })}
+          />
+        </Outcome>
+      ) : (
+        <NotLoaded query={query} />
+      )}
+    </Screen>
+  );
+}
