@@ -18,6 +18,7 @@ const STATE = fields(
   {},
   { muted: flag, interrupted: flag, camera: oneOf(['on', 'off', 'away', 'weak_link']) },
 );
+const PROBE = fields({}, { part: oneOf([1, 2]), padding: upTo(2000), gapMs: whole });
 
 /** Passes a frame to the other seat. Nothing of it is stored or logged. */
 export default {
@@ -25,10 +26,16 @@ export default {
   access: ['patient', 'doctor'],
   shape: fields(
     { appointmentId: uuid },
-    { to: PEER_ID, description: DESCRIPTION, candidate: nullable(CANDIDATE), state: STATE },
+    {
+      to: PEER_ID,
+      description: DESCRIPTION,
+      candidate: nullable(CANDIDATE),
+      state: STATE,
+      probe: PROBE,
+    },
   ),
 
-  async handle(ctx, { appointmentId, to, description, candidate, state }) {
+  async handle(ctx, { appointmentId, to, ...signal }) {
     const { mine, theirs } = await seatsOf(ctx, appointmentId, ctx.caller.role);
     if (mine?.socketId !== ctx.socket.id) throw notInCall();
     if (!theirs || (to && to !== theirs.peerId)) return;
@@ -37,9 +44,7 @@ export default {
       type: 'call.signal',
       appointmentId,
       from: mine.peerId,
-      description,
-      candidate,
-      state,
+      ...signal,
     });
   },
 };

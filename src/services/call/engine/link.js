@@ -1,9 +1,10 @@
 import { SECOND } from '@nogoya/rules';
-import { CLEAR, decide, FIRST_POLICY, gradeLink, RUNGS, VOICE } from './linkPolicy';
+import { decide, FIRST_POLICY, gradeLink, RUNGS, VOICE } from './linkPolicy';
 import { FIRST_READING, read } from './linkReading';
 import { readSample } from './linkSample';
 import { createPeer } from './peer';
 import { ceilingOf, planFor, wishesFor } from './plan';
+import { createProbe } from './probe';
 
 const POLL_MS = SECOND / 2;
 // A silent voice sends a packet every 400 ms, so it takes longer to miss than a picture does.
@@ -34,6 +35,7 @@ export function openLink({ adapts, getChoices, isFilming, signalling, on, ...pee
     wishes: wishesFor(policy, ceilingOf(getChoices()), adapts),
   });
   const peer = createPeer({ ...peerOptions, ...settingsWithin(0), send: signalling.send, on });
+  const probe = createProbe(signalling.send);
 
   const videoLimit = () =>
     isFilming() ? Math.min(RUNGS[ceilingOf(getChoices())].videoKbps, peer.videoLimit()) : 0;
@@ -58,10 +60,13 @@ export function openLink({ adapts, getChoices, isFilming, signalling, on, ...pee
   function take(sample) {
     const before = policy;
     reading = read(reading, sample);
-    // With little or no picture going out, the estimate says nothing about the link.
-    const isTested = policy.rung === VOICE || videoLimit() >= RUNGS[CLEAR].videoKbps;
-    policy = decide(policy, isTested ? reading : { ...reading, estimateKbps: undefined });
+    // An estimate at its top, or with the camera off, says nothing of where the link's limit is.
+    const { session, video } = planFor(policy, videoLimit());
+    const isTested = video.active && reading.estimateKbps < session.mostKbps;
+    const estimateKbps = isTested ? reading.estimateKbps : undefined;
+    policy = decide(policy, { ...reading, estimateKbps, room: probe.room() });
     adjust();
+    if (adapts && policy.probedAt !== before.probedAt) probe.start();
     if (policy.backlogDroppedAt !== before.backlogDroppedAt) peer.dropBacklog();
 
     if (reading.heardAt === sample.at && peer.state() === 'connected') {
@@ -89,7 +94,7 @@ export function openLink({ adapts, getChoices, isFilming, signalling, on, ...pee
 
   return {
     adjust,
-    receive: peer.receive,
+    receive: signal => (signal.probe ? probe.receive(signal.probe) : peer.receive(signal)),
     repeat: peer.repeat,
     restart: peer.restart,
 

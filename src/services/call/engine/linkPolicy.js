@@ -4,21 +4,34 @@ import { MINUTE, SECOND } from '@nogoya/rules';
 export const RUNGS = [
   { voiceKbps: 12, videoKbps: 0 },
   { voiceKbps: 16, videoKbps: 65, shrink: 2, from: 0 },
-  { voiceKbps: 16, videoKbps: 200, shrink: 1, from: 160 },
+  { voiceKbps: 16, videoKbps: 200, shrink: 1, from: 150 },
   { voiceKbps: 24, videoKbps: 300, shrink: 1, from: 420 },
 ];
 export const [VOICE, LIGHT, CLEAR, SHARP] = RUNGS.keys();
 
+/**
+ * The bounds given to WebRTC's own estimate of the link, which starts afresh whenever its starting
+ * value changes. Its first probes are multiples of that value, and must not flood the slowest link.
+ */
+export const ESTIMATE = {
+  voice: { leastKbps: 10, startKbps: 12, mostKbps: 40 },
+  video: { leastKbps: 85, startKbps: 160 },
+};
+const ROOM_FOR_VIDEO_KBPS = 130;
 // A rung is kept down to this share of the estimate that reached it, so the picture does not flap.
 const KEEP_SHARE = 0.7;
 // Radios too slow for video (GPRS, EDGE, a crowded cell) also have long round trips.
 const QUICK_ROUND_TRIP_MS = 400;
-const QUEUE = { calm: 150, building: 300, full: 700 };
+const SPOTLESS = { roundTripMs: 150, loss: 0.01 };
+const QUEUE = { calm: 150, building: 300, full: 500 };
 const STARVED_KBPS = 100;
 const HEAVY_LOSS = 0.2;
 const STRAIN_LIMIT_MS = 3 * SECOND;
 const DRAINED_MS = 8 * SECOND;
-const RETRY = { quickMs: 4 * SECOND, slowMs: 40 * SECOND, mostMs: 4 * MINUTE };
+const PROBE = { firstMs: 3 * SECOND, quickMs: 5 * SECOND, slowMs: 20 * SECOND };
+const RETRY = { quickMs: 10 * SECOND, slowMs: 40 * SECOND, mostMs: 4 * MINUTE };
+const CUT_MS = 1.5 * SECOND;
+const AFTER_CUT_MS = 3 * SECOND;
 const PROVEN_MS = 30 * SECOND;
 const REPAIR_FOR_MS = 30 * SECOND;
 const REPAIR_REST_MS = 10 * SECOND;
@@ -30,6 +43,9 @@ export const FIRST_POLICY = {
   /** When video last stopped or started. */
   changedAt: null,
   pauses: 0,
+  isCut: false,
+  cutAt: -Infinity,
+  probedAt: -Infinity,
   strainedAt: null,
   isRedundant: false,
   overloadedAt: -Infinity,
@@ -37,12 +53,28 @@ export const FIRST_POLICY = {
   backlogDroppedAt: -Infinity,
 };
 
-function mayTryVideo({ pauses, changedAt }, { at, roundTripMs, queueMs, estimateKbps }) {
-  if (roundTripMs === undefined || queueMs > QUEUE.calm) return false;
-  const looksAble = roundTripMs < QUICK_ROUND_TRIP_MS || estimateKbps >= RUNGS[CLEAR].from;
-  if (looksAble && pauses === 0) return true;
-  const waitMs = (looksAble ? RETRY.quickMs : RETRY.slowMs) * 2 ** pauses;
-  return at - changedAt >= Math.min(waitMs, RETRY.mostMs);
+/**
+ * With voice alone. Trying video on a link that is too slow for it costs seconds of speech, so a
+ * doubtful link is probed first, and tried blind only when probes go unanswered.
+ */
+function lookForRoom({ pauses, changedAt, probedAt }, reading) {
+  const { at, roundTripMs, queueMs, room, isQuiet } = reading;
+  if (roundTripMs === undefined || queueMs > QUEUE.calm) return {};
+  const isQuick = roundTripMs < QUICK_ROUND_TRIP_MS;
+  const pace = isQuick ? 'quickMs' : 'slowMs';
+  const hasWaited = ms =>
+    at - changedAt >= Math.min(ms * 2 ** Math.max(0, pauses - 1), RETRY.mostMs);
+
+  const isPromising =
+    room?.at > changedAt ? room.kbps >= ROOM_FOR_VIDEO_KBPS : hasWaited(RETRY[pace]);
+  if (isPromising || (isQuick && pauses === 0)) {
+    return { rung: LIGHT, changedAt: at, estimateKbps: ESTIMATE.video.startKbps };
+  }
+  // Even a probe holds speech up a little, so it waits for a moment when this side is listening.
+  const isDue = isQuiet
+    ? probedAt < changedAt || at - probedAt >= PROBE[pace]
+    : at - Math.max(probedAt, changedAt) >= 1.5 * PROBE[pace];
+  return isDue && hasWaited(PROBE.firstMs) ? { probedAt: at } : {};
 }
 
 const isStarved = ({ estimateKbps }) => estimateKbps < STARVED_KBPS;
@@ -54,22 +86,21 @@ const mustPauseVideo = ({ strainedAt }, reading) =>
   (isStarved(reading) && (reading.hasCollapsed || reading.queueMs > QUEUE.building)) ||
   reading.at - (strainedAt ?? reading.at) >= STRAIN_LIMIT_MS;
 
-function rungFor(current, estimateKbps) {
-  if (estimateKbps === undefined) return CLEAR;
+function rungFor(current, { estimateKbps, roundTripMs, loss }) {
+  const isSpotless = roundTripMs < SPOTLESS.roundTripMs && loss < SPOTLESS.loss;
+  if (estimateKbps === undefined) return isSpotless ? SHARP : CLEAR;
   const needs = rung => RUNGS[rung].from * (rung <= current ? KEEP_SHARE : 1);
   return [SHARP, CLEAR, LIGHT].find(rung => estimateKbps >= needs(rung));
 }
 
 function decideVideo(policy, reading) {
   const { at } = reading;
-  if (policy.rung === VOICE) {
-    return mayTryVideo(policy, reading) ? { rung: LIGHT, changedAt: at, strainedAt: null } : {};
-  }
+  if (policy.rung === VOICE) return lookForRoom(policy, reading);
   if (mustPauseVideo(policy, reading)) {
     return { rung: VOICE, changedAt: at, pauses: policy.pauses + 1 };
   }
   return {
-    rung: rungFor(policy.rung, reading.estimateKbps),
+    rung: rungFor(policy.rung, reading),
     pauses: at - policy.changedAt > PROVEN_MS ? 0 : policy.pauses,
   };
 }
@@ -98,10 +129,17 @@ function decideBacklog({ backlogDrops, backlogDroppedAt }, { at, bufferMs, isFar
 
 /** The policy after one more reading of the link: voice first, and video with what is left. Pure. */
 export function decide(before, reading) {
-  // While nothing arrives, every figure is stale.
-  if (reading.heardAt !== reading.at) return before;
+  // While nothing arrives, every figure is stale. Video stops, to come back on a small key frame.
+  if (reading.heardAt !== reading.at) {
+    if (reading.silentMs < CUT_MS) return before;
+    return { ...before, cutAt: reading.at, rung: Math.min(before.rung, LIGHT), isCut: true };
+  }
+  if (reading.at - before.cutAt < AFTER_CUT_MS) return { ...before, isCut: false };
   const policy = {
     ...before,
+    isCut: false,
+    isQuiet: reading.isQuiet,
+    estimateKbps: reading.estimateKbps,
     changedAt: before.changedAt ?? reading.at,
     strainedAt: isStrained(reading) ? (before.strainedAt ?? reading.at) : null,
   };

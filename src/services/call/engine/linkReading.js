@@ -1,6 +1,9 @@
 import { SECOND } from '@nogoya/rules';
 
-const FLOOR_WINDOW_MS = 30 * SECOND;
+const FLOOR_WINDOW_MS = 15 * SECOND;
+// A voice that says nothing still sends a packet this often.
+const SILENT_PACKET_MS = 400;
+const STEADY_SAMPLES = 6;
 const LOSS_WINDOW_MS = 5 * SECOND;
 
 export const FIRST_READING = {
@@ -23,11 +26,18 @@ export function read(before, sample) {
   const within = ms => entry => at - entry.at <= ms;
 
   const samples = [...before.samples.filter(within(LOSS_WINDOW_MS)), sample];
-  const news = sample.roundTrips.filter(
-    ({ count, ms }, index) => ms !== undefined && count !== last?.roundTrips[index].count,
-  );
+  // Reports on video come more often than pings, but echo an old delay until it has run a while.
+  const isVideoSteady = samples
+    .slice(-STEADY_SAMPLES)
+    .every(
+      (one, index, all) => index === 0 || one.videoPacketsOut > all[index - 1].videoPacketsOut,
+    );
+  const news = [
+    sample.pings !== last?.pings && sample.pingMs,
+    isVideoSteady && sample.videoReports !== last?.videoReports && sample.videoReportMs,
+  ].filter(Number.isFinite);
   const roundTrips = before.roundTrips.filter(within(FLOOR_WINDOW_MS));
-  if (news.length > 0) roundTrips.push({ at, ms: Math.min(...news.map(({ ms }) => ms)) });
+  if (news.length > 0) roundTrips.push({ at, ms: Math.min(...news) });
   const roundTripMs = roundTrips.at(-1)?.ms ?? before.roundTripMs;
   const floorMs = Math.min(roundTripMs, ...roundTrips.map(({ ms }) => ms));
 
@@ -35,6 +45,7 @@ export function read(before, sample) {
   const isHeard = growth('bytesIn') > 0 || growth('packetsIn') > 0;
   const heardAt = isHeard ? at : before.heardAt;
   const lost = growth('lostIn', samples[0]);
+  const isSparse = field => growth(field) <= 1 + (at - (last?.at ?? at)) / SILENT_PACKET_MS;
   const played = growth('bufferedSamples');
 
   return {
@@ -54,7 +65,8 @@ export function read(before, sample) {
     /** Whether packets were coming thick and fast when they last came. */
     wasBusy: isHeard ? growth('videoPacketsIn', before.samples.at(-2)) > 4 : before.wasBusy,
     frameAt: growth('framesIn') > 0 ? at : before.frameAt,
-    isFarEndQuiet: growth('voicePacketsIn') <= 2,
+    isQuiet: isSparse('voicePacketsOut'),
+    isFarEndQuiet: isSparse('voicePacketsIn'),
     bufferMs: played > 0 ? growth('bufferedMs') / played : before.bufferMs,
   };
 }

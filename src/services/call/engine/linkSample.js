@@ -6,7 +6,7 @@ const HEADER_BYTES = 32;
 const sum = (entries, field) => entries.reduce((total, entry) => total + (entry[field] ?? 0), 0);
 const scaled = (value, factor) => (value === undefined ? undefined : value * factor);
 
-/** The few figures of a statistics report that the link policy reads. Counters only grow. */
+/** The few figures of a statistics report that the link policy reads. */
 export function readSample(report, at) {
   const entries = [...report.values()];
   const all = type => entries.filter(entry => entry.type === type);
@@ -17,7 +17,6 @@ export function readSample(report, at) {
   const video = one('inbound-rtp', 'video');
   const sentVoice = one('remote-inbound-rtp', 'audio');
   const sentVideo = one('remote-inbound-rtp', 'video');
-  const roundTrip = (count, seconds) => ({ count, ms: scaled(seconds, SECOND) });
 
   return {
     at,
@@ -27,20 +26,21 @@ export function readSample(report, at) {
       sum(transports, 'bytesSent') +
       (sum(transports, 'packetsReceived') + sum(transports, 'packetsSent')) * HEADER_BYTES,
     estimateKbps: scaled(pair.availableOutgoingBitrate, 1 / 1000),
-    // Each keeps its last value for seconds, so its count tells whether it is news.
-    roundTrips: [
-      roundTrip(pair.responsesReceived, pair.currentRoundTripTime),
-      roundTrip(sentVoice.roundTripTimeMeasurements, sentVoice.roundTripTime),
-      roundTrip(sentVideo.roundTripTimeMeasurements, sentVideo.roundTripTime),
-    ],
+    // A round trip keeps its last value for seconds, so its count tells whether it is news.
+    pings: pair.responsesReceived,
+    pingMs: scaled(pair.currentRoundTripTime, SECOND),
+    videoReports: sentVideo.roundTripTimeMeasurements,
+    videoReportMs: scaled(sentVideo.roundTripTime, SECOND),
     packetsIn: sum([voice, video], 'packetsReceived'),
     lostIn: sum([voice, video], 'packetsLost'),
     voiceLost: sum([voice, sentVoice], 'packetsLost'),
     videoLossOut: sentVideo.fractionLost ?? 0,
     voicePacketsIn: voice.packetsReceived ?? 0,
+    voicePacketsOut: one('outbound-rtp', 'audio').packetsSent ?? 0,
     videoPacketsIn: video.packetsReceived ?? 0,
+    videoPacketsOut: one('outbound-rtp', 'video').packetsSent ?? 0,
     framesIn: video.framesDecoded ?? 0,
-    bufferedMs: (voice.jitterBufferMinimumDelay ?? 0) * SECOND,
+    bufferedMs: (voice.jitterBufferTargetDelay ?? 0) * SECOND,
     bufferedSamples: voice.jitterBufferEmittedCount ?? 0,
   };
 }

@@ -14,7 +14,7 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   let remote = null;
   let earlyCandidates = [];
   let owedOffer = null;
-  let appliedVoice;
+  let appliedSession;
   let appliedVideo;
   let statedWishes;
 
@@ -39,9 +39,9 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   }
 
   function setRemote({ type, sdp }) {
-    appliedVoice = plan.voice;
+    appliedSession = plan.session;
     return connection
-      .setRemoteDescription({ type, sdp: tuneRemote(sdp, plan.voice) })
+      .setRemoteDescription({ type, sdp: tuneRemote(sdp, plan.session) })
       .catch(() => connection.setRemoteDescription({ type, sdp }));
   }
 
@@ -80,9 +80,10 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   /** Brings the connection in line with the plan and the wishes, as far as it can just now. */
   async function settle() {
     if (!remote) return;
+    // The session comes first: video that starts on a stale estimate pulls the new one down.
+    if (!isOffering() && !shallow(plan.session, appliedSession)) await replay(remote);
     await applyVideo();
     if (isOffering()) return;
-    if (!shallow(plan.voice, appliedVoice)) await replay(remote);
     if (owedOffer || !shallow(wishes, statedWishes)) {
       const options = owedOffer ?? undefined;
       owedOffer = null;

@@ -1,25 +1,41 @@
-import { CLEAR, LIGHT, RUNGS, SHARP, VOICE } from './linkPolicy';
+import { CLEAR, ESTIMATE, LIGHT, RUNGS, SHARP, VOICE } from './linkPolicy';
 
 // Packet headers, feedback and repairs come on top of what the encoders make.
 const VIDEO_OVERHEAD = 1.15;
 const VOICE_OVERHEAD = 2;
+const HEADROOM_KBPS = 60;
+const STEP_KBPS = 10;
 
 /** The highest rung that a person's own choices allow, in both directions. */
 export const ceilingOf = ({ soundOnly, saveData }) =>
   soundOnly ? VOICE : saveData ? LIGHT : SHARP;
 
-/** The encoders' settings for a policy, with no more video than `limitKbps`. */
-export function planFor({ rung, isRedundant }, limitKbps) {
+/**
+ * The settings for a policy, with no more video than `limitKbps`. Those of the `session` go into
+ * its description, and those of the `video` to its sender.
+ */
+export function planFor({ rung, isCut, isRedundant, isQuiet, estimateKbps = Infinity }, limitKbps) {
   const fitting = [SHARP, CLEAR].find(other => RUNGS[other].videoKbps <= limitKbps) ?? LIGHT;
-  const sent = limitKbps > 0 ? Math.min(rung, fitting) : VOICE;
+  const sent = limitKbps > 0 && !isCut ? Math.min(rung, fitting) : VOICE;
+  const { voiceKbps, shrink } = RUNGS[sent];
+  const voice = { voiceKbps, isRedundant };
+  if (sent === VOICE) return { session: { ...voice, ...ESTIMATE.voice }, video: { active: false } };
+
   // The estimate grows only with what is sent, so a light picture has room to prove the link.
-  const roomKbps = RUNGS[Math.max(sent, CLEAR)].videoKbps;
+  const roomKbps = Math.min(RUNGS[Math.max(sent, CLEAR)].videoKbps, limitKbps);
+  const spokenKbps = isQuiet ? 0 : voiceKbps * (isRedundant ? 2 : 1);
+  const leftKbps = Math.max(estimateKbps, ESTIMATE.video.leastKbps) - spokenKbps;
   return {
-    voice: { voiceKbps: RUNGS[sent].voiceKbps, isRedundant },
+    // An estimate with no top keeps probing for more, with padding that the patient pays for.
+    session: {
+      ...voice,
+      ...ESTIMATE.video,
+      mostKbps: Math.max(roomKbps + HEADROOM_KBPS, ESTIMATE.video.startKbps),
+    },
     video: {
-      active: sent !== VOICE,
-      maxBitrate: Math.min(roomKbps, limitKbps || roomKbps) * 1000,
-      scaleResolutionDownBy: RUNGS[Math.max(sent, LIGHT)].shrink,
+      active: true,
+      maxBitrate: Math.min(roomKbps, Math.ceil(leftKbps / STEP_KBPS) * STEP_KBPS) * 1000,
+      scaleResolutionDownBy: shrink,
     },
   };
 }

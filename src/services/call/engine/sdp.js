@@ -7,7 +7,6 @@ const KEPT_EXTENSIONS = {
 };
 // At 20 ms a packet's headers weigh twice as much as its speech.
 const PACKET_MS = 60;
-const START_KBPS = 30;
 // Some stacks read a limit of 0 as no limit.
 const NO_VIDEO_KBPS = 20;
 
@@ -57,17 +56,26 @@ function askForVoice(lines, { voiceKbps, isRedundant }) {
   return [...tuned, `a=ptime:${PACKET_MS}`];
 }
 
-const withoutLimit = lines => lines.filter(line => !line.startsWith('b='));
+const unlimited = lines => keepOnly(lines, 'video').filter(line => !line.startsWith('b='));
+
+const limitedTo = (lines, kbps) =>
+  unlimited(lines).flatMap(line =>
+    line.startsWith('c=') ? [line, `b=AS:${kbps}`, `b=TIAS:${kbps * 1000}`] : line,
+  );
 
 /** The far end's description, rewritten to ask of this side's encoders what the plan wants. */
-export const tuneRemote = (sdp, plan) =>
-  editSections(sdp, {
-    audio: lines => askForVoice(lines, plan),
-    video: lines =>
-      withOptions(withoutLimit(keepOnly(lines, 'video')), 'vp8', {
-        'x-google-start-bitrate': START_KBPS,
-      }),
+export function tuneRemote(sdp, session) {
+  // Both codecs set the bounds of the one estimate, and whichever is applied last wins.
+  const bounds = {
+    'x-google-min-bitrate': session.leastKbps,
+    'x-google-start-bitrate': session.startKbps,
+    'x-google-max-bitrate': session.mostKbps,
+  };
+  return editSections(sdp, {
+    audio: lines => withOptions(askForVoice(lines, session), 'opus', bounds),
+    video: lines => withOptions(unlimited(lines), 'vp8', bounds),
   });
+}
 
 const NOT_RECEIVING = { 'a=sendrecv': 'a=sendonly', 'a=recvonly': 'a=inactive' };
 
@@ -78,13 +86,10 @@ const NOT_RECEIVING = { 'a=sendrecv': 'a=sendonly', 'a=recvonly': 'a=inactive' }
 export const stateWishes = (sdp, wishes) =>
   editSections(sdp, {
     audio: lines => askForVoice(lines, wishes),
-    video(lines) {
-      const kbps = wishes.videoKbps || NO_VIDEO_KBPS;
-      return withoutLimit(keepOnly(lines, 'video')).flatMap(line => {
-        if (line.startsWith('c=')) return [line, `b=AS:${kbps}`, `b=TIAS:${kbps * 1000}`];
-        return (wishes.refusesVideo && NOT_RECEIVING[line]) || line;
-      });
-    },
+    video: lines =>
+      limitedTo(lines, wishes.videoKbps || NO_VIDEO_KBPS).map(
+        line => (wishes.refusesVideo && NOT_RECEIVING[line]) || line,
+      ),
   });
 
 /** The most video that a description asks to receive, in kbit/s. */

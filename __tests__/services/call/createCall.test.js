@@ -1,0 +1,163 @@
+import { SECOND } from '@nogoya/rules';
+import { createCall } from '@services/call/engine/createCall';
+import { fakeRtc, fakeSocket, SDP } from './fakes';
+
+const appointmentId = 'appointment';
+const OFFER = { description: { type: 'offer', sdp: SDP } };
+const ANSWER = { description: { type: 'answer', sdp: SDP } };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+async function join({ role = 'patient', phone, requestJoin = async () => ({}) } = {}) {
+  const rtc = fakeRtc(phone);
+  const socket = fakeSocket();
+  const call = createCall({ appointmentId, role, rtc, socket, requestJoin });
+  const hear = (type, fields) => (socket.emit(type, { appointmentId, ...fields }), pass());
+  await call.join();
+  return {
+    call,
+    rtc,
+    socket,
+    hear,
+    state: call.store.getState,
+    meet: () => hear('call.peer', { event: 'present', peerId: 'far', adapts: true }),
+    signal: fields => hear('call.signal', { from: 'far', ...fields }),
+    described: () => socket.sent.flatMap(({ description }) => description?.type ?? []),
+  };
+}
+
+async function liveCall(options) {
+  const side = await join(options);
+  await side.meet();
+  await side.signal(options?.role === 'doctor' ? OFFER : ANSWER);
+  await pass(SECOND);
+  expect(side.state().phase).toBe('live');
+  return { ...side, connection: side.rtc.connections[0] };
+}
+
+test('a patient who is alone makes no connection, and so sends no video', async () => {
+  const { hear, state, rtc } = await join();
+  await hear('call.peer', { event: 'absent', peerId: null });
+  await pass(600 * SECOND);
+  expect([state().phase, rtc.connections]).toEqual(['waiting', []]);
+});
+
+test('candidates that come before the offer are applied after it, and an empty one is harmless', async () => {
+  const { meet, signal, rtc, state } = await join({ role: 'doctor' });
+  await meet();
+  for (const candidate of ['one', 'two', 'three', '']) await signal({ candidate: { candidate } });
+  await signal({ candidate: null });
+  await signal(OFFER);
+  await pass(SECOND);
+
+  expect(rtc.connections).toMatchObject([{ candidates: ['one', 'two', 'three'] }]);
+  expect(state().phase).toBe('live');
+});
+
+test.each([
+  ['patient', [OFFER, ANSWER], ['offer', 'offer']],
+  ['doctor', [OFFER], ['answer', 'offer', 'answer']],
+])('when both restart at once, the %s ends stable', async (role, received, sent) => {
+  const { call, signal, described, rtc } = await liveCall({ role });
+  call.restart();
+  for (const frame of received) await signal(frame);
+  expect(described()).toEqual(sent);
+  expect(rtc.connections).toMatchObject([{ signalingState: 'stable' }]);
+});
+
+test('an offer lost with a socket is sent again, and a second answer is ignored', async () => {
+  const { meet, hear, signal, described, rtc } = await join();
+  await meet();
+  await hear('ready');
+  await signal(ANSWER);
+  await signal(ANSWER);
+  expect(described()).toEqual(['offer', 'offer']);
+  expect(rtc.connections).toMatchObject([{ signalingState: 'stable' }]);
+});
+
+test('silence renews the socket, then restarts ICE', async () => {
+  const { connection, socket, hear, state } = await liveCall();
+  connection.isReceiving = false;
+  await pass(3 * SECOND);
+  expect(state().phase).toBe('reconnecting');
+  expect(socket.reconnect).toHaveBeenCalledTimes(1);
+
+  await hear('ready');
+  expect(connection.restarts).toBe(1);
+  expect(socket.sent.findLast(({ type }) => type === 'call.enter').resume).toBe(true);
+});
+
+test('a socket that drops under a working call disturbs nothing', async () => {
+  const { hear, state, rtc } = await liveCall();
+  await hear('call.peer', { event: 'dropped', peerId: null });
+  await hear('ready');
+  await hear('call.peer', { event: 'absent', peerId: null });
+  await pass(60 * SECOND);
+  await hear('call.peer', { event: 'entered', peerId: 'far' });
+  expect(state().phase).toBe('live');
+  expect(rtc.connections).toMatchObject([{ restarts: 0 }]);
+});
+
+test('after 30 seconds of Reconnecting the call is lost, and a switch to chat is told later', async () => {
+  const { call, connection, socket, hear, state, rtc } = await liveCall();
+  connection.isReceiving = socket.isUp = false;
+  await pass(31 * SECOND);
+  expect(state().phase).toBe('reconnecting');
+  await pass(2 * SECOND);
+  expect([state().phase, rtc.streams.size]).toEqual(['lost', 0]);
+
+  call.switchToChat();
+  socket.isUp = true;
+  await hear('ready');
+  expect(socket.sent.at(-1)).toMatchObject({ type: 'call.leave', reason: 'chat' });
+});
+
+test('a patient whose doctor vanished goes back to the waiting room', async () => {
+  const { connection, hear, state } = await liveCall();
+  connection.isReceiving = false;
+  await hear('call.peer', { event: 'dropped', peerId: null });
+  await pass(35 * SECOND);
+  expect([state().phase, connection.signalingState]).toEqual(['waiting', 'closed']);
+});
+
+test('a phone that rejects every tuning still gets its call', async () => {
+  const { connection } = await liveCall({ phone: { rejectsTuning: true } });
+  expect(connection.remoteDescription.sdp).toBe(SDP);
+  expect(Object.keys(connection.encoding)).toEqual(['active']);
+});
+
+test.each([
+  ['call.replaced', {}, 'replaced'],
+  ['status', { status: 'cancelled' }, 'closed'],
+  ['error', { refused: 'call.enter', code: 'call_closed' }, 'closed'],
+])('a %s frame ends the call and leaves nothing running', async (type, fields, ending) => {
+  const { hear, state, connection, rtc } = await liveCall();
+  await hear(type, { ...fields, appointmentId: 'another' });
+  expect(state().phase).toBe('live');
+
+  await hear(type, fields);
+  expect(state()).toMatchObject({ phase: 'ended', ending });
+  expect([connection.signalingState, rtc.streams.size, jest.getTimerCount()]).toEqual([
+    'closed',
+    0,
+    0,
+  ]);
+});
+
+test('a refused join frees the camera and keeps the refusal', async () => {
+  const error = new Error('call_not_open');
+  const { state, rtc } = await join({ requestJoin: () => Promise.reject(error) });
+  expect(state()).toMatchObject({ ending: 'refused', error });
+  expect(rtc.streams.size).toBe(0);
+});
+
+test('a call can do without a camera, and not without a microphone', async () => {
+  const stateWith = async broken => (await join({ phone: { broken } })).state();
+  expect(await stateWith('video')).toMatchObject({
+    phase: 'waiting',
+    choices: { hasCamera: false },
+  });
+  expect(await stateWith('audio')).toMatchObject({ ending: 'no_microphone' });
+});

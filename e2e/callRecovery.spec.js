@@ -1,0 +1,118 @@
+import { plainCaller } from '@nogoya/dev/testing/plainCaller.js';
+import { startTurnServer } from '@nogoya/dev/testing/turnServer.js';
+import { SECOND } from '@nogoya/rules';
+import {
+  expectCapturing,
+  expectConnection,
+  expectFlowing,
+  expectReleased,
+  readConnection,
+  startCall,
+  test,
+  watchMedia,
+} from './support/call.js';
+import { expect } from './support/fixtures.js';
+import { setSwitches, shown, tap } from './support/phone.js';
+
+test('a call survives a restart by the patient, by the doctor, and by both at once', async ({
+  app,
+  desk,
+}) => {
+  await startCall(app, desk);
+
+  async function expectRestart(cause) {
+    const before = await readConnection(app);
+    await cause();
+    await expect.poll(async () => (await readConnection(app)).iceName).not.toBe(before.iceName);
+    await expectFlowing([app, desk]);
+    await expectConnection(app, { count: before.count });
+    await expect(shown(app, 'Reconnecting')).toHaveCount(0);
+  }
+
+  await expectRestart(() => setSwitches(app, { networkType: 'wifi' }));
+  await expectRestart(() => tap(desk, 'Reconnect'));
+  // The doctor's offer is still unanswered when the patient comes back with one of their own.
+  await expectRestart(async () => {
+    await setSwitches(app, { online: false });
+    await expect(shown(app, 'Reconnecting')).toBeVisible();
+    await tap(desk, 'Reconnect');
+    await setSwitches(app, { online: true });
+  });
+});
+
+test('a call that stays down offers Rejoin and chat, and no rejoin undoes a mute', async ({
+  app,
+  desk,
+}) => {
+  async function expectStillOff() {
+    await expectFlowing([app]);
+    await expectCapturing(app, []);
+    expect(new Set(await app.evaluate(() => window.seen.attached))).toEqual(new Set([false]));
+    for (const name of ['Mic', 'Camera']) {
+      await expect(app.getByRole('switch', { name })).not.toBeChecked();
+    }
+  }
+
+  await app.clock.install();
+  await startCall(app, desk);
+  await tap(app, 'Mic', 'switch');
+  await tap(app, 'Flip');
+  await tap(app, 'Camera', 'switch');
+  await app.evaluate(() => (window.seen.attached = []));
+
+  await setSwitches(app, { online: false });
+  await expect(shown(app, 'Reconnecting')).toBeVisible();
+  await app.clock.fastForward(30 * SECOND);
+  await expect(shown(app, 'The call dropped')).toBeVisible();
+  await expect(shown(app, 'Switch to chat')).toBeVisible();
+  await expectReleased(app);
+
+  await setSwitches(app, { online: true });
+  await tap(app, 'Rejoin');
+  await expectStillOff();
+
+  await app.reload();
+  await watchMedia(app);
+  await tap(app, 'Join');
+  await expectStillOff();
+});
+
+test('a call goes through coturn alone, with the credentials of the join response', async ({
+  world,
+  app,
+  desk,
+}) => {
+  const turn = await startTurnServer();
+  try {
+    world.newContext().settings.turn = { urls: [turn.env.TURN_URLS], secret: turn.env.TURN_SECRET };
+    for (const page of [app, desk]) await watchMedia(page, { iceTransportPolicy: 'relay' });
+    await startCall(app, desk);
+    for (const page of [app, desk]) await expectConnection(page, { path: 'relay' });
+  } finally {
+    await turn.close();
+  }
+});
+
+test('a console with an untouched RTCPeerConnection holds a call, and obeys Sound only', async ({
+  world,
+  app,
+  desk,
+  appointment,
+}) => {
+  await desk.evaluateHandle(plainCaller, {
+    socketUrl: `${world.url.replace('http', 'ws')}/socket`,
+    token: await appointment.doctor.token(),
+    appointmentId: appointment.id,
+    video: true,
+  });
+  await tap(app, 'Join');
+  await expectFlowing([app, desk]);
+
+  await tap(app, 'Picture and data');
+  await app.getByRole('switch', { name: 'Sound only' }).click();
+  await expectConnection(desk, { sendsVideo: false });
+  await app.getByRole('switch', { name: 'Sound only' }).click();
+  await tap(app, 'Close');
+  await expectFlowing([app, desk]);
+  await expect(app.getByRole('img', { name: 'The doctor’s picture' })).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import { HOUR, MINUTE, SECOND } from '@nogoya/rules';
+import { removeWebcam } from '../support/call.js';
+import { expect } from '../support/fixtures.js';
+import { pressBack, setSwitches, shown, tap } from '../support/phone.js';
+import { scene } from '../support/scenes.js';
+
+const shooter = (app, shoot, t) => async (name, key) => {
+  await expect(shown(app, t(key)).first()).toBeVisible();
+  await shoot(app, `call-${name}`);
+};
+
+scene('A video consultation', async ({ world, openApp, openDoctorPage, jump, shoot, t }) => {
+  const appointment = await world.appointment({ startsInMs: 4 * MINUTE });
+  const app = await openApp({ patient: appointment.patient, switches: { camera: false } });
+  const desk = await openDoctorPage(appointment);
+  const shootAt = shooter(app, shoot, t);
+  await app.clock.install();
+  await Promise.all([app, desk].map(removeWebcam));
+
+  await tap(app, t('call.join.open'));
+  await shootAt('denied', 'call.permission.without.camera');
+  await tap(app, t('common.openSettings'));
+  await setSwitches(app, { camera: true, inFront: true });
+  await shootAt('waiting', 'call.check.camera.ready');
+  await jump(15 * MINUTE);
+  await shootAt('waiting-late', 'call.waiting.news.lateRefund');
+
+  await tap(desk, 'Join the call');
+  await expect(app.getByRole('img', { name: t('call.farPicture') })).toBeVisible();
+  await shootAt('live', 'call.quality.good');
+  await tap(app, t('call.options.title'));
+  await shootAt('options', 'call.options.whole.title');
+  await tap(app, t('common.close'));
+  await tap(app, t('common.mode.chat'));
+  await shootAt('bar', 'call.bar.back');
+  await tap(app, t('call.bar.back'));
+
+  await tap(desk, 'Mute');
+  await tap(desk, 'Camera off');
+  await tap(app, t('call.control.microphone'), 'switch');
+  await shootAt('voice', 'call.stage.farCameraOff.title');
+  await pressBack(app);
+  await shootAt('leaving', 'call.leave.text');
+  await tap(app, t('call.leave.stay'));
+
+  await setSwitches(app, { online: false });
+  await shootAt('reconnecting', 'call.stage.reconnecting.title');
+  await app.clock.fastForward(30 * SECOND);
+  await shootAt('lost', 'call.after.lost.title');
+  await appointment.doctor.post(`/clinic/appointments/${appointment.id}/complete`);
+  await setSwitches(app, { online: true });
+  await shootAt('completed', 'call.after.completed.title');
+});
+
+scene('The test before a call', async ({ world, openApp, shoot, t }) => {
+  const { patient } = await world.appointment({ startsInMs: 3 * HOUR });
+  const app = await openApp({ patient });
+  await removeWebcam(app);
+  await tap(app, t('call.check.open'));
+  await shooter(app, shoot, t)('check', 'call.check.camera.ready');
+});
