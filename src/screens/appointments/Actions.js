@@ -1,7 +1,8 @@
 import { mdiCalendarRefreshOutline, mdiMessageTextOutline, mdiRefresh } from '@mdi/js';
-import { joinState, threadState } from '@nogoya/rules';
+import { dayOf, joinOpensAt, joinState, threadState } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAppointment } from '@api/appointments';
 import JoinButton from '@components/JoinButton';
 import { Button, Notice, Row } from '@components/ui';
@@ -42,15 +43,18 @@ export default function Actions({ appointment, isBrief }) {
     return <HoldActions appointment={appointment} now={now} />;
 
   const thread = threadState(appointment, now);
+  const isJoinShown =
+    step === 'confirmed' && (!isBrief || dayOf(joinOpensAt(appointment)) <= dayOf(now));
   const isChatFirst = step === 'confirmed' && joinState(appointment, now) !== 'open';
   return (
     <Row wrap gap="sm">
-      {step === 'confirmed' && <JoinButton grow appointment={appointment} />}
+      {isJoinShown && <JoinButton grow appointment={appointment} />}
       {(thread === 'open' || (thread === 'read_only' && !isBrief)) && (
         <Button
           grow
           variant={isChatFirst && (!isBrief || appointment.mode === 'chat') ? 'main' : 'tinted'}
           icon={mdiMessageTextOutline}
+          style={styles.chat}
           label={t(isBrief ? 'appointments.chat' : 'appointments.openChat')}
           onPress={() =>
             navigation.navigate('Thread', { appointmentId: appointment.id }, { pop: true })
@@ -69,3 +73,7 @@ export default function Actions({ appointment, isBrief }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chat: { minWidth: '25%' },
+});

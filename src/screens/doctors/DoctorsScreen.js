@@ -7,29 +7,20 @@ import { useDoctors } from '@api/doctors';
 import { itemsOf } from '@api/queryClient';
 import PagedList from '@components/PagedList';
 import { Button, Outcome, Screen, SearchField, Stack, Text, TopBar } from '@components/ui';
+import { useSettled } from '@hooks/useSettled';
 import { GAPS } from '@theme';
 import DoctorCard from './DoctorCard';
 import FilterBar from './FilterBar';
 
-const TYPING_PAUSE_MS = 300;
 const NO_FILTERS = { specialty: undefined, hospitalId: undefined, city: undefined };
 
 const renderDoctor = ({ item }) => <DoctorCard doctor={item} />;
-
-function useAfterPause(value) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, TYPING_PAUSE_MS, value);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
 
 export default function DoctorsScreen({ route, navigation }) {
   const { t } = useTranslation();
   const list = useRef(null);
   const [typed, setTyped] = useState('');
-  const q = useAfterPause(typed.trim()) || undefined;
+  const q = useSettled(typed.trim()) || undefined;
   const { specialty, hospitalId, city } = route.params ?? NO_FILTERS;
   const filters = { specialty, hospitalId, city };
   const query = useDoctors({ q, ...filters }, { enabled: useIsFocused() });

@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
   chosen: { borderColor: COLORS.action, backgroundColor: COLORS.action },
   strip: { flexGrow: 0, marginHorizontal: -GAPS.lg },
   days: { paddingHorizontal: GAPS.lg },
-  day: { minWidth: 54, paddingHorizontal: GAPS.sm, paddingVertical: GAPS.sm, borderRadius: 14 },
+  day: { minWidth: 57, paddingHorizontal: GAPS.sm, paddingVertical: GAPS.sm, borderRadius: 14 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAPS.xs },
   cell: { width: '25%', padding: GAPS.xs },
   wideCell: { width: '50%' },

@@ -1,0 +1,290 @@
+import { bookingsIn, ok, REASON } from '@nogoya/dev/testing/bookings.js';
+import { DAY, HOUR, MINUTE, SECOND, shift } from '@nogoya/rules';
+import { expect, test as base } from './support/fixtures.js';
+import { pressBack, readSwitches, setSwitches, shown, tap } from './support/phone.js';
+
+const EXACT = { exact: true };
+
+const test = base.extend({
+  /** A patient on Home, and a doctor with a fee of 10 000 who is free at 10:00 and 11:00 in two days. */
+  async visit({ world, openApp }, provide) {
+    const bookings = bookingsIn(world);
+    const [patient, doctor] = [await world.patient(), await world.doctor()];
+    const at = hour => 2 * DAY + hour * HOUR - (world.now() % DAY);
+    const slots = [await bookings.slot(doctor, at(10)), await bookings.slot(doctor, at(11))];
+    const app = await openApp({ patient, language: 'en' });
+    const latest = async () => (await ok(patient.get('/appointments'))).items[0];
+
+    async function openDoctor() {
+      await tap(app, 'Doctors', 'tab');
+      await shown(app, 'Dr Aminata Koné').click();
+    }
+    async function choose(time) {
+      await tap(app, time, 'radio');
+      await tap(app, 'Continue');
+    }
+
+    await provide({
+      ...bookings,
+      app,
+      patient,
+      slots,
+      openDoctor,
+      choose,
+      total: app.getByRole('group', { name: 'Amount due' }),
+      atCheckout: name => app.frameLocator('iframe').getByRole('link', { name, ...EXACT }),
+      read: async () => ok(patient.get(`/appointments/${(await latest()).id}`)),
+      callBack: async outcome =>
+        ok(world.anonymous.post(`/dev/payments/${(await latest()).id}/${outcome}`)),
+      async fillBooking() {
+        await openDoctor();
+        await choose('10:00');
+        await app.getByLabel('Reason for the visit').fill(REASON);
+      },
+      async applyCode(code) {
+        await app.getByLabel('Promo code').fill(code);
+        await tap(app, 'Apply');
+      },
+    });
+  },
+});
+
+test('acceptance check 2: Doctor with fee 10 000 and code SANTE20 (percent 20): apply the code at booking. The total shows "8 000 FCFA".', async ({
+  visit,
+}) => {
+  await visit.promo({ code: 'SANTE20' });
+  await visit.fillBooking();
+  await visit.applyCode('SANTE20');
+  await expect(visit.total).toHaveText(/^Amount due8 000 FCFA$/);
+});
+
+test('acceptance check 3: A code whose validTo has passed: apply it. An error reading "Code expired" appears and the total is unchanged.', async ({
+  world,
+  visit,
+}) => {
+  await visit.promo({ code: 'NOEL', validTo: shift(world.now(), -DAY) });
+  await visit.fillBooking();
+  await visit.applyCode('noël');
+  await expect(visit.app.getByRole('alert')).toHaveText('Code expired');
+  await expect(visit.total).toContainText('10 000 FCFA');
+});
+
+test('acceptance check 4: A slot is chosen and not paid: wait 10 minutes. The appointment shows Expired and the slot is bookable again.', async ({
+  visit,
+  jump,
+}) => {
+  const { app } = visit;
+  await visit.fillBooking();
+  await jump(10 * MINUTE);
+  await expect(app.getByRole('heading', { name: 'Expired' })).toBeVisible();
+
+  await tap(app, 'Choose a slot');
+  await visit.choose('10:00');
+  await expect(app.getByLabel('Reason for the visit')).toHaveValue(REASON);
+});
+
+test('acceptance check 5: Payment pending: the stand-in sends a succeeded callback. The appointment becomes Confirmed and a 24-hour reminder is scheduled.', async ({
+  visit,
+}) => {
+  const { app } = visit;
+  await visit.fillBooking();
+  await tap(app, 'Pay 10 000 FCFA');
+  await expect(visit.atCheckout('Pay')).toBeVisible();
+  await pressBack(app);
+  await expect(shown(app, 'Checking your payment. Do not pay again.')).toBeVisible();
+
+  await visit.callBack('succeeded');
+  await expect(app.getByRole('heading', { name: 'Confirmed' })).toBeVisible();
+  await tap(app, 'View appointment');
+  await expect(shown(app, '24 hours before')).toBeVisible();
+  expect((await visit.read()).reminders[0]).toMatchObject({
+    kind: 'h24',
+    sendAt: shift(visit.slots[0].startsAt, -DAY).toISOString(),
+  });
+
+  await pressBack(app);
+  await visit.openDoctor();
+  await visit.choose('11:00');
+  await expect(app.getByLabel('Reason for the visit')).toHaveValue('');
+});
+
+test('acceptance check 6: Payment failed callback: the app shows "Payment failed" with a Retry button, and the status stays pending_payment.', async ({
+  visit,
+}) => {
+  const { app } = visit;
+  await visit.fillBooking();
+  await tap(app, 'Pay 10 000 FCFA');
+  await visit.atCheckout('Fail: not enough money').click();
+  await expect(app.getByRole('heading', { name: 'Payment failed' })).toBeVisible();
+  expect((await visit.read()).status).toBe('pending_payment');
+
+  await tap(app, 'Retry');
+  await visit.atCheckout('Pay, and call back twice').click();
+  await expect(shown(app, '10 000 FCFA received through Wave')).toBeVisible();
+});
+
+test('a returning patient gets from Home to their usual checkout in 6 taps, and the dialler does not lose it', async ({
+  visit,
+  jump,
+}) => {
+  const { app, patient } = visit;
+  await visit.paid({ patient, provider: 'orange_money', startsInMs: 5 * DAY });
+  await app.evaluate(() =>
+    addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
+  );
+
+  await app.getByRole('button', { name: 'Find a doctor' }).click();
+  await app.getByRole('button', { name: /Koné.*10:00/ }).click();
+  await visit.choose('10:00');
+  await app.getByLabel('Reason for the visit').click();
+  await app.keyboard.type(REASON);
+  await tap(app, 'Pay 10 000 FCFA');
+  await expect(app.getByRole('heading', { name: 'Orange Money payment' })).toBeVisible();
+  expect(await app.evaluate(() => window.taps)).toBe(6);
+
+  await shown(app, 'Dial #144*82#').click();
+  expect((await readSwitches(app)).opened).toBe('tel:%23144*82%23');
+  await setSwitches(app, { inFront: true });
+  await visit.atCheckout('Pay, and send no callback').click();
+  await expect(app.getByRole('button', { name: 'Reopen payment' })).toBeVisible();
+  await jump(30 * SECOND);
+  await expect(app.getByRole('heading', { name: 'Confirmed' })).toBeVisible();
+});
+
+test('an abandoned checkout resumes from Home after the app was killed, and its return page confirms nothing', async ({
+  world,
+  visit,
+}) => {
+  const { app } = visit;
+  await visit.fillBooking();
+  await tap(app, 'Pay 10 000 FCFA');
+  await visit.atCheckout('Open the Wave app').click();
+  expect((await readSwitches(app)).opened).toMatch(/^wave:\/\/capture\//);
+  await setSwitches(app, { inFront: true });
+
+  await app.reload();
+  await app.getByRole('button', { name: 'Finish booking' }).click();
+  await tap(app, 'Reopen payment');
+  await expect(visit.atCheckout('Pay')).toBeVisible();
+  await app
+    .locator('iframe')
+    .evaluate((frame, url) => (frame.src = url), `${world.url}/payments/return`);
+  await expect(shown(app, 'Checking your payment. Do not pay again.')).toBeVisible();
+  expect(await visit.read()).toMatchObject({
+    status: 'pending_payment',
+    payments: [{ status: 'pending' }],
+    reminders: [],
+  });
+});
+
+test('a slot that was just taken leaves the calendar, and a second choice asks first', async ({
+  visit,
+}) => {
+  const { app, slots } = visit;
+  const earlier = await visit.hold({
+    patient: visit.patient,
+    doctor: { id: slots[0].doctorId },
+    startsInMs: 5 * DAY,
+  });
+  await visit.openDoctor();
+  await tap(app, '10:00', 'radio');
+  await visit.hold({ slot: slots[0] });
+  await tap(app, 'Continue');
+  await tap(app, 'Take this slot');
+  await expect(app.getByRole('alert')).toHaveText('This slot was just taken');
+  await expect(app.getByRole('radio', { name: '10:00' })).toBeHidden();
+  expect((await earlier.read()).status).toBe('pending_payment');
+
+  await visit.choose('11:00');
+  await tap(app, 'Take this slot');
+  await tap(app, 'Release slot');
+  await tap(app, 'Yes, release it');
+  await expect(app.getByRole('heading', { name: 'Slot released' })).toBeVisible();
+});
+
+test('a free booking for a dependant skips payment, even when Apply was not tapped', async ({
+  visit,
+}) => {
+  const { app, patient } = visit;
+  await ok(
+    patient.post('/dependants', { fullName: 'Issa Traoré', birthDate: '2022-06-01', sex: 'M' }),
+  );
+  await visit.promo({ code: 'GRATUIT', value: 100 });
+  await app.reload();
+  await visit.fillBooking();
+  await app.getByLabel('Promo code').fill('gratuit');
+  await tap(app, 'Pay 10 000 FCFA');
+  await tap(app, 'Confirm');
+  await expect(app.getByRole('alert')).toHaveText('Choose who the consultation is for.');
+
+  await app.getByRole('radio', { name: 'Issa Traoré' }).click();
+  await tap(app, 'Confirm');
+  await expect(shown(app, 'Confirmed. Nothing to pay.')).toBeVisible();
+  expect(await visit.read()).toMatchObject({
+    personName: 'Issa Traoré',
+    reason: REASON,
+    payments: [],
+  });
+});
+
+test('the hold outlasts no network and a provider that is down, then somebody else pays late', async ({
+  world,
+  visit,
+  jump,
+}) => {
+  const { app } = visit;
+  const { wave } = world.standIns.wallets.providers;
+  await visit.fillBooking();
+  await setSwitches(app, { online: false });
+  await expect(shown(app, 'Booking and payment need a connection.')).toBeVisible();
+  for (const name of ['Pay 10 000 FCFA', 'Apply', 'Someone else pays', 'Release slot'])
+    await expect(app.getByRole('button', { name })).toBeDisabled();
+  await setSwitches(app, { online: true });
+
+  wave.outage = 'refuse';
+  await tap(app, 'Pay 10 000 FCFA');
+  await expect(app.getByRole('alert')).toContainText(
+    'Wave is not answering. Your slot is still held',
+  );
+  wave.outage = null;
+
+  await tap(app, 'Someone else pays');
+  await expect
+    .poll(async () => (await readSwitches(app)).shared?.message)
+    .toMatch(
+      /^Could you pay 10 000 FCFA for me with Wave, before \d\d:\d\d \(Abidjan time\)\? http\S+$/,
+    );
+  await jump(10 * MINUTE);
+  await expect(app.getByRole('heading', { name: 'Expired' })).toBeVisible();
+  await visit.callBack('succeeded');
+  await expect(shown(app, 'Your payment arrived. Confirmed.')).toBeVisible();
+});
+
+test('the search forgives typing, filters by city and loads more as it scrolls', async ({
+  world,
+  visit,
+}) => {
+  const { app } = visit;
+  const cards = app.getByRole('button', { name: 'FCFA' });
+  await world.doctor({
+    fullName: "Paul N'Guessan",
+    specialty: 'Cardiologie',
+    hospital: { name: 'CHU de Bouaké', city: 'Bouaké' },
+  });
+  for (let count = 0; count < 20; count++)
+    await visit.slot(await world.doctor({ fullName: 'Yao Kouassi' }), 3 * DAY);
+
+  await tap(app, 'Doctors', 'tab');
+  await expect(cards.first()).toContainText('Aminata Koné');
+  await expect(async () => {
+    await cards.last().scrollIntoViewIfNeeded();
+    expect(await cards.last().textContent()).toContain("N'Guessan");
+  }).toPass();
+
+  await app.getByRole('searchbox').fill('dr n guessan');
+  await expect(cards).toHaveText([/Cardiology · CHU de Bouaké/]);
+  await tap(app, 'City');
+  await tap(app, 'Abidjan', 'radio');
+  await tap(app, 'Show all doctors');
+  await expect(cards.first()).toContainText('Aminata Koné');
+});
