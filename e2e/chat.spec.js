@@ -179,4 +179,10 @@ test('a thread opens at its first unread message, however far back that is', asy
   await openThread(app);
   await expect(shown(app, 'Unread messages', { exact: true })).toBeInViewport();
   await expect(bubbles(app).filter({ hasText: 'Message 41' })).toBeInViewport();
+
+  const countUnread = async () => (await appointment.patient.get('/threads')).body.unreadCount;
+  await expect.poll(countUnread).toBeLessThan(50);
+  expect(await countUnread()).toBeGreaterThan(0);
+  await tap(app, 'Jump to the latest message');
+  await expect.poll(countUnread).toBe(0);
 });

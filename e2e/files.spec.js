@@ -112,7 +112,7 @@ test('the camera explains a refused permission, then takes and retakes a photo f
   openDoctorPage,
 }) => {
   const { appointment, app } = await inThread({ world, openApp }, { switches: { camera: false } });
-  await tap(app, 'Take a photo');
+  await tap(app, 'Camera');
   await tap(app, 'Open Settings');
   await setSwitches(app, { camera: true, inFront: true });
 

@@ -25,7 +25,6 @@ afterEach(() => {
 async function launch(options) {
   const token = await appointment.patient.token();
   phone = await openHandset({ link, token, threadIds: [appointment.id], ...options });
-  await until(() => phone.held.has(appointment.id));
 }
 
 function goOffline() {

@@ -6,6 +6,7 @@ import axios from 'axios';
 import { runnerImport } from 'vite';
 import WebSocket from 'ws';
 import previewConfig from '../preview/vite.config.js';
+import { until } from './until.js';
 
 globalThis.WebSocket = WebSocket;
 
@@ -108,5 +109,7 @@ export async function openHandset({
       return handset.launch();
     },
   };
-  return handset.launch();
+  await handset.launch();
+  await until(() => threadIds.every(id => handset.held.has(id)));
+  return handset;
 }

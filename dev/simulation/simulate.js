@@ -93,7 +93,19 @@ async function judge(players, url, shown) {
     players.flatMap(({ handset, threadIds }) =>
       threadIds.filter(id => handset.bodies(id).join() !== stored.get(id).join()),
     ).length;
-  // Nothing prompts the phones here: each has to find out by itself what it missed.
+  // Each scrolls up to its threads' start. Whatever it missed after that, it has to find by itself.
+  for (const { handset, threadIds } of players) {
+    for (const id of threadIds) {
+      await until(
+        () =>
+          !(handset.held.get(id).at(-1)?.seq > 1) ||
+          handset.threads.loadOlder(id).then(
+            () => false,
+            () => false,
+          ),
+      );
+    }
+  }
   await until(() => countStale() === 0).catch(() => {});
 
   const all = [...stored.values()].flat();

@@ -61,7 +61,7 @@ export default {
     drugs_other: '{{count}} medicines',
     revoked: 'Revoked, do not use',
   },
-  composer: { field: 'Your message', send: 'Send' },
+  composer: { field: 'Your message', camera: 'Camera', send: 'Send' },
   preview: {
     title: 'Preview',
     position: 'Photo {{number}} of {{total}}',

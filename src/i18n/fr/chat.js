@@ -61,7 +61,7 @@ export default {
     drugs_other: '{{count}} médicaments',
     revoked: 'Révoquée, ne pas utiliser',
   },
-  composer: { field: 'Votre message', send: 'Envoyer' },
+  composer: { field: 'Votre message', camera: 'Appareil photo', send: 'Envoyer' },
   preview: {
     title: 'Aperçu',
     position: 'Photo {{number}} sur {{total}}',

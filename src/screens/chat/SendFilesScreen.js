@@ -95,7 +95,7 @@ export default function SendFilesScreen({ navigation, route }) {
       footer={
         <>
           {isSeveral && (
-            <Row gap="xs" wrap style={styles.strip}>
+            <Row role="tablist" gap="xs" wrap style={styles.strip}>
               {picks.map((pick, index) => (
                 <Touchable
                   key={pick.file.path}

@@ -24,11 +24,15 @@ export function createTimelines({ cache, fetchMessages, sendRead, now }) {
   const held = id => cache.get(id) ?? [];
 
   // A read mark may come before the message that it covers, so the highest ones are remembered.
-  function merge(id, arrivals, readUpTo = {}) {
+  function raiseMarks(id, readUpTo) {
     const marks = { patient: 0, doctor: 0, ...readMarks.get(id) };
     for (const role of Object.keys(readUpTo)) marks[role] = Math.max(marks[role], readUpTo[role]);
     readMarks.set(id, marks);
+    return marks;
+  }
 
+  function merge(id, arrivals, readUpTo = {}) {
+    const marks = raiseMarks(id, readUpTo);
     const readAt = new Date(now()).toISOString();
     const withMark = message =>
       !message.readAt && message.seq <= marks[READER_OF[message.senderRole]]
@@ -47,7 +51,7 @@ export function createTimelines({ cache, fetchMessages, sendRead, now }) {
 
   async function fetchMissed(id) {
     const known = held(id);
-    const lacksFirstPage = known.length === 0 || (known.length < PAGE_SIZE && hasOlder(known));
+    const lacksFirstPage = !cache.get(id) || (known.length < PAGE_SIZE && hasOlder(known));
     const page = await fetchRange(id, lacksFirstPage ? {} : { after: unbrokenSeq(known) });
     const hasMore = (!lacksFirstPage && page.nextCursor) || hasHole(held(id));
     if (hasMore && held(id).length > known.length) return fetchMissed(id);
@@ -65,9 +69,8 @@ export function createTimelines({ cache, fetchMessages, sendRead, now }) {
     },
 
     receiveRead({ appointmentId, readerRole, seq }) {
-      if (cache.get(appointmentId) || catchUps.has(appointmentId)) {
-        merge(appointmentId, [], { [readerRole]: seq });
-      }
+      raiseMarks(appointmentId, { [readerRole]: seq });
+      if (cache.get(appointmentId)) merge(appointmentId, []);
     },
 
     markRead(id, seq) {

@@ -81,7 +81,7 @@ export default function Composer({ appointmentId, startsWithCamera }) {
           !isLarge && (
             <IconButton
               icon={mdiCameraOutline}
-              label={t('documents.attach.camera')}
+              label={t('chat.composer.camera')}
               onPress={openCamera}
             />
           )

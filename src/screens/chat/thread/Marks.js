@@ -8,10 +8,10 @@ export const DayMark = ({ day, today }) => (
   <Badge tone="neutral" label={formatDay(day, new Date(today))} style={styles.day} />
 );
 
-export function UnreadMark({ onLayout }) {
+export function UnreadMark() {
   const { t } = useTranslation();
   return (
-    <Row onLayout={onLayout} style={styles.unread}>
+    <Row style={styles.unread}>
       <View style={styles.line} />
       <Text variant="captionStrong" color="action">
         {t('chat.firstUnread')}

@@ -16,7 +16,8 @@ import PrescriptionRow from './PrescriptionRow';
 import { toRows } from './rows';
 import ThreadEnd from './ThreadEnd';
 import ThreadStart from './ThreadStart';
-import { useReading } from './useReading';
+import { isUnread, useReading } from './useReading';
+import { useFirstUnread, useScrollOnceTo } from './useUnreadMark';
 
 const NONE = [];
 const NEAR_LATEST = 120;
@@ -30,7 +31,7 @@ export default function MessageList({ appointment, isOpen, now, query, messages 
   const [isAtLatest, setAtLatest] = useState(true);
   const unsent = useUnsent(id);
   const prescriptions = usePrescriptionsOf(id).data ?? NONE;
-  const firstUnreadSeq = useReading(id, messages, isAtLatest);
+  const { seq: firstUnreadSeq, isFurtherBack } = useFirstUnread(id, messages);
   const older = useMutation({ mutationFn: () => loadOlderMessages(id) });
   const rows = useMemo(
     () => toRows({ messages, unsent, prescriptions, firstUnreadSeq }),
@@ -43,30 +44,32 @@ export default function MessageList({ appointment, isOpen, now, query, messages 
     if (lastQueued) showLatest();
   }, [lastQueued]);
 
-  const hasShownUnread = useRef(false);
-  const showUnread = useCallback(index => {
-    if (hasShownUnread.current) return;
-    hasShownUnread.current = true;
-    // The list learns where a row is just after the row does.
-    requestAnimationFrame(() =>
-      list.current?.scrollToIndex({ index, viewPosition: 1, animated: false }),
-    );
-  }, []);
+  const { mutate: loadOlder } = older;
+  const canLoadOlder = hasOlder(messages) && !older.isPending && !older.isError;
+  useEffect(() => {
+    if (isFurtherBack && canLoadOlder) loadOlder();
+  }, [isFurtherBack, canLoadOlder, loadOlder]);
+
+  const { isMoving, onScrollToIndexFailed } = useScrollOnceTo(
+    list,
+    rows.findIndex(row => row.isUnreadMark),
+  );
+  const onViewableItemsChanged = useReading(id, messages, {
+    isPaused: isMoving || (isFurtherBack && !older.isError),
+  });
 
   const today = dayOf(now);
   const drawRow = useCallback(
-    ({ item, index }) => {
+    ({ item }) => {
       if (item.day) return <DayMark day={item.day} today={today} />;
-      if (item.isUnreadMark) return <UnreadMark onLayout={() => showUnread(index)} />;
+      if (item.isUnreadMark) return <UnreadMark />;
       if (item.prescription) return <PrescriptionRow prescription={item.prescription} />;
       return <MessageRow message={item.message} unsent={item.unsent} />;
     },
-    [today, showUnread],
+    [today],
   );
 
-  const unseenCount = isAtLatest
-    ? 0
-    : messages.filter(({ senderRole, readAt }) => senderRole === 'doctor' && !readAt).length;
+  const unseenCount = messages.filter(isUnread).length;
 
   return (
     <View style={styles.frame}>
@@ -82,13 +85,10 @@ export default function MessageList({ appointment, isOpen, now, query, messages 
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => setAtLatest(nativeEvent.contentOffset.y < NEAR_LATEST)}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          list.current.scrollToOffset({ offset: (index - 4) * averageItemLength, animated: false })
-        }
+        onScrollToIndexFailed={onScrollToIndexFailed}
+        onViewableItemsChanged={onViewableItemsChanged}
         onEndReachedThreshold={0.5}
-        onEndReached={() =>
-          hasOlder(messages) && !older.isPending && !older.isError && older.mutate()
-        }
+        onEndReached={() => canLoadOlder && !isFurtherBack && loadOlder()}
         contentContainerStyle={styles.content}
         ListHeaderComponent={isOpen && <ThreadEnd appointment={appointment} now={now} />}
         ListFooterComponent={

@@ -1,29 +1,28 @@
-import { useEffect, useState } from 'react';
-import { findThread } from '@api/threads';
+import { useCallback, useEffect, useState } from 'react';
 import { useIsSeen } from '@hooks/useIsSeen';
 import { markThreadRead } from '@services/chat';
 import { unbrokenSeq } from '@services/chat/timelines';
 
-const isFromDoctor = message => message.senderRole === 'doctor';
+export const isUnread = ({ senderRole, readAt }) => senderRole === 'doctor' && !readAt;
 
 /**
- * Marks messages as read once the patient can really see the latest of them. Gives the number of
- * the first one that was unread when the thread was opened.
+ * Marks a thread as read up to the newest message that is really on screen. Gives the list's
+ * `onViewableItemsChanged`.
  */
-export function useReading(appointmentId, messages, isAtLatest) {
-  const isSeen = useIsSeen() && isAtLatest;
-  const [atOpening] = useState(() => findThread(appointmentId));
+export function useReading(appointmentId, messages, { isPaused }) {
+  const isSeen = useIsSeen() && !isPaused;
+  const [shownSeq, setShownSeq] = useState(0);
 
   useEffect(() => {
-    if (!isSeen) return;
-    const upTo = unbrokenSeq(messages);
-    const isUnread = message => isFromDoctor(message) && !message.readAt && message.seq <= upTo;
-    if (messages.some(isUnread)) markThreadRead(appointmentId, upTo);
-  }, [appointmentId, messages, isSeen]);
+    const upTo = isSeen ? Math.min(shownSeq, unbrokenSeq(messages)) : 0;
+    if (messages.some(message => message.seq <= upTo && isUnread(message))) {
+      markThreadRead(appointmentId, upTo);
+    }
+  }, [appointmentId, messages, isSeen, shownSeq]);
 
-  if (!atOpening?.unreadCount) return undefined;
-  // The inbox may know only that all up to `readSeq` was read, and own messages may follow it.
-  const later = messages.filter(({ seq }) => seq > atOpening.readSeq);
-  const isLoaded = later.at(-1)?.seq === atOpening.readSeq + 1;
-  return isLoaded ? later.filter(isFromDoctor).at(-1)?.seq : undefined;
+  return useCallback(
+    ({ viewableItems }) =>
+      setShownSeq(viewableItems.find(({ item }) => item.message)?.item.message.seq ?? 0),
+    [],
+  );
 }
