@@ -1,7 +1,7 @@
 import { DAY, dayOf, HOUR, MINUTE, shift, startOfDay } from '@nogoya/rules';
 import { addDocument } from '@nogoya/server/documents/addDocument.js';
 import issuePrescription from '@nogoya/server/prescriptions/issuePrescription.js';
-import { drawLabSheet } from './labSheet.js';
+import { makeLabSheet } from '../testing/files.js';
 import { addPaidAppointment, insertOne } from './paidAppointment.js';
 
 export const REGULAR = { fullName: 'Awa Traoré', phone: '+2250700009001', birthDate: '1990-04-03' };
@@ -137,6 +137,6 @@ export async function seedRegularPatient(ctx) {
     createdAt: shift(ctx.now, -5 * DAY),
     title: 'Analyse de sang',
     type: 'lab',
-    bytes: await drawLabSheet(),
+    bytes: await makeLabSheet(),
   });
 }

@@ -1,6 +1,6 @@
 import { MINUTE } from '@nogoya/rules';
 import { addDocument } from '@nogoya/server/documents/addDocument.js';
-import { drawLabSheet } from '../seed/labSheet.js';
+import { makeJpeg } from './files.js';
 import { ok } from './bookings.js';
 
 export const DRUG = {
@@ -33,7 +33,7 @@ export async function consultationIn(world, fields) {
   const { message } = await socket.next('ack');
   await socket.close();
 
-  const bytes = await drawLabSheet();
+  const bytes = await makeJpeg();
   const document = await addDocument(world.newContext(), {
     bytes,
     patientId,

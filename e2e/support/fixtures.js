@@ -4,6 +4,7 @@ import { startWorld } from '@nogoya/dev/testing/world.js';
 import { DAY, HOUR, startOfDay } from '@nogoya/rules';
 import { test as base, expect } from '@playwright/test';
 import { PREVIEW_FOLDER } from './buildPreview.js';
+import { watchLog } from './logWatch.js';
 import { phoneContext } from './phone.js';
 
 export { expect };
@@ -12,14 +13,17 @@ export const test = base.extend({
   /** `test.use({ seeded: true })` fills the database as `npm run dev` does. */
   seeded: [false, { option: true }],
 
-  /** The test's own server, with its clock moved on to 09:00. */
+  /** The test's own server, with its clock moved on to 09:00. Its log must stay clean. */
   async world({ seeded }, provide) {
-    const world = await startWorld({
+    const { log, findLeaks, faults } = watchLog();
+    const world = await startWorld({ log,
       areas: [builtPreview(PREVIEW_FOLDER), ...(seeded ? [seedArea] : [])],
     });
     await world.advance(startOfDay(world.now()) - world.now() + DAY + 9 * HOUR);
     await provide(world);
+    const leaks = await findLeaks(world.db);
     await world.close();
+    expect({ leaks, faults: faults() }, 'the server’s log').toEqual({ leaks: [], faults: [] });
   },
 
   /** Opens a page of the preview. An error that it does not catch fails the test. */

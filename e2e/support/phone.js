@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 const LOCALES = { fr: 'fr-CI', en: 'en-GB' };
 
 const stored = values =>
@@ -39,3 +41,12 @@ export const tap = (page, name, role = 'button') =>
 /** Text on the screen in front. Screens further down the stack stay in the page, hidden. */
 export const shown = (page, text, options) =>
   page.getByText(text, options).filter({ visible: true });
+
+/** Lets the app finish what it is fetching, then kills it and starts it with no network. */
+export async function restartOffline(page) {
+  const answersSoFar = () => page.evaluate(() => performance.getEntriesByType('resource').filter(({ name }) => !name.includes('/dev/')).length);
+  let before;
+  await expect.poll(async () => before === (before = await answersSoFar()), { intervals: [2000] }).toBe(true);
+  await setSwitches(page, { online: false });
+  await page.reload();
+}

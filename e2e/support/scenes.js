@@ -1,8 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import AxeBuilder from '@axe-core/playwright';
+import { serverFault } from '@nogoya/server/platform/refusals.js';
 import { createInstance } from 'i18next';
 import { runnerImport } from 'vite';
 import { expect, test } from './fixtures.js';
+import { setSwitches, shown, tap } from './phone.js';
 
 const fromRoot = path => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
@@ -34,10 +36,25 @@ export const scene = test.extend({
       }),
     ),
 
+  /** Pictures of a screen whose call to `path` is loading, has failed, and has no network. */
+  shootUnloaded: ({ openApp, shoot, t }, provide) =>
+    provide(async (name, { patient, path, open }) => {
+      const app = await openApp({ patient, switches: { online: false } });
+      await open?.(app);
+      await shoot(app, `${name}-offline-empty`, t('common.offline.title'));
+      await upset(app, path, 'error');
+      await setSwitches(app, { online: true });
+      await shoot(app, `${name}-error`, t('common.failure.title'));
+      await upset(app, path, 'loading');
+      await tap(app, t('common.retry'));
+      await shoot(app, `${name}-loading`);
+    }),
+
   /** Saves a picture, and fails the scene on a serious accessibility fault. */
   // eslint-disable-next-line no-empty-pattern
   shoot: ({}, provide, { project }) =>
-    provide(async (page, name) => {
+    provide(async (page, name, awaitedText) => {
+      if (awaitedText) await expect(shown(page, awaitedText).first()).toBeVisible();
       await page.screenshot({
         path: fromRoot(`screenshots/${project.name}/${name}.png`),
         animations: 'disabled',
@@ -60,8 +77,14 @@ export async function upset(page, path, state) {
     if (state === 'loading') return;
     const response = await route.fetch();
     const language = route.request().headers()['accept-language'];
-    const { serverFault } = await import('@nogoya/server/platform/refusals.js');
+    
     await route.fulfill({ response, status: 500, json: serverFault().bodyIn(language) });
   });
   return () => page.unroute(isIt);
+}
+
+/** The seed's long-standing patient, for `openApp`. */
+export async function regularPatient(world) {
+  const { body } = await world.anonymous.post('/dev/logins/regular');
+  return { tokens: () => body };
 }

@@ -3,6 +3,7 @@ import Clock from './Clock.jsx';
 import Handset from './Handset.jsx';
 import Inbox from './Inbox.jsx';
 import Logins from './Logins.jsx';
+import Shared from './Shared.jsx';
 import Switches from './Switches.jsx';
 import './layout.css';
 
@@ -14,7 +15,7 @@ showPage(
       <Inbox />
       <Switches />
     </div>
-    <Handset />
+    <Handset /><Shared />
     <iframe
       className="doctor"
       title="The doctor’s page"

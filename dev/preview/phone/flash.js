@@ -1,5 +1,4 @@
-function inMemory() {
-  const values = new Map();
+function inMemory(values = new Map()) {
   return {
     getItem: key => values.get(key) ?? null,
     setItem: (key, value) => void values.set(key, value),
@@ -15,7 +14,7 @@ const inBrowser = () => ({
   keys: () => Object.keys(localStorage),
 });
 
-const memory = globalThis.document ? inBrowser() : inMemory();
+const memory = globalThis.document ? inBrowser() : inMemory(globalThis.flashValues);
 
 /** A named part of the pretend phone's storage: the browser's, or a Map under a test runner. */
 export function flash(part) {

@@ -1,6 +1,7 @@
-import { api } from '@api/client';
+import { send } from '@api/http';
 import { queryClient } from '@api/queryClient';
 import { socket } from '@api/socket';
+import { getAccessToken } from '@api/tokens';
 import { loadPreferences } from '@store/preferences';
 import { forgetAccount, saveAccount, updateAccount, useSession } from '@store/session';
 import { forgetWaitingScreen } from '../navigator';
@@ -72,9 +73,10 @@ export const cutOff = () =>
   leave({ asked: useSession.getState().account?.isBeingDeleted === true });
 
 export async function deleteAccount() {
+  const token = await getAccessToken();
   // The socket may learn that the session is over before this answer comes, or in its place.
   await updateAccount({ isBeingDeleted: true });
-  await api.delete('/me').catch(async error => {
+  await send({ method: 'DELETE', url: '/me', token }).catch(async error => {
     if (error.code !== 'unreachable') await updateAccount({ isBeingDeleted: false });
     throw error;
   });

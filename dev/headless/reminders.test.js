@@ -1,0 +1,114 @@
+import { DAY, HOUR, MINUTE } from '@nogoya/rules';
+import { expect, it } from 'vitest';
+import { bookingsIn, ok } from '../testing/bookings.js';
+import { serverUnderTest } from '../testing/serverUnderTest.js';
+import { phonesUnderTest } from './phonesUnderTest.js';
+
+const world = serverUnderTest();
+const bookings = bookingsIn(world);
+const phoneOf = phonesUnderTest(world);
+
+const alarmsOn = phone => Object.values(phone.tray().alarms);
+
+const combine = choices =>
+  Object.entries(choices).reduce((made, [name, values]) => made.flatMap(one => values.map(value => ({ ...one, [name]: value }))), [{}]);
+
+it('brings each reminder before the start, as at most one notification and one SMS, on any phone', async () => {
+  const situations = combine({
+    app: ['open', 'closed'],
+    data: ['on', 'off'],
+    notifications: ['allowed', 'denied'],
+    alarms: ['allowed', 'denied', 'killed'],
+    clockSkewMs: [0, -3 * DAY, 2 * HOUR],
+  });
+  const start = world.now().getTime() + 25 * HOUR;
+  const cases = [];
+  for (const situation of situations) {
+    const { app, data, notifications, alarms, clockSkewMs } = situation;
+    const { patient, read } = await bookings.paid({ startsInMs: 25 * HOUR });
+    const switches = { notifications: notifications === 'allowed', exactAlarms: alarms !== 'denied', killsAlarms: alarms === 'killed' };
+    const phone = await phoneOf(patient, { clockSkewMs, switches });
+    phone.set({ online: data === 'on' });
+    if (app === 'closed') await phone.wake();
+    cases.push({ situation, patient, phone, reminders: (await read()).reminders });
+  }
+
+  for (const beforeStartMs of [DAY, DAY - 30 * MINUTE, DAY - HOUR, 15 * MINUTE, 13 * MINUTE]) {
+    await world.advance(start - beforeStartMs - world.now());
+    await Promise.all(
+      cases.map(async ({ situation, patient, phone }) => {
+        await phone.app.ringDueAlarms();
+        // Every push comes again at each step. A cleaner that kills alarms blocks pushes too.
+        const getsPushes = situation.data === 'on' && situation.alarms !== 'killed';
+        for (const { notice } of getsPushes ? await world.inbox(patient.phone, 'push') : []) await phone.app.deliverPush(notice);
+        await phone.settle();
+      }),
+    );
+  }
+
+  for (const { situation, patient, phone, reminders } of cases) {
+    const texts = await world.inbox(patient.phone, 'sms');
+    const seen = reminders.map(({ id, kind }) => ({
+      notifications: phone.tray().rung.filter(rung => rung === id).length,
+      sms: texts.filter(({ text }) => text.includes('approche') === (kind === 'min15')).length,
+    }));
+    const isRight = ({ notifications, sms }) => notifications <= 1 && sms <= 1 && notifications + sms >= 1;
+    const costsNoSms = situation.data === 'on' && situation.notifications === 'allowed' && situation.alarms !== 'killed';
+    expect(seen.map(isRight), JSON.stringify({ situation, seen })).toEqual([true, true]);
+    if (costsNoSms) expect(texts, JSON.stringify(situation)).toEqual([]);
+  }
+}, 240_000);
+
+it('sets alarms by the server’s time on a phone whose clock is wrong', async () => {
+  const { patient } = await bookings.paid({ startsInMs: 25 * HOUR });
+  const phone = await phoneOf(patient, { clockSkewMs: -3 * DAY });
+  const phoneNow = world.now() - 3 * DAY;
+  expect(alarmsOn(phone).map(({ ringsAt }) => ringsAt - phoneNow)).toEqual([HOUR, 25 * HOUR - 15 * MINUTE]);
+});
+
+it('has its alarms follow a change of language, a move and a cancellation', async () => {
+  const { patient, doctor, act } = await bookings.paid();
+  const phone = await phoneOf(patient);
+  const titlesAfter = async change => {
+    await change;
+    await phone.settle();
+    return alarmsOn(phone).map(({ notification }) => notification.title);
+  };
+
+  expect(await titlesAfter(phone.app.useSettings.setState({ language: 'en' }))).toEqual(['Appointment reminder', 'Your appointment is near']);
+  expect((await patient.get('/me')).body.language).toBe('en');
+  const slot = await bookings.slot(doctor, 5 * HOUR);
+  expect(await titlesAfter(ok(act('reschedule', { slotId: slot.id })))).toEqual(['Your appointment is near']);
+  expect(await titlesAfter(ok(act('cancel')))).toEqual([]);
+});
+
+it('does not show again an alarm that rang without waking the app, as on iOS', async () => {
+  const { patient, read } = await bookings.paid({ startsInMs: HOUR });
+  const phone = await phoneOf(patient);
+  await phone.wake();
+  await world.advance(45 * MINUTE);
+  phone.app.tray.setState({ alarms: {} });
+
+  await phone.open();
+  expect(phone.tray().rung).toEqual([]);
+  expect((await read()).reminders[0].shownAt).not.toBeNull();
+});
+
+it('shows the next user of the phone nothing of one who signed out offline', async () => {
+  const { patient: first } = await bookings.paid({ startsInMs: HOUR });
+  const phone = await phoneOf(first);
+  phone.set({ online: false });
+  await phone.app.signOut();
+  await phone.settle();
+  expect(alarmsOn(phone)).toEqual([]);
+
+  phone.set({ online: true });
+  await phone.signIn(await world.patient());
+  await world.advance(45 * MINUTE);
+  const [{ tokens, notice }] = await world.inbox(first.phone, 'push');
+  await phone.app.deliverPush(notice);
+
+  expect(tokens).toEqual([]);
+  expect(phone.tray().rung).toEqual([]);
+  expect((await first.get('/me')).status).toBe(401);
+});

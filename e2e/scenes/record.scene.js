@@ -1,0 +1,91 @@
+import { makePdf } from '@nogoya/dev/testing/files.js';
+import { choose } from '../support/files.js';
+import { pressBack, setSwitches, tap } from '../support/phone.js';
+import { regularPatient, scene } from '../support/scenes.js';
+
+scene.use({ seeded: true });
+
+const startsWith = text => new RegExp(`^${text}`);
+
+scene('Record and prescriptions', async ({ world, openApp, shoot, shootUnloaded, t }) => {
+  const toRecord = page => tap(page, t('common.tabs.Record'), 'tab');
+  const toPrescriptions = page => tap(page, startsWith(t('record.myPrescriptions')));
+  const patient = await regularPatient(world);
+  const app = await openApp({ patient });
+  await toRecord(app);
+  await shoot(app, 'record-full', 'Analyse de sang');
+  await toPrescriptions(app);
+  await shoot(app, 'prescriptions-full', 'Amlodipine');
+  await tap(app, /Paracétamol/);
+  await shoot(app, 'prescription', t('prescriptions.share'));
+
+  await setSwitches(app, { online: false });
+  await shoot(app, 'prescription-offline');
+  await pressBack(app);
+  await pressBack(app);
+  await tap(app, t('record.upload'));
+  await choose(app, startsWith(t('documents.attach.pdf')), { 'Radio du thorax.pdf': makePdf(240_000) });
+  await shoot(app, 'record-add', t('record.add.private'));
+  await tap(app, t('record.types.imaging'), 'radio');
+  await tap(app, t('record.me'), 'radio');
+  await tap(app, t('record.add.submit'));
+  await shoot(app, 'record-offline', t('record.myPrescriptions'));
+
+  await world.db.updateTable('prescriptions').set({ revokedAt: world.now() }).execute();
+  const revoked = await openApp({ patient });
+  await tap(revoked, startsWith(t('home.latestPrescription')));
+  await shoot(revoked, 'prescription-revoked', t('prescriptions.advice.revoked'));
+
+  const fresh = await openApp({ patient: await world.patient() });
+  await toRecord(fresh);
+  await shoot(fresh, 'record-empty', t('record.empty'));
+  await toPrescriptions(fresh);
+  await shoot(fresh, 'prescriptions-empty', t('prescriptions.empty'));
+  await shootUnloaded('record', { patient, path: '/record', open: toRecord });
+  await shootUnloaded('prescriptions', { patient, path: '/prescriptions', open: page => toRecord(page).then(() => toPrescriptions(page)) });
+});
+
+scene('Profile', async ({ world, openApp, shoot, shootUnloaded, t }) => {
+  const patient = await regularPatient(world);
+  const app = await openApp({ patient, switches: { asked: { notifications: true }, batterySaving: true } });
+  const open = key => tap(app, startsWith(t(key)));
+  async function visit(key, name, waitFor) {
+    await open(key);
+    await shoot(app, name, waitFor);
+    await pressBack(app);
+  }
+
+  await open('profile.title');
+  await shoot(app, 'profile', 'Issa Traoré');
+  await tap(app, /^Awa Traoré/);
+  await shoot(app, 'profile-edit');
+  await visit('profile.number.change', 'profile-number');
+  await pressBack(app);
+  await open('profile.dependants.title');
+  await shoot(app, 'profile-dependants');
+  await tap(app, /^Issa/);
+  await shoot(app, 'profile-dependant');
+  await tap(app, t('common.close'));
+  await pressBack(app);
+  await open('reminders.title');
+  await shoot(app, 'notifications');
+  await open('reminders.needs.battery.name');
+  await shoot(app, 'notifications-battery');
+  await tap(app, t('common.close'));
+  await pressBack(app);
+  await open('profile.privacy.title');
+  await shoot(app, 'privacy');
+  await visit('profile.accessLog.title', 'privacy-access-log', t('profile.accessLog.empty'));
+  await visit('profile.notice.title', 'privacy-notice');
+  await pressBack(app);
+  await visit('profile.help.title', 'help');
+  await visit('profile.deletion.title', 'profile-deletion');
+
+  await tap(app, startsWith(t('profile.lock.title')), 'switch');
+  await shoot(app, 'lock-setup', t('profile.lock.fingerprint'));
+  for (const digit of '25802580') await tap(app, digit);
+  await app.getByText(t('profile.lock.set')).waitFor();
+  await app.reload();
+  await shoot(app, 'lock', t('profile.lock.enter'));
+  await shootUnloaded('profile', { patient, path: '/me', open: page => tap(page, t('profile.title')) });
+});
