@@ -17,7 +17,12 @@ async function compileApp(globalNames) {
     configFile: false,
     logLevel: 'error',
     define: { ...config.define, 'process.env.NODE_ENV': '"production"' },
-    build: { write: false, minify: false, lib: { entry: here('app.js'), name: 'app', formats: ['iife'] }, rolldownOptions: { moduleTypes: { '.js': 'jsx' } } },
+    build: {
+      write: false,
+      minify: false,
+      lib: { entry: here('app.js'), name: 'app', formats: ['iife'] },
+      rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    },
   });
   return compileFunction(`${output[0].code}\nreturn app;`, globalNames);
 }
@@ -26,16 +31,20 @@ async function compileApp(globalNames) {
 function createProcess({ world, flashValues, clockSkewMs, isOnline }) {
   const cleanUps = [];
   const run = { requests: [], underWay: 0, isDead: false };
-  const killable = (start, stop) => (...args) => {
-    const timer = run.isDead ? undefined : start(...args);
-    cleanUps.push(() => stop(timer));
-    return timer;
-  };
+  const killable =
+    (start, stop) =>
+    (...args) => {
+      const timer = run.isDead ? undefined : start(...args);
+      cleanUps.push(() => stop(timer));
+      return timer;
+    };
   const now = () => world.now().getTime() + clockSkewMs;
 
   const own = {
     flashValues,
     crypto,
+    // Moment's locale file only looks for this, to choose its module format.
+    require() {},
     location: new URL(world.url),
     setTimeout: killable(setTimeout, clearTimeout),
     setInterval: killable(setInterval, clearInterval),
@@ -47,6 +56,11 @@ function createProcess({ world, flashValues, clockSkewMs, isOnline }) {
         super(url);
         cleanUps.push(() => this.terminate());
         if (!isOnline() || run.isDead) queueMicrotask(() => this.terminate());
+      }
+
+      // A phone's socket drops what is sent while it is closing, where this one would throw.
+      send(data) {
+        super.send(data, () => {});
       }
     },
     async fetch(request) {
@@ -89,7 +103,12 @@ export function headlessPhone(world, { clockSkewMs = 0, switches } = {}) {
     /** Starts the app as Android does for an alarm or a push: with no screen. */
     async wake() {
       device.kill();
-      run = createProcess({ world, flashValues, clockSkewMs, isOnline: () => device.app.phone.getState().online });
+      run = createProcess({
+        world,
+        flashValues,
+        clockSkewMs,
+        isOnline: () => device.app.phone.getState().online,
+      });
       compiled ??= compileApp(Object.keys(run.globals));
       const isFirstRun = !device.app;
       device.app = (await compiled)(...Object.values(run.globals));

@@ -12,7 +12,7 @@ export default function Notifications() {
 
   return (
     notification && (
-      <section className="notification" aria-label="Notification">
+      <section key={notification.id} className="notification" aria-label="Notification">
         <button onClick={() => tapNotification(notification)}>
           <small>Nogoya</small>
           <b>{notification.title}</b>

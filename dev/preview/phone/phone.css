@@ -58,7 +58,15 @@ textarea {
   font: 600 15px Inter;
   cursor: pointer;
 }
+/* After a few seconds it shrinks into the status bar, where it can still be tapped. */
+@keyframes tuck {
+  to {
+    transform: translateY(-90px) scale(0.24);
+  }
+}
 .notification {
+  transform-origin: top;
+  animation: tuck 0.3s 6s forwards;
   position: fixed;
   inset: 92px 8px auto;
   z-index: 10001;
