@@ -58,7 +58,7 @@ export default function Sheet({ open, title, onClose, children, ...props }) {
           <View {...swipe.panHandlers}>
             <View style={styles.handle} />
             <Row style={styles.head}>
-              <Text variant="heading" role="heading" grow>
+              <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} grow>
                 {title}
               </Text>
               <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />

@@ -18,7 +18,7 @@ export default {
   hold: { left: 'Slot held for {{timer}}', finish: 'Finish booking' },
   reminder: {
     title: 'Appointment reminder · {{when}}',
-    off: 'Notifications are off. Tap to turn them on.',
+    off: 'Tap to turn notifications on.',
   },
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',

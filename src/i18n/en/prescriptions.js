@@ -18,5 +18,6 @@ export default {
   code: 'Verification code',
   codeHint: 'The pharmacy scans this code to verify the prescription.',
   checked: 'Status checked {{ago}}',
+  askDoctor: 'Open chat',
   share: 'Share as PDF',
 };

@@ -1,7 +1,7 @@
 export default {
   title: 'Record',
   upload: 'Upload document',
-  search: 'Title, drug or doctor',
+  search: 'Search',
   kinds: {
     all: 'All',
     prescription: 'Prescriptions',

@@ -18,7 +18,7 @@ export default {
   hold: { left: 'Créneau gardé encore {{timer}}', finish: 'Terminer la réservation' },
   reminder: {
     title: 'Rappel de rendez-vous · {{when}}',
-    off: 'Notifications désactivées. Touchez pour les activer.',
+    off: 'Touchez pour activer les notifications.',
   },
   unread_one: '{{count}} message non lu',
   unread_other: '{{count}} messages non lus',
@@ -31,7 +31,7 @@ export default {
   },
   lock: {
     title: 'Vous partagez ce téléphone ?',
-    why: 'Un code à 4 chiffres garde votre dossier pour vous.',
+    why: 'Protégez votre dossier par un code.',
     accept: 'Choisir un code',
     decline: 'Non merci',
   },

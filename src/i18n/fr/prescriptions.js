@@ -18,5 +18,6 @@ export default {
   code: 'Code de vérification',
   codeHint: 'La pharmacie scanne ce code pour vérifier l’ordonnance.',
   checked: 'Validité vérifiée {{ago}}',
+  askDoctor: 'Ouvrir le chat',
   share: 'Partager en PDF',
 };

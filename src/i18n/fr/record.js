@@ -1,7 +1,7 @@
 export default {
   title: 'Dossier',
   upload: 'Ajouter un document',
-  search: 'Titre, médicament ou médecin',
+  search: 'Rechercher',
   kinds: {
     all: 'Tout',
     prescription: 'Ordonnances',

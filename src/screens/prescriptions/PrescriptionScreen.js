@@ -50,7 +50,7 @@ function DrugLine({ drugName, dosage, frequency, durationDays, instructions }) {
   );
 }
 
-export default function PrescriptionScreen({ route }) {
+export default function PrescriptionScreen({ navigation, route }) {
   const { t } = useTranslation();
   const now = useNow();
   const query = usePrescriptions();
@@ -71,7 +71,7 @@ export default function PrescriptionScreen({ route }) {
     );
   }
 
-  const { doctor, person, issuedAt, validUntil, items } = prescription;
+  const { appointmentId, doctor, person, issuedAt, validUntil, items } = prescription;
   const state = prescriptionState(prescription, now);
   const isRevoked = state === 'revoked';
 
@@ -84,7 +84,13 @@ export default function PrescriptionScreen({ route }) {
         />
       }
       footer={
-        !isRevoked && (
+        isRevoked ? (
+          <Button
+            variant="tinted"
+            label={t('prescriptions.askDoctor')}
+            onPress={() => navigation.navigate('Thread', { appointmentId }, { pop: true })}
+          />
+        ) : (
           <Button
             icon={mdiShareVariantOutline}
             label={t('prescriptions.share')}

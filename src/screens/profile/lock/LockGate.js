@@ -7,6 +7,7 @@ import EmergencyBanner from '@components/EmergencyBanner';
 import { Button, IconButton, Screen, Stack, Text } from '@components/ui';
 import { askFingerprint } from '@device/fingerprint';
 import { buzz } from '@device/haptics';
+import { useLargeText } from '@hooks/useLargeText';
 import { tryPin, unlock } from '@services/lock';
 import { lockOut } from '@services/session';
 import { useLocked } from '@store/lock';
@@ -16,6 +17,7 @@ import PinPad from './PinPad';
 function LockScreen() {
   const { t } = useTranslation();
   const acceptsFingerprint = useSession(session => session.account?.lock?.acceptsFingerprint);
+  const isLarge = useLargeText();
   const [triesLeft, setTriesLeft] = useState(null);
 
   useEffect(() => {
@@ -45,7 +47,7 @@ function LockScreen() {
       <StatusBar barStyle="dark-content" />
       <EmergencyBanner />
       <Stack gap="md" center style={styles.head}>
-        <Mark size={64} />
+        {!isLarge && <Mark size={64} />}
         <Text variant="figure" role="heading" center>
           {t('profile.lock.enter')}
         </Text>
