@@ -198,3 +198,45 @@ test('a patient whose doctor is ten minutes late reads about the refund', async 
   await jump(13 * MINUTE);
   await expect(shown(app, 'If they do not come, you get a full refund.')).toBeVisible();
 });
+
+test('before its time or offline, Join says why, and chat is offered', async ({
+  world,
+  openApp,
+  jump,
+}) => {
+  const { patient } = await world.appointment({ startsInMs: 20 * MINUTE });
+  const app = await openApp({ patient, language: 'en', switches: { camera: false } });
+  await tap(app, 'Visits', 'tab');
+  await shown(app, 'Dr Aminata Koné').click();
+  await expect(app.getByRole('button', { name: /^Join from 09:1\d$/ })).toBeDisabled();
+
+  await jump(15 * MINUTE);
+  await tap(app, 'Join');
+  await setSwitches(app, { online: false });
+  await expect(shown(app, 'Video needs a connection.')).toBeVisible();
+  await expect(button(app, 'Switch to chat')).toBeVisible();
+  await pressBack(app);
+  await expect(button(app, 'No video while offline')).toBeDisabled();
+  await expect(button(app, 'Open chat')).toBeVisible();
+});
+
+test('the self view can be dragged, and a photo is taken with the call still on', async ({
+  app,
+  desk,
+}) => {
+  await startCall(app, desk);
+  const selfView = button(app, 'Move your picture');
+  await selfView.hover();
+  await app.mouse.down();
+  await app.mouse.move(60, 560, { steps: 8 });
+  await app.mouse.up();
+  await expect.poll(async () => (await selfView.boundingBox()).x).toBe(16);
+
+  await tap(app, 'Send the doctor a photo');
+  await expect(shown(desk, 'Patient’s camera paused')).toBeVisible();
+  await expectFlowing([app, desk], ['sound']);
+  await tap(app, 'Take the photo');
+  await tap(app, 'Send');
+  await tap(app, 'Back to the call');
+  await expectFlowing([app, desk]);
+});

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@nogoya/rules';
-import { removeWebcam } from '../support/call.js';
+import { expectConnection, removeWebcam, watchMedia } from '../support/call.js';
 import { expect } from '../support/fixtures.js';
 import { pressBack, setSwitches, shown, tap } from '../support/phone.js';
 import { scene } from '../support/scenes.js';
@@ -15,10 +15,14 @@ scene('A video consultation', async ({ world, openApp, openDoctorPage, jump, sho
   const desk = await openDoctorPage(appointment);
   const shootAt = shooter(app, shoot, t);
   await app.clock.install();
+  await watchMedia(app);
   await Promise.all([app, desk].map(removeWebcam));
 
   await tap(app, t('call.join.open'));
   await shootAt('denied', 'call.permission.without.camera');
+  await setSwitches(app, { online: false });
+  await shootAt('offline', 'call.obstacle.offline.hint');
+  await setSwitches(app, { online: true });
   await tap(app, t('common.openSettings'));
   await setSwitches(app, { camera: true, inFront: true });
   await shootAt('waiting', 'call.check.camera.ready');
@@ -26,12 +30,13 @@ scene('A video consultation', async ({ world, openApp, openDoctorPage, jump, sho
   await shootAt('waiting-late', 'call.waiting.news.lateRefund');
 
   await tap(desk, 'Join the call');
-  await expect(app.getByRole('img', { name: t('call.farPicture') })).toBeVisible();
+  await expectConnection(app, { height: 360 });
+  await expect(shown(app, /^0:0[3-9] /)).toBeVisible();
   await shootAt('live', 'call.quality.good');
   await tap(app, t('call.options.title'));
   await shootAt('options', 'call.options.whole.title');
   await tap(app, t('common.close'));
-  await tap(app, t('common.mode.chat'));
+  await tap(app, t('call.control.chat'));
   await shootAt('bar', 'call.bar.back');
   await tap(app, t('call.bar.back'));
 
@@ -53,9 +58,9 @@ scene('A video consultation', async ({ world, openApp, openDoctorPage, jump, sho
 });
 
 scene('The test before a call', async ({ world, openApp, shoot, t }) => {
-  const { patient } = await world.appointment({ startsInMs: 3 * HOUR });
+  const { patient } = await world.appointment({ startsInMs: HOUR / 2 });
   const app = await openApp({ patient });
   await removeWebcam(app);
-  await tap(app, t('call.check.open'));
+  await tap(app, t('home.next.DeviceCheck'));
   await shooter(app, shoot, t)('check', 'call.check.camera.ready');
 });

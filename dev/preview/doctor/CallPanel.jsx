@@ -13,6 +13,7 @@ const PHASES = {
 };
 const ENDINGS = {
   left: 'You left the call.',
+  completed: 'The consultation is completed.',
   closed: 'The call is over.',
   replaced: 'The call moved to another window.',
 };

@@ -8,11 +8,10 @@ const browser = browserRtc(['#22304d', '#4b5f85']);
 const streams = new Map();
 
 function withNativeMethods(stream) {
-  streams.set(stream.id, stream);
-  return Object.assign(stream, {
-    toURL: () => stream.id,
-    release: () => streams.delete(stream.id),
-  });
+  if (stream.toURL) return stream;
+  const tag = crypto.randomUUID();
+  streams.set(tag, stream);
+  return Object.assign(stream, { toURL: () => tag, release: () => streams.delete(tag) });
 }
 
 export function MediaStream(tracks) {

@@ -1,5 +1,7 @@
+import { MINUTE } from '@nogoya/rules';
 import { applyEvent } from '../booking/transition.js';
 import { socketChannel } from '../platform/channels.js';
+import { limit } from '../platform/limits.js';
 import { fields, flag, uuid } from '../platform/shapes.js';
 import { admit } from './admission.js';
 import {
@@ -11,7 +13,12 @@ import {
   seatsOf,
 } from './seats.js';
 
-async function startStay({ db, caller, now }, appointmentId) {
+// Far more than a failing link needs. It bounds the rows that a broken client can add.
+const STAYS = limit({ name: 'call stays', max: 200, windowMs: 10 * MINUTE });
+
+async function startStay(ctx, appointmentId) {
+  const { db, caller, now } = ctx;
+  await STAYS.spend(ctx, `${appointmentId} ${caller.role}`);
   const { id } = await db
     .insertInto('callStays')
     .values({ appointmentId, role: caller.role, startedAt: now })

@@ -42,7 +42,7 @@ export default {
 
     ctx.publish(socketChannel(theirs.socketId), {
       type: 'call.signal',
-      appointmentId,
+      appointmentId: mine.appointmentId,
       from: mine.peerId,
       ...signal,
     });

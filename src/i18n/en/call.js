@@ -82,6 +82,7 @@ export default {
   control: {
     microphone: 'Mic',
     flip: 'Flip',
+    chat: 'Chat',
     speaker: 'Loudspeaker',
     hangUp: 'Hang up',
     cannotFlip: 'The other camera is not available.',

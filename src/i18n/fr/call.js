@@ -7,7 +7,7 @@ export default {
   ownPicture: 'Votre image',
   moveOwnPicture: 'Déplacer votre image',
   farPicture: 'Image du médecin',
-  farMuted: 'Le micro du médecin est coupé',
+  farMuted: 'Micro du médecin coupé',
   join: {
     open: 'Rejoindre',
     early: 'Rejoindre dès {{time}}',
@@ -84,6 +84,7 @@ export default {
   control: {
     microphone: 'Micro',
     flip: 'Retourner',
+    chat: 'Chat',
     speaker: 'Haut-parleur',
     hangUp: 'Quitter',
     cannotFlip: 'L’autre caméra n’est pas disponible.',

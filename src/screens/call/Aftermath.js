@@ -45,7 +45,8 @@ export default function Aftermath({ call, appointment, onSwitchToChat }) {
   const isOnline = useOnline();
   const state = useCallState(call, 'phase', 'ending', 'error', 'talkedMs', 'bytes');
   const outcome = outcomeOf(state, appointment);
-  const canRejoin = outcome !== 'closed' && joinState(appointment, now) === 'open';
+  const canRejoin =
+    !['completed', 'closed'].includes(outcome) && joinState(appointment, now) === 'open';
   const [whole, tenth] = Math.max(0.1, state.bytes / 1e6)
     .toFixed(1)
     .split('.');
@@ -75,7 +76,7 @@ export default function Aftermath({ call, appointment, onSwitchToChat }) {
         title={t(`call.after.${outcome}.title`)}
         hint={t(`call.after.${outcome}.hint`, {
           reason: state.error && explain(state.error),
-          date: appointment.completedAt && formatDate(threadClosesAt(appointment)),
+          date: formatDate(threadClosesAt({ completedAt: appointment.completedAt ?? now })),
         })}
       >
         {canRejoin && !isOnline && <Notice tone="waiting" text={t('call.obstacle.offline.hint')} />}

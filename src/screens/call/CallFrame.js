@@ -63,6 +63,11 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   bar: { backgroundColor: COLORS.good },
   broken: { backgroundColor: COLORS.waiting },
-  line: { minHeight: SIZES.target, paddingLeft: GAPS.lg, paddingRight: GAPS.sm },
+  line: {
+    minHeight: SIZES.target,
+    paddingVertical: GAPS.xs,
+    paddingLeft: GAPS.lg,
+    paddingRight: GAPS.sm,
+  },
   time: { fontVariant: ['tabular-nums'] },
 });

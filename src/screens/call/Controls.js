@@ -10,7 +10,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUnreadCount } from '@api/threads';
+import { useListedThread } from '@api/threads';
 import { Count, Icon, Text, Touchable } from '@components/ui';
 import { requestPermission } from '@device/permissions';
 import { openAppSettings } from '@device/system';
@@ -57,7 +57,7 @@ export default function Controls({ call, onHangUp }) {
   const navigation = useNavigation();
   const { appointmentId } = call;
   const { choices } = useCallState(call, 'choices');
-  const unread = useUnreadCount();
+  const unread = useListedThread(appointmentId)?.unreadCount;
   const camera = cameraStateOf(choices);
 
   async function toggleCamera() {
@@ -97,7 +97,7 @@ export default function Controls({ call, onHangUp }) {
         onPress={flip}
       />
       <Control
-        label={t('common.mode.chat')}
+        label={t('call.control.chat')}
         icon={mdiMessageText}
         count={unread}
         onPress={() => navigation.push('Thread', { appointmentId })}

@@ -1,12 +1,11 @@
 import { mdiBatteryCharging, mdiDoorClosed, mdiWhiteBalanceSunny } from '@mdi/js';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { useAppointment } from '@api/appointments';
 import { Button, Icon, Notice, Row, Screen, Text, TopBar } from '@components/ui';
-import { isInFront, watchAppState } from '@device/appState';
 import { rtc } from '@device/webrtc';
+import { useIsSeen } from '@hooks/useIsSeen';
 import { openCapture } from '@services/call/engine/capture';
 import { useCurrentCall } from '@store/call';
 import { useSettings } from '@store/settings';
@@ -42,12 +41,11 @@ function useCapture(isWanted) {
 export default function DeviceCheckScreen({ navigation, route }) {
   const { t } = useTranslation();
   const permissions = useCallPermissions();
-  const isFocused = useIsFocused();
-  const isShown = useSyncExternalStore(watchAppState, isInFront) && isFocused;
+  const isSeen = useIsSeen();
   const isInCall = useCurrentCall(state => state.isUnderWay);
   const saveData = useSettings(settings => settings.saveData);
   const appointment = useAppointment(route.params?.appointmentId).data;
-  const { stream, hasFailed } = useCapture(permissions.hasBoth && isShown && !isInCall);
+  const { stream, hasFailed } = useCapture(permissions.hasBoth && isSeen && !isInCall);
   const title = t('call.check.title');
   if (!permissions.hasBoth) return <PermissionPage title={title} permissions={permissions} />;
 
@@ -60,7 +58,7 @@ export default function DeviceCheckScreen({ navigation, route }) {
       head={<TopBar dark title={title} />}
       footer={<Button label={t('call.check.done')} onPress={() => navigation.goBack()} />}
     >
-      {isFocused && <StatusBar barStyle="light-content" />}
+      {isSeen && <StatusBar barStyle="light-content" />}
       <OwnPicture stream={!problem && stream} facing="user" />
       {problem && <Notice tone="waiting" text={problem} />}
       <Checklist stream={stream} isMuted={isInCall || hasFailed} isFilming={!problem}>

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Outcome } from '@components/ui';
+import { useIsSeen } from '@hooks/useIsSeen';
 import { useNow } from '@hooks/useNow';
 import { formatWhen } from '@i18n/format';
 import { requestJoin } from '@services/call';
@@ -18,12 +19,16 @@ const ICONS = { early: mdiClockOutline, offline: mdiCloudOffOutline };
 function Entrance({ call, onSwitchToChat }) {
   const { t } = useTranslation();
   const permissions = useCallPermissions();
+  const isSeen = useIsSeen();
   const { hasBoth, microphone } = permissions;
 
   useEffect(() => {
-    if (hasBoth) call.join();
+    if (hasBoth && isSeen) call.join();
+  }, [call, hasBoth, isSeen]);
+
+  useEffect(() => {
     // A report that cannot get through takes the app offline, and is made again on its return.
-    else requestJoin(call.appointmentId).catch(() => {});
+    if (!hasBoth) requestJoin(call.appointmentId).catch(() => {});
   }, [call, hasBoth]);
 
   function joinWithoutCamera() {

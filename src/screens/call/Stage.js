@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, Sheet, Stack, ToggleRow } from '@components/ui';
 import { VideoView } from '@device/webrtc';
+import { useLargeText } from '@hooks/useLargeText';
 import { makeChoice } from '@services/call';
 import { cameraStateOf } from '@services/call/engine/capture';
 import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
@@ -40,6 +41,8 @@ export default function Stage({ call, appointment, controls, onSwitchToChat }) {
   const [isWhole, setWhole] = useState(false);
   const { phase, choices, stream, farStream } = state;
   const reason = whyNoPicture(state);
+  // Large words need the room that the self view would take.
+  const isCrowded = useLargeText() && Boolean(reason);
   const toolStyle = !reason && styles.overPicture;
   const photo = {
     label: t('call.sendPhoto'),
@@ -63,16 +66,7 @@ export default function Stage({ call, appointment, controls, onSwitchToChat }) {
       <StageHead call={call} doctor={appointment.doctor} />
 
       <View style={styles.middle}>
-        {reason && (
-          <StageMessage reason={reason} doctor={appointment.doctor}>
-            {phase === 'live' ? (
-              <Button {...photo} />
-            ) : (
-              <SwitchToChat variant="onDark" onPress={onSwitchToChat} />
-            )}
-          </StageMessage>
-        )}
-        <Stack gap="sm" style={styles.tools}>
+        <Stack gap="sm" style={isCrowded ? styles.toolsInLine : styles.tools}>
           <SpeakerButton style={toolStyle} />
           <IconButton
             label={t('call.options.title')}
@@ -83,7 +77,18 @@ export default function Stage({ call, appointment, controls, onSwitchToChat }) {
           />
           {!reason && <IconButton {...photo} style={toolStyle} />}
         </Stack>
-        {cameraStateOf(choices) === 'on' && <SelfView stream={stream} facing={choices.facing} />}
+        {reason && (
+          <StageMessage reason={reason} doctor={appointment.doctor}>
+            {phase === 'live' ? (
+              <Button {...photo} />
+            ) : (
+              <SwitchToChat variant="onDark" onPress={onSwitchToChat} />
+            )}
+          </StageMessage>
+        )}
+        {cameraStateOf(choices) === 'on' && !isCrowded && (
+          <SelfView stream={stream} facing={choices.facing} />
+        )}
       </View>
 
       <View style={[styles.foot, { paddingBottom: insets.bottom + GAPS.md }]}>
@@ -119,6 +124,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   middle: { flex: 1, marginHorizontal: GAPS.lg, marginBottom: GAPS.md },
   tools: { position: 'absolute' },
+  toolsInLine: { flexDirection: 'row', marginBottom: GAPS.sm },
   overPicture: { backgroundColor: COLORS.scrim },
   foot: { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', paddingHorizontal: GAPS.md },
   tray: {

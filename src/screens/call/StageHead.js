@@ -40,7 +40,9 @@ export default function StageHead({ call, doctor }) {
         {time} · {t('call.notRecorded')}
       </Text>
       <Row aria-live="polite">
-        {far.muted && <Badge label={t('call.farMuted')} icon={mdiMicrophoneOff} tone="waiting" />}
+        {phase === 'live' && far.muted && (
+          <Badge label={t('call.farMuted')} icon={mdiMicrophoneOff} tone="waiting" />
+        )}
       </Row>
     </Stack>
   );

@@ -5,19 +5,26 @@ import { useLargeText } from '@hooks/useLargeText';
 import { COLORS, CORNERS, GAPS } from '@theme';
 import { SELF_VIEW } from './SelfView';
 
+const Halo = ({ children }) => (
+  <View style={styles.halo}>
+    <View style={[StyleSheet.absoluteFill, styles.glow]} />
+    {children}
+  </View>
+);
+
 /** What takes the place of the doctor's picture: the `reason`, and in `children` what to do. */
 export default function StageMessage({ reason, doctor, children }) {
   const { t } = useTranslation();
   const isLarge = useLargeText();
   return (
-    <ScrollView style={styles.belowSelfView} contentContainerStyle={styles.content}>
+    <ScrollView style={!isLarge && styles.belowSelfView} contentContainerStyle={styles.content}>
       <Stack center gap="sm" aria-live="polite" style={styles.message}>
         {!isLarge && (
-          <View style={[styles.halo, styles.outerHalo]}>
-            <View style={styles.halo}>
+          <Halo>
+            <Halo>
               <Avatar name={doctor.fullName} size={104} />
-            </View>
-          </View>
+            </Halo>
+          </Halo>
         )}
         <Text variant="heading" color="inverse" center role="heading">
           {t(`call.stage.${reason}.title`)}
@@ -35,6 +42,6 @@ const styles = StyleSheet.create({
   belowSelfView: { marginTop: SELF_VIEW.height + GAPS.sm },
   content: { flexGrow: 1, gap: GAPS.md },
   message: { flexGrow: 1 },
-  halo: { padding: GAPS.md, borderRadius: CORNERS.pill, backgroundColor: COLORS.glass },
-  outerHalo: { marginBottom: GAPS.sm },
+  halo: { padding: GAPS.md },
+  glow: { borderRadius: CORNERS.pill, backgroundColor: COLORS.accent, opacity: 0.18 },
 });

@@ -20,7 +20,7 @@ export function watchMicrophone(rtc, stream, onLevel) {
     await to.setRemoteDescription(from.localDescription);
   }
 
-  near.addTrack(stream.getAudioTracks()[0], stream);
+  near.addTrack(stream.getAudioTracks()[0]);
   far.addEventListener('track', ({ track }) => (track.enabled = false));
   const described = describe(near, far).then(() => describe(far, near));
   described.catch(ignore);

@@ -164,9 +164,10 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     resumed: () => link?.resume(),
     replaced: () => end('replaced'),
     // A fault of the server passes, and a new socket enters again.
-    refused({ code }) {
-      if (code === 'server_fault') startOverTimer = setTimeout(socket.reconnect, START_OVER_MS);
-      else end('closed');
+    refused(error) {
+      if (error.code === 'server_fault')
+        startOverTimer = setTimeout(socket.reconnect, START_OVER_MS);
+      else end(error.code === 'call_closed' ? 'closed' : 'refused', error);
     },
     signal({ from, state, ...negotiation }) {
       if (from !== farId) return;
@@ -179,8 +180,9 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     if (!raise('join', { ending: null, error: null })) return;
     const mine = (attempt = {
       stop: socket.on('status', frame => {
-        const isOver = !UPCOMING_STATUSES.includes(frame.status);
-        if (isOver && frame.appointmentId === appointmentId) end('closed');
+        if (frame.appointmentId !== appointmentId || UPCOMING_STATUSES.includes(frame.status))
+          return;
+        end(frame.status === 'completed' ? 'completed' : 'closed');
       }),
     });
     const failAs = ending => error => attempt === mine && end(ending, error);

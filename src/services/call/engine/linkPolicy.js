@@ -17,7 +17,7 @@ export const ESTIMATE = {
   voice: { leastKbps: 10, startKbps: 12, mostKbps: 40 },
   video: { leastKbps: 85, startKbps: 160 },
 };
-const ROOM_FOR_VIDEO_KBPS = 130;
+export const ROOM_FOR_VIDEO_KBPS = 130;
 // A rung is kept down to this share of the estimate that reached it, so the picture does not flap.
 const KEEP_SHARE = 0.7;
 // Radios too slow for video (GPRS, EDGE, a crowded cell) also have long round trips.
@@ -118,12 +118,13 @@ function decideRepair(policy, { at, lossAt, queueMs }) {
 
 /**
  * A spike of delay leaves the voice playing late long after it has passed. The backlog is dropped
- * while the far end says nothing, and ever more rarely on a link that keeps needing it.
+ * once the last word has played, and ever more rarely on a link that keeps needing it.
  */
-function decideBacklog({ backlogDrops, backlogDroppedAt }, { at, bufferMs, isFarEndQuiet }) {
+function decideBacklog({ backlogDrops, backlogDroppedAt }, { at, bufferMs, speechAt }) {
   const sinceMs = at - backlogDroppedAt;
   const drops = sinceMs > RETRY.mostMs ? 0 : backlogDrops;
-  const isDue = bufferMs > BACKLOG_MS && isFarEndQuiet && sinceMs > BACKLOG_REST_MS * 2 ** drops;
+  const holdsNoSpeech = at - speechAt >= bufferMs;
+  const isDue = bufferMs > BACKLOG_MS && holdsNoSpeech && sinceMs > BACKLOG_REST_MS * 2 ** drops;
   return isDue ? { backlogDrops: drops + 1, backlogDroppedAt: at } : {};
 }
 

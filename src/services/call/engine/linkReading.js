@@ -13,6 +13,7 @@ export const FIRST_READING = {
   silentMs: 0,
   frameAt: -Infinity,
   lossAt: -Infinity,
+  speechAt: -Infinity,
   queueMs: 0,
   loss: 0,
   bufferMs: 0,
@@ -66,7 +67,7 @@ export function read(before, sample) {
     wasBusy: isHeard ? growth('videoPacketsIn', before.samples.at(-2)) > 4 : before.wasBusy,
     frameAt: growth('framesIn') > 0 ? at : before.frameAt,
     isQuiet: isSparse('voicePacketsOut'),
-    isFarEndQuiet: isSparse('voicePacketsIn'),
+    speechAt: isSparse('voicePacketsIn') ? before.speechAt : at,
     bufferMs: played > 0 ? growth('bufferedMs') / played : before.bufferMs,
   };
 }

@@ -13,6 +13,8 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   let isClosed = false;
   let remote = null;
   let earlyCandidates = [];
+  // Kept here because a phone reports its signalling state by an event, which can come late.
+  let isOffering = false;
   let owedOffer = null;
   let appliedSession;
   let appliedVideo;
@@ -22,8 +24,6 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   connection.addTrack(stream.getAudioTracks()[0], stream);
   const videoSender = camera && connection.addTrack(camera, stream);
   if (!camera && leads) connection.addTransceiver('video', { direction: 'recvonly' });
-
-  const isOffering = () => connection.signalingState === 'have-local-offer';
 
   function inTurn(step) {
     steps = steps.then(() => isClosed || step()).catch(() => isClosed || on.broken());
@@ -68,9 +68,10 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   }
 
   async function offer(options = {}) {
-    if (isOffering()) {
+    if (isOffering) {
       owedOffer = options;
     } else {
+      isOffering = true;
       await connection.setLocalDescription(await connection.createOffer(options));
       await applyVideo();
     }
@@ -81,9 +82,9 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   async function settle() {
     if (!remote) return;
     // The session comes first: video that starts on a stale estimate pulls the new one down.
-    if (!isOffering() && !shallow(plan.session, appliedSession)) await replay(remote);
+    if (!isOffering && !shallow(plan.session, appliedSession)) await replay(remote);
     await applyVideo();
-    if (isOffering()) return;
+    if (isOffering) return;
     if (owedOffer || !shallow(wishes, statedWishes)) {
       const options = owedOffer ?? undefined;
       owedOffer = null;
@@ -96,11 +97,13 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
 
   async function takeDescription(description) {
     const isOffer = description.type === 'offer';
-    if (isOffer ? leads && isOffering() : !isOffering()) return;
-    if (isOffer && isOffering()) await connection.setLocalDescription({ type: 'rollback' });
+    if (isOffer ? leads && isOffering : !isOffering) return;
+    if (isOffer && isOffering) await connection.setLocalDescription({ type: 'rollback' });
 
     await setRemote(description);
     remote = description;
+    isOffering = false;
+    appliedVideo = null;
     if (isOffer) {
       await connection.setLocalDescription();
       sendDescription();
@@ -134,12 +137,12 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
     restart: () => inTurn(() => (remote || leads) && offer({ iceRestart: true })),
 
     /** Sends an unanswered offer again, since a socket that dropped may have lost it. */
-    repeat: () => inTurn(() => isOffering() && sendDescription()),
+    repeat: () => inTurn(() => isOffering && sendDescription()),
 
     /** Replaces the voice's jitter buffer, which takes half a minute to shrink by itself. */
     dropBacklog: () =>
       inTurn(async () => {
-        if (isOffering()) return;
+        if (isOffering) return;
         await replay({ ...remote, sdp: withoutVoiceSource(remote.sdp) });
         await replay(remote);
       }),

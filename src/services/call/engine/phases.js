@@ -5,7 +5,13 @@ const PHASES = {
   waiting: { peerCame: 'connecting', end: 'ended' },
   connecting: { heard: 'live', peerLeft: 'waiting', gaveUp: 'lost', end: 'ended' },
   live: { silence: 'reconnecting', peerCame: 'connecting', peerLeft: 'waiting', end: 'ended' },
-  reconnecting: { heard: 'live', peerLeft: 'waiting', gaveUp: 'lost', end: 'ended' },
+  reconnecting: {
+    heard: 'live',
+    peerCame: 'connecting',
+    peerLeft: 'waiting',
+    gaveUp: 'lost',
+    end: 'ended',
+  },
   lost: { join: 'opening', end: 'ended' },
   ended: { join: 'opening', end: 'ended' },
 };

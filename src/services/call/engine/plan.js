@@ -16,7 +16,7 @@ export const ceilingOf = ({ soundOnly, saveData }) =>
  */
 export function planFor({ rung, isCut, isRedundant, isQuiet, estimateKbps = Infinity }, limitKbps) {
   const fitting = [SHARP, CLEAR].find(other => RUNGS[other].videoKbps <= limitKbps) ?? LIGHT;
-  const sent = limitKbps > 0 && !isCut ? Math.min(rung, fitting) : VOICE;
+  const sent = limitKbps > 0 ? Math.min(rung, fitting) : VOICE;
   const { voiceKbps, shrink } = RUNGS[sent];
   const voice = { voiceKbps, isRedundant };
   if (sent === VOICE) return { session: { ...voice, ...ESTIMATE.voice }, video: { active: false } };
@@ -33,7 +33,7 @@ export function planFor({ rung, isCut, isRedundant, isQuiet, estimateKbps = Infi
       mostKbps: Math.max(roomKbps + HEADROOM_KBPS, ESTIMATE.video.startKbps),
     },
     video: {
-      active: true,
+      active: !isCut,
       maxBitrate: Math.min(roomKbps, Math.ceil(leftKbps / STEP_KBPS) * STEP_KBPS) * 1000,
       scaleResolutionDownBy: shrink,
     },

@@ -1,3 +1,5 @@
+import { ROOM_FOR_VIDEO_KBPS } from './linkPolicy';
+
 // Each frame nearly fills a packet, so the two cannot share one.
 const PADDING = '0'.repeat(1050);
 const PACKET_BITS = 1250 * 8;
@@ -8,17 +10,29 @@ const PACKET_BITS = 1250 * 8;
  */
 export function createProbe(send) {
   let firstCameAt = null;
+  let isConfirming = false;
   let room;
+
+  function sendPair(isSecondPair) {
+    isConfirming = isSecondPair;
+    for (const part of [1, 2]) send({ probe: { part, padding: PADDING } });
+  }
+
+  // A first frame that was lost or read late arrives with the second, and looks like a wide link.
+  function note(kbps) {
+    if (kbps >= ROOM_FOR_VIDEO_KBPS && !isConfirming) sendPair(true);
+    else room = { at: performance.now(), kbps };
+  }
 
   return {
     /** The latest answer, `{ at, kbps }`. */
     room: () => room,
 
-    start: () => [1, 2].forEach(part => send({ probe: { part, padding: PADDING } })),
+    start: () => sendPair(false),
 
     receive({ part, gapMs }) {
       const at = performance.now();
-      if (gapMs !== undefined) room = { at, kbps: PACKET_BITS / gapMs };
+      if (gapMs !== undefined) note(PACKET_BITS / gapMs);
       else if (part === 1) firstCameAt = at;
       else if (firstCameAt !== null) send({ probe: { gapMs: Math.round(at - firstCameAt) } });
     },

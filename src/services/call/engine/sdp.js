@@ -65,7 +65,7 @@ const limitedTo = (lines, kbps) =>
 
 /** The far end's description, rewritten to ask of this side's encoders what the plan wants. */
 export function tuneRemote(sdp, session) {
-  // Both codecs set the bounds of the one estimate, and whichever is applied last wins.
+  // They bound the whole connection. Set on the video codec, each change of the voice would undo them.
   const bounds = {
     'x-google-min-bitrate': session.leastKbps,
     'x-google-start-bitrate': session.startKbps,
@@ -73,7 +73,7 @@ export function tuneRemote(sdp, session) {
   };
   return editSections(sdp, {
     audio: lines => withOptions(askForVoice(lines, session), 'opus', bounds),
-    video: lines => withOptions(unlimited(lines), 'vp8', bounds),
+    video: unlimited,
   });
 }
 

@@ -29,7 +29,7 @@ export const FIRST_STATE = {
   /** The latest `event` that the server gave about the other person. */
   presence: null,
   stream: null,
-  /** Why the call ended: left, chat, closed, replaced, refused or no_microphone. */
+  /** Why the call ended: left, chat, completed, closed, replaced, refused or no_microphone. */
   ending: null,
   error: null,
   bytes: 0,
