@@ -162,6 +162,16 @@ test('an abandoned checkout resumes from Home after the app was killed, and its 
   expect((await readSwitches(app)).opened).toMatch(/^wave:\/\/capture\//);
   await setSwitches(app, { inFront: true });
 
+  await app.evaluate(() => {
+    const stop = window.phone.subscribe(() => {
+      stop();
+      window.phone.setState({ inFront: true });
+      throw new Error('No Activity found to handle Intent');
+    });
+  });
+  await visit.atCheckout('Open the Wave app').click();
+  await expect(app.getByRole('alert')).toContainText('The Wave app is not installed');
+
   await app.reload();
   await app.getByRole('button', { name: 'Finish booking' }).click();
   await tap(app, 'Reopen payment');
@@ -258,6 +268,21 @@ test('the hold outlasts no network and a provider that is down, then somebody el
   await expect(app.getByRole('heading', { name: 'Expired' })).toBeVisible();
   await visit.callBack('succeeded');
   await expect(shown(app, 'Your payment arrived. Confirmed.')).toBeVisible();
+});
+
+test('money that arrives after the slot has gone is shown as refunded', async ({ visit, jump }) => {
+  const { app } = visit;
+  await visit.fillBooking();
+  await tap(app, 'Orange Money', 'radio');
+  await tap(app, 'Pay 10 000 FCFA');
+  await visit.atCheckout('Pay, and answer in 11 minutes').click();
+  await expect(app.getByRole('button', { name: 'Reopen payment' })).toBeVisible();
+  await jump(10 * MINUTE);
+  await expect(shown(app, 'If you paid, it will be confirmed or refunded')).toBeVisible();
+
+  await visit.hold({ slot: visit.slots[0] });
+  await jump(3 * MINUTE);
+  await expect(shown(app, 'Your payment arrived too late. Refund requested.')).toBeVisible();
 });
 
 test('the search forgives typing, filters by city and loads more as it scrolls', async ({

@@ -21,9 +21,9 @@ export function WebPage({ url, mayLoad, onArrive, onFailure, renderLoading }) {
         (request.isTopFrame === false && request.url.startsWith('https:')) || mayLoad(request.url)
       }
       onNavigationStateChange={state => onArrive(state.url)}
-      onError={onFailure}
-      onRenderProcessGone={onFailure}
-      onContentProcessDidTerminate={onFailure}
+      onError={({ nativeEvent }) => onFailure(nativeEvent.url)}
+      onRenderProcessGone={() => onFailure()}
+      onContentProcessDidTerminate={() => onFailure()}
     />
   );
 }

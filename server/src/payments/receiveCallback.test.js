@@ -56,6 +56,14 @@ it('believes no callback that the provider does not bear out', async () => {
     });
 });
 
+it('never lets a failure undo a success', async () => {
+  const { checkoutId: id, read } = await paid();
+  await ok(
+    postAsWave({ type: 'checkout.session.payment_failed', data: { id, payment_status: 'failed' } }),
+  );
+  expect(await read()).toMatchObject({ status: 'confirmed', payments: [{ status: 'succeeded' }] });
+});
+
 it('acknowledges Wave events that are not about a checkout of ours', async () => {
   for (const event of [
     { type: 'test.test_event' },

@@ -31,6 +31,7 @@ export default {
   chat: 'Chat',
   openChat: 'Open chat',
   bookAgain: 'Book again',
+  prescription: 'Prescription',
   deviceCheck: 'Test my camera and microphone',
   ifPaid: 'If you paid, it will be confirmed or refunded',
   story: {

@@ -31,6 +31,7 @@ export default {
   chat: 'Chat',
   openChat: 'Ouvrir le chat',
   bookAgain: 'Reprendre RDV',
+  prescription: 'Ordonnance',
   deviceCheck: 'Tester ma caméra et mon micro',
   ifPaid: 'Si vous avez payé, le rendez-vous sera confirmé ou remboursé',
   story: {

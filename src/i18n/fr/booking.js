@@ -16,11 +16,17 @@ export default {
     example: 'Ce qui ne va pas, et depuis quand',
     hint: '{{length}} / {{max}} · Seul le médecin le lira.',
   },
-  promo: { label: 'Code promo', optional: 'Facultatif', apply: 'Appliquer', remove: 'Retirer' },
+  promo: {
+    label: 'Code promo',
+    optional: 'Facultatif',
+    apply: 'Appliquer',
+    remove: 'Retirer',
+    saving: 'Vous économisez {{amount}}.',
+  },
   provider: 'Moyen de paiement',
   orange: {
     dial: 'Composez le {{ussd}}',
-    why: 'Vous recevrez le code à saisir sur la page d’Orange.',
+    why: 'Vous recevrez votre code de paiement.',
   },
   price: { fee: 'Consultation', code: 'Code {{code}}', due: 'À payer' },
   pay: 'Payer {{amount}}',
@@ -49,7 +55,7 @@ export default {
     notLoaded: 'La page de paiement ne s’est pas chargée',
   },
   pending: {
-    title: 'Nous vérifions votre paiement. Ne payez pas une seconde fois.',
+    title: 'Nous vérifions votre paiement. Ne\u00a0payez pas une seconde fois.',
     hint: 'Cette page se mettra à jour quand {{provider}} aura répondu. Pas encore payé ? Rouvrez le paiement.',
   },
   mismatch: {

@@ -1,12 +1,14 @@
-import { mdiWebcam } from '@mdi/js';
+import { mdiPill, mdiWebcam } from '@mdi/js';
 import { canReportProblem, joinState } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import { useAppointment } from '@api/appointments';
+import { usePrescriptionsOf } from '@api/prescriptions';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
 import PullToRefresh from '@components/PullToRefresh';
 import { ListRow, RowGroup, Screen, Stack, Text, TopBar } from '@components/ui';
 import { useNow } from '@hooks/useNow';
+import { formatDate } from '@i18n/format';
 import { useOnline } from '@store/connection';
 import CalendarButton from '../reminders/CalendarButton';
 import ReminderList from '../reminders/ReminderList';
@@ -22,7 +24,19 @@ import Summary from './Summary';
 function Extras({ appointment, navigation }) {
   const { t } = useTranslation();
   const now = useNow();
+  const prescriptions = usePrescriptionsOf(appointment.id).data ?? [];
   const rows = [
+    ...prescriptions
+      .filter(({ revokedAt }) => !revokedAt)
+      .map(({ id, issuedAt }) => (
+        <ListRow
+          key={id}
+          icon={mdiPill}
+          title={t('appointments.prescription')}
+          detail={formatDate(issuedAt)}
+          onPress={() => navigation.navigate('Prescription', { prescriptionId: id })}
+        />
+      )),
     joinState(appointment, now) === 'early' && (
       <ListRow
         key="check"

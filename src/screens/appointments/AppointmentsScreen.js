@@ -1,19 +1,17 @@
-import { mdiCalendarBlankOutline, mdiHistory } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointments } from '@api/appointments';
+import Vignette from '@components/art/Vignette';
 import PagedList from '@components/PagedList';
 import { Button, Outcome, Screen, Segments, TopBar } from '@components/ui';
 import AppointmentCard from './AppointmentCard';
-
-const EMPTY_ICONS = { upcoming: mdiCalendarBlankOutline, past: mdiHistory };
 
 const renderAppointment = ({ item }) => <AppointmentCard appointment={item} />;
 
 export default function AppointmentsScreen({ navigation }) {
   const { t } = useTranslation();
   const [when, setWhen] = useState('upcoming');
-  const options = Object.keys(EMPTY_ICONS).map(value => ({
+  const options = ['upcoming', 'past'].map(value => ({
     value,
     label: t(`appointments.${value}.tab`),
   }));
@@ -26,7 +24,7 @@ export default function AppointmentsScreen({ navigation }) {
         header={<Segments options={options} value={when} onChange={setWhen} />}
         empty={
           <Outcome
-            icon={EMPTY_ICONS[when]}
+            picture={<Vignette of="calendar" />}
             title={t(`appointments.${when}.empty`)}
             hint={t(`appointments.${when}.hint`)}
           >

@@ -6,7 +6,7 @@ import { formatWhen } from '@i18n/format';
 
 export default function Summary({ appointment, children }) {
   const { t } = useTranslation();
-  const { doctor, startsAt, mode, durationMin, personName } = appointment;
+  const { doctor, startsAt, mode, durationMin, personName, confirmedAt } = appointment;
   return (
     <Card>
       <DoctorLine doctor={doctor} />
@@ -16,7 +16,7 @@ export default function Summary({ appointment, children }) {
         label={t('appointments.mode')}
         value={`${t(`common.mode.${mode}`)} · ${t('common.time.minutes', { minutes: durationMin })}`}
       />
-      {personName && <Fact label={t('appointments.person')} value={personName} />}
+      {confirmedAt && personName && <Fact label={t('appointments.person')} value={personName} />}
       {children}
     </Card>
   );

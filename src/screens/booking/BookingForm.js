@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependants } from '@api/dependants';
 import DoctorLine from '@components/DoctorLine';
 import EmergencyBanner from '@components/EmergencyBanner';
-import { Button, Card, Choices, FormField, Notice, Stack, Text } from '@components/ui';
+import { Button, Card, Choices, FormField, Notice, Text } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useReadForm } from '@hooks/useReadForm';
 import { formatInlineMoney, formatTime, formatWhen } from '@i18n/format';
@@ -80,6 +80,7 @@ export default function BookingForm({ appointment, payment }) {
           doctor={appointment.doctor}
           detail={`${t(`common.mode.${appointment.mode}`)} · ${formatWhen(appointment.startsAt, now)}`}
         />
+        <ChangeRule appointment={appointment} />
       </Card>
       <PersonChoice dependants={dependants} value={dependantId} onChange={setChosenId} />
       <FormField
@@ -104,12 +105,9 @@ export default function BookingForm({ appointment, payment }) {
       )}
       {totalXof > 0 && <OrangeHint provider={provider} />}
       <PriceCard appointment={appointment} />
-      <Stack gap="xs">
-        <Text variant="note" color="soft">
-          {t('booking.heldUntil', { time: formatTime(appointment.heldUntil) })}.
-        </Text>
-        <ChangeRule appointment={appointment} />
-      </Stack>
+      <Text variant="note" color="soft">
+        {t('booking.heldUntil', { time: formatTime(appointment.heldUntil) })}.
+      </Text>
       <EmergencyBanner />
       {totalXof > 0 && (
         <Button

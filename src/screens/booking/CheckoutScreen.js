@@ -6,8 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { refreshAppointments, useAppointment } from '@api/appointments';
 import OfflineNotice from '@components/OfflineNotice';
-import { Button, Notice, Outcome, Screen, Skeleton, Stack, TopBar } from '@components/ui';
+import {
+  Button,
+  IconButton,
+  Notice,
+  Outcome,
+  Screen,
+  Skeleton,
+  Stack,
+  TopBar,
+} from '@components/ui';
 import { openOutside, WebPage } from '@device/webPage';
+import { useLargeText } from '@hooks/useLargeText';
 import { judgeLink } from '@services/checkoutLinks';
 import { showFailure } from '@services/toast';
 import { COLORS, GAPS } from '@theme';
@@ -32,6 +42,7 @@ function useIsOver(appointmentId, url) {
 export default function CheckoutScreen({ route, navigation }) {
   const { appointmentId, url, provider } = route.params;
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   const [hasReturned, setReturned] = useState(false);
   const [hasFailed, setFailed] = useState(false);
   const [isWaveMissing, setWaveMissing] = useState(false);
@@ -59,22 +70,35 @@ export default function CheckoutScreen({ route, navigation }) {
 
   const onArrive = link => judgeLink(link, url) === 'return' && setReturned(true);
 
+  // Android loads a link that it had no answer about in 250 ms, and then fails on another app's.
+  function onFailure(link) {
+    if (link) mayLoad(link);
+    setFailed(true);
+  }
+
+  const name = PROVIDER_NAMES[provider];
+  // Orange's page has a form, which needs the room above the keyboard.
+  const hasFooter = provider === 'wave' && !isLarge;
+  const inBrowser = {
+    icon: mdiOpenInNew,
+    label: t('booking.checkout.inBrowser'),
+    onPress: () => openOutside(url).catch(showFailure),
+  };
+
   return (
     <Screen
       scroll={false}
-      head={<TopBar title={t('booking.checkout.title', { provider: PROVIDER_NAMES[provider] })} />}
-      footer={
-        <Button
-          variant="link"
-          icon={mdiOpenInNew}
-          label={t('booking.checkout.inBrowser')}
-          onPress={() => openOutside(url).catch(showFailure)}
+      head={
+        <TopBar
+          title={isLarge ? name : t('booking.checkout.title', { provider: name })}
+          end={!hasFooter && <IconButton {...inBrowser} />}
         />
       }
+      footer={hasFooter && <Button variant="link" {...inBrowser} />}
     >
       <Stack gap="sm" style={styles.notes}>
         <OfflineNotice />
-        <OrangeHint provider={provider} />
+        <OrangeHint provider={provider} isBrief={isLarge} />
         {isWaveMissing && (
           <Notice tone="waiting" role="alert" text={t('booking.checkout.noWave')} />
         )}
@@ -94,7 +118,7 @@ export default function CheckoutScreen({ route, navigation }) {
             url={url}
             mayLoad={mayLoad}
             onArrive={onArrive}
-            onFailure={() => setFailed(true)}
+            onFailure={onFailure}
             renderLoading={renderLoading}
           />
         </Stack>

@@ -5,7 +5,7 @@ import { Notice, Touchable } from '@components/ui';
 import { callNumber } from '@services/phoneCall';
 
 /** For Orange Money, says how to get the payment code. A tap opens the dialler on it. */
-export default function OrangeHint({ provider }) {
+export default function OrangeHint({ provider, isBrief }) {
   const { t } = useTranslation();
   const ussd = useService()?.orangeUssd;
   if (provider !== 'orange_money' || !ussd) return null;
@@ -14,7 +14,7 @@ export default function OrangeHint({ provider }) {
       <Notice
         icon={mdiDialpad}
         title={t('booking.orange.dial', { ussd })}
-        text={t('booking.orange.why')}
+        text={!isBrief && t('booking.orange.why')}
       />
     </Touchable>
   );

@@ -8,9 +8,10 @@ import { usePromo } from '@api/appointments';
 import { Button, FormField, Icon } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { useReadForm } from '@hooks/useReadForm';
+import { formatInlineMoney } from '@i18n/format';
 import { GAPS } from '@theme';
 
-export function usePromoField({ id, promoCode }) {
+export function usePromoField({ id, promoCode, discountXof }) {
   const { mutate, isPending } = usePromo(id);
   const form = useReadForm({ code: readPromoCode }, { code: promoCode ?? '' });
   const { reset } = form;
@@ -26,6 +27,7 @@ export function usePromoField({ id, promoCode }) {
   return {
     form,
     isPending,
+    discountXof,
     isApplied: typed === promoCode,
     isWaiting: Boolean(typed) && typed !== promoCode && !form.formState.errors.code,
     apply: form.submit(({ code }) => change(code)),
@@ -34,7 +36,7 @@ export function usePromoField({ id, promoCode }) {
 }
 
 export default function PromoField({
-  promo: { form, isPending, isApplied, apply, remove },
+  promo: { form, isPending, isApplied, discountXof, apply, remove },
   disabled,
 }) {
   const { t } = useTranslation();
@@ -57,6 +59,7 @@ export default function PromoField({
         name="code"
         label={t('booking.promo.label')}
         placeholder={t('booking.promo.optional')}
+        hint={isApplied && t('booking.promo.saving', { amount: formatInlineMoney(discountXof) })}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

@@ -130,7 +130,8 @@ export default function DoctorScreen({ route, navigation }) {
   const { t } = useTranslation();
   const query = useDoctor(route.params.doctorId);
   const isGone = query.error?.status === 404;
-  if (query.data && !isGone) return <BookableDoctor doctor={query.data} navigation={navigation} />;
+  if (query.data && !isGone)
+    return <BookableDoctor key={query.data.id} doctor={query.data} navigation={navigation} />;
 
   return (
     <Screen head={<TopBar />}>

@@ -7,6 +7,7 @@ import { useDoctors } from '@api/doctors';
 import { itemsOf } from '@api/queryClient';
 import PagedList from '@components/PagedList';
 import { Button, Outcome, Screen, SearchField, Stack, Text, TopBar } from '@components/ui';
+import { useLargeText } from '@hooks/useLargeText';
 import { useSettled } from '@hooks/useSettled';
 import { GAPS } from '@theme';
 import DoctorCard from './DoctorCard';
@@ -18,9 +19,11 @@ const renderDoctor = ({ item }) => <DoctorCard doctor={item} />;
 
 export default function DoctorsScreen({ route, navigation }) {
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   const list = useRef(null);
   const [typed, setTyped] = useState('');
-  const q = useSettled(typed.trim()) || undefined;
+  const settled = useSettled(typed.trim());
+  const q = (typed && settled) || undefined;
   const { specialty, hospitalId, city } = route.params ?? NO_FILTERS;
   const filters = { specialty, hospitalId, city };
   const query = useDoctors({ q, ...filters }, { enabled: useIsFocused() });
@@ -39,7 +42,11 @@ export default function DoctorsScreen({ route, navigation }) {
   return (
     <Screen scroll={false} head={<TopBar large title={t('doctors.title')} />}>
       <Stack style={styles.search}>
-        <SearchField label={t('doctors.search')} value={typed} onChange={setTyped} />
+        <SearchField
+          label={t(isLarge ? 'doctors.filter.search' : 'doctors.search')}
+          value={typed}
+          onChange={setTyped}
+        />
       </Stack>
       <PagedList
         ref={list}
