@@ -61,6 +61,9 @@ scene('Inbox and threads', async ({ world, openApp, shoot, t }) => {
   const { body: report } = await postDocument(patient, makePdf(245_000));
   await say(await patient.socket(), appointment, { attachmentId: report.id });
   await say(doctor, appointment, 'Pouvez-vous m’envoyer une photo des derniers résultats ?');
+  await appointment.doctor.post(`/clinic/appointments/${appointment.id}/prescriptions`, {
+    items: [DRUG],
+  });
   doctor.send({ type: 'read', appointmentId: appointment.id });
 
   const app = await openApp({ patient });
@@ -73,9 +76,6 @@ scene('Inbox and threads', async ({ world, openApp, shoot, t }) => {
   await pressBack(app);
 
   await openThread(app);
-  await appointment.doctor.post(`/clinic/appointments/${appointment.id}/prescriptions`, {
-    items: [DRUG],
-  });
   await expect(shown(app, t('chat.prescription.drugs', { count: 1 }))).toBeVisible();
   doctor.send({ type: 'typing', appointmentId: appointment.id });
   await expect(shown(app, t('chat.typing'))).toBeVisible();

@@ -20,7 +20,6 @@ export const toPath = uri =>
 export const fileExists = path => fs.exists(path);
 export const fileSize = async path => (await fs.stat(path)).size;
 export const writeText = (path, text) => fs.writeFile(path, text, 'utf8');
-export const readBase64 = path => fs.readFile(path, 'base64');
 export const sliceFile = (from, to, start, end) => fs.slice(from, to, start, end);
 export const listFolder = async path => ((await fs.exists(path)) ? fs.ls(path) : []);
 

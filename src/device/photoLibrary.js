@@ -1,7 +1,7 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import { toPath } from './files';
 
-/** Gives the paths of copies of the chosen photos, or none when the picker is closed. */
+/** Gives copies of the chosen photos, `{ path, type }`, or none when the picker is closed. */
 export async function chooseFromLibrary({ limit, longSide }) {
   const { assets = [], errorCode } = await launchImageLibrary({
     mediaType: 'photo',
@@ -11,5 +11,5 @@ export async function chooseFromLibrary({ limit, longSide }) {
     quality: 0.9,
   });
   if (errorCode) throw new Error(`The photo library failed: ${errorCode}`);
-  return assets.map(({ uri }) => toPath(uri));
+  return assets.map(({ uri, type }) => ({ path: toPath(uri), type }));
 }

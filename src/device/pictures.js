@@ -9,8 +9,8 @@ async function render(context) {
   }
 }
 
-/** Redraws a picture as an upright JPEG with no tags, never enlarged: `{ path, width, height }`. */
-export async function redrawAsJpeg(path, { longSide, quality }) {
+/** Redraws a picture upright and with no tags, never enlarged: `{ path, width, height }`. */
+export async function redraw(path, { longSide, quality, asPng }) {
   const images = [await render(ImageManipulator.manipulate(toUri(path)))];
   try {
     // Only the loaded picture knows its upright size. A camera gives that of its sensor.
@@ -21,7 +21,7 @@ export async function redrawAsJpeg(path, { longSide, quality }) {
     }
     const { uri, width, height } = await images
       .at(-1)
-      .saveAsync({ format: SaveFormat.JPEG, compress: quality });
+      .saveAsync({ format: asPng ? SaveFormat.PNG : SaveFormat.JPEG, compress: quality });
     return { path: toPath(uri), width, height };
   } finally {
     images.forEach(image => image.release());

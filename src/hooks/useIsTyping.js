@@ -18,6 +18,7 @@ export function useIsTyping(socket, appointmentId) {
     const stops = [
       socket.on('typing', frame => follow(frame, true)),
       socket.on('message', ({ message }) => follow(message, false)),
+      socket.on('closed', () => setTyping(false)),
       () => clearTimeout(timer),
     ];
     return () => stops.forEach(stop => stop());

@@ -32,7 +32,6 @@ const fs = {
   exists,
   cp,
   stat: async path => ({ path, type: 'file', size: (await read(path)).length }),
-  readFile: async (path, encoding) => Buffer.from(await read(path)).toString(encoding),
   writeFile: (path, data, encoding) =>
     fileSystem.write(path, new Uint8Array(Buffer.from(data, encoding))),
   async slice(from, to, start, end) {

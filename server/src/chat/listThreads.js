@@ -82,7 +82,8 @@ const selectThreads = ctx =>
     ])
     .select(['seq', 'senderRole', 'body', 'sentAt', 'mimeType', 'title'])
     .select(sql`coalesce(greatest(sent_at, prescribed_at), confirmed_at)`.as('activeAt'))
-    .where('confirmedAt', 'is not', null);
+    .where('confirmedAt', 'is not', null)
+    .where('dependants.deletedAt', 'is', null);
 
 const toThread = ({ fullName, seq, senderRole, body, sentAt, mimeType, title, ...thread }) => ({
   ...thread,

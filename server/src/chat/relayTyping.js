@@ -9,7 +9,7 @@ export default {
 
   async handle(ctx, { appointmentId }) {
     const appointment = await ctx.findOwn('appointments', appointmentId);
-    checkThreadIsOpen(appointment, ctx.now);
+    await checkThreadIsOpen(ctx, appointment);
     const role = OTHER_ROLE[ctx.caller.role];
     ctx.publish(callerChannel({ role, id: appointment[`${role}Id`] }), {
       type: 'typing',

@@ -33,8 +33,10 @@ async function store(tx, { appointmentId, clientTempId, body, attachmentId }) {
     .execute();
   if (repeats.length > 0) return toFrameMessage((await withAttachments(tx, repeats))[0]);
 
-  checkThreadIsOpen(appointment, tx.now);
-  const attachment = attachmentId ? await findDocument(tx, attachmentId) : undefined;
+  await checkThreadIsOpen(tx, appointment);
+  const attachment = attachmentId
+    ? await findDocument(tx, attachmentId, { hold: true })
+    : undefined;
   if (attachment && attachment.patientId !== appointment.patientId) throw notFound();
 
   const stored = await tx.db

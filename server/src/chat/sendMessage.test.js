@@ -122,6 +122,19 @@ test('a thread opens at confirmation, and closes 168 hours after completion', as
   expect((await say(doctor, appointment, 'Tard')).code).toBe('thread_closed');
 });
 
+test('a doctor cannot write to a patient who deleted their account in the follow-up week', async () => {
+  const { appointment, doctor } = await openThread({
+    status: 'completed',
+    completedAt: world.now(),
+  });
+  await world.db
+    .updateTable('patients')
+    .set({ deletedAt: world.now() })
+    .where('id', '=', appointment.patientId)
+    .execute();
+  expect((await say(doctor, appointment, 'Des nouvelles ?')).code).toBe('thread_closed');
+});
+
 describe('a doctor’s message', () => {
   test.each([
     ['starts a chat consultation in the window', { mode: 'chat' }, 5, false, 'in_progress'],

@@ -5,9 +5,19 @@ import { threadClosed, threadNotOpen } from './refusals.js';
 
 export const OTHER_ROLE = { patient: 'doctor', doctor: 'patient' };
 
-export function checkThreadIsOpen(appointment, now) {
+export async function checkThreadIsOpen({ db, now }, appointment) {
+  const { status, patientId, dependantId } = appointment;
   const state = threadState(appointment, now);
   if (state !== 'open') throw state === 'none' ? threadNotOpen() : threadClosed();
+  if (status !== 'completed') return;
+
+  // Deleting a person ends their other appointments, but may fall in a follow-up week.
+  const { deletedAt } = await db
+    .selectFrom(dependantId ? 'dependants' : 'patients')
+    .select('deletedAt')
+    .where('id', '=', dependantId ?? patientId)
+    .executeTakeFirstOrThrow();
+  if (deletedAt) throw threadClosed();
 }
 
 /** Sends a frame to every socket of the two people. */

@@ -63,9 +63,11 @@ export function selectDocuments(ctx) {
   return documents.selectAll().select(selectCanChange);
 }
 
-export const findDocument = (ctx, id) =>
+/** With `hold`, it can be neither renamed nor deleted until the transaction ends. */
+export const findDocument = (ctx, id, { hold = false } = {}) =>
   selectDocuments(ctx)
     .where('id', '=', id)
+    .$if(hold, query => query.forKeyShare('documents'))
     .executeTakeFirstOrThrow(() => notFound());
 
 /** Finds a document in order to show it, which for a doctor is logged. */

@@ -21,7 +21,7 @@ export const DETAILS = fields(
 async function findRecord(ctx, { appointmentId, dependantId }) {
   if (appointmentId) {
     const appointment = await ctx.findOwn('appointments', appointmentId);
-    checkThreadIsOpen(appointment, ctx.now);
+    await checkThreadIsOpen(ctx, appointment);
     return {
       appointmentId,
       patientId: appointment.patientId,

@@ -23,7 +23,7 @@ export default {
   empty: 'Write to your doctor',
   emptyHint: 'Describe what is wrong, or attach a photo or a lab result.',
   stage: {
-    before: 'The doctor will answer at the time of the appointment.',
+    before: 'The doctor will answer at that time.',
     after: 'You can write until {{date}} at {{time}}. Replies are not immediate.',
   },
   closed: {
@@ -61,11 +61,12 @@ export default {
     drugs_other: '{{count}} medicines',
     revoked: 'Revoked, do not use',
   },
-  composer: { field: 'Your message', camera: 'Camera', send: 'Send' },
+  composer: { field: 'Your message', fieldShort: 'Message', camera: 'Camera', send: 'Send' },
   preview: {
     title: 'Preview',
     position: 'Photo {{number}} of {{total}}',
     caption: 'Add a caption',
+    captionShort: 'Caption',
     retake: 'Retake',
     remove: 'Remove this photo',
     leave: 'Leave without sending?',

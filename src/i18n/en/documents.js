@@ -32,7 +32,6 @@ export default {
   },
   viewer: {
     downloading: 'Downloading {{size}}',
-    onPhone: 'Readable offline',
     by: { patient: 'Added on {{date}}', doctor: 'Sent by the doctor on {{date}}' },
     open: 'Open the PDF',
     noReader: 'No app on this phone reads PDFs. You can share it instead.',

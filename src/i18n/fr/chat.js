@@ -23,7 +23,7 @@ export default {
   empty: 'Écrivez à votre médecin',
   emptyHint: 'Décrivez ce qui ne va pas, ou joignez une photo ou un résultat d’analyse.',
   stage: {
-    before: 'Le médecin vous répondra à l’heure du rendez-vous.',
+    before: 'Le médecin vous répondra à cette heure-là.',
     after: 'Vous pouvez écrire jusqu’au {{date}} à {{time}}. Les réponses ne sont pas immédiates.',
   },
   closed: {
@@ -61,11 +61,17 @@ export default {
     drugs_other: '{{count}} médicaments',
     revoked: 'Révoquée, ne pas utiliser',
   },
-  composer: { field: 'Votre message', camera: 'Appareil photo', send: 'Envoyer' },
+  composer: {
+    field: 'Votre message',
+    fieldShort: 'Message',
+    camera: 'Appareil photo',
+    send: 'Envoyer',
+  },
   preview: {
     title: 'Aperçu',
     position: 'Photo {{number}} sur {{total}}',
     caption: 'Ajouter une légende',
+    captionShort: 'Légende',
     retake: 'Reprendre',
     remove: 'Retirer cette photo',
     leave: 'Abandonner cet envoi ?',

@@ -32,7 +32,6 @@ export default {
   },
   viewer: {
     downloading: 'Téléchargement de {{size}}',
-    onPhone: 'Lisible hors ligne',
     by: { patient: 'Ajouté le {{date}}', doctor: 'Envoyé par le médecin le {{date}}' },
     open: 'Ouvrir le PDF',
     noReader: 'Aucune application ne lit les PDF sur ce téléphone. Vous pouvez le partager.',

@@ -1,6 +1,7 @@
-import { mdiMagnify, mdiMessageTextOutline } from '@mdi/js';
+import { mdiMagnify } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useThreads } from '@api/threads';
+import Vignette from '@components/art/Vignette';
 import PagedList from '@components/PagedList';
 import { Button, Outcome, Screen, TopBar } from '@components/ui';
 import ThreadCard from './ThreadCard';
@@ -16,7 +17,7 @@ export default function InboxScreen({ navigation }) {
         renderItem={drawThread}
         empty={
           <Outcome
-            icon={mdiMessageTextOutline}
+            picture={<Vignette of="calendar" />}
             title={t('chat.inbox.empty')}
             hint={t('chat.inbox.emptyHint')}
           >

@@ -2,6 +2,7 @@ import { mdiSend } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton, Row, Text } from '@components/ui';
+import { useLargeText } from '@hooks/useLargeText';
 import { COLORS, CORNERS, GAPS, SIZES, TYPE } from '@theme';
 
 // Enough to fill the tallest field, so that a long paste is not laid out twice.
@@ -9,8 +10,18 @@ const MEASURED_CHARACTERS = 600;
 const LARGEST_SCALE = 1.6;
 
 /** A field that grows with its text, and its Send button. `before` and `inside` are other buttons. */
-export default function MessageField({ label, value, onChange, canSend, onSend, before, inside }) {
+export default function MessageField({
+  label,
+  shortLabel,
+  value,
+  onChange,
+  canSend,
+  onSend,
+  before,
+  inside,
+}) {
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   return (
     <Row gap="sm" style={styles.row}>
       {before}
@@ -23,12 +34,12 @@ export default function MessageField({ label, value, onChange, canSend, onSend, 
             maxFontSizeMultiplier={LARGEST_SCALE}
             style={styles.ruler}
           >
-            {`${value.slice(0, MEASURED_CHARACTERS) || label}\u200b`}
+            {`${value.slice(0, MEASURED_CHARACTERS)}\u200b`}
           </Text>
           <TextInput
             multiline
             aria-label={label}
-            placeholder={label}
+            placeholder={isLarge ? shortLabel : label}
             placeholderTextColor={COLORS.soft}
             cursorColor={COLORS.action}
             maxFontSizeMultiplier={LARGEST_SCALE}

@@ -1,6 +1,6 @@
-import { mdiFolderHeartOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useDocuments } from '@api/documents';
+import Vignette from '@components/art/Vignette';
 import FilePicture from '@components/FilePicture';
 import PagedList from '@components/PagedList';
 import { Card, Outcome, Row, Screen, Stack, Text, TopBar } from '@components/ui';
@@ -32,7 +32,7 @@ export default function PickDocumentScreen({ navigation, route }) {
         renderItem={drawDocument}
         empty={
           <Outcome
-            icon={mdiFolderHeartOutline}
+            picture={<Vignette of="folder" />}
             title={t('chat.record.empty')}
             hint={t('chat.record.emptyHint')}
           />

@@ -113,6 +113,7 @@ export default function SendFilesScreen({ navigation, route }) {
           <FailureNotice error={sending.error} />
           <MessageField
             label={t('chat.preview.caption')}
+            shortLabel={t('chat.preview.captionShort')}
             value={shown.caption}
             onChange={caption => change({ caption })}
             canSend={!sending.isPending && !isDone}

@@ -28,7 +28,7 @@ export default function Viewfinder({ onPhoto, onFailure }) {
   const shooting = useMutation({
     async mutationFn() {
       const { path } = await camera.current.takePhoto({ flash: usesFlash ? 'on' : 'off' });
-      return preparePhoto(toPath(path));
+      return preparePhoto({ path: toPath(path) });
     },
   });
 

@@ -4,6 +4,7 @@ import { isInFront } from '@device/appState';
 import { buzz } from '@device/haptics';
 import { i18n } from '@i18n';
 import { formatDoctor } from '@i18n/format';
+import { useLocked } from '@store/lock';
 import { currentScreen, openScreen } from '../navigator';
 import { showToast } from '../toast';
 
@@ -11,7 +12,7 @@ import { showToast } from '../toast';
 export function announce({ appointmentId, senderRole }) {
   const screen = currentScreen();
   const isInThread = screen?.name === 'Thread' && screen.params.appointmentId === appointmentId;
-  if (senderRole !== 'doctor' || isInThread || !isInFront()) return;
+  if (senderRole !== 'doctor' || isInThread || !isInFront() || useLocked.getState()) return;
 
   const doctor = findThread(appointmentId)?.doctor;
   buzz.tap();

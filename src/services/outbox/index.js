@@ -28,8 +28,7 @@ let outbox;
 let folder;
 
 /** An item holds no path, because iOS moves the app's folder at each update. */
-export const unsentFilePath = ({ id, file }) =>
-  `${folder}/${id}.${file.mimeType === PDF ? 'pdf' : 'jpg'}`;
+export const unsentFilePath = ({ id, file }) => `${folder}/${id}.${file.mimeType.split('/')[1]}`;
 
 export const useUnsentCount = () => useOutbox(({ items }) => items.length);
 

@@ -12,6 +12,10 @@ const PASSING_CODES = [
   'wrong_offset',
 ];
 
+/** Anything else may already be with the doctor, so taking it off the screen would be a lie. */
+export const canDiscard = ({ refusal, file, checkpoint }) =>
+  Boolean(refusal || (file && checkpoint?.offset !== file.sizeBytes));
+
 /**
  * Delivers a queue: each thread in order, and no thread waiting for another. An item has an
  * `appointmentId`, a `body` and an `attachment`, or a `file` that `upload` turns into one.
@@ -133,8 +137,7 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
     /** Takes out an item that was refused or is still uploading, and gives it. */
     discard(id) {
       const item = queue.find(id);
-      const mayHaveGone = !item?.refusal && (!item?.file || item.attachment);
-      if (mayHaveGone) return null;
+      if (!item || !canDiscard(item)) return null;
       uploads.get(id)?.abort();
       queue.remove(id);
       endPauses();

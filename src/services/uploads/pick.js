@@ -2,7 +2,7 @@ import { checkFileSize, cleanLine, PDF, PHOTO_LONG_SIDE, PHOTO_QUALITY } from '@
 import { fileSize, removeFile } from '@device/files';
 import { choosePdf, copyChosen } from '@device/pdfPicker';
 import { chooseFromLibrary } from '@device/photoLibrary';
-import { redrawAsJpeg } from '@device/pictures';
+import { redraw } from '@device/pictures';
 import { i18n } from '@i18n';
 import { formatDate } from '@i18n/format';
 import { serverNow } from '@store/settings';
@@ -11,6 +11,7 @@ import { openScreen } from '../navigator';
 // Each picker gives a list of `{ path, title, mimeType, sizeBytes, width, height }`, ready to send
 // and empty when the patient backs out. It throws a refusal before any data is used.
 
+const LIGHT_PNG_BYTES = 1024 * 1024;
 const TITLE_LENGTH = 100;
 
 async function measured(file) {
@@ -25,27 +26,29 @@ async function measured(file) {
 }
 
 /** Makes a file to send of a picture in the cache, and removes the original with its tags. */
-export async function preparePhoto(path) {
+export async function preparePhoto({ path, type }) {
   const title = i18n.t('documents.photoOf', { date: formatDate(serverNow()) });
-  const size = { longSide: PHOTO_LONG_SIDE, quality: PHOTO_QUALITY / 100 };
-  const photo = await redrawAsJpeg(path, size).catch(() => null);
+  // JPEG would blur a screenshot's text, and turn a transparent page black.
+  const asPng = type === 'image/png' && (await fileSize(path)) <= LIGHT_PNG_BYTES;
+  const format = { longSide: PHOTO_LONG_SIDE, quality: PHOTO_QUALITY / 100, asPng };
+  const photo = await redraw(path, format).catch(() => null);
   // Android reads no HEIC before version 9. The server converts it, or says what is wrong with it.
   if (!photo) return measured({ path, title, mimeType: 'image/heic' });
   await removeFile(path);
-  return measured({ ...photo, title, mimeType: 'image/jpeg' });
+  return measured({ ...photo, title, mimeType: asPng ? type : 'image/jpeg' });
 }
 
 export const discardPicked = files =>
   Promise.allSettled(files.map(({ path }) => path && removeFile(path)));
 
 export async function pickPhotos(limit) {
-  const paths = await chooseFromLibrary({ limit, longSide: PHOTO_LONG_SIDE });
+  const chosen = await chooseFromLibrary({ limit, longSide: PHOTO_LONG_SIDE });
   const photos = [];
   try {
     // One by one, since a cheap phone has no memory for several decoded photos.
-    for (const path of paths) photos.push(await preparePhoto(path));
+    for (const one of chosen) photos.push(await preparePhoto(one));
   } catch (error) {
-    await discardPicked([...photos, ...paths.map(path => ({ path }))]);
+    await discardPicked([...photos, ...chosen]);
     throw error;
   }
   return photos;

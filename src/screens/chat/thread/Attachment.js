@@ -1,4 +1,4 @@
-import { mdiClose, mdiFilePdfBox } from '@mdi/js';
+import { mdiCheck, mdiClose, mdiFilePdfBox } from '@mdi/js';
 import { PDF } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import ProgressRing from '@components/ProgressRing';
 import { Icon, Row, Stack, Text, Touchable } from '@components/ui';
 import { formatFile, formatSize } from '@i18n/formatFile';
 import { discardUnsent, unsentFilePath } from '@services/outbox';
+import { canDiscard } from '@services/outbox/openOutbox';
 import { useOnline } from '@store/connection';
 import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
 
@@ -20,11 +21,17 @@ const photoHeight = ({ width = 4, height = 3 }) =>
 const shareSent = ({ sentBytes, file }) => Math.min(1, sentBytes / file.sizeBytes);
 
 function Cancel({ upload }) {
+  const canCancel = canDiscard(upload);
   const { t } = useTranslation();
   return (
-    <Touchable label={t('chat.upload.cancel')} onPress={() => discardUnsent(upload.id)}>
+    <Touchable
+      label={t('chat.upload.cancel')}
+      disabled={!canCancel}
+      onPress={() => discardUnsent(upload.id)}
+      style={styles.cancel}
+    >
       <ProgressRing share={shareSent(upload)}>
-        <Icon path={mdiClose} size={20} color="inverse" />
+        <Icon path={canCancel ? mdiClose : mdiCheck} size={20} color="inverse" />
       </ProgressRing>
     </Touchable>
   );
@@ -71,10 +78,12 @@ const Photo = ({ file, upload }) => (
     {upload ? (
       <Stack gap="xs" center style={[StyleSheet.absoluteFill, styles.veil]}>
         <Cancel upload={upload} />
-        <Progress upload={upload} />
+        <View style={styles.pill}>
+          <Progress upload={upload} />
+        </View>
       </Stack>
     ) : (
-      <View style={styles.size}>
+      <View style={[styles.pill, styles.size]}>
         <Text variant="captionStrong" color="inverse">
           {formatSize(file.sizeBytes)}
         </Text>
@@ -113,6 +122,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: GAPS.sm,
     bottom: GAPS.sm,
+  },
+  cancel: { borderRadius: CORNERS.pill, backgroundColor: COLORS.scrim },
+  pill: {
     paddingHorizontal: GAPS.sm,
     paddingVertical: 2,
     borderRadius: CORNERS.pill,

@@ -64,6 +64,7 @@ export default function Composer({ appointmentId, startsWithCamera }) {
       <FailureNotice error={error} />
       <MessageField
         label={t('chat.composer.field')}
+        shortLabel={t('chat.composer.fieldShort')}
         value={draft}
         onChange={type}
         canSend={draft.trim() !== ''}

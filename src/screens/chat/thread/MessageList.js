@@ -14,7 +14,6 @@ import { DayMark, UnreadMark } from './Marks';
 import MessageRow from './MessageRow';
 import PrescriptionRow from './PrescriptionRow';
 import { toRows } from './rows';
-import ThreadEnd from './ThreadEnd';
 import ThreadStart from './ThreadStart';
 import { isUnread, useReading } from './useReading';
 import { useFirstUnread, useScrollOnceTo } from './useUnreadMark';
@@ -24,8 +23,7 @@ const NEAR_LATEST = 120;
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_LATEST };
 
 /** The list is upside down: it opens on the latest message, and older pages join its far end. */
-export default function MessageList({ appointment, isOpen, now, query, messages = NONE }) {
-  const { id } = appointment;
+export default function MessageList({ id, end, isOpen, now, query, messages = NONE }) {
   const { t } = useTranslation();
   const list = useRef(null);
   const [isAtLatest, setAtLatest] = useState(true);
@@ -90,7 +88,7 @@ export default function MessageList({ appointment, isOpen, now, query, messages 
         onEndReachedThreshold={0.5}
         onEndReached={() => canLoadOlder && !isFurtherBack && loadOlder()}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={isOpen && <ThreadEnd appointment={appointment} now={now} />}
+        ListHeaderComponent={end}
         ListFooterComponent={
           <ThreadStart
             query={query}

@@ -27,5 +27,5 @@ export default function PrescriptionRow({ prescription: { id, issuedAt, items, r
 }
 
 const styles = StyleSheet.create({
-  card: { width: '82%', marginVertical: GAPS.xs, paddingVertical: 0, paddingHorizontal: GAPS.md },
+  card: { marginVertical: GAPS.xs, paddingVertical: 0, paddingHorizontal: GAPS.md },
 });

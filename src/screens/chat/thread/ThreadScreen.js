@@ -1,24 +1,27 @@
 import { threadState } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppointment } from '@api/appointments';
 import { useMessages } from '@api/messages';
 import { useListedThread } from '@api/threads';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
 import { Screen, TopBar } from '@components/ui';
+import { useLargeText } from '@hooks/useLargeText';
 import { useNow } from '@hooks/useNow';
 import { catchUpThread } from '@services/chat';
 import { GAPS } from '@theme';
 import ClosedFooter from './ClosedFooter';
 import Composer from './Composer';
 import MessageList from './MessageList';
+import ThreadEnd from './ThreadEnd';
 import ThreadHead from './ThreadHead';
 
 export default function ThreadScreen({ route }) {
   const { appointmentId, attach } = route.params;
   const { t } = useTranslation();
   const now = useNow();
+  const isLarge = useLargeText();
   const loading = useAppointment(appointmentId);
   const listed = useListedThread(appointmentId);
   const timeline = useMessages(appointmentId, catchUpThread);
@@ -34,6 +37,14 @@ export default function ThreadScreen({ route }) {
   }
 
   const isOpen = threadState(appointment, now) === 'open';
+  const closing = <ClosedFooter appointment={appointment} />;
+  // With large text a fixed footer would hide the messages, so it scrolls with them.
+  const end = isOpen ? (
+    <ThreadEnd appointment={appointment} now={now} />
+  ) : (
+    isLarge && <View style={styles.closing}>{closing}</View>
+  );
+
   return (
     <Screen
       scroll={false}
@@ -42,16 +53,17 @@ export default function ThreadScreen({ route }) {
         isOpen ? (
           <Composer appointmentId={appointmentId} startsWithCamera={attach === 'camera'} />
         ) : (
-          <ClosedFooter appointment={appointment} />
+          !isLarge && closing
         )
       }
     >
-      <OfflineNotice text={isOpen && t('chat.offline')} style={styles.offline} />
-      <MessageList appointment={appointment} isOpen={isOpen} now={now} {...timeline} />
+      <OfflineNotice text={isOpen && !isLarge && t('chat.offline')} style={styles.offline} />
+      <MessageList id={appointmentId} end={end} isOpen={isOpen} now={now} {...timeline} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  closing: { gap: GAPS.sm, paddingTop: GAPS.sm, paddingBottom: GAPS.widest + GAPS.sm },
   offline: { marginHorizontal: GAPS.lg, marginVertical: GAPS.xs },
 });

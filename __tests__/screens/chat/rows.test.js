@@ -1,0 +1,46 @@
+import { toRows } from '@screens/chat/thread/rows';
+
+const message = (seq, sentAt) => ({ seq, sentAt, senderRole: 'patient', clientTempId: `m${seq}` });
+const keysOf = parts =>
+  toRows({ messages: [], unsent: [], prescriptions: [], ...parts })
+    .map(({ key }) => key)
+    .reverse();
+
+const MONDAY = '2027-03-01T23:59:00.000Z';
+const TUESDAY = '2027-03-02T00:01:00.000Z';
+
+test('days, the unread mark and a prescription fall in their places', () => {
+  const keys = keysOf({
+    messages: [message(2, TUESDAY), message(1, MONDAY)],
+    prescriptions: [{ id: 'prescription', issuedAt: '2027-03-02T00:00:00.000Z' }],
+    firstUnreadSeq: 2,
+  });
+  expect(keys).toEqual([
+    '2027-03-01',
+    'patient m1',
+    '2027-03-02',
+    'prescription',
+    'unread',
+    'patient m2',
+  ]);
+});
+
+test('a prescription older than the loaded messages waits for its page', () => {
+  const prescriptions = [{ id: 'prescription', issuedAt: MONDAY }];
+  expect(keysOf({ messages: [message(30, TUESDAY)], prescriptions })).not.toContain('prescription');
+});
+
+test('a queued message comes last, even from a phone whose clock is behind', () => {
+  const keys = keysOf({ messages: [message(1, TUESDAY)], unsent: [{ id: 'new', queuedAt: 0 }] });
+  expect(keys).toEqual(['2027-03-02', 'patient m1', 'patient new']);
+});
+
+test('a stored message whose ack was lost is one bubble, and no longer queued', () => {
+  const stored = message(1, MONDAY);
+  const rows = toRows({
+    messages: [stored],
+    unsent: [{ id: 'm1', queuedAt: 0 }],
+    prescriptions: [],
+  });
+  expect(rows.filter(row => !row.day)).toEqual([{ key: 'patient m1', message: stored }]);
+});
