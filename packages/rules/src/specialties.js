@@ -21,7 +21,7 @@ export const SPECIALTIES = [
   { fr: 'Urologie', en: 'Urology', titles: ['urologue', 'urologist'] },
 ];
 
-export const findSpecialty = specialty => SPECIALTIES.find(({ fr }) => fr === specialty);
+const findSpecialty = specialty => SPECIALTIES.find(({ fr }) => fr === specialty);
 
 export const specialtyName = (specialty, language) =>
   findSpecialty(specialty)?.[language] ?? specialty;

@@ -1,10 +1,10 @@
 import { DAY, HOUR, MINUTE, shift, startOfDay, toMs } from './time.js';
 
 export const HOLD_MS = 10 * MINUTE;
-export const BOOKING_LEAD_MS = 10 * MINUTE;
+const BOOKING_LEAD_MS = 10 * MINUTE;
 export const CALENDAR_DAYS = 14;
-export const CHANGE_LEAD_MS = 2 * HOUR;
-export const JOIN_EARLY_MS = 5 * MINUTE;
+const CHANGE_LEAD_MS = 2 * HOUR;
+const JOIN_EARLY_MS = 5 * MINUTE;
 export const JOIN_LATE_MS = 30 * MINUTE;
 export const FOLLOW_UP_MS = 7 * DAY;
 export const REFUND_WORKING_DAYS = 5;

@@ -3,7 +3,7 @@ import { holdExpired } from './refusals.js';
 import { sweep } from './sweep.js';
 import { applyEvent } from './transition.js';
 
-export const expireHold = (tx, hold) => applyEvent(tx, hold, 'hold_lapsed', { statusBy: 'server' });
+const expireHold = (tx, hold) => applyEvent(tx, hold, 'hold_lapsed', { statusBy: 'server' });
 
 /** Expires the lapsed holds, or only those with the given fields. */
 export const expireLapsedHolds = (ctx, only = {}) =>

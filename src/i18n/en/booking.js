@@ -48,7 +48,6 @@ export default {
     keep: 'Keep it',
   },
   checkout: {
-    title: '{{provider}} payment',
     inBrowser: 'Open in browser',
     noWave:
       'The Wave app is not installed on this phone. Install it, or go back to pay another way or send the link to someone.',

@@ -48,7 +48,6 @@ export default {
     keep: 'Le garder',
   },
   checkout: {
-    title: 'Paiement {{provider}}',
     inBrowser: 'Ouvrir dans le navigateur',
     noWave:
       'L’application Wave n’est pas sur ce téléphone. Installez-la, ou revenez en arrière pour payer autrement ou envoyer le lien à un proche.',

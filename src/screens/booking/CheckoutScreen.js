@@ -76,7 +76,6 @@ export default function CheckoutScreen({ route, navigation }) {
     setFailed(true);
   }
 
-  const name = PROVIDER_NAMES[provider];
   // Orange's page has a form, which needs the room above the keyboard.
   const hasFooter = provider === 'wave' && !isLarge;
   const inBrowser = {
@@ -90,7 +89,7 @@ export default function CheckoutScreen({ route, navigation }) {
       scroll={false}
       head={
         <TopBar
-          title={isLarge ? name : t('booking.checkout.title', { provider: name })}
+          title={PROVIDER_NAMES[provider]}
           end={!hasFooter && <IconButton {...inBrowser} />}
         />
       }

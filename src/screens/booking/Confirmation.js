@@ -77,9 +77,9 @@ export default function Confirmation({ appointment }) {
         hint={useReceiptLine(appointment)}
         style={styles.outcome}
       />
+      <ReminderSetup appointment={appointment} />
       <Summary appointment={appointment} />
       <MoneyNews appointment={appointment} />
-      <ReminderSetup appointment={appointment} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import DependantSheet from '@components/DependantSheet';
 import { Chip, Row, Stack, Text } from '@components/ui';
 import { formatAge } from '@i18n/format';
 import { serverNow } from '@store/settings';
+import { GAPS } from '@theme';
 
 /** `value` is a dependant's id, null for the account holder, or undefined until one is chosen. */
 export default function PersonChoice({ dependants, value, onChange }) {
@@ -26,7 +27,7 @@ export default function PersonChoice({ dependants, value, onChange }) {
       </Text>
       <Row
         wrap
-        gap="sm"
+        gap={null}
         role="radiogroup"
         aria-label={t('booking.person.label')}
         style={styles.chips}
@@ -57,5 +58,5 @@ export default function PersonChoice({ dependants, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { columnGap: GAPS.sm },
 });

@@ -2,11 +2,12 @@ import { mdiChevronDown, mdiClose } from '@mdi/js';
 import { searchKey } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDoctorFilters } from '@api/doctors';
 import NotLoaded from '@components/NotLoaded';
-import { Chip, Choices, Row, SearchField, Sheet, Text } from '@components/ui';
+import { Chip, Choices, SearchField, Sheet, Text } from '@components/ui';
 import { formatSpecialty } from '@i18n/format';
+import { GAPS } from '@theme';
 
 const SHORT_LIST = 8;
 const NOTHING = { specialties: [], hospitals: [] };
@@ -90,14 +91,21 @@ function Filter({ name, filters, onChange }) {
 
 export default function FilterBar(props) {
   return (
-    <Row wrap gap="sm" style={styles.bar}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
       {Object.keys(OPTIONS).map(name => (
         <Filter key={name} name={name} {...props} />
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { rowGap: 0 },
+  bar: { marginHorizontal: -GAPS.lg },
+  chips: { gap: GAPS.sm, paddingHorizontal: GAPS.lg },
 });
