@@ -11,9 +11,9 @@ export const watchMedia = (page, configuration) =>
         super({ ...own, ...forced });
         seen.connections.push(this);
       }
-      addTrack(track, stream) {
+      addTrack(track, ...streams) {
         seen.attached.push(track.enabled);
-        return super.addTrack(track, stream);
+        return super.addTrack(track, ...streams);
       }
     };
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);

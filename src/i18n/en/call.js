@@ -5,6 +5,7 @@ export default {
   rejoin: 'Rejoin',
   sendPhoto: 'Send the doctor a photo',
   ownPicture: 'Your picture',
+  ownPictureHeld: 'Your picture is paused',
   moveOwnPicture: 'Move your picture',
   farPicture: 'The doctor’s picture',
   farMuted: 'The doctor’s microphone is off',

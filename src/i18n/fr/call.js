@@ -5,6 +5,7 @@ export default {
   rejoin: 'Reprendre l’appel',
   sendPhoto: 'Envoyer une photo au médecin',
   ownPicture: 'Votre image',
+  ownPictureHeld: 'Votre image est en pause',
   moveOwnPicture: 'Déplacer votre image',
   farPicture: 'Image du médecin',
   farMuted: 'Micro du médecin coupé',

@@ -18,6 +18,7 @@ export const ESTIMATE = {
   video: { leastKbps: 85, startKbps: 160 },
 };
 export const ROOM_FOR_VIDEO_KBPS = 130;
+const SAFE_SHARE = 0.7;
 // A rung is kept down to this share of the estimate that reached it, so the picture does not flap.
 const KEEP_SHARE = 0.7;
 // Radios too slow for video (GPRS, EDGE, a crowded cell) also have long round trips.
@@ -65,10 +66,12 @@ function lookForRoom({ pauses, changedAt, probedAt }, reading) {
   const hasWaited = ms =>
     at - changedAt >= Math.min(ms * 2 ** Math.max(0, pauses - 1), RETRY.mostMs);
 
-  const isPromising =
-    room?.at > changedAt ? room.kbps >= ROOM_FOR_VIDEO_KBPS : hasWaited(RETRY[pace]);
-  if (isPromising || (isQuick && pauses === 0)) {
-    return { rung: LIGHT, changedAt: at, estimateKbps: ESTIMATE.video.startKbps };
+  const roomKbps = room?.at > changedAt ? room.kbps : undefined;
+  const hasRoom = roomKbps >= ROOM_FOR_VIDEO_KBPS;
+  if (hasRoom || (isQuick && pauses === 0) || (roomKbps === undefined && hasWaited(RETRY[pace]))) {
+    const safeKbps = hasRoom ? Math.round(roomKbps * SAFE_SHARE) : Infinity;
+    const startKbps = Math.min(ESTIMATE.video.startKbps, safeKbps);
+    return { rung: LIGHT, changedAt: at, startKbps, estimateKbps: startKbps };
   }
   // Even a probe holds speech up a little, so it waits for a moment when this side is listening.
   const isDue = isQuiet

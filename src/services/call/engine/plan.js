@@ -14,7 +14,10 @@ export const ceilingOf = ({ soundOnly, saveData }) =>
  * The settings for a policy, with no more video than `limitKbps`. Those of the `session` go into
  * its description, and those of the `video` to its sender.
  */
-export function planFor({ rung, isCut, isRedundant, isQuiet, estimateKbps = Infinity }, limitKbps) {
+export function planFor(
+  { rung, isCut, isRedundant, isQuiet, startKbps, estimateKbps = Infinity },
+  limitKbps,
+) {
   const fitting = [SHARP, CLEAR].find(other => RUNGS[other].videoKbps <= limitKbps) ?? LIGHT;
   const sent = limitKbps > 0 ? Math.min(rung, fitting) : VOICE;
   const { voiceKbps, shrink } = RUNGS[sent];
@@ -29,7 +32,8 @@ export function planFor({ rung, isCut, isRedundant, isQuiet, estimateKbps = Infi
     // An estimate with no top keeps probing for more, with padding that the patient pays for.
     session: {
       ...voice,
-      ...ESTIMATE.video,
+      leastKbps: ESTIMATE.video.leastKbps,
+      startKbps,
       mostKbps: Math.max(roomKbps + HEADROOM_KBPS, ESTIMATE.video.startKbps),
     },
     video: {
