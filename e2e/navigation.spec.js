@@ -9,3 +9,10 @@ test('Back leads from any tab to Home', async ({ world, openApp }) => {
   await pressBack(app);
   await expect(app.getByRole('tab', { name: 'Accueil', selected: true })).toBeVisible();
 });
+
+test('a link opens its appointment', async ({ world, openApp }) => {
+  const { id, patient, reason } = await world.appointment();
+  const app = await openApp({ patient });
+  await app.goto(`${app.url()}?link=nogoya://appointments/${id}`);
+  await expect(app.getByText(reason)).toBeVisible();
+});

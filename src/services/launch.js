@@ -1,10 +1,12 @@
 import { whenSessionRefused } from '@api/tokens';
 import { watchConnection } from './connection';
+import { followLinks } from './deepLinks';
 import { cutOff, resumeSession } from './session';
 
 /** Starts what runs for as long as the app is open. Gives the function that stops it. */
 export function launch() {
   whenSessionRefused(cutOff);
   resumeSession();
-  return watchConnection();
+  const stops = [watchConnection(), followLinks()];
+  return () => stops.forEach(stop => stop());
 }

@@ -1,0 +1,2 @@
+<!-- Only JavaScript names this icon, so the resource shrinker would drop it. -->
+<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/ic_notification" />
