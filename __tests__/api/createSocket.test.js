@@ -72,3 +72,10 @@ test('a socket closed for its token comes back with a renewed one', async () => 
   accept();
   expect(wires[1].sent).toEqual([{ type: 'auth', token: 'renewed' }]);
 });
+
+test('a sign-in that meets a fault of the server is tried again on a new socket', async () => {
+  wires[0].onopen();
+  wires[0].hear({ type: 'error', refused: 'auth', code: 'server_fault' });
+  await pass(SECOND);
+  expect(wires).toHaveLength(2);
+});

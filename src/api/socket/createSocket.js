@@ -6,12 +6,13 @@ const RETRY = { firstMs: SECOND / 2, mostMs: 30 * SECOND };
 
 /**
  * Keeps a signed-in socket up between `start` and `stop`. Listeners hear frames by their type,
- * plus 'ready' at each connection and 'closed' at each loss.
+ * plus 'open' then 'ready' at each connection, and 'closed' at the loss of one that was ready.
  */
 export function createSocket({ url, getToken, renewToken = getToken, getLanguage }) {
   const listeners = new Map();
   let run = null;
   let wire = null;
+  let isOpen = false;
   let isReady = false;
   let failures = 0;
   let token;
@@ -27,8 +28,16 @@ export function createSocket({ url, getToken, renewToken = getToken, getLanguage
     if (run) retryTimer = setTimeout(connect, backoffMs(failures++, RETRY));
   }
 
+  function onOpen() {
+    isOpen = true;
+    sendAuth();
+    emit('open');
+  }
+
   function onFrame(frame) {
     emit('frame', frame);
+    // After a fault of its own the server leaves the socket open, and signed in as nobody.
+    if (frame.refused === 'auth' && frame.code === 'server_fault' && !isReady) return wire.end();
     if (frame.type === 'ready') {
       if (isReady) return;
       isReady = true;
@@ -40,7 +49,7 @@ export function createSocket({ url, getToken, renewToken = getToken, getLanguage
   function onEnd(code) {
     const wasReady = isReady;
     wire = null;
-    isReady = false;
+    isOpen = isReady = false;
     if (code === SOCKET_SIGNED_OUT) refusedToken = token;
     retryLater();
     if (wasReady) emit('closed');
@@ -54,7 +63,7 @@ export function createSocket({ url, getToken, renewToken = getToken, getLanguage
     if (!fresh) return retryLater();
     token = fresh;
     refusedToken = null;
-    wire = openWire(url, { onOpen: sendAuth, onFrame, onEnd });
+    wire = openWire(url, { onOpen, onFrame, onEnd });
   }
 
   async function renew() {
@@ -96,6 +105,12 @@ export function createSocket({ url, getToken, renewToken = getToken, getLanguage
     send(frame) {
       if (isReady) wire.send(frame);
       return isReady;
+    },
+
+    /** Like `send`, from 'open' on: the server takes frames in order, which saves a round trip. */
+    sendEarly(frame) {
+      if (isOpen) wire.send(frame);
+      return isOpen;
     },
 
     /** Gives the function that stops listening. */

@@ -1,8 +1,9 @@
-import { SECOND } from '@nogoya/rules';
+import { SECOND, threadState } from '@nogoya/rules';
 import { backoffMs } from '@api/backoff';
-import { createTimelines, unbrokenSeq } from './timelines';
+import { createTimelines, lacksFirstPage, unbrokenSeq } from './timelines';
 
 const RETRY = { firstMs: 2 * SECOND, mostMs: 30 * SECOND };
+const RECENT_THREADS = 5;
 const REASONS_TO_CATCH_UP = ['ready', 'resync', 'status', 'prescription'];
 
 /**
@@ -22,15 +23,20 @@ export function followThreads({ socket, cache, inbox, fetchMessages, now }) {
     },
   });
 
-  // Unread messages are fetched ahead, so that they can be read once the network has gone again.
-  function isBehind({ id, unreadCount, lastMessage }) {
+  // Recent, open and unread threads are fetched ahead, to be read once the network has gone again.
+  function isBehind(thread, position) {
+    const { id, unreadCount, lastMessage } = thread;
     const held = cache.get(id);
-    return unreadCount > 0 || (held && unbrokenSeq(held) < lastMessage?.seq);
+    if (!lastMessage) return false;
+    if (unreadCount > 0 || (held && unbrokenSeq(held) < lastMessage.seq)) return true;
+    return (
+      lacksFirstPage(held) && (position < RECENT_THREADS || threadState(thread, now()) === 'open')
+    );
   }
 
   async function catchUpOthers(mountedIds) {
     const threads = await inbox.refreshThreads();
-    const behind = threads.filter(thread => !mountedIds.includes(thread.id) && isBehind(thread));
+    const behind = threads.filter(isBehind).filter(({ id }) => !mountedIds.includes(id));
     await Promise.all(behind.map(({ id }) => timelines.catchUp(id)));
   }
 

@@ -6,6 +6,7 @@ import { noteMessage, noteRead, refreshThreads } from '@api/threads';
 import { serverNow } from '@store/settings';
 import { removeAllDownloads } from '../downloads';
 import { startOutbox } from '../outbox';
+import { whenCacheRestored } from '../savedCache';
 import { announce } from './announce';
 import { startDrafts } from './drafts';
 import { followThreads } from './followThreads';
@@ -24,7 +25,12 @@ export async function startChat(vault) {
     socket,
     fetchMessages,
     cache: messageCache,
-    inbox: { noteMessage, noteRead, refreshThreads },
+    // Until the saved threads are back in memory, each would look as if it had to be fetched.
+    inbox: {
+      noteMessage,
+      noteRead,
+      refreshThreads: () => refreshThreads().finally(whenCacheRestored),
+    },
     now: serverNow,
   });
   const stops = [

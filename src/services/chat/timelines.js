@@ -13,6 +13,9 @@ const hasHole = messages => unbrokenSeq(messages) !== (messages[0]?.seq ?? 0);
 
 export const hasOlder = messages => messages.at(-1)?.seq > 1;
 
+export const lacksFirstPage = messages =>
+  !messages || (messages.length < PAGE_SIZE && hasOlder(messages));
+
 /**
  * Keeps each thread's messages in `cache`, newest first. They may come twice and in any order,
  * by socket or by `fetchMessages`: the server's numbers place them and show what is missing.
@@ -51,9 +54,9 @@ export function createTimelines({ cache, fetchMessages, sendRead, now }) {
 
   async function fetchMissed(id) {
     const known = held(id);
-    const lacksFirstPage = !cache.get(id) || (known.length < PAGE_SIZE && hasOlder(known));
-    const page = await fetchRange(id, lacksFirstPage ? {} : { after: unbrokenSeq(known) });
-    const hasMore = (!lacksFirstPage && page.nextCursor) || hasHole(held(id));
+    const after = lacksFirstPage(cache.get(id)) ? undefined : unbrokenSeq(known);
+    const page = await fetchRange(id, { after });
+    const hasMore = (after !== undefined && page.nextCursor) || hasHole(held(id));
     if (hasMore && held(id).length > known.length) return fetchMissed(id);
 
     // What was read offline, or whose mark was lost on the way, is reported now.

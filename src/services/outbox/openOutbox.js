@@ -44,7 +44,7 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
 
   function sendFrame({ id, appointmentId, body, attachment }) {
     const frame = { appointmentId, clientTempId: id, body, attachmentId: attachment?.id };
-    if (!socket.send({ type: 'message', ...frame })) return;
+    if (!socket.sendEarly({ type: 'message', ...frame })) return;
     awaitingAck.add(id);
     // An ack that is late is the first sign of a dead link.
     ackTimer ??= setTimeout(() => {
@@ -99,13 +99,13 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
   }
 
   const stops = [
-    socket.on('ready', () => {
+    socket.on('open', () => {
+      awaitingAck.clear();
       endPauses();
       advance();
     }),
 
     socket.on('closed', () => {
-      awaitingAck.clear();
       // The link that an upload is on has probably gone too, and would take a minute to say so.
       uploads.forEach(stopper => stopper.abort());
     }),
