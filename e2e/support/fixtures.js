@@ -16,7 +16,8 @@ export const test = base.extend({
   /** The test's own server, with its clock moved on to 09:00. Its log must stay clean. */
   async world({ seeded }, provide) {
     const { log, findLeaks, faults } = watchLog();
-    const world = await startWorld({ log,
+    const world = await startWorld({
+      log,
       areas: [builtPreview(PREVIEW_FOLDER), ...(seeded ? [seedArea] : [])],
     });
     await world.advance(startOfDay(world.now()) - world.now() + DAY + 9 * HOUR);
@@ -33,6 +34,8 @@ export const test = base.extend({
     async function openPage(path, options) {
       const page = await (await browser.newContext(options)).newPage();
       page.on('pageerror', error => errors.push(error.stack));
+      // React logs, and does not throw, what an error boundary has caught.
+      page.on('console', line => /^\w*Error: /.test(line.text()) && errors.push(line.text()));
       pages.push(page);
       await page.goto(`${world.url}/preview/${path}`);
       return page;

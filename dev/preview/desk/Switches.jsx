@@ -9,7 +9,7 @@ const SWITCHES = {
   notifications: ['Allow notifications', true, false],
   exactAlarms: ['Allow exact alarms', true, false],
   batterySaving: ['Battery saving', true, false],
-  headset: ['Headset plugged in', true, false],
+  headset: ['Headset', true, false],
   onPhoneCall: ['On a phone call', true, false],
   fingerprint: ['Right fingerprint', true, false],
 };
