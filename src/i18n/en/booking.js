@@ -13,7 +13,7 @@ export default {
   },
   reason: {
     label: 'Reason for the visit',
-    example: 'What is wrong, and since when',
+    example: 'Symptoms, and since when',
     hint: '{{length}} / {{max}} · Only the doctor will read it.',
   },
   promo: {

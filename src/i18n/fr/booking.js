@@ -13,7 +13,7 @@ export default {
   },
   reason: {
     label: 'Motif de la consultation',
-    example: 'Ce qui ne va pas, et depuis quand',
+    example: 'Symptômes et durée',
     hint: '{{length}} / {{max}} · Seul le médecin le lira.',
   },
   promo: {
