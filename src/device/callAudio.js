@@ -1,6 +1,13 @@
-import { DeviceEventEmitter, NativeEventEmitter, NativeModules, Platform } from 'react-native';
+import {
+  DeviceEventEmitter,
+  NativeEventEmitter,
+  NativeModules,
+  PermissionsAndroid,
+  Platform,
+} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
+const ANDROID_12 = 31;
 const FOCUS_LOSSES = ['AUDIOFOCUS_LOSS', 'AUDIOFOCUS_LOSS_TRANSIENT'];
 
 function listen(event, listener) {
@@ -11,6 +18,12 @@ function listen(event, listener) {
       : DeviceEventEmitter;
   const subscription = events.addListener(event, listener);
   return () => subscription.remove();
+}
+
+/** From Android 12, a Bluetooth headset is ignored unless this was allowed before the call began. */
+export async function askForBluetooth() {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
 }
 
 /** Keeps the screen awake and plays through a headset, or else the loudspeaker. Gives its undoing. */

@@ -44,6 +44,11 @@ export const NativeModules = {
   NogoyaDevice: { blockScreenCapture: captureBlocked => phone.setState({ captureBlocked }) },
 };
 
+export const PermissionsAndroid = {
+  PERMISSIONS: { BLUETOOTH_CONNECT: 'android.permission.BLUETOOTH_CONNECT' },
+  request: async () => 'granted',
+};
+
 export const Vibration = { vibrate() {} };
 
 const backHandlers = new Set();

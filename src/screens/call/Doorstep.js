@@ -20,11 +20,11 @@ function Entrance({ call, onSwitchToChat }) {
   const { t } = useTranslation();
   const permissions = useCallPermissions();
   const isSeen = useIsSeen();
-  const { hasBoth, microphone } = permissions;
+  const { hasBoth, microphone, isAsking } = permissions;
 
   useEffect(() => {
-    if (hasBoth && isSeen) call.join();
-  }, [call, hasBoth, isSeen]);
+    if (hasBoth && !isAsking && isSeen) call.join();
+  }, [call, hasBoth, isAsking, isSeen]);
 
   useEffect(() => {
     // A report that cannot get through takes the app offline, and is made again on its return.

@@ -20,9 +20,14 @@ export function watchMicrophone(rtc, stream, onLevel) {
     await to.setRemoteDescription(from.localDescription);
   }
 
-  near.addTrack(stream.getAudioTracks()[0]);
+  async function connect() {
+    near.addTrack(stream.getAudioTracks()[0]);
+    await describe(near, far);
+    await describe(far, near);
+  }
+
   far.addEventListener('track', ({ track }) => (track.enabled = false));
-  const described = describe(near, far).then(() => describe(far, near));
+  const described = connect();
   described.catch(ignore);
   ends.forEach((end, index) =>
     end.addEventListener('icecandidate', ({ candidate }) =>

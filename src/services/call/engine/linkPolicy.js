@@ -31,19 +31,23 @@ const STRAIN_LIMIT_MS = 3 * SECOND;
 const DRAINED_MS = 8 * SECOND;
 const PROBE = { firstMs: 3 * SECOND, quickMs: 5 * SECOND, slowMs: 20 * SECOND };
 const RETRY = { quickMs: 10 * SECOND, slowMs: 40 * SECOND, mostMs: 4 * MINUTE };
+const DUCK = { forMs: 2.5 * SECOND, restMs: 10 * SECOND };
 const CUT_MS = 1.5 * SECOND;
 const AFTER_CUT_MS = 3 * SECOND;
 const PROVEN_MS = 30 * SECOND;
 const REPAIR_FOR_MS = 30 * SECOND;
 const REPAIR_REST_MS = 10 * SECOND;
-const BACKLOG_MS = 400;
-const BACKLOG_REST_MS = 4 * SECOND;
+// Beside a picture the voice is held back on purpose, to match the lips.
+const BACKLOG = { aloneMs: 250, withPictureMs: 400 };
+const BACKLOG_REST_MS = 2 * SECOND;
 
 export const FIRST_POLICY = {
   rung: VOICE,
   /** When video last stopped or started. */
   changedAt: null,
   pauses: 0,
+  isDucking: false,
+  duckedAt: -Infinity,
   isCut: false,
   cutAt: -Infinity,
   probedAt: -Infinity,
@@ -59,7 +63,7 @@ export const FIRST_POLICY = {
  * doubtful link is probed first, and tried blind only when probes go unanswered.
  */
 function lookForRoom({ pauses, changedAt, probedAt }, reading) {
-  const { at, roundTripMs, queueMs, room, isQuiet } = reading;
+  const { at, roundTripMs, queueMs, recentQueueMs, room, isQuiet } = reading;
   if (roundTripMs === undefined || queueMs > QUEUE.calm) return {};
   const isQuick = roundTripMs < QUICK_ROUND_TRIP_MS;
   const pace = isQuick ? 'quickMs' : 'slowMs';
@@ -73,6 +77,8 @@ function lookForRoom({ pauses, changedAt, probedAt }, reading) {
     const startKbps = Math.min(ESTIMATE.video.startKbps, safeKbps);
     return { rung: LIGHT, changedAt: at, startKbps, estimateKbps: startKbps };
   }
+  // A slow link that has only just been full has already given its answer.
+  if (!isQuick && recentQueueMs > QUEUE.building) return {};
   // Even a probe holds speech up a little, so it waits for a moment when this side is listening.
   const isDue = isQuiet
     ? probedAt < changedAt || at - probedAt >= PROBE[pace]
@@ -123,16 +129,27 @@ function decideRepair(policy, { at, lossAt, queueMs }) {
  * A spike of delay leaves the voice playing late long after it has passed. The backlog is dropped
  * once the last word has played, and ever more rarely on a link that keeps needing it.
  */
-function decideBacklog({ backlogDrops, backlogDroppedAt }, { at, bufferMs, speechAt }) {
+function decideBacklog({ backlogDrops, backlogDroppedAt }, { at, bufferMs, speechAt, frameAt }) {
   const sinceMs = at - backlogDroppedAt;
   const drops = sinceMs > RETRY.mostMs ? 0 : backlogDrops;
   const holdsNoSpeech = at - speechAt >= bufferMs;
-  const isDue = bufferMs > BACKLOG_MS && holdsNoSpeech && sinceMs > BACKLOG_REST_MS * 2 ** drops;
+  const mostMs = at - frameAt < SECOND ? BACKLOG.withPictureMs : BACKLOG.aloneMs;
+  const isDue = bufferMs > mostMs && holdsNoSpeech && sinceMs > BACKLOG_REST_MS * 2 ** drops;
   return isDue ? { backlogDrops: drops + 1, backlogDroppedAt: at } : {};
 }
 
+/**
+ * When a radio slows, what comes in thins out a second before WebRTC learns of it, and by then the
+ * queue is full. So the picture ducks at once. The rest stops two ends from setting each other off.
+ */
+function decideDucking(policy, { at, hasSagged }) {
+  const duckedAt = hasSagged && at - policy.duckedAt > DUCK.restMs ? at : policy.duckedAt;
+  return { duckedAt, isDucking: at - duckedAt < DUCK.forMs };
+}
+
 /** The policy after one more reading of the link: voice first, and video with what is left. Pure. */
-export function decide(before, reading) {
+export function decide(last, reading) {
+  const before = { ...last, ...decideDucking(last, reading) };
   // While nothing arrives, every figure is stale. Video stops, to come back on a small key frame.
   if (reading.heardAt !== reading.at) {
     if (reading.silentMs < CUT_MS) return before;

@@ -3,7 +3,9 @@ import { SECOND } from '@nogoya/rules';
 const FLOOR_WINDOW_MS = 15 * SECOND;
 // A voice that says nothing still sends a packet this often.
 const SILENT_PACKET_MS = 400;
-const STEADY_SAMPLES = 6;
+const STEADY_MS = 2.5 * SECOND;
+const BUSY_KBPS = 100;
+const SAG_SHARE = 0.5;
 const LOSS_WINDOW_MS = 5 * SECOND;
 
 export const FIRST_READING = {
@@ -29,7 +31,7 @@ export function read(before, sample) {
   const samples = [...before.samples.filter(within(LOSS_WINDOW_MS)), sample];
   // Reports on video come more often than pings, but echo an old delay until it has run a while.
   const isVideoSteady = samples
-    .slice(-STEADY_SAMPLES)
+    .filter(within(STEADY_MS))
     .every(
       (one, index, all) => index === 0 || one.videoPacketsOut > all[index - 1].videoPacketsOut,
     );
@@ -47,6 +49,8 @@ export function read(before, sample) {
   const heardAt = isHeard ? at : before.heardAt;
   const lost = growth('lostIn', samples[0]);
   const isSparse = field => growth(field) <= 1 + (at - (last?.at ?? at)) / SILENT_PACKET_MS;
+  const kbpsSince = since => (8 * growth('bytesIn', since)) / (at - since?.at);
+  const usualKbps = kbpsSince(samples[0]);
   const played = growth('bufferedSamples');
 
   return {
@@ -56,7 +60,9 @@ export function read(before, sample) {
     roundTripMs,
     /** How long packets now wait in a queue, beyond the path's own delay. */
     queueMs: roundTripMs - floorMs || 0,
+    recentQueueMs: Math.max(0, ...roundTrips.map(({ ms }) => ms - floorMs)),
     estimateKbps: sample.estimateKbps,
+    hasSagged: usualKbps > BUSY_KBPS && kbpsSince(last) < usualKbps * SAG_SHARE,
     hasCollapsed: sample.estimateKbps < samples[0].estimateKbps / 2,
     loss: lost / (lost + growth('packetsIn', samples[0])) || 0,
     videoLossOut: sample.videoLossOut,
@@ -64,7 +70,9 @@ export function read(before, sample) {
     heardAt,
     silentMs: at - (heardAt ?? at),
     /** Whether packets were coming thick and fast when they last came. */
-    wasBusy: isHeard ? growth('videoPacketsIn', before.samples.at(-2)) > 4 : before.wasBusy,
+    wasBusy: isHeard
+      ? growth('videoPacketsIn', samples.find(within(1.2 * SECOND))) > 4
+      : before.wasBusy,
     frameAt: growth('framesIn') > 0 ? at : before.frameAt,
     isQuiet: isSparse('voicePacketsOut'),
     speechAt: isSparse('voicePacketsIn') ? before.speechAt : at,
