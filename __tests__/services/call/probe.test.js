@@ -6,7 +6,7 @@ beforeEach(() => jest.useFakeTimers());
 function roomAcross(gapsMs) {
   const far = createProbe(({ probe }) => near.receive(probe));
   const near = createProbe(({ probe }) =>
-    setTimeout(() => far.receive(probe), probe.part === 2 ? gapsMs.shift() : 0),
+    setTimeout(() => far.receive(probe), 100 + (probe.part === 2 ? gapsMs.shift() : 0)),
   );
   near.start();
   jest.runAllTimers();

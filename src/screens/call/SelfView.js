@@ -1,18 +1,18 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, StyleSheet, View } from 'react-native';
-import { Touchable } from '@components/ui';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { COLORS, CORNERS } from '@theme';
 import OwnPicture from './OwnPicture';
 
 export const SELF_VIEW = { width: 96, height: 132 };
-const DRAG_START = 6;
+const TAP_SLACK = 6;
 
 const placeOf = ({ isLeft, isLow }, room) => ({ x: isLeft ? -room.x : 0, y: isLow ? room.y : 0 });
 
 // The top left corner belongs to the call's buttons.
 const cornerAt = (isLeft, isLow) => ({ isLeft, isLow: isLow || isLeft });
+const nextCorner = ({ isLeft, isLow }) => cornerAt(isLow && !isLeft, !isLeft);
 
 /** The patient's own picture, which a drag or a tap sends to another corner of its parent. */
 export default function SelfView(picture) {
@@ -31,9 +31,13 @@ export default function SelfView(picture) {
   const drag = useMemo(() => {
     const { x, y } = placeOf(corner, room);
     const drop = (event, { dx, dy }) =>
-      setCorner(cornerAt(x + dx < -room.x / 2, y + dy > room.y / 2));
+      setCorner(
+        Math.hypot(dx, dy) < TAP_SLACK
+          ? nextCorner
+          : cornerAt(x + dx < -room.x / 2, y + dy > room.y / 2),
+      );
     return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (event, { dx, dy }) => Math.hypot(dx, dy) > DRAG_START,
+      onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (event, { dx, dy }) => offset.setValue({ x: x + dx, y: y + dy }),
       onPanResponderRelease: drop,
       onPanResponderTerminate: drop,
@@ -42,17 +46,19 @@ export default function SelfView(picture) {
 
   const measure = ({ nativeEvent: { layout } }) =>
     setRoom({ x: layout.width - SELF_VIEW.width, y: layout.height - SELF_VIEW.height });
-  const moveOn = () => setCorner(({ isLeft, isLow }) => cornerAt(isLow && !isLeft, !isLeft));
 
   return (
     <View pointerEvents="box-none" style={StyleSheet.absoluteFill} onLayout={measure}>
       <Animated.View
+        accessible
+        role="button"
+        aria-label={t('call.moveOwnPicture')}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => setCorner(nextCorner)}
         style={[styles.place, { transform: offset.getTranslateTransform() }]}
         {...drag.panHandlers}
       >
-        <Touchable label={t('call.moveOwnPicture')} onPress={moveOn}>
-          <OwnPicture {...picture} style={styles.picture} />
-        </Touchable>
+        <OwnPicture {...picture} style={styles.picture} />
       </Animated.View>
     </View>
   );
