@@ -21,3 +21,6 @@ export async function migrate(db) {
   if (error) throw error;
   return results.map(result => result.migrationName);
 }
+
+export const pendingMigrations = async db =>
+  (await migratorOf(db).getMigrations()).filter(({ executedAt }) => !executedAt);
