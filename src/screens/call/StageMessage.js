@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar, Stack, Text } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { COLORS, CORNERS, GAPS } from '@theme';
 import { SELF_VIEW } from './SelfView';
+
+const SHORT_SCREEN = 720;
 
 const Halo = ({ children }) => (
   <View style={styles.halo}>
@@ -16,13 +18,14 @@ const Halo = ({ children }) => (
 export default function StageMessage({ reason, doctor, children }) {
   const { t } = useTranslation();
   const isLarge = useLargeText();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   return (
     <ScrollView style={!isLarge && styles.belowSelfView} contentContainerStyle={styles.content}>
       <Stack center gap="sm" aria-live="polite" style={styles.message}>
         {!isLarge && (
           <Halo>
             <Halo>
-              <Avatar name={doctor.fullName} size={104} />
+              <Avatar name={doctor.fullName} size={isShort ? 48 : 104} />
             </Halo>
           </Halo>
         )}
