@@ -60,10 +60,12 @@ scene('Inbox and threads', async ({ world, openApp, shoot, t }) => {
   const doctor = await appointment.doctor.socket();
   const { body: report } = await postDocument(patient, makePdf(245_000));
   await say(await patient.socket(), appointment, { attachmentId: report.id });
-  await say(doctor, appointment, 'Pouvez-vous m’envoyer une photo des derniers résultats ?');
+  await say(doctor, appointment, 'Pouvez-vous m’envoyer une photo des derniers résultats\u00a0?');
   await appointment.doctor.post(`/clinic/appointments/${appointment.id}/prescriptions`, {
     items: [DRUG],
   });
+  // Its notice would cover the head of the screen.
+  await world.db.deleteFrom('notices').execute();
   doctor.send({ type: 'read', appointmentId: appointment.id });
 
   const app = await openApp({ patient });

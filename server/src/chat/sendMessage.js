@@ -1,4 +1,4 @@
-import { cleanText, isInStartWindow, joinOpensAt, readMessage } from '@nogoya/rules';
+import { cleanText, isInStartWindow, joinOpensAt, readMessage, Refusal } from '@nogoya/rules';
 import { applyEvent } from '../booking/transition.js';
 import { findDocument } from '../documents/document.js';
 import { notFound } from '../platform/refusals.js';
@@ -22,17 +22,8 @@ async function startsConsultation({ db, now }, appointment) {
   return Boolean(fromPatient);
 }
 
-async function store(tx, { appointmentId, clientTempId, body, attachmentId }) {
-  // The lock gives the thread one order, whichever processes its two ends are on.
-  const appointment = await tx.findOwn('appointments', appointmentId, { lock: true });
-  const identity = { appointmentId, senderRole: tx.caller.role, clientTempId };
-  const repeats = await tx.db
-    .selectFrom('messages')
-    .selectAll()
-    .where(eb => eb.and(identity))
-    .execute();
-  if (repeats.length > 0) return toFrameMessage((await withAttachments(tx, repeats))[0]);
-
+/** Gives the new message, or nothing when this one is already stored. */
+async function insert(tx, appointment, { clientTempId, body, attachmentId }) {
   await checkThreadIsOpen(tx, appointment);
   const attachment = attachmentId
     ? await findDocument(tx, attachmentId, { hold: true })
@@ -42,15 +33,45 @@ async function store(tx, { appointmentId, clientTempId, body, attachmentId }) {
   const stored = await tx.db
     .insertInto('messages')
     .values({
-      ...identity,
-      seq: eb => eb(lastSeqOf(appointmentId), '+', 1),
+      appointmentId: appointment.id,
+      senderRole: tx.caller.role,
+      clientTempId,
+      seq: eb => eb(lastSeqOf(appointment.id), '+', 1),
       body: attachment && !cleanText(body) ? null : readMessage(body),
       attachmentId,
       sentAt: tx.clock.now(),
     })
+    .onConflict(conflict =>
+      conflict.columns(['appointmentId', 'senderRole', 'clientTempId']).doNothing(),
+    )
     .returningAll()
-    .executeTakeFirstOrThrow();
-  const message = toFrameMessage({ ...stored, attachment });
+    .executeTakeFirst();
+  return stored && toFrameMessage({ ...stored, attachment });
+}
+
+async function findRepeat(tx, { appointmentId, clientTempId }) {
+  const repeats = await tx.db
+    .selectFrom('messages')
+    .selectAll()
+    .where(eb => eb.and({ appointmentId, senderRole: tx.caller.role, clientTempId }))
+    .execute();
+  return (await withAttachments(tx, repeats)).map(toFrameMessage)[0];
+}
+
+async function store(tx, frame) {
+  const { appointmentId } = frame;
+  // The lock gives the thread one order, whichever processes its two ends are on.
+  const appointment = await tx.findOwn('appointments', appointmentId, { lock: true });
+  let message;
+  try {
+    message = await insert(tx, appointment, frame);
+  } catch (error) {
+    // What was stored once is acked again, even if it would be refused by now.
+    const repeat = error instanceof Refusal && (await findRepeat(tx, frame));
+    if (repeat) return repeat;
+    throw error;
+  }
+  if (!message) return findRepeat(tx, frame);
   tellThread(tx, appointment, { type: 'message', message, notToSocket: tx.socket.id });
 
   if (tx.caller.role === 'doctor') {
