@@ -11,7 +11,7 @@ test.beforeAll(async () => {
   world = await startWorld({ env: kannel.env, frozenAt: '2027-03-01T09:00:00Z' });
 });
 
-test.afterAll(() => Promise.all([kannel?.stop(), world?.close()]));
+test.afterAll(() => Promise.all([kannel?.close(), world?.close()]));
 
 test('a French reminder and a sign-in code cross a real Kannel whole, each in one part', async () => {
   const { patient } = await bookingsIn(world).paid({ startsInMs: HOUR });
@@ -19,7 +19,9 @@ test('a French reminder and a sign-in code cross a real Kannel whole, each in on
   await world.advance(47 * MINUTE);
   await expect
     .poll(kannel.received)
-    .toEqual([`Nogoya ${to} text Nogoya : Votre rendez-vous approche. Il commence le 01/03/2027 à 10:00 (heure d'Abidjan). Ouvrez l'application pour vous préparer.`]);
+    .toEqual([
+      `Nogoya ${to} text Nogoya : Votre rendez-vous approche. Il commence le 01/03/2027 à 10:00 (heure d'Abidjan). Ouvrez l'application pour vous préparer.`,
+    ]);
 
   await world.anonymous.post('/auth/code', { to });
   await expect.poll(kannel.received).toHaveLength(2);

@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '@nogoya/dev/testing/chromium.js';
 
 export default defineConfig({
-  testMatch: '*.spec.js',
+  projects: [
+    { name: 'package', testMatch: 'serverPackage.spec.js' },
+    { name: 'app', testMatch: '*.spec.js', testIgnore: 'serverPackage.spec.js' },
+  ],
   outputDir: '../test-results',
   globalSetup: './support/buildPreview.js',
   reporter: 'list',

@@ -13,3 +13,4 @@ export { useSettings } from '@store/settings';
 export { phone } from '../preview/phone/phone.js';
 export { ringDueAlarms, tray } from '../preview/phone/tray.js';
 export { deliverPush } from './push.js';
+export { toasts } from './toasts.js';

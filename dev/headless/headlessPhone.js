@@ -2,16 +2,18 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { compileFunction } from 'node:vm';
 import { build } from 'vite';
-import { vi } from 'vitest';
 import WebSocket from 'ws';
 import previewConfig from '../preview/vite.config.js';
+import { waitUntil } from '../testing/waiting.js';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
-const waitUntil = condition => vi.waitUntil(condition, { timeout: 30_000, interval: 20 });
 
 async function compileApp(globalNames) {
   const config = previewConfig({ mode: 'production' });
-  config.resolve.alias.unshift({ find: '@push-gateway', replacement: here('push.js') });
+  config.resolve.alias.unshift(
+    { find: '@push-gateway', replacement: here('push.js') },
+    { find: 'react-native-toast-message', replacement: here('toasts.js') },
+  );
   const [{ output }] = await build({
     ...config,
     configFile: false,
@@ -87,7 +89,9 @@ let compiled;
 
 /** A phone whose storage, alarms and switches outlive the runs of the real app on it. */
 export function headlessPhone(world, { clockSkewMs = 0, switches } = {}) {
-  const flashValues = new Map();
+  const flashValues = new Map([
+    ['async-storage/settings', JSON.stringify({ state: { language: 'fr' }, version: 1 })],
+  ]);
   let run;
   let isOpen = false;
 

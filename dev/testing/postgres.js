@@ -11,6 +11,7 @@ async function administer(statement) {
 }
 
 export async function createScratchDatabase() {
+  if (!TEST_DATABASE_URL) throw new Error('This needs PostgreSQL: run it under .ci/with-postgres.');
   const name = `nogoya_test_${randomBytes(6).toString('hex')}`;
   await administer(`create database ${name}`);
   return {

@@ -1,9 +1,7 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
-import { connect } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { freePort } from '../server/compose.js';
+import { whenListening } from './waiting.js';
 
 const LOOPBACK = '127.0.0.1';
 const PATH = `${process.env.PATH}:/usr/sbin:/usr/lib/kannel/test`;
@@ -33,37 +31,31 @@ max-messages = 3
 concatenation = true
 `;
 
-async function whenListening(port, triesLeft = 200) {
-  const socket = connect(port, LOOPBACK);
-  try {
-    await once(socket, 'connect');
-  } catch (error) {
-    if (triesLeft === 0) throw error;
-    await sleep(100);
-    await whenListening(port, triesLeft - 1);
-  } finally {
-    socket.destroy();
-  }
-}
-
 /** Debian's Kannel on loopback, with its fake operator. `received()` lists each SMS part. */
 export async function startRealKannel(configPath) {
   const [admin, box, operator, sendsms] = await Promise.all([1, 2, 3, 4].map(freePort));
   await writeFile(configPath, configOf({ admin, box, operator, sendsms }));
 
   const children = [];
-  const start = (program, args, stdio = 'ignore') => children[children.push(spawn(program, args, { env: { PATH }, stdio })) - 1];
+  const start = (program, args, stdio = 'ignore') =>
+    children[children.push(spawn(program, args, { env: { PATH }, stdio })) - 1];
   start('bearerbox', [configPath]);
   await whenListening(box);
   start('smsbox', [configPath]);
   await whenListening(sendsms);
 
   let output = '';
-  start('fakesmsc', ['-H', LOOPBACK, '-r', operator, '-m', '0', '1 2 text x'], 'pipe').stderr.setEncoding('utf8').on('data', text => (output += text));
+  start('fakesmsc', ['-H', LOOPBACK, '-r', operator, '-m', '0', '1 2 text x'], 'pipe')
+    .stderr.setEncoding('utf8')
+    .on('data', text => (output += text));
 
   return {
-    env: { KANNEL_URL: `http://${LOOPBACK}:${sendsms}`, KANNEL_USERNAME: 'nogoya', KANNEL_PASSWORD: 'test' },
+    env: {
+      KANNEL_URL: `http://${LOOPBACK}:${sendsms}`,
+      KANNEL_USERNAME: 'nogoya',
+      KANNEL_PASSWORD: 'test',
+    },
     received: () => [...output.matchAll(/Got message \d+: <(.*)>/g)].map(([, part]) => part),
-    stop: () => children.forEach(child => child.kill('SIGKILL')),
+    close: () => children.forEach(child => child.kill('SIGKILL')),
   };
 }

@@ -1,21 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { freePort } from '../server/compose.js';
+import { whenListening } from './waiting.js';
 
 const HOST = '127.0.0.1';
 const SECRET = 'for-tests-only';
-
-async function isListening(port) {
-  const probe = connect(port, HOST);
-  const isUp = await once(probe, 'connect').then(Boolean, () => false);
-  probe.destroy();
-  return isUp;
-}
 
 /** Starts the system's coturn on loopback. `env` holds the server settings that point at it. */
 export async function startTurnServer() {
@@ -30,10 +22,7 @@ export async function startTurnServer() {
   const kill = () => turn.kill('SIGKILL');
   process.once('exit', kill);
 
-  while (!(await isListening(port))) {
-    if (turn.exitCode !== null) throw new Error(`turnserver exited with ${turn.exitCode}`);
-    await sleep(50);
-  }
+  await whenListening(port);
 
   return {
     port,

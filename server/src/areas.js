@@ -9,6 +9,7 @@ import platform from './platform/index.js';
 import prescriptions from './prescriptions/index.js';
 import record from './record/index.js';
 import reminders from './reminders/index.js';
+import roster from './roster/index.js';
 
 /**
  * An area is `{ routes, frames, jobs, onSocketClose, plugin }`, each optional. Reminders come
@@ -21,6 +22,7 @@ export const AREAS = [
   calls,
   booking,
   directory,
+  roster,
   documents,
   chat,
   prescriptions,

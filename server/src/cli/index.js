@@ -1,11 +1,15 @@
 import { parseArgs } from 'node:util';
 import { Refusal } from '@nogoya/rules';
 import { readSettings } from '../platform/settings.js';
+import check from './check.js';
+import credential from './credential.js';
+import importFiles from './import.js';
 import migrate from './migrate.js';
+import rekey from './rekey.js';
 import start from './start.js';
 
 /** A command is `{ usage, options, run(settings, values, positionals) }`. */
-const COMMANDS = { start, migrate };
+const COMMANDS = { start, migrate, check, credential, import: importFiles, rekey };
 
 const HELP = `Usage: nogoya-server [--settings FILE] COMMAND
 

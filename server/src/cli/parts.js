@@ -16,9 +16,7 @@ export async function openParts(settings) {
 
 export async function requireMigrated(db) {
   const pending = await pendingMigrations(db).catch(cause => {
-    throw new Error(`The database of DATABASE_URL cannot be used: ${cause.message || cause.code}`, {
-      cause,
-    });
+    throw new Error(`The database of DATABASE_URL cannot be used: ${cause.message || cause.code}`);
   });
   if (pending.length > 0)
     throw new Error('The database is not up to date. Run `nogoya-server migrate`.');

@@ -24,6 +24,16 @@ async function revokeCredentialsOf(tx, doctorId) {
   for (const { id } of credentials) await revokeCredential(tx, id);
 }
 
+export const changeDoctor = (ctx, id, changes) =>
+  ctx.transaction(async tx => {
+    const doctor = await selectDoctor(tx, id)
+      .forNoKeyUpdate('doctors')
+      .executeTakeFirstOrThrow(() => notFound());
+    await updateDoctor(tx, doctor, changes);
+    if (changes.active === false) await revokeCredentialsOf(tx, id);
+    return selectDoctor(tx, id).executeTakeFirstOrThrow();
+  });
+
 const list = {
   method: 'GET',
   url: '/staff/doctors',
@@ -62,15 +72,9 @@ const change = {
   body: fields({}, { ...DOCTOR_FIELDS, ...OPTIONAL_DOCTOR_FIELDS }),
   response: DOCTOR,
   async handle(ctx, { params: { id }, body }) {
-    await ctx.transaction(async tx => {
-      const doctor = await selectDoctor(tx, id)
-        .forNoKeyUpdate('doctors')
-        .executeTakeFirstOrThrow(() => notFound());
-      await updateDoctor(tx, doctor, body);
-      if (body.active === false) await revokeCredentialsOf(tx, id);
-    });
+    const changed = await changeDoctor(ctx, id, body);
     if (body.active === false) await callOffInactiveDoctors.run(ctx);
-    return selectDoctor(ctx, id).executeTakeFirstOrThrow();
+    return changed;
   },
 };
 

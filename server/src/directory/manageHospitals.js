@@ -12,6 +12,32 @@ const READERS = {
   region: lineReader('region'),
 };
 
+export const addHospital = ({ db }, hospital) =>
+  db
+    .insertInto('hospitals')
+    .values(readFields(READERS, hospital))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const changeHospital = (ctx, id, changes) =>
+  ctx.transaction(async tx => {
+    const hospital = await tx.db
+      .updateTable('hospitals')
+      .set({ id, ...readFields(READERS, changes) })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => notFound());
+    const doctors = await tx.db
+      .selectFrom('doctors')
+      .selectAll()
+      .where('hospitalId', '=', id)
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
+    for (const doctor of doctors) await updateDoctor(tx, doctor);
+    return hospital;
+  });
+
 const list = {
   method: 'GET',
   url: '/staff/hospitals',
@@ -34,12 +60,7 @@ const add = {
   access: ['staff'],
   body: fields(FIELDS),
   response: HOSPITAL,
-  handle: ({ db }, { body }) =>
-    db
-      .insertInto('hospitals')
-      .values(readFields(READERS, body))
-      .returningAll()
-      .executeTakeFirstOrThrow(),
+  handle: (ctx, { body }) => addHospital(ctx, body),
 };
 
 const change = {
@@ -50,24 +71,7 @@ const change = {
   params: byId,
   body: fields({}, FIELDS),
   response: HOSPITAL,
-  handle: (ctx, { params: { id }, body }) =>
-    ctx.transaction(async tx => {
-      const hospital = await tx.db
-        .updateTable('hospitals')
-        .set({ id, ...readFields(READERS, body) })
-        .where('id', '=', id)
-        .returningAll()
-        .executeTakeFirstOrThrow(() => notFound());
-      const doctors = await tx.db
-        .selectFrom('doctors')
-        .selectAll()
-        .where('hospitalId', '=', id)
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .execute();
-      for (const doctor of doctors) await updateDoctor(tx, doctor);
-      return hospital;
-    }),
+  handle: (ctx, { params, body }) => changeHospital(ctx, params.id, body),
 };
 
 export default [list, add, change];

@@ -6,6 +6,12 @@ const SWEEP_BATCH = 100;
 export const readStoredFile = async ({ keys, storage }, path) =>
   keys.open(PURPOSE, await storage.get(path));
 
+const writeStoredFile = ({ keys, storage }, path, bytes) =>
+  storage.put(path, keys.seal(PURPOSE, bytes));
+
+export const resealFile = async (ctx, path) =>
+  writeStoredFile(ctx, path, await readStoredFile(ctx, path));
+
 /** The decrypted bytes of a row of `documents`. */
 export const readDocumentBytes = (ctx, { storagePath }) => readStoredFile(ctx, storagePath);
 
@@ -22,9 +28,7 @@ const loosen = ({ db }, paths, removeAt) =>
 export async function storeFiles(ctx, files) {
   await loosen(ctx, Object.keys(files), shift(ctx.clock.now(), HOUR));
   await Promise.all(
-    Object.entries(files).map(([path, bytes]) =>
-      ctx.storage.put(path, ctx.keys.seal(PURPOSE, bytes)),
-    ),
+    Object.entries(files).map(([path, bytes]) => writeStoredFile(ctx, path, bytes)),
   );
 }
 

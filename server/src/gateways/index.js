@@ -1,5 +1,6 @@
 import { createKannel } from './kannel.js';
 import { loadPush } from './push.js';
+import { createS3Storage } from './s3.js';
 import { createSmtp } from './smtp.js';
 import { createStorage } from './storage.js';
 import { createWallets } from './wallets.js';
@@ -9,7 +10,7 @@ export async function createGateways(settings, clock) {
   return {
     mail: createSmtp(settings.mail),
     sms: createKannel(settings.sms),
-    storage: createStorage(settings.files),
+    storage: settings.files.s3 ? createS3Storage(settings.files.s3) : createStorage(settings.files),
     wallets: createWallets(settings, clock),
     push: await loadPush(settings.pushModule),
   };

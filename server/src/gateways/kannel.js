@@ -10,30 +10,27 @@ export const fitsOneSms = text => GSM_7.test(text) && text.length <= PART_LENGTH
 
 /** Sends SMS through Kannel's `sendsms` interface. */
 export function createKannel({ url, username, password, from }) {
+  async function call(fields, expectedStatus) {
+    const query = new URLSearchParams({ username, password, from, ...fields });
+    const response = await fetch(`${url}/cgi-bin/sendsms?${query}`, {
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    }).catch(cause => {
+      throw new GatewayError('kannel_unreachable', { cause });
+    });
+    await response.text();
+    if (response.status !== expectedStatus) {
+      throw new GatewayError(`kannel_${response.status}`, { final: response.status < 500 });
+    }
+  }
+
   return {
+    // Kannel checks the password first (403), and only then misses the receiver (400).
+    check: () => call({ text: 'check' }, 400),
+
     /** `validMinutes` tells the operator when to give up, for a text that goes stale. */
     async send({ to, text, validMinutes }) {
       if (!fitsOneSms(text)) throw new GatewayError('sms_does_not_fit', { final: true });
-      const query = new URLSearchParams({
-        username,
-        password,
-        from,
-        to,
-        text,
-        charset: 'UTF-8',
-        coding: '0',
-      });
-      if (validMinutes) query.set('validity', validMinutes);
-
-      const response = await fetch(`${url}/cgi-bin/sendsms?${query}`, {
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      }).catch(cause => {
-        throw new GatewayError('kannel_unreachable', { cause });
-      });
-      await response.text();
-      if (response.status !== 202) {
-        throw new GatewayError(`kannel_${response.status}`, { final: response.status < 500 });
-      }
+      await call({ to, text, charset: 'UTF-8', coding: 0, validity: validMinutes }, 202);
     },
   };
 }

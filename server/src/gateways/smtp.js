@@ -13,6 +13,8 @@ export function createSmtp({ url, from }) {
   const transport = nodemailer.createTransport(address.href);
 
   return {
+    check: () => transport.verify(),
+
     async send({ to, subject, text }) {
       await transport.sendMail({ from, to: { address: to }, subject, text }).catch(cause => {
         throw new GatewayError(`smtp_${cause.responseCode ?? cause.code}`, {

@@ -63,7 +63,7 @@ export function readSettings(env) {
     host: optional('HOST', String, '127.0.0.1'),
     port: optional('PORT', whole, '4000'),
     publicUrl: required('PUBLIC_URL', webUrl),
-    trustedProxies: optional('TRUSTED_PROXIES', list, ''),
+    trustedProxies: optional('TRUSTED_PROXIES', list, 'loopback'),
     corsOrigins: optional('CORS_ORIGINS', list, ''),
     limitAddresses: true,
     logLevel: optional('LOG_LEVEL', choice('error', 'warn', 'info'), 'info'),
@@ -73,7 +73,16 @@ export function readSettings(env) {
       url: required('DATABASE_URL', url('postgres', 'postgresql')),
       poolSize: optional('DATABASE_POOL_SIZE', whole, '10'),
     },
-    files: { folder: required('FILES_FOLDER') },
+    files: optional('S3_URL')
+      ? {
+          s3: {
+            url: required('S3_URL', webUrl),
+            region: optional('S3_REGION', String, 'us-east-1'),
+            accessKeyId: required('S3_ACCESS_KEY'),
+            secretAccessKey: required('S3_SECRET_KEY'),
+          },
+        }
+      : { folder: required('FILES_FOLDER') },
     mail: { url: required('SMTP_URL', url('smtps', 'smtp')), from: required('MAIL_FROM') },
     sms: {
       url: required('KANNEL_URL', webUrl),

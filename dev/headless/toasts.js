@@ -1,0 +1,3 @@
+export const toasts = [];
+
+export default { show: ({ text1 }) => toasts.push(text1) };

@@ -1,0 +1,119 @@
+import { bookingsIn, ok } from '@nogoya/dev/testing/bookings.js';
+import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
+import { DAY } from '@nogoya/rules';
+import { beforeAll, expect, it } from 'vitest';
+import { importRoster } from './importRoster.js';
+
+const world = serverUnderTest();
+let patient;
+
+const HOSPITALS = 'Nom;Ville;Région;Agréé\nCHU de Bouaké;Bouaké;Gbêkê;oui';
+const doctorNamed = (name, licence) =>
+  `Nom;N° ordre;Spécialité;Hôpital;Tarif\n${name};${licence};Pédiatrie;CHU de Bouaké;8000`;
+const hours = (...rows) => ['N° ordre;Jour;Début;Fin;Durée', ...rows].join('\n');
+
+const load = (texts, options) =>
+  importRoster(
+    world.newContext(),
+    Object.entries(texts).map(([name, text]) => ({ name, text })),
+    options,
+  );
+const find = async q => (await ok(patient.get(`/doctors?q=${q}`))).items;
+const slotsOf = async q => (await ok(patient.get(`/doctors/${(await find(q))[0].id}/slots`))).items;
+const timesOf = async q => (await slotsOf(q)).map(({ startsAt }) => startsAt.slice(5, 16));
+
+beforeAll(async () => {
+  patient = await world.patient();
+  await load({ HOSPITALS });
+});
+
+it('reads files as a French spreadsheet saves them, in any order', async () => {
+  const outcome = await load({
+    hours:
+      'JOUR\tN° D’ORDRE\tDEBUT\tFIN\tDurée (min)\r\nDu mar. au mercredi\t417\t8 h 30\t09:00:00\t30 min\r\n',
+    doctors: [
+      '\ufeffMédecins du CHU, janvier;;;;;;;',
+      ';;;;;;;',
+      'NOM;"N° Ordre";SPECIALITE;hopital;Tarif (FCFA);Langues;Bio;Bureau',
+      '',
+      ' Dr Yao  Kouassi ;00417;PEDIATRE;chu de bouake;10\u202f000 F CFA;FRANÇAIS et baoulé;"Asthme ; ""allergies""";B12',
+      ';;;;;;;',
+    ].join('\r\n'),
+  });
+
+  expect(outcome).toMatchObject({ problems: [], ignored: [expect.stringContaining('"Bureau"')] });
+  expect(await find('kouassi')).toMatchObject([
+    {
+      fullName: 'Yao Kouassi',
+      licenceNo: '00417',
+      specialty: 'Pédiatrie',
+      feeXof: 10_000,
+      languages: ['Français', 'Baoulé'],
+      bio: 'Asthme ; "allergies"',
+    },
+  ]);
+  expect(await timesOf('kouassi')).toEqual([
+    '03-02T08:30',
+    '03-03T08:30',
+    '03-09T08:30',
+    '03-10T08:30',
+  ]);
+});
+
+it('changes nothing in a dry run, and nothing more when repeated', async () => {
+  const files = { HOSPITALS, doctors: doctorNamed('Soro', 2), hours: hours('2;jeudi;9h;10h;15') };
+  const expected = { doctors: { added: 1 }, slots: { added: 8 } };
+  expect(await load(files, { isDryRun: true })).toMatchObject(expected);
+  expect(await find('soro')).toEqual([]);
+
+  expect(await load(files)).toMatchObject(expected);
+  const same = { added: 0, changed: 0, unchanged: 1 };
+  expect(await load(files)).toMatchObject({
+    hospitals: same,
+    doctors: same,
+    slots: { added: 0, withdrawn: 0 },
+  });
+});
+
+it('names the row and the cause of every error, and imports nothing', async () => {
+  const { problems } = await load({
+    hospitals: 'Nom;Ville;Région\nCHR de Man;Man;Tonkpi',
+    doctors: `${doctorNamed('Bamba', 3)}\n\nYéo;4;ORL;CHU de Bouaké;7,5\nAka;5;ORL;CHU de Lyon;5000\nTia;03;ORL;CHU de Bouaké;5000\n;1,2E+11;ORL;CHU de Bouaké;5000`,
+    hours: hours(
+      '3;lundi;8h;12h;15',
+      '3;lun-mar;11h;13h;15',
+      '3;demain;25h;9h;20',
+      '9;lundi;8h;9h;15',
+      '3;jeudi;14h;8h;15',
+    ),
+  });
+
+  expect(problems).toEqual([
+    'hospitals: the header lacks "Agréé"',
+    'doctors, row 4: Tarif: "7,5" is not a fee in whole francs, such as 10 000',
+    'doctors, row 5: no hospital is named "CHU de Lyon"',
+    'doctors, row 6: it repeats doctors, row 2',
+    expect.stringMatching(/^doctors, row 7: Nom: it is empty; N° ordre: .*as text$/),
+    'hours, row 3: it overlaps hours, row 2',
+    expect.stringMatching(/^hours, row 4: Jour: "demain".*Début: "25h".*Durée: "20"/),
+    'hours, row 5: no doctor has the licence number "9"',
+    'hours, row 6: it must end at least one slot after it starts',
+  ]);
+  expect(await find('bamba')).toEqual([]);
+});
+
+it('replaces free slots when the hours change, and leaves a booking alone', async () => {
+  await load({ doctors: doctorNamed('Zadi', 6), hours: hours('6;vendredi;9h;10h;30') });
+  const booking = await bookingsIn(world).paid({ slot: (await slotsOf('zadi'))[0] });
+  await load({ hours: hours('6;vendredi;9h15;9h45;15') });
+
+  expect(await timesOf('zadi')).toEqual(['03-05T09:30', '03-12T09:15', '03-12T09:30']);
+  expect((await booking.read()).status).toBe('confirmed');
+});
+
+it('keeps the next 14 days filled, without offering a withdrawn slot again', async () => {
+  await load({ doctors: doctorNamed('Ehui', 7), hours: hours('7;samedi;9h;9h30;30') });
+  await ok((await world.staff()).post(`/staff/slots/${(await slotsOf('ehui'))[1].id}/withdraw`));
+  await world.advance(8 * DAY);
+  expect(await timesOf('ehui')).toEqual(['03-20T09:00']);
+});

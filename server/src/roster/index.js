@@ -1,0 +1,3 @@
+import { fillCalendars } from './calendars.js';
+
+export default { jobs: [fillCalendars] };
