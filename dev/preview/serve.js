@@ -6,7 +6,7 @@ import { freePort } from '../server/compose.js';
 const configFile = fileURLToPath(new URL('vite.config.js', import.meta.url));
 
 // The API's content policy would stop the pages from loading their scripts and frames.
-const PAGE_ROUTE = { helmet: false, schema: { hide: true } };
+const PAGE_ROUTE = { config: { hasOwnPolicy: true }, schema: { hide: true } };
 
 /** A dev area that serves the preview from source, and reloads it as the source changes. */
 export async function livePreview() {

@@ -7,6 +7,7 @@ import { createHttp } from './platform/http.js';
 import { createHub } from './platform/hub.js';
 import { createJobs } from './platform/jobs.js';
 import { createKeys } from './platform/keys.js';
+import { createMetrics } from './platform/metrics.js';
 
 /**
  * The server, as a function of its parts: `settings`, `database`, `clock`, `log` and `gateways`
@@ -16,6 +17,8 @@ export async function createServer({ settings, database, clock, log, gateways, m
   const areas = [...AREAS, ...moreAreas];
   const gather = name => areas.flatMap(area => area[name] ?? []);
 
+  let isDraining = false;
+  const metrics = createMetrics();
   const bus = await createBus(database, log);
   const keys = createKeys(settings.secrets);
   const newContext = createContext({
@@ -25,13 +28,15 @@ export async function createServer({ settings, database, clock, log, gateways, m
     log,
     bus,
     keys,
+    isDraining: () => isDraining,
     ...gateways,
   });
-  const jobs = createJobs(gather('jobs'), newContext, log);
+  const jobs = createJobs(gather('jobs'), { newContext, log, metrics });
   const app = await createHttp({
     settings,
     clock,
     log,
+    metrics,
     newContext,
     authenticate,
     logStaffAction,
@@ -50,7 +55,13 @@ export async function createServer({ settings, database, clock, log, gateways, m
     app,
     jobs,
     hub,
+    metrics,
     newContext,
+
+    /** Has `/health` tell the proxy to send no more, while whatever still comes is served. */
+    drain() {
+      isDraining = true;
+    },
 
     /** Stops taking work, lets what is under way finish, then lets go of the database. */
     async close() {

@@ -44,7 +44,7 @@ export async function startWallets({ store, clock, serverUrl }) {
     method: 'GET',
     url: '/dev/checkouts/:id',
     params: fields({ id: text }),
-    options: { helmet: false },
+    options: { config: { hasOwnPolicy: true } },
     async handle(ctx, { params }, reply) {
       const checkout = await find(params.id);
       return reply.type('text/html; charset=utf-8').send(String(checkoutPage(checkout)));

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { DAY, MINUTE, SECOND, shift } from '@nogoya/rules';
-import { jwtVerify, SignJWT } from 'jose';
+import { DAY, MINUTE, shift } from '@nogoya/rules';
 import { sessionChannel } from '../platform/channels.js';
 import { signedOut } from '../platform/refusals.js';
 import { instant, record, text, uuid } from '../platform/shapes.js';
+import { isSessionLive } from './liveSessions.js';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE;
 const REFRESH_TOKEN_MS = 90 * DAY;
@@ -18,16 +18,13 @@ export const TOKENS = record({
 
 const refreshClaim = ({ id, salt }, generation) => `${id} ${salt} ${generation}`;
 
-export async function tokensFor({ keys, now }, session) {
+export function tokensFor({ keys, now }, session) {
   const { id, patientId, generation } = session;
   const accessExpiresAt = shift(now, ACCESS_TOKEN_MS);
-  const accessToken = await new SignJWT({ sub: patientId, sid: id, gen: generation })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime(accessExpiresAt)
-    .sign(keys.current('access token'));
+  const claim = [patientId, id, generation, accessExpiresAt.getTime()].join('~');
   const signature = keys.sign('refresh token', refreshClaim(session, generation));
   return {
-    accessToken,
+    accessToken: `${claim}.${keys.sign('access token', claim)}`,
     accessExpiresAt,
     refreshToken: `${id}.${generation}.${signature}`,
     patientId,
@@ -77,20 +74,15 @@ export function renewSession(ctx, refreshToken) {
   });
 }
 
-export async function findSessionHolder({ db, keys, now }, accessToken) {
-  const verified = await jwtVerify(accessToken, keys.current('access token'), {
-    algorithms: ['HS256'],
-    currentDate: now,
-  }).catch(() => null);
-  if (!verified) return null;
+export async function findSessionHolder(ctx, accessToken) {
+  const dot = accessToken.indexOf('.');
+  const claim = accessToken.slice(0, dot);
+  if (!ctx.keys.verify('access token', claim, accessToken.slice(dot + 1))) return null;
 
-  const { sub, sid, exp } = verified.payload;
-  const session = await db
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', sid)
-    .executeTakeFirst();
-  return session && { role: 'patient', id: sub, sessionId: sid, expiresAt: new Date(exp * SECOND) };
+  const [id, sessionId, , expiry] = claim.split('~');
+  const expiresAt = new Date(Number(expiry));
+  const isLive = expiresAt > ctx.now && (await isSessionLive(ctx, sessionId));
+  return isLive ? { role: 'patient', id, sessionId, expiresAt } : null;
 }
 
 /** Ends a patient's sessions, or `only` one, or all `except` one, and closes their sockets. */

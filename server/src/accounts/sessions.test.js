@@ -61,6 +61,23 @@ it('refuses a refresh token that was altered', async () => {
   }
 });
 
+it('refuses an access token that was altered', async () => {
+  const [{ accessToken, patientId, refreshToken }, other] = [await newTokens(), await newTokens()];
+  const forged = accessToken.replace(patientId, other.patientId);
+  for (const altered of [forged, accessToken.split('.')[0], `${accessToken}.`, refreshToken]) {
+    expect((await holderOf({ accessToken: altered }).get('/me')).status).toBe(401);
+  }
+});
+
+it('refuses a session the moment its row is gone, among others that ask with it', async () => {
+  const [ended, live] = [await world.patient(), await world.patient()];
+  const askTogether = () =>
+    Promise.all([ended, live, ended].map(async patient => (await patient.get('/me')).status));
+  expect(await askTogether()).toEqual([200, 200, 200]);
+  await world.db.deleteFrom('sessions').where('id', '=', ended.sessionId).execute();
+  expect(await askTogether()).toEqual([401, 200, 401]);
+});
+
 it('ends the tokens and the socket of a session that signs out', async () => {
   const tokens = await newTokens();
   const socket = await holderOf(tokens).socket();

@@ -40,7 +40,7 @@ export default {
       const refusal = patient.birthDate && (await birthDateRefusal(tx, patient, body.birthDate));
       if (refusal) return refusal;
       const session = await openSession(tx, patient.id, cleanLine(body.deviceName));
-      return { ...(await tokensFor(tx, session)), hasProfile: Boolean(patient.birthDate) };
+      return { ...tokensFor(tx, session), hasProfile: Boolean(patient.birthDate) };
     });
   },
 };

@@ -1,9 +1,10 @@
-import { HOLD_MS, HOUR, MODES, readReason, shift } from '@nogoya/rules';
+import { HOLD_MS, MODES, readReason, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { lockOwnProfile } from '../accounts/patient.js';
 import { isDuplicate } from '../directory/input.js';
 import { refreshNextSlots, takeSlot } from '../directory/slots.js';
 import { fields, nullable, oneOf, text, uuid } from '../platform/shapes.js';
+import { statement } from '../platform/statement.js';
 import { APPOINTMENT_DETAIL, describeAppointment, NAMES } from './appointment.js';
 import { expireLapsedHolds, lockHoldOf, releaseHold } from './holds.js';
 import { findOffer, refusalOf } from './offer.js';
@@ -12,30 +13,31 @@ import { announceChange } from './transition.js';
 
 const UNPAID_HOLDS_PER_HOUR = 10;
 
-const recentUnpaid = ({ caller, now }) => sql`, array(
-  select status from appointments where patient_id = ${caller.id} and confirmed_at is null
-    and starts_at > ${shift(now, -HOUR)} and created_at > ${shift(now, -HOUR)}
-) as recent_unpaid`;
-
-/** Takes the slot and writes the hold in one statement. Gives nothing when the slot is not free. */
-async function writeHold(ctx, offer, { mode, reason = null }) {
-  const { db, caller, now } = ctx;
-  const refusal = refusalOf(offer, now);
-  if (refusal) throw refusal;
-  if (offer.recentUnpaid.length >= UNPAID_HOLDS_PER_HOUR) throw tooManyHolds();
-
-  const taking = takeSlot(db, offer.id, { status: 'held', heldUntil: shift(now, HOLD_MS) }).where(
-    sql`exists(select from patients where id = ${caller.id} and full_name is not null for share)`,
-  );
-  const { rows } = await sql`with slot as (${taking})
+const takeAndHold = statement(
+  ({ db, caller, now }, { slotId, heldUntil, mode, reason, feeXof }) => {
+    const taking = takeSlot(db, slotId, { status: 'held', heldUntil }).where(
+      sql`exists(select from patients where id = ${caller.id} and full_name is not null for share)`,
+    );
+    return sql`with slot as (${taking})
     insert into appointments (patient_id, doctor_id, slot_id, starts_at, duration_min, held_until,
       mode, reason, status, price_xof, total_xof, created_at)
     select ${caller.id}, doctor_id, id, starts_at, duration_min, held_until,
-      ${mode}, ${reason}, 'pending_payment', ${offer.feeXof}, ${offer.feeXof}, ${now} from slot
-    returning *, ${sql.join(NAMES)}`.execute(db);
+      ${mode}, ${reason}, 'pending_payment', ${feeXof}, ${feeXof}, ${now} from slot
+    returning *, ${sql.join(NAMES)}`;
+  },
+);
+
+/** Takes the slot and writes the hold in one statement. Gives nothing when the slot is not free. */
+async function writeHold(ctx, offer, { mode, reason = null }) {
+  const refusal = refusalOf(offer, ctx.now);
+  if (refusal) throw refusal;
+  if (offer.recentUnpaid.length >= UNPAID_HOLDS_PER_HOUR) throw tooManyHolds();
+
+  const terms = { slotId: offer.id, feeXof: offer.feeXof, heldUntil: shift(ctx.now, HOLD_MS) };
+  const rows = await takeAndHold(ctx, { ...terms, mode, reason });
   if (rows.length === 0) return undefined;
 
-  if (offer.startsAt <= offer.nextSlotAt) await refreshNextSlots(ctx, [offer.doctorId]);
+  if (offer.isSoonest) await refreshNextSlots(ctx, [offer.doctorId]);
   announceChange(ctx, rows[0]);
   return rows[0];
 }
@@ -64,7 +66,7 @@ export default {
 
   async handle(ctx, { body: { slotId, mode, reason } }) {
     const choice = { mode, reason: typeof reason === 'string' ? readReason(reason) : undefined };
-    const offer = await findOffer(ctx, { slotId, patientId: ctx.caller.id }, recentUnpaid(ctx));
+    const offer = await findOffer(ctx, { slotId, patientId: ctx.caller.id });
     if (!offer.modes.includes(mode)) throw modeNotOffered();
 
     // Nearly every hold has nothing to undo first, and so needs no transaction.

@@ -1,9 +1,15 @@
 import { PAST_STATUSES, UPCOMING_STATUSES } from '@nogoya/rules';
-import { fetchPage } from '../platform/paging.js';
+import { pagedStatement } from '../platform/paging.js';
 import { listOf, oneOf, pageQuery } from '../platform/shapes.js';
 import { APPOINTMENT, selectOwnAppointments, showToDoctor } from './appointment.js';
 
 const STATUSES = { upcoming: UPCOMING_STATUSES, past: PAST_STATUSES };
+
+const listIn = direction =>
+  pagedStatement({ by: ['startsAt', 'id'], direction }, (ctx, { statuses }) =>
+    selectOwnAppointments(ctx).$if(Boolean(statuses), own => own.where('status', 'in', statuses)),
+  );
+const [soonestFirst, latestFirst] = ['asc', 'desc'].map(listIn);
 
 export default {
   method: 'GET',
@@ -14,12 +20,8 @@ export default {
   response: listOf(APPOINTMENT),
 
   async handle(ctx, { query: { when, cursor } }) {
-    const page = await fetchPage(
-      selectOwnAppointments(ctx).$if(Boolean(when), own =>
-        own.where('status', 'in', STATUSES[when]),
-      ),
-      { by: ['startsAt', 'id'], direction: when === 'upcoming' ? 'asc' : 'desc', cursor },
-    );
+    const list = when === 'upcoming' ? soonestFirst : latestFirst;
+    const page = await list(ctx, { statuses: STATUSES[when], cursor });
     if (ctx.caller.role === 'patient') return page;
     return { ...page, items: await Promise.all(page.items.map(item => showToDoctor(ctx, item))) };
   },

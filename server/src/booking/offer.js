@@ -1,22 +1,34 @@
-import { earliestBookableAt } from '@nogoya/rules';
+import { earliestBookableAt, HOUR, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { overlaps } from '../directory/slots.js';
 import { notFound } from '../platform/refusals.js';
+import { statement } from '../platform/statement.js';
 import { slotNotOffered, slotOverlaps, slotTooSoon } from './refusals.js';
 
-/**
- * A slot with its doctor's terms, and whether the account is busy then with an appointment other
- * than `appointmentId`. `more` adds columns to the one statement.
- */
-export async function findOffer({ db }, { slotId, patientId, appointmentId = null }, more = sql``) {
-  const { rows } = await sql`select slots.*, fee_xof, modes, next_slot_at,
+const readOffer = statement(
+  (ctx, { slotId, patientId, appointmentId, anHourAgo }) => sql`
+    select slots.id, doctor_id, starts_at, status, withdrawn, fee_xof,
+      to_json(modes) as modes, starts_at <= next_slot_at as is_soonest,
       active and (select accredited from hospitals where id = hospital_id) as is_listed,
       exists(
         select from appointments where patient_id = ${patientId}
           and id is distinct from ${appointmentId}
           and status in ('confirmed', 'in_progress') and ${overlaps('appointments', 'slots')}
-      ) as is_busy ${more}
-    from slots join doctors on doctors.id = doctor_id where slots.id = ${slotId}`.execute(db);
+      ) as is_busy,
+      to_json(array(
+        select status from appointments where patient_id = ${patientId} and confirmed_at is null
+          and starts_at > ${anHourAgo} and created_at > ${anHourAgo}
+      )) as recent_unpaid
+    from slots join doctors on doctors.id = doctor_id where slots.id = ${slotId}`,
+);
+
+/**
+ * A slot with its doctor's terms, whether the account is busy then with an appointment other than
+ * `appointmentId`, and the statuses of its unpaid holds of the last hour.
+ */
+export async function findOffer(ctx, { slotId, patientId, appointmentId = null }) {
+  const anHourAgo = shift(ctx.now, -HOUR);
+  const rows = await readOffer(ctx, { slotId, patientId, appointmentId, anHourAgo });
   if (rows.length === 0) throw notFound();
   return rows[0];
 }

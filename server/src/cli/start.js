@@ -1,5 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@nogoya/rules';
 import { createServer } from '../server.js';
 import { openParts, requireMigrated } from './parts.js';
+
+/** A stalled upload must not hold a restart up. Its client resumes on another process. */
+const CLOSE_LIMIT_MS = 20 * SECOND;
+
+function serveMetrics({ metrics, hub }, { settings, database }) {
+  metrics.watch('sockets', 'Open sockets', hub.count);
+  metrics.watch('database_waiting', 'Queries waiting for a connection', database.countWaiting);
+  return metrics.serve(settings.metrics);
+}
 
 export default {
   usage: { start: 'Serves the API and the socket, and runs the jobs, until SIGTERM or SIGINT' },
@@ -8,11 +19,16 @@ export default {
     const parts = await openParts(settings);
     await requireMigrated(parts.database.db);
     const server = await createServer(parts);
+    if (settings.metrics.port) await serveMetrics(server, parts);
     await server.app.listen({ host: settings.host, port: settings.port });
     server.jobs.start();
 
     await new Promise(stop => ['SIGTERM', 'SIGINT'].forEach(signal => process.once(signal, stop)));
-    await server.close();
+    parts.log.info('stopping');
+    server.drain();
+    await sleep(settings.drainSeconds * SECOND);
+    const isLate = await Promise.race([server.close(), sleep(CLOSE_LIMIT_MS, true)]);
+    if (isLate) parts.log.warn('stopped with work under way');
     process.exit();
   },
 };

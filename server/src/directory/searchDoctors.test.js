@@ -10,6 +10,16 @@ let patient;
 const search = query => ok(patient.get(`/doctors?${new URLSearchParams(query)}`));
 const namesFor = async query => (await search(query)).items.map(doctor => doctor.fullName);
 
+async function allNamesFor(query) {
+  const names = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await search({ ...query, cursor });
+    names.push(...page.items.map(doctor => doctor.fullName));
+    cursor = page.nextCursor;
+  }
+  return names;
+}
+
 describe('the search', () => {
   let bouake;
 
@@ -53,12 +63,8 @@ describe('the search', () => {
       const doctor = await world.doctor({ fullName: `Rang ${rank}`, hospital });
       if (rank <= 25) await slot(doctor, rank * HOUR);
     }
-    const names = [];
-    for (let cursor = ''; cursor !== null;) {
-      const page = await search({ ...hospital, cursor });
-      names.push(...page.items.map(doctor => doctor.fullName));
-      cursor = page.nextCursor;
-    }
+    const names = await allNamesFor(hospital);
+    expect(await allNamesFor({ q: 'rang daloa' })).toEqual(names);
     expect(names.slice(0, 25)).toEqual(
       Array.from({ length: 25 }, (_, index) => `Rang ${index + 1}`),
     );

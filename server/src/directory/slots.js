@@ -14,9 +14,15 @@ export const SLOT = record({
   withdrawn: flag,
 });
 
+export const calendarAt = now => ({
+  now,
+  from: earliestBookableAt(now),
+  until: calendarEndsAt(now),
+});
+
 /** A lapsed hold counts as free, whether or not the job has come to it. */
-export const isBookable = now => sql`not slots.withdrawn
-  and slots.starts_at >= ${earliestBookableAt(now)} and slots.starts_at < ${calendarEndsAt(now)}
+export const isBookable = ({ now, from, until }) => sql`not slots.withdrawn
+  and slots.starts_at >= ${from} and slots.starts_at < ${until}
   and (slots.status = 'free' or slots.held_until <= ${now})`;
 
 const endOf = table => sql.raw(`${table}.starts_at + ${table}.duration_min * interval '1 minute'`);
@@ -54,7 +60,7 @@ export const refreshNextSlots = ({ db, now }, doctorIds) =>
   sql`with stale as (
       select doctors.id, soonest.starts_at from doctors
       left join lateral (
-        select starts_at from slots where doctor_id = doctors.id and ${isBookable(now)}
+        select starts_at from slots where doctor_id = doctors.id and ${isBookable(calendarAt(now))}
         order by starts_at limit 1
       ) soonest on true
       where doctors.next_slot_at is distinct from soonest.starts_at

@@ -1,4 +1,8 @@
+import { isStalePlan } from './PreparingClient.js';
 import { notFound } from './refusals.js';
+
+const DEADLOCK = '40P01';
+const MAX_TRIES = 3;
 
 const CONTEXT = {
   /** Selects the caller's own rows of a table that has a `patientId` or `doctorId` column. */
@@ -19,13 +23,23 @@ const CONTEXT = {
   /**
    * Runs `work` with a context whose `db` is one transaction. Inside another it joins that one.
    * Nothing in it may wait on the network: a slow gateway would hold its locks and connection.
+   * It runs again when PostgreSQL ends it for a deadlock, so its only effects are queries and `publish`.
    */
   async transaction(work) {
     if (this.committed) return work(this);
-    const committed = [];
-    const result = await this.db.transaction().execute(db => work(this.with({ db, committed })));
-    committed.forEach(action => action());
-    return result;
+    for (let tries = 1; ; tries++) {
+      const committed = [];
+      try {
+        const result = await this.db
+          .transaction()
+          .execute(db => work(this.with({ db, committed })));
+        committed.forEach(action => action());
+        return result;
+      } catch (err) {
+        if (tries === MAX_TRIES || !(err.code === DEADLOCK || isStalePlan(err))) throw err;
+        this.log.warn({ err }, 'transaction will be tried again');
+      }
+    }
   },
 
   /** Sends a frame to a channel's sockets on every process, once the transaction has committed. */

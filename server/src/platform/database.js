@@ -1,11 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@nogoya/rules';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { PreparingClient } from './PreparingClient.js';
 
 const BROADCAST_CHANNEL = 'nogoya';
 const RELISTEN_DELAY_MS = SECOND;
 const CONNECT_TIMEOUT_MS = 8 * SECOND;
+const CONNECTION_LIFE_SECONDS = 1800;
 
 /** By PostgreSQL type id: counts are numbers, and a date stays a calendar date. */
 export const COLUMN_PARSERS = {
@@ -29,7 +31,11 @@ export function openPostgres({ url, poolSize }, log) {
   const noteLoss = err => log.warn({ err }, 'database connection lost');
   const pool = new pg.Pool({
     ...connection,
+    Client: PreparingClient,
     max: poolSize,
+    // An idle connection is kept for its prepared statements.
+    idleTimeoutMillis: 0,
+    maxLifetimeSeconds: CONNECTION_LIFE_SECONDS,
     types: {
       getTypeParser: (id, format) => COLUMN_PARSERS[id] ?? pg.types.getTypeParser(id, format),
     },
@@ -37,6 +43,7 @@ export function openPostgres({ url, poolSize }, log) {
   pool.on('connect', client => client.on('error', noteLoss));
   pool.on('error', () => {}); // The client's own listener has logged it.
 
+  const db = kyselyOver(pool);
   let listener;
   let closed = false;
 
@@ -63,11 +70,12 @@ export function openPostgres({ url, poolSize }, log) {
   }
 
   return {
-    db: kyselyOver(pool),
+    db,
+    countWaiting: () => pool.waitingCount,
     /** `onGap` is called when payloads may have been missed. */
     listen: connectListener,
     broadcast: payloads =>
-      pool.query(`select pg_notify('${BROADCAST_CHANNEL}', unnest($1::text[]))`, [payloads]),
+      sql`select pg_notify(${BROADCAST_CHANNEL}, unnest(${payloads}::text[]))`.execute(db),
     async close() {
       closed = true;
       await listener?.end();

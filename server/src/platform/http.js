@@ -1,9 +1,12 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import { SECOND } from '@nogoya/rules';
 import Fastify from 'fastify';
+import { addHeaders } from './headers.js';
 import { languageOf } from './language.js';
 import { notFound } from './refusals.js';
+import { createRequestLimit } from './requestLimit.js';
 import { toFastifyRoute } from './routes.js';
 import { toRefusal } from './toRefusal.js';
 import { compileShape, MAX_JSON_BYTES, readJson, shapeRefusal } from './validation.js';
@@ -12,6 +15,15 @@ const OPENAPI = {
   openapi: '3.1.0',
   info: { title: 'Nogoya', version: '1' },
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+};
+
+const COMPRESSION = {
+  encodings: ['gzip'],
+  // A compressed request could grow far past the limit on bodies.
+  globalDecompression: false,
+  threshold: 512,
+  // Up to this size, handing the work to another thread costs more than doing it.
+  syncThreshold: 16 * 1024,
 };
 
 const openApiRoute = {
@@ -30,7 +42,7 @@ function refuse(error, request, reply) {
     .send(refusal.bodyIn(languageOf(request)));
 }
 
-export async function createHttp({ settings, clock, log, routes, ...routeParts }) {
+export async function createHttp({ settings, clock, log, metrics, routes, ...routeParts }) {
   const app = Fastify({
     loggerInstance: log,
     // Fastify's own lines hold the address, and so search words, codes and signed links.
@@ -41,7 +53,7 @@ export async function createHttp({ settings, clock, log, routes, ...routeParts }
     schemaErrorFormatter: (errors, part) => (part === 'params' ? notFound() : shapeRefusal(errors)),
   });
 
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(compress, COMPRESSION);
   await app.register(cors, {
     origin: settings.corsOrigins,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -59,21 +71,15 @@ export async function createHttp({ settings, clock, log, routes, ...routeParts }
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
   app.decorateRequest('ctx', null);
-  app.addHook('onSend', (request, reply, payload, done) => {
-    reply.header('Nogoya-Time', clock.now().toISOString()).header('Cache-Control', 'no-store');
-    done();
-  });
-  app.addHook('onResponse', (request, reply, done) => {
-    const { method, routeOptions } = request;
-    log.info({
-      method,
-      route: routeOptions.url,
-      status: reply.statusCode,
-      ms: Math.round(reply.elapsedTime),
-    });
+  app.addHook('onSend', addHeaders(clock));
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const labels = { method, route: routeOptions.url ?? 'unknown', status: statusCode };
+    metrics.requests.observe(labels, elapsedTime / SECOND);
+    log.info({ ...labels, ms: Math.round(elapsedTime) });
     done();
   });
 
-  for (const route of [openApiRoute, ...routes]) app.route(toFastifyRoute(route, routeParts));
+  const parts = { ...routeParts, admit: createRequestLimit() };
+  for (const route of [openApiRoute, ...routes]) app.route(toFastifyRoute(route, parts));
   return app;
 }

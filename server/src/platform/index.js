@@ -1,13 +1,20 @@
 import { forgetLapsedLimits } from './limits.js';
+import { notReady } from './refusals.js';
 import { flag, record, text } from './shapes.js';
 
 const health = {
   method: 'GET',
   url: '/health',
   summary: 'Answers once the server and its database are ready',
+  description:
+    'It answers 503 while the database is out of reach, and once the server is stopping.',
   access: ['public'],
   response: record({ ready: flag }),
-  handle: ({ db }) => db.selectNoFrom(eb => eb.lit(true).as('ready')).executeTakeFirst(),
+  async handle({ db, isDraining }) {
+    if (isDraining()) throw notReady();
+    const asking = db.selectNoFrom(eb => eb.lit(true).as('ready')).executeTakeFirst();
+    return asking.catch(() => Promise.reject(notReady()));
+  },
 };
 
 const service = {

@@ -2,7 +2,7 @@
  * Runs each job, `{ name, everyMs, run(ctx) }`, on its own timer, so that a slow one holds up no
  * other. A job takes whatever is due from the database and is safe to run from several processes.
  */
-export function createJobs(jobs, newContext, log) {
+export function createJobs(jobs, { newContext, log, metrics }) {
   const runs = new Map();
   const timers = new Map();
   let stopped = false;
@@ -15,7 +15,14 @@ export function createJobs(jobs, newContext, log) {
   }
 
   async function repeat(job) {
-    await runOnce(job).catch(err => log.error({ err, job: job.name }, 'job failed'));
+    const endTimer = metrics.jobs.startTimer({ name: job.name });
+    try {
+      await runOnce(job);
+      endTimer({ outcome: 'done' });
+    } catch (err) {
+      log.error({ err, job: job.name }, 'job failed');
+      endTimer({ outcome: 'failed' });
+    }
     if (!stopped) timers.set(job, setTimeout(repeat, job.everyMs, job));
   }
 

@@ -33,8 +33,6 @@ export function createKeys(secrets) {
   const signWith = ({ key }, text) => createHmac('sha256', key).update(text).digest('base64url');
 
   return {
-    current: purpose => keysFor(purpose)[0].key,
-
     sign: (purpose, text) => signWith(keysFor(purpose)[0], text),
 
     verify: (purpose, text, signature) =>

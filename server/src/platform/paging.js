@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { badCursor } from './refusals.js';
+import { statement } from './statement.js';
 
 export function readCursor(cursor, length) {
   try {
@@ -22,14 +23,28 @@ export function toPage(rows, keyOf, size = PAGE_SIZE) {
   return { items, nextCursor };
 }
 
-/** Fetches the page after `cursor`. The columns of `by` are selected, never null, and unique together. */
-export async function fetchPage(query, { by, direction = 'desc', cursor, size = PAGE_SIZE }) {
-  let ordered = by.reduce((sorted, column) => sorted.orderBy(column, direction), query);
-  if (cursor) {
-    const columns = sql`(${sql.join(by.map(column => sql.ref(column)))})`;
-    const values = sql`(${sql.join(readCursor(cursor, by.length))})`;
-    ordered = ordered.where(columns, direction === 'desc' ? '<' : '>', values);
-  }
-  const rows = await ordered.limit(size + 1).execute();
+function selectPage(query, { by, direction = 'desc', size = PAGE_SIZE }, after) {
+  const columns = sql`(${sql.join(by.map(column => sql.ref(column)))})`;
+  return by
+    .reduce((sorted, column) => sorted.orderBy(column, direction), query)
+    .$if(Boolean(after), rest =>
+      rest.where(columns, direction === 'desc' ? '<' : '>', sql`(${sql.join(after)})`),
+    )
+    .limit(sql.lit(size + 1));
+}
+
+async function readPage({ by, size }, cursor, fetchRows) {
+  const rows = await fetchRows(cursor ? readCursor(cursor, by.length) : undefined);
   return toPage(rows, row => by.map(column => row[column.split('.').at(-1)]), size);
+}
+
+/** Fetches the page after `cursor`. The columns of `by` are selected, never null, and unique together. */
+export const fetchPage = (query, { cursor, ...order }) =>
+  readPage(order, cursor, after => selectPage(query, order, after).execute());
+
+/** `fetchPage` as a `statement`. Gives `fetch(ctx, { cursor, ...values })`. */
+export function pagedStatement(order, build) {
+  const run = statement((ctx, values) => selectPage(build(ctx, values), order, values.after));
+  return (ctx, { cursor, ...values }) =>
+    readPage(order, cursor, after => run(ctx, { ...values, after }));
 }

@@ -28,6 +28,10 @@ export const serverFault = refusal(500, 'server_fault', {
   fr: 'Nogoya a rencontré un problème. Réessayez dans un instant.',
   en: 'Nogoya ran into a problem. Try again in a moment.',
 });
+export const notReady = refusal(503, 'not_ready', {
+  fr: 'Ce serveur n’est pas disponible pour le moment.',
+  en: 'This server is not available at the moment.',
+});
 export const unreadable = badInput('unreadable', {
   fr: 'Cette demande est illisible.',
   en: 'This request cannot be read.',

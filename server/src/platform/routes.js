@@ -11,7 +11,7 @@ const bearerOf = request => request.headers.authorization?.match(/^Bearer (.+)$/
  * `access` lists 'public', or the roles that may call: 'patient', 'doctor', 'staff'.
  * `handle(ctx, request, reply)` gives the answer, or nothing for a 204. `options` go to Fastify.
  */
-export function toFastifyRoute(operation, { newContext, authenticate, logStaffAction }) {
+export function toFastifyRoute(operation, { newContext, admit, authenticate, logStaffAction }) {
   const {
     method,
     url,
@@ -47,6 +47,7 @@ export function toFastifyRoute(operation, { newContext, authenticate, logStaffAc
     async onRequest(request) {
       const ctx = newContext({ language: languageOf(request), address: request.ip });
       request.ctx = ctx;
+      await admit(ctx);
       if (isPublic) return;
       ctx.caller = await authenticate(ctx, bearerOf(request));
       if (!access.includes(ctx.caller.role)) throw forbidden();

@@ -66,6 +66,12 @@ export function readSettings(env) {
     trustedProxies: optional('TRUSTED_PROXIES', list, 'loopback'),
     corsOrigins: optional('CORS_ORIGINS', list, ''),
     limitAddresses: true,
+    requestsPerMinute: optional('REQUESTS_PER_MINUTE', whole, '60000'),
+    drainSeconds: optional('DRAIN_SECONDS', whole, '5'),
+    metrics: {
+      host: optional('METRICS_HOST', String, '127.0.0.1'),
+      port: optional('METRICS_PORT', whole),
+    },
     logLevel: optional('LOG_LEVEL', choice('error', 'warn', 'info'), 'info'),
     secrets: required('SECRETS', secrets),
     supportPhone: required('SUPPORT_PHONE'),

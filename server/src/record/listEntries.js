@@ -13,6 +13,7 @@ import {
   uuid,
   whole,
 } from '../platform/shapes.js';
+import { statement } from '../platform/statement.js';
 
 const DOCTOR = sql`(select jsonb_build_object('fullName', full_name, 'specialty', specialty) from doctors where doctors.id = doctor_id)`;
 
@@ -59,13 +60,19 @@ function pageOfKind(kind, patientId, conditions) {
   )`;
 }
 
-function conditionsOf({ cursor, person, q }) {
-  return [
-    cursor && sql`(at, id) < (${sql.join(readCursor(cursor, 2))})`,
-    person && (person === 'self' ? sql`dependant_id is null` : sql`dependant_id = ${person}`),
-    ...readSearchTerms(q).map(term => sql`strpos(${WORDS}, ${term}) > 0`),
+const readEntries = statement(({ caller }, { kinds, after, isSelf, dependantId, terms }) => {
+  const conditions = [
+    after && sql`(at, id) < (${sql.join(after)})`,
+    isSelf && sql`dependant_id is null`,
+    dependantId && sql`dependant_id = ${dependantId}`,
+    ...terms.map(term => sql`strpos(${WORDS}, ${term}) > 0`),
   ].filter(Boolean);
-}
+  const shares = RECORD_KINDS.filter((kind, index) => kinds[index]).map(kind =>
+    pageOfKind(kind, caller.id, conditions),
+  );
+  return sql`select * from (${sql.join(shares, sql` union all `)}) as shares
+    order by at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`;
+});
 
 export default {
   method: 'GET',
@@ -97,13 +104,14 @@ export default {
     }),
   ),
 
-  async handle({ db, caller }, { query }) {
-    const conditions = conditionsOf(query);
-    const shares = (query.kind ? [query.kind] : RECORD_KINDS).map(kind =>
-      pageOfKind(kind, caller.id, conditions),
-    );
-    const { rows } = await sql`select * from (${sql.join(shares, sql` union all `)}) as shares
-      order by at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`.execute(db);
+  async handle(ctx, { query: { cursor, kind, person, q } }) {
+    const rows = await readEntries(ctx, {
+      kinds: RECORD_KINDS.map(each => each === (kind ?? each)),
+      after: cursor ? readCursor(cursor, 2) : undefined,
+      isSelf: person === 'self',
+      dependantId: person === 'self' ? undefined : person,
+      terms: readSearchTerms(q),
+    });
     const entries = rows.map(({ details, ...row }) => ({
       ...row,
       ...details,

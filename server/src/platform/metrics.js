@@ -1,0 +1,36 @@
+import Fastify from 'fastify';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+
+const SECONDS = [0.005, 0.025, 0.1, 0.5, 2.5, 10];
+
+/** Labels hold a route's pattern or a job's name, and so nothing about a person. */
+export function createMetrics() {
+  const registry = new Registry();
+  const described = (name, help) => ({ name: `nogoya_${name}`, help, registers: [registry] });
+  const durations = (name, help, labelNames) =>
+    new Histogram({ ...described(`${name}_duration_seconds`, help), labelNames, buckets: SECONDS });
+
+  return {
+    requests: durations('request', 'Time to answer a request', ['method', 'route', 'status']),
+    jobs: durations('job', 'Time of one run of a job', ['name', 'outcome']),
+
+    watch: (name, help, read) =>
+      new Gauge({
+        ...described(name, help),
+        collect() {
+          this.set(read());
+        },
+      }),
+
+    /** Serves `/metrics` on a port of its own, which the proxy never makes public. */
+    async serve({ host, port }) {
+      collectDefaultMetrics({ register: registry });
+      const app = Fastify().get('/metrics', (request, reply) => {
+        reply.type(registry.contentType);
+        return registry.metrics();
+      });
+      await app.listen({ host, port });
+      return { close: () => app.close() };
+    },
+  };
+}
