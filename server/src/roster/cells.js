@@ -52,7 +52,7 @@ export function readTime(cell) {
 }
 
 export function readDuration(cell) {
-  const [, minutes] = plain(cell).match(/^(?:00?:)?(\d\d)(?::00| ?(?:mn|min|minutes)\.?)?$/) ?? [];
+  const [, minutes] = plain(cell).match(/^(?:00?:)?(\d\d)(?:[:.,]00?| ?(?:mn|min|minutes)\.?)?$/) ?? [];
   return SLOT_DURATIONS.includes(Number(minutes))
     ? Number(minutes)
     : refuse(cell, '15 or 30 minutes');

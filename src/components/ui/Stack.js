@@ -5,7 +5,7 @@ import { GAPS } from '@theme';
 export function Stack({ gap, center, grow, style, ...props }) {
   return (
     <View
-      style={[{ gap: GAPS[gap] }, center && styles.center, grow && styles.grow, style]}
+      style={[styles[gap], center && styles.center, grow && styles.grow, style]}
       {...props}
     />
   );
@@ -24,6 +24,7 @@ export function Row({ gap = 'md', wrap, spread, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  ...Object.fromEntries(Object.entries(GAPS).map(([name, gap]) => [name, { gap }])),
   center: { alignItems: 'center' },
   grow: { flex: 1 },
   row: { flexDirection: 'row' },

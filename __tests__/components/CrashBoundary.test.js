@@ -1,0 +1,19 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import CrashBoundary from '@components/CrashBoundary';
+import { Text } from '@components/ui';
+
+it('replaces a screen that crashes with the emergency number and a retry', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  let isBroken = true;
+  function Fragile() {
+    if (isBroken) throw new TypeError('broken');
+    return <Text>Accueil</Text>;
+  }
+
+  render(<CrashBoundary><Fragile /></CrashBoundary>);
+  expect(await screen.findByRole('button', { name: 'Appeler le SAMU au 185' })).toBeOnTheScreen();
+
+  isBroken = false;
+  fireEvent.press(screen.getByRole('button', { name: 'Réessayer' }));
+  expect(screen.getByText('Accueil')).toBeOnTheScreen();
+});
