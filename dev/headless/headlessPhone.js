@@ -59,11 +59,6 @@ function createProcess({ world, flashValues, clockSkewMs, isOnline }) {
         cleanUps.push(() => this.terminate());
         if (!isOnline() || run.isDead) queueMicrotask(() => this.terminate());
       }
-
-      // A phone's socket drops what is sent while it is closing, where this one would throw.
-      send(data) {
-        super.send(data, () => {});
-      }
     },
     async fetch(request) {
       if (!isOnline() || run.isDead) throw new TypeError('fetch failed');

@@ -1,4 +1,4 @@
 export { COLORS, TONES } from './colors';
 export { CORNERS, GAPS, SIZES } from './layout';
 export { SHADOWS } from './shadows';
-export { FONTS, TYPE } from './type';
+export { TYPE } from './type';

@@ -1,5 +1,5 @@
 // One family per weight: the name is the file's on Android and the PostScript name on iOS.
-export const FONTS = { regular: 'Inter-Regular', semiBold: 'Inter-SemiBold', bold: 'Inter-Bold' };
+const FONTS = { regular: 'Inter-Regular', semiBold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 
 const face = (fontFamily, fontSize, lineHeight, letterSpacing = 0) => ({
   fontFamily,

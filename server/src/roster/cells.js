@@ -27,7 +27,7 @@ function refuse(cell, expected) {
 
 const plain = cell => withPlainDashes(withoutAccents(cell)).toLowerCase();
 
-export const readList = cell => cell.split(/ ?[,;/+|&] ?| et | and /i).filter(Boolean);
+const readList = cell => cell.split(/ ?[,;/+|&] ?| et | and /i).filter(Boolean);
 
 export function readYesNo(cell) {
   if (/^(oui|o|yes|y|vrai|true|1|x)$/i.test(cell)) return true;
@@ -52,7 +52,8 @@ export function readTime(cell) {
 }
 
 export function readDuration(cell) {
-  const [, minutes] = plain(cell).match(/^(?:00?:)?(\d\d)(?:[:.,]00?| ?(?:mn|min|minutes)\.?)?$/) ?? [];
+  const [, minutes] =
+    plain(cell).match(/^(?:00?:)?(\d\d)(?:[:.,]00?| ?(?:mn|min|minutes)\.?)?$/) ?? [];
   return SLOT_DURATIONS.includes(Number(minutes))
     ? Number(minutes)
     : refuse(cell, '15 or 30 minutes');
