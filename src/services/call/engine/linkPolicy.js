@@ -31,7 +31,6 @@ const STRAIN_LIMIT_MS = 3 * SECOND;
 const DRAINED_MS = 8 * SECOND;
 const PROBE = { firstMs: 3 * SECOND, quickMs: 5 * SECOND, slowMs: 20 * SECOND };
 const RETRY = { quickMs: 10 * SECOND, slowMs: 40 * SECOND, mostMs: 4 * MINUTE };
-const DUCK = { forMs: 2.5 * SECOND, restMs: 10 * SECOND };
 const CUT_MS = 1.5 * SECOND;
 const AFTER_CUT_MS = 3 * SECOND;
 const PROVEN_MS = 30 * SECOND;
@@ -46,8 +45,6 @@ export const FIRST_POLICY = {
   /** When video last stopped or started. */
   changedAt: null,
   pauses: 0,
-  isDucking: false,
-  duckedAt: -Infinity,
   isCut: false,
   cutAt: -Infinity,
   probedAt: -Infinity,
@@ -138,18 +135,8 @@ function decideBacklog({ backlogDrops, backlogDroppedAt }, { at, bufferMs, speec
   return isDue ? { backlogDrops: drops + 1, backlogDroppedAt: at } : {};
 }
 
-/**
- * When a radio slows, what comes in thins out a second before WebRTC learns of it, and by then the
- * queue is full. So the picture ducks at once. The rest stops two ends from setting each other off.
- */
-function decideDucking(policy, { at, hasSagged }) {
-  const duckedAt = hasSagged && at - policy.duckedAt > DUCK.restMs ? at : policy.duckedAt;
-  return { duckedAt, isDucking: at - duckedAt < DUCK.forMs };
-}
-
 /** The policy after one more reading of the link: voice first, and video with what is left. Pure. */
-export function decide(last, reading) {
-  const before = { ...last, ...decideDucking(last, reading) };
+export function decide(before, reading) {
   // While nothing arrives, every figure is stale. Video stops, to come back on a small key frame.
   if (reading.heardAt !== reading.at) {
     if (reading.silentMs < CUT_MS) return before;

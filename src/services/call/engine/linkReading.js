@@ -4,8 +4,6 @@ const FLOOR_WINDOW_MS = 15 * SECOND;
 // A voice that says nothing still sends a packet this often.
 const SILENT_PACKET_MS = 400;
 const STEADY_MS = 2.5 * SECOND;
-const BUSY_KBPS = 100;
-const SAG_SHARE = 0.5;
 const LOSS_WINDOW_MS = 5 * SECOND;
 
 export const FIRST_READING = {
@@ -49,8 +47,6 @@ export function read(before, sample) {
   const heardAt = isHeard ? at : before.heardAt;
   const lost = growth('lostIn', samples[0]);
   const isSparse = field => growth(field) <= 1 + (at - (last?.at ?? at)) / SILENT_PACKET_MS;
-  const kbpsSince = since => (8 * growth('bytesIn', since)) / (at - since?.at);
-  const usualKbps = kbpsSince(samples[0]);
   const played = growth('bufferedSamples');
 
   return {
@@ -62,7 +58,6 @@ export function read(before, sample) {
     queueMs: roundTripMs - floorMs || 0,
     recentQueueMs: Math.max(0, ...roundTrips.map(({ ms }) => ms - floorMs)),
     estimateKbps: sample.estimateKbps,
-    hasSagged: usualKbps > BUSY_KBPS && kbpsSince(last) < usualKbps * SAG_SHARE,
     hasCollapsed: sample.estimateKbps < samples[0].estimateKbps / 2,
     loss: lost / (lost + growth('packetsIn', samples[0])) || 0,
     videoLossOut: sample.videoLossOut,

@@ -4,7 +4,6 @@ import { CLEAR, ESTIMATE, LIGHT, RUNGS, SHARP, VOICE } from './linkPolicy';
 const VIDEO_OVERHEAD = 1.15;
 const VOICE_OVERHEAD = 2;
 const HEADROOM_KBPS = 60;
-const DUCKING_KBPS = 30;
 const STEP_KBPS = 10;
 
 /** The highest rung that a person's own choices allow, in both directions. */
@@ -16,7 +15,7 @@ export const ceilingOf = ({ soundOnly, saveData }) =>
  * its description, and those of the `video` to its sender.
  */
 export function planFor(
-  { rung, isCut, isDucking, isRedundant, isQuiet, startKbps, estimateKbps = Infinity },
+  { rung, isCut, isRedundant, isQuiet, startKbps, estimateKbps = Infinity },
   limitKbps,
 ) {
   const fitting = [SHARP, CLEAR].find(other => RUNGS[other].videoKbps <= limitKbps) ?? LIGHT;
@@ -28,9 +27,7 @@ export function planFor(
   // The estimate grows only with what is sent, so a light picture has room to prove the link.
   const roomKbps = Math.min(RUNGS[Math.max(sent, CLEAR)].videoKbps, limitKbps);
   const spokenKbps = isQuiet ? 0 : voiceKbps * (isRedundant ? 2 : 1);
-  const leftKbps = isDucking
-    ? DUCKING_KBPS
-    : Math.max(estimateKbps, ESTIMATE.video.leastKbps) - spokenKbps;
+  const leftKbps = Math.max(estimateKbps, ESTIMATE.video.leastKbps) - spokenKbps;
   return {
     // An estimate with no top keeps probing for more, with padding that the patient pays for.
     session: {
