@@ -77,6 +77,7 @@ test.beforeAll(async () => {
     DATABASE_URL: kept(await createScratchDatabase()).url,
     SECRETS: newSecret(),
     SUPPORT_PHONE: '143',
+    DRAIN_SECONDS: 0,
   };
 
   await run('npm', ['pack', '--workspace', 'server', '--pack-destination', folder]);

@@ -6,5 +6,6 @@ for (const name of JSON.parse(readFileSync('package.json')).bundleDependencies) 
   const link = join('node_modules', name);
   mkdirSync(dirname(link), { recursive: true });
   rmSync(link, { force: true });
-  symlinkSync(realpathSync(join('..', link)), link, 'junction');
+  if (!process.argv.includes('--undo'))
+    symlinkSync(realpathSync(join('..', link)), link, 'junction');
 }
