@@ -36,6 +36,7 @@ const PHONE_GLOBALS = Object.fromEntries(
   [
     '__DEV__',
     'AbortController',
+    'ErrorUtils',
     'WebSocket',
     'clearInterval',
     'clearTimeout',

@@ -2,7 +2,9 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import App from './src/App';
+import { keepTextOutOfCrashes } from './src/services/crashReports';
 import { listenForNotices } from './src/services/reminders/background';
 
+keepTextOutOfCrashes();
 listenForNotices();
 AppRegistry.registerComponent(name, () => App);

@@ -20,8 +20,8 @@ export default function App() {
             <LockGate>
               <RootNavigator />
             </LockGate>
+            <ToastHost />
           </CrashBoundary>
-          <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

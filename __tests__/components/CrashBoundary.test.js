@@ -1,6 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import CrashBoundary from '@components/CrashBoundary';
 import { Text } from '@components/ui';
+import { reportCrash } from '@services/crashReports';
+
+jest.mock('@services/crashReports');
 
 it('replaces a screen that crashes with the emergency number and a retry', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -10,8 +13,13 @@ it('replaces a screen that crashes with the emergency number and a retry', async
     return <Text>Accueil</Text>;
   }
 
-  render(<CrashBoundary><Fragile /></CrashBoundary>);
+  render(
+    <CrashBoundary>
+      <Fragile />
+    </CrashBoundary>,
+  );
   expect(await screen.findByRole('button', { name: 'Appeler le SAMU au 185' })).toBeOnTheScreen();
+  expect(reportCrash.mock.calls).toEqual([[new TypeError('broken')]]);
 
   isBroken = false;
   fireEvent.press(screen.getByRole('button', { name: 'Réessayer' }));

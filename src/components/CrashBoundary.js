@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { reportCrash } from '@services/crashReports';
 import Breakdown from './Breakdown';
 
 export default class CrashBoundary extends Component {
@@ -6,6 +7,10 @@ export default class CrashBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
   }
 
   render() {

@@ -27,6 +27,9 @@ export const phone = create(
       opened: null,
       /** The last text or file that the app offered to other apps. */
       shared: null,
+      hasFirebase: false,
+      /** What Crashlytics has sent. */
+      crashReports: [],
       clockJumps: 0,
     }),
     { name: 'switches', storage: createJSONStorage(() => flash('phone')) },

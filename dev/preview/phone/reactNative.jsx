@@ -44,6 +44,8 @@ export const NativeModules = {
   NogoyaDevice: { blockScreenCapture: captureBlocked => phone.setState({ captureBlocked }) },
 };
 
+export const TurboModuleRegistry = { get: () => ({}) };
+
 export const PermissionsAndroid = {
   PERMISSIONS: { BLUETOOTH_CONNECT: 'android.permission.BLUETOOTH_CONNECT' },
   request: async () => 'granted',

@@ -1,5 +1,6 @@
 import { startCalls } from '../call';
 import { startChat } from '../chat';
+import { startCrashReports } from '../crashReports';
 import { startLanguageSync } from '../language';
 import { startLiveAppointments } from '../liveAppointments';
 import { startLock } from '../lock';
@@ -13,6 +14,7 @@ import { startSavedCache } from '../savedCache';
  * nothing of the account on the phone. When the patient did not ask, unsent work is kept.
  */
 export const ENGINES = [
+  startCrashReports,
   startLock,
   startSavedCache,
   startOfflineCopies,

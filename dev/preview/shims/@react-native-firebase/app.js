@@ -1,0 +1,3 @@
+import { phone } from '../../phone/phone.js';
+
+export const getApps = () => (phone.getState().hasFirebase ? [{ name: '[DEFAULT]' }] : []);
