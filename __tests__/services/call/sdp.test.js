@@ -13,7 +13,7 @@ test('a description keeps Opus, its redundancy, VP8, its retransmission and the 
       expect.stringContaining(
         'a=fmtp:111 minptime=10;usedtx=1;useinbandfec=1;maxaveragebitrate=12000;',
       ),
-      'a=ptime:60',
+      'a=ptime:40',
       'm=video 9 UDP/TLS/RTP/SAVPF 96 97',
       'a=extmap:13 urn:3gpp:video-orientation',
     ]),

@@ -5,8 +5,8 @@ const KEPT_EXTENSIONS = {
   audio: /sdes:mid/,
   video: /sdes:mid|transport-wide-cc|video-orientation/,
 };
-// At 20 ms a packet's headers weigh twice as much as its speech.
-const PACKET_MS = 60;
+// At 20 ms a packet's headers weigh twice as much as its speech. At 60 ms the voice comes later.
+const PACKET_MS = 40;
 // Some stacks read a limit of 0 as no limit.
 const NO_VIDEO_KBPS = 20;
 
