@@ -51,7 +51,7 @@ export async function getAccessToken() {
     : renewAccessToken(accessToken);
 }
 
-/** Runs `call(token)`, and once more with a renewed token if it throws a 401. */
+/** Runs `call(token)`, and once more with a renewed token after a 401. A second one signs out. */
 export async function withAccessToken(call) {
   const { patientId } = currentAccount();
   const asSamePatient = async token => {
@@ -69,7 +69,10 @@ export async function withAccessToken(call) {
   } catch (error) {
     if (error.status !== 401) throw error;
     assertSignedInAs(patientId);
-    return asSamePatient(await renewAccessToken(token));
+    return asSamePatient(await renewAccessToken(token)).catch(again => {
+      if (again.status === 401 && currentAccount().patientId === patientId) onSessionRefused();
+      throw again;
+    });
   }
 }
 

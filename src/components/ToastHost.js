@@ -2,9 +2,12 @@ import { SECOND } from '@nogoya/rules';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useReducedMotion } from '@hooks/useReducedMotion';
 import { useLocked } from '@store/lock';
 import { GAPS, SHADOWS, SIZES } from '@theme';
 import { Notice, Touchable } from './ui';
+
+const WITHOUT_MOTION = { type: 'timing', duration: 0 };
 
 // The library keeps the last toast mounted off screen, where a screen reader would still find it.
 const LAYOUTS = {
@@ -31,9 +34,16 @@ const LAYOUTS = {
 
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
+  const animation = useReducedMotion() ? WITHOUT_MOTION : undefined;
   if (useLocked()) return null;
   return (
-    <Toast config={LAYOUTS} type="nogoya" topOffset={top + GAPS.sm} visibilityTime={5 * SECOND} />
+    <Toast
+      config={LAYOUTS}
+      type="nogoya"
+      animationConfig={animation}
+      topOffset={top + GAPS.sm}
+      visibilityTime={5 * SECOND}
+    />
   );
 }
 

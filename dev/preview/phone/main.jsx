@@ -3,7 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { AppRegistry } from 'react-native-web';
 import { queryClient } from '@api/queryClient';
-import { navigationRef } from '@services/navigator';
+import { navigationRef, openScreen } from '@services/navigator';
 import { name } from '../../../app.json';
 import '../../../index.js';
 import { phone, watchSwitch } from './phone.js';
@@ -23,6 +23,6 @@ watchSwitch('clockJumps', () => queryClient.invalidateQueries());
 // As on a phone, a tab that is not in front is not drawn.
 enableScreens();
 
-Object.assign(window, { phone, tray, pressBack });
+Object.assign(window, { phone, tray, pressBack, openScreen });
 AppRegistry.runApplication(name, { rootTag: document.getElementById('app') });
 createRoot(document.getElementById('system')).render(<SystemLayer />);

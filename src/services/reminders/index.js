@@ -4,6 +4,7 @@ import { socket } from '@api/socket';
 import { watchAppState } from '@device/appState';
 import { takeLaunchNotification, withdrawAllNotifications } from '@device/notifications';
 import { randomId } from '@device/random';
+import { useLocked } from '@store/lock';
 import { savePreferences, usePreferences } from '@store/preferences';
 import { useSettings } from '@store/settings';
 import { whenLedgerIdle } from './ledger';
@@ -34,6 +35,7 @@ export function startReminders() {
     socket.on('ready', () => (registration ??= registerPush().catch(() => (registration = null)))),
     ...['ready', 'status', 'notice'].map(type => socket.on(type, syncNotices)),
     watchAppState(state => state === 'active' && recheckPhone()),
+    useLocked.subscribe(isLocked => isLocked || updateNotices()),
     useSettings.subscribe((now, before) => {
       if (now.language !== before.language || now.clockOffsetMs !== before.clockOffsetMs)
         updateNotices();

@@ -10,8 +10,10 @@ import {
   withdrawNotification,
 } from '@device/notifications';
 import { i18n } from '@i18n';
+import { useLocked } from '@store/lock';
 import { useSession } from '@store/session';
 import { serverNow } from '@store/settings';
+import { currentScreen } from '../navigator';
 import { showToast } from '../toast';
 import { openNotice } from './openNotice';
 
@@ -19,8 +21,13 @@ import { openNotice } from './openNotice';
 const MOST_ALARMS = 40;
 // The phone knows the server's time to within a few seconds.
 const DUE_MARGIN_MS = 5 * SECOND;
-/** In an open app, the thread tells of these itself. */
-const TOLD_BY_THREAD = ['message'];
+
+/** An open app tells of a message itself, and so does a thread of its prescription. */
+function isToldByChat({ kind, appointmentId }) {
+  const { name, params } = currentScreen() ?? {};
+  const isInThread = name === 'Thread' && params.appointmentId === appointmentId;
+  return kind === 'message' || (kind === 'prescription' && isInThread);
+}
 
 const toNotification = notice => ({
   id: notice.id,
@@ -35,12 +42,13 @@ const toNotification = notice => ({
 async function present(notice) {
   const notification = toNotification(notice);
   await cancelAlarm(notice.id);
-  if (isInFront() && TOLD_BY_THREAD.includes(notice.kind)) return true;
+  const isAppSeen = isInFront() && !useLocked.getState();
+  if (isAppSeen && isToldByChat(notice)) return true;
   if (await canNotify(notification.channel)) {
     await showNotification(notification);
     return true;
   }
-  if (!isInFront()) return false;
+  if (!isAppSeen) return false;
   showToast(notification.title, {
     tone: 'info',
     icon: mdiBellRingOutline,
