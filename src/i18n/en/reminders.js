@@ -15,7 +15,7 @@ export default {
   needs: {
     notifications: { name: 'Notifications', met: 'Allowed', risk: 'Off: nothing is shown' },
     alarms: { name: 'On-time alarms', met: 'Allowed', risk: 'Denied: a reminder may be late' },
-    battery: { name: 'Battery saving', met: 'Lifted', risk: 'May block your reminders' },
+    battery: { name: 'Battery saving', met: 'Off', risk: 'May block your reminders' },
   },
   fallback: { sms: 'Backup SMS', email: 'Backup e-mail', when: 'If this phone cannot ring' },
   messages: 'Doctor’s messages',

@@ -3,7 +3,7 @@ export default {
   search: 'Nom ou spécialité',
   searching: 'Recherche…',
   count_one: '{{count}} médecin',
-  count_other: '{{count}} médecins · les plus tôt disponibles d’abord',
+  count_other: '{{count}} médecins · premiers disponibles en tête',
   countMore: 'Plus de {{count}} médecins · premiers disponibles en tête',
   full: 'Complet sur 14 jours',
   seeSlots: 'Voir les créneaux',

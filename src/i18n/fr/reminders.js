@@ -23,7 +23,7 @@ export default {
       met: 'Autorisées',
       risk: 'Refusées : un rappel peut tarder',
     },
-    battery: { name: 'Économie de batterie', met: 'Levée', risk: 'Peut bloquer vos rappels' },
+    battery: { name: 'Économie de batterie', met: 'Désactivée', risk: 'Peut bloquer vos rappels' },
   },
   fallback: {
     sms: 'SMS de secours',
