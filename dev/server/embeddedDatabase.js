@@ -4,7 +4,6 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
-import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
 import { COLUMN_PARSERS, kyselyOver } from '@nogoya/server/platform/database.js';
 import lockfile from 'proper-lockfile';
 
@@ -66,7 +65,6 @@ export async function openEmbeddedDatabase(folder) {
     await PGlite.create({
       dataDir: folder,
       loadDataDir: isNew ? await emptyImage() : undefined,
-      extensions: { pg_trgm },
       parsers: COLUMN_PARSERS,
     }),
   );

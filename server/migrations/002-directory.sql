@@ -1,5 +1,3 @@
-create extension if not exists pg_trgm;
-
 create table hospitals (
   id uuid primary key default gen_random_uuid(),
   name text not null,
@@ -30,8 +28,6 @@ create index doctors_soonest on doctors (soonest_at, id) where active;
 create index doctors_by_specialty on doctors (specialty_key, soonest_at, id) where active;
 create index doctors_by_city on doctors (city_key, soonest_at, id) where active;
 create index doctors_by_hospital on doctors (hospital_id, soonest_at, id);
-create index doctors_by_words on doctors using gin (search_text gin_trgm_ops)
-  with (fastupdate = off);
 
 create table slots (
   id uuid primary key default gen_random_uuid(),

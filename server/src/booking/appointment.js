@@ -2,6 +2,7 @@ import { MODES, PROBLEM_KINDS, PROVIDERS, SEXES, STATUSES, threadState } from '@
 import { sql } from 'kysely';
 import { logAccess } from '../accounts/accessLog.js';
 import { PAYMENT, paymentsOf, REFUND, refundsOf } from '../payments/payment.js';
+import { jsonOf } from '../platform/json.js';
 import { notFound } from '../platform/refusals.js';
 import {
   arrayOf,
@@ -87,9 +88,9 @@ export const patientAction = name => ({
 
 // Subqueries, since PostgreSQL takes longer to plan four joins than to run them.
 const DOCTOR = sql`(
-  select json_build_object('id', id, 'fullName', full_name, 'specialty', specialty,
-    'hospitalName', (select name from hospitals where id = hospital_id))
-  from doctors where id = appointments.doctor_id
+  select ${jsonOf(APPOINTMENT.properties.doctor)}
+  from doctors, lateral (select (select name from hospitals where id = hospital_id)) as at (hospital_name)
+  where id = appointments.doctor_id
 )`.as('doctor');
 const PERSON_NAME = sql`case when dependant_id is null
   then (select full_name from patients where id = appointments.patient_id)

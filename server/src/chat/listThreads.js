@@ -1,6 +1,7 @@
 import { MODES, STATUSES } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { fetchPage } from '../platform/paging.js';
+import { answerList, jsonOf, selectJson } from '../platform/json.js';
+import { pagedStatement } from '../platform/paging.js';
 import {
   instant,
   listOf,
@@ -12,9 +13,13 @@ import {
   uuid,
   whole,
 } from '../platform/shapes.js';
-import { readSeqOf } from './thread.js';
 
 const PREVIEW_LENGTH = 100;
+
+const DOCTOR = record({ fullName: text });
+const ATTACHMENT = record({ mimeType: text, title: text });
+const LAST_TEXT = record({ seq: whole, senderRole: text, body: nullable(text), sentAt: instant });
+const LAST_MESSAGE = record({ ...LAST_TEXT.properties, attachment: ATTACHMENT });
 
 const THREAD = record({
   id: uuid,
@@ -24,78 +29,48 @@ const THREAD = record({
   confirmedAt: instant,
   completedAt: nullable(instant),
   doctorId: uuid,
-  doctor: record({ fullName: text }),
+  doctor: DOCTOR,
   dependantId: nullable(uuid),
   personName: { ...nullable(text), description: 'The dependant’s name, when there is one' },
   activeAt: instant,
   prescribedAt: nullable(instant),
   unreadCount: whole,
   readSeq: whole,
-  lastMessage: nullable(
-    record({
-      seq: whole,
-      senderRole: text,
-      body: nullable(text),
-      attachment: record({ mimeType: text, title: text }),
-      sentAt: instant,
-    }),
-  ),
+  lastMessage: nullable(LAST_MESSAGE),
 });
 
-const isUnread = eb => eb.and({ senderRole: 'doctor', readAt: null });
+// The total is counted in the same statement, so that it and the rows always agree.
+const threadsOf = patientId => sql`(
+  select appointments.*, dependants.full_name as person_name, prescribed_at, last_message,
+    (select ${jsonOf(DOCTOR)} from doctors where id = doctor_id) as doctor,
+    coalesce(greatest(sent_at, prescribed_at), confirmed_at) as active_at,
+    coalesce(first_unread - 1, seq, 0) as read_seq,
+    unread_count, sum(unread_count) over () as unread_total
+  from appointments
+  left join dependants on dependants.id = dependant_id
+  left join lateral (
+    select seq, sent_at, case when attachment is null
+      then ${jsonOf(LAST_TEXT)} else ${jsonOf(LAST_MESSAGE)} end as last_message
+    from (
+      select seq, sender_role, sent_at, left(body, ${sql.lit(PREVIEW_LENGTH)}) as body,
+        (select ${jsonOf(ATTACHMENT)} from documents where id = attachment_id) as attachment
+      from messages where appointment_id = appointments.id order by seq desc limit 1
+    ) as message
+  ) as last on true
+  cross join lateral (
+    select count(*)::integer as unread_count, min(seq) as first_unread from messages
+    where appointment_id = appointments.id and sender_role = 'doctor' and read_at is null
+  ) as unread
+  cross join lateral (
+    select max(issued_at) as prescribed_at from prescriptions where appointment_id = appointments.id
+  ) as prescribed
+  where appointments.patient_id = ${patientId} and confirmed_at is not null
+    and dependants.deleted_at is null
+)`;
 
-const selectThreads = ctx =>
-  ctx
-    .own('appointments')
-    .innerJoin('doctors', 'doctors.id', 'appointments.doctorId')
-    .leftJoin('dependants', 'dependants.id', 'appointments.dependantId')
-    .leftJoinLateral(
-      eb =>
-        eb
-          .selectFrom('messages')
-          .select(['seq', 'senderRole', 'attachmentId', 'sentAt'])
-          .select(sql`left(body, ${sql.lit(PREVIEW_LENGTH)})`.as('body'))
-          .whereRef('appointmentId', '=', 'appointments.id')
-          .orderBy('seq', 'desc')
-          .limit(1)
-          .as('last'),
-      join => join.onTrue(),
-    )
-    .leftJoinLateral(
-      eb =>
-        eb
-          .selectFrom('prescriptions')
-          .select(sql`max(issued_at)`.as('prescribedAt'))
-          .whereRef('prescriptions.patientId', '=', 'appointments.patientId')
-          .whereRef('prescriptions.appointmentId', '=', 'appointments.id')
-          .as('prescribed'),
-      join => join.onTrue(),
-    )
-    .leftJoin('documents', 'documents.id', 'last.attachmentId')
-    .select(['appointments.id', 'mode', 'status', 'startsAt', 'confirmedAt', 'completedAt'])
-    .select([
-      'appointments.doctorId',
-      'doctors.fullName',
-      'appointments.dependantId',
-      'dependants.fullName as personName',
-      'prescribedAt',
-    ])
-    .select(['seq', 'senderRole', 'body', 'sentAt', 'mimeType', 'title'])
-    .select(sql`coalesce(greatest(sent_at, prescribed_at), confirmed_at)`.as('activeAt'))
-    .where('confirmedAt', 'is not', null)
-    .where('dependants.deletedAt', 'is', null);
-
-const toThread = ({ fullName, seq, senderRole, body, sentAt, mimeType, title, ...thread }) => ({
-  ...thread,
-  doctor: { fullName },
-  lastMessage: seq && {
-    seq,
-    senderRole,
-    body,
-    sentAt,
-    attachment: mimeType ? { mimeType, title } : undefined,
-  },
-});
+const fetchThreads = pagedStatement({ by: ['activeAt', 'id'] }, ({ db, caller }) =>
+  db.selectFrom(threadsOf(caller.id).as('threads')).select([selectJson(THREAD), 'unreadTotal']),
+);
 
 export default {
   method: 'GET',
@@ -105,27 +80,8 @@ export default {
   query: pageQuery(),
   response: listOf(THREAD, { unreadCount: whole }),
 
-  async handle(ctx, { query: { cursor } }) {
-    const threads = ctx.db
-      .selectFrom(selectThreads(ctx).as('threads'))
-      .selectAll()
-      .select(eb => [
-        readSeqOf(sql.ref('threads.id'), 'patient').as('readSeq'),
-        eb
-          .selectFrom('messages')
-          .select(sql`count(*)`.as('count'))
-          .whereRef('appointmentId', '=', 'threads.id')
-          .where(isUnread)
-          .as('unreadCount'),
-        // In the same statement, so that the total and the rows always agree.
-        ctx
-          .own('appointments')
-          .innerJoin('messages', 'messages.appointmentId', 'appointments.id')
-          .select(sql`count(*)`.as('count'))
-          .where(isUnread)
-          .as('unreadTotal'),
-      ]);
-    const { items, nextCursor } = await fetchPage(threads, { by: ['activeAt', 'id'], cursor });
-    return { items: items.map(toThread), nextCursor, unreadCount: items[0]?.unreadTotal ?? 0 };
+  async handle(ctx, { query: { cursor } }, reply) {
+    const page = await fetchThreads(ctx, { cursor });
+    return answerList(reply, { ...page, unreadCount: page.items[0]?.unreadTotal ?? 0 });
   },
 };

@@ -6,7 +6,8 @@ import { fields, nullable, text, uuid } from '../platform/shapes.js';
 import { queueNotice } from '../reminders/notices.js';
 import { inTurn } from './inTurn.js';
 import { toFrameMessage, withAttachments } from './message.js';
-import { checkThreadIsOpen, lastSeqOf, tellThread } from './thread.js';
+import { storeText } from './storeText.js';
+import { announceMessage, checkThreadIsOpen, insertMessage } from './thread.js';
 
 /** Whether a message from the doctor, written now, starts the consultation. */
 async function startsConsultation({ db, now }, appointment) {
@@ -30,23 +31,14 @@ async function insert(tx, appointment, { clientTempId, body, attachmentId }) {
     : undefined;
   if (attachment && attachment.patientId !== appointment.patientId) throw notFound();
 
-  const stored = await tx.db
-    .insertInto('messages')
-    .values({
-      appointmentId: appointment.id,
-      senderRole: tx.caller.role,
-      clientTempId,
-      seq: eb => eb(lastSeqOf(appointment.id), '+', 1),
-      body: attachment && !cleanText(body) ? null : readMessage(body),
-      attachmentId,
-      sentAt: tx.clock.now(),
-    })
-    .onConflict(conflict =>
-      conflict.columns(['appointmentId', 'senderRole', 'clientTempId']).doNothing(),
-    )
-    .returningAll()
-    .executeTakeFirst();
-  return stored && toFrameMessage({ ...stored, attachment });
+  const { rows } = await insertMessage(tx, {
+    appointmentId: appointment.id,
+    clientTempId,
+    body: attachment && !cleanText(body) ? null : readMessage(body),
+    attachmentId,
+    sentAt: tx.clock.now(),
+  }).execute(tx.db);
+  return rows[0] && toFrameMessage({ ...rows[0], attachment });
 }
 
 async function findRepeat(tx, { appointmentId, clientTempId }) {
@@ -60,7 +52,6 @@ async function findRepeat(tx, { appointmentId, clientTempId }) {
 
 async function store(tx, frame) {
   const { appointmentId } = frame;
-  // The lock gives the thread one order, whichever processes its two ends are on.
   const appointment = await tx.findOwn('appointments', appointmentId, { lock: true });
   let message;
   try {
@@ -72,7 +63,7 @@ async function store(tx, frame) {
     throw error;
   }
   if (!message) return findRepeat(tx, frame);
-  tellThread(tx, appointment, { type: 'message', message, notToSocket: tx.socket.id });
+  announceMessage(tx, appointment, message);
 
   if (tx.caller.role === 'doctor') {
     if (await startsConsultation(tx, appointment)) await applyEvent(tx, appointment, 'started');
@@ -90,7 +81,11 @@ export default {
   ),
 
   async handle(ctx, frame) {
-    const message = await inTurn(ctx, frame, () => ctx.transaction(tx => store(tx, frame)));
+    const message = await inTurn(
+      ctx,
+      frame,
+      async () => (await storeText(ctx, frame)) ?? ctx.transaction(tx => store(tx, frame)),
+    );
     ctx.socket.send({ type: 'ack', clientTempId: frame.clientTempId, message });
   },
 };

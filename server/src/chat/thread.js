@@ -27,8 +27,25 @@ export function tellThread(ctx, { patientId, doctorId }, frame) {
   }
 }
 
-export const lastSeqOf = appointmentId =>
+/** Passes a stored message on to every socket of the thread but the one that sent it. */
+export function announceMessage(ctx, appointment, message) {
+  tellThread(ctx, appointment, { type: 'message', message, notToSocket: ctx.socket.id });
+  return message;
+}
+
+const lastSeqOf = appointmentId =>
   sql`(select coalesce(max(seq), 0) from messages where appointment_id = ${appointmentId})`;
+
+/** Gives no row for a repeat. The appointment's lock gives the thread one order on every process. */
+export const insertMessage = (
+  { caller },
+  { appointmentId, clientTempId, body, attachmentId = null, sentAt },
+  isAllowed = sql`true`,
+) => sql`
+  insert into messages (appointment_id, sender_role, client_temp_id, seq, body, attachment_id, sent_at)
+  select ${appointmentId}, ${caller.role}, ${clientTempId}, ${lastSeqOf(appointmentId)} + 1,
+    ${body}, ${attachmentId}, ${sentAt}
+  where ${isAllowed} on conflict do nothing returning *`;
 
 /** The number up to which `readerRole` has read all that the other side wrote. */
 export const readSeqOf = (appointmentId, readerRole) => sql`coalesce(

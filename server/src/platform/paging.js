@@ -33,18 +33,20 @@ function selectPage(query, { by, direction = 'desc', size = PAGE_SIZE }, after) 
     .limit(sql.lit(size + 1));
 }
 
-async function readPage({ by, size }, cursor, fetchRows) {
-  const rows = await fetchRows(cursor ? readCursor(cursor, by.length) : undefined);
-  return toPage(rows, row => by.map(column => row[column.split('.').at(-1)]), size);
-}
+const afterOf = (cursor, { by }) => (cursor ? readCursor(cursor, by.length) : undefined);
+const keyOf = (item, { by }) => by.map(column => item[column.split('.').at(-1)]);
 
 /** Fetches the page after `cursor`. The columns of `by` are selected, never null, and unique together. */
-export const fetchPage = (query, { cursor, ...order }) =>
-  readPage(order, cursor, after => selectPage(query, order, after).execute());
+export async function fetchPage(query, { cursor, ...order }) {
+  const rows = await selectPage(query, order, afterOf(cursor, order)).execute();
+  return toPage(rows, row => keyOf(row, order), order.size);
+}
 
-/** `fetchPage` as a `statement`. Gives `fetch(ctx, { cursor, ...values })`. */
+/** `fetchPage` as a `statement` whose rows have their `json`. Gives `fetch(ctx, { cursor, ...values })`. */
 export function pagedStatement(order, build) {
   const run = statement((ctx, values) => selectPage(build(ctx, values), order, values.after));
-  return (ctx, { cursor, ...values }) =>
-    readPage(order, cursor, after => run(ctx, { ...values, after }));
+  return async (ctx, { cursor, ...values }) => {
+    const rows = await run(ctx, { after: afterOf(cursor, order), ...values });
+    return toPage(rows, row => keyOf(JSON.parse(row.json), order), order.size);
+  };
 }

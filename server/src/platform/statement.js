@@ -23,10 +23,13 @@ export function statement(build) {
     const values = [];
     function hide(value) {
       if (Array.isArray(value)) return value.map(hide);
-      return shapesTheText(value) ? value : new Placeholder(values.push(value) - 1);
+      if (shapesTheText(value)) return value;
+      if (value.constructor !== Object) return new Placeholder(values.push(value) - 1);
+      const fields = {};
+      for (const name in value) fields[name] = hide(value[name]);
+      return fields;
     }
-    const hidden = {};
-    for (const name in given) hidden[name] = hide(given[name]);
+    const hidden = hide(given);
     const scope = {
       now: hide(ctx.now),
       caller: { role: ctx.caller?.role, id: hide(ctx.caller?.id) },

@@ -1,6 +1,7 @@
 import { PAGE_SIZE, readSearchTerms, RECORD_KINDS } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { readCursor, toPage } from '../platform/paging.js';
+import { answerList, jsonOf } from '../platform/json.js';
+import { pagedStatement } from '../platform/paging.js';
 import {
   arrayOf,
   instant,
@@ -13,45 +14,55 @@ import {
   uuid,
   whole,
 } from '../platform/shapes.js';
-import { statement } from '../platform/statement.js';
 
-const DOCTOR = sql`(select jsonb_build_object('fullName', full_name, 'specialty', specialty) from doctors where doctors.id = doctor_id)`;
+const DOCTOR = record({ fullName: text, specialty: text });
+const ENTRY_FIELDS = {
+  kind: oneOf(RECORD_KINDS),
+  id: uuid,
+  at: instant,
+  dependantId: nullable(uuid),
+  personName: nullable(text),
+  doctor: nullable(DOCTOR),
+};
 
-/** For each kind: its table, the column that dates it, which rows count, and what is said of one. */
+const DOCTOR_NOW = sql`(select ${jsonOf(DOCTOR)} from doctors where doctors.id = doctor_id)`;
+const DRUG_NAMES = sql`jsonb_path_query_array(items, '$[*].drugName')`;
+
+/** For each kind: its table, which rows count, its own fields, and the columns that give them. */
 const SOURCES = {
   consultation: {
     table: 'appointments',
-    at: 'startsAt',
     counts: sql`status in ('in_progress', 'completed')`,
-    details: sql`jsonb_build_object('mode', mode, 'doctor', ${DOCTOR})`,
+    fields: { mode: text },
+    columns: sql`starts_at as at, null as words, mode, ${DOCTOR_NOW} as doctor`,
   },
   prescription: {
     table: 'prescriptions',
-    at: 'issuedAt',
     counts: sql`true`,
-    details: sql`jsonb_build_object('doctor', doctor, 'revokedAt', revoked_at, 'drugNames', jsonb_path_query_array(items, '$[*].drugName'))`,
+    fields: { drugNames: arrayOf(text), revokedAt: nullable(instant) },
+    columns: sql`issued_at as at, ${DRUG_NAMES} as words, ${DRUG_NAMES} as drug_names, revoked_at,
+      json_build_object('fullName', doctor ->> 'fullName', 'specialty', doctor ->> 'specialty') as doctor`,
   },
   document: {
     table: 'documents',
-    at: 'createdAt',
     counts: sql`true`,
-    details: sql`jsonb_build_object('title', title, 'type', type, 'mimeType', mime_type, 'sizeBytes', size_bytes,
-      'doctor', (select ${DOCTOR} from appointments where appointments.id = appointment_id and uploaded_by = 'doctor'))`,
+    fields: { title: text, type: text, mimeType: text, sizeBytes: whole },
+    columns: sql`entry.created_at as at, title as words, title, type, mime_type, size_bytes,
+      (select ${DOCTOR_NOW} from appointments where id = appointment_id and uploaded_by = 'doctor') as doctor`,
   },
 };
 
 // The same folding as the rules give a search: no accents, case, spaces or punctuation.
-const WORDS = sql`regexp_replace(lower(normalize(concat_ws('|',
-  details ->> 'title', details ->> 'drugNames', details #>> '{doctor,fullName}', details #>> '{doctor,specialty}', person_name
-), nfd)), '[^a-z0-9|]', '', 'g')`;
+const WORDS = sql`regexp_replace(lower(normalize(
+  concat_ws('|', words, doctor ->> 'fullName', doctor ->> 'specialty', person_name), nfd
+)), '[^a-z0-9|]', '', 'g')`;
 
 /** One kind's share of a page, read from its own index, so that a long record costs no more. */
 function pageOfKind(kind, patientId, conditions) {
-  const { table, at, counts, details } = SOURCES[kind];
+  const { table, counts, fields, columns } = SOURCES[kind];
   return sql`(
-    select * from (
-      select ${sql.lit(kind)} as kind, entry.id, ${sql.ref(`entry.${at}`)} as at, dependant_id,
-        dependants.full_name as person_name, ${details} as details
+    select at, id, ${jsonOf(record({ ...ENTRY_FIELDS, ...fields }))}::text as json from (
+      select ${sql.lit(kind)} as kind, entry.id, dependant_id, dependants.full_name as person_name, ${columns}
       from ${sql.table(table)} as entry left join dependants on dependants.id = dependant_id
       where entry.patient_id = ${patientId} and dependants.deleted_at is null and ${counts}
     ) as entries
@@ -60,7 +71,8 @@ function pageOfKind(kind, patientId, conditions) {
   )`;
 }
 
-const readEntries = statement(({ caller }, { kinds, after, isSelf, dependantId, terms }) => {
+const fetchEntries = pagedStatement({ by: ['at', 'id'] }, ({ db, caller }, filters) => {
+  const { kinds, after, isSelf, dependantId, terms } = filters;
   const conditions = [
     after && sql`(at, id) < (${sql.join(after)})`,
     isSelf && sql`dependant_id is null`,
@@ -70,8 +82,7 @@ const readEntries = statement(({ caller }, { kinds, after, isSelf, dependantId, 
   const shares = RECORD_KINDS.filter((kind, index) => kinds[index]).map(kind =>
     pageOfKind(kind, caller.id, conditions),
   );
-  return sql`select * from (${sql.join(shares, sql` union all `)}) as shares
-    order by at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`;
+  return db.selectFrom(sql`(${sql.join(shares, sql` union all `)})`.as('shares')).select('json');
 });
 
 export default {
@@ -87,36 +98,17 @@ export default {
     q: { ...text, maxLength: 100 },
   }),
   response: listOf(
-    record({
-      kind: oneOf(RECORD_KINDS),
-      id: uuid,
-      at: instant,
-      dependantId: nullable(uuid),
-      personName: nullable(text),
-      doctor: nullable(record({ fullName: text, specialty: text })),
-      mode: text,
-      drugNames: arrayOf(text),
-      revokedAt: nullable(instant),
-      title: text,
-      type: text,
-      mimeType: text,
-      sizeBytes: whole,
-    }),
+    record(Object.assign({}, ENTRY_FIELDS, ...Object.values(SOURCES).map(({ fields }) => fields))),
   ),
 
-  async handle(ctx, { query: { cursor, kind, person, q } }) {
-    const rows = await readEntries(ctx, {
+  async handle(ctx, { query: { cursor, kind, person, q } }, reply) {
+    const page = await fetchEntries(ctx, {
       kinds: RECORD_KINDS.map(each => each === (kind ?? each)),
-      after: cursor ? readCursor(cursor, 2) : undefined,
+      cursor,
       isSelf: person === 'self',
       dependantId: person === 'self' ? undefined : person,
       terms: readSearchTerms(q),
     });
-    const entries = rows.map(({ details, ...row }) => ({
-      ...row,
-      ...details,
-      revokedAt: details.revokedAt && new Date(details.revokedAt),
-    }));
-    return toPage(entries, ({ at, id }) => [at, id]);
+    return answerList(reply, page);
   },
 };

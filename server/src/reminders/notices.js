@@ -1,5 +1,6 @@
 import { NOTICE_KINDS, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
+import { isoText } from '../platform/json.js';
 import { ruleOf } from './kinds.js';
 
 /** Finds an appointment's notices through its patient, which spares the table one more index. */
@@ -9,47 +10,53 @@ export const ofAppointment = id => eb =>
     patientId: eb.selectFrom('appointments').select('patientId').where('id', '=', id),
   });
 
+/** The values of `insertNotice`. Each pair is for outside a consultation, then during one. */
+export function planNotice(now, { kind, details, to = null }) {
+  if (!NOTICE_KINDS.includes(kind)) throw new TypeError(`There is no notice of kind ${kind}`);
+  const usual = ruleOf(kind);
+  const rules = [usual, { ...usual, ...usual.inConsultation }];
+  return {
+    kind,
+    to,
+    details: JSON.stringify({ ...details }),
+    sendAt: now,
+    expiresAt: shift(now, usual.lifeMs),
+    fallbackAt: rules.map(rule => shift(now, rule.afterMs)),
+    waitsForDay: rules.map(rule => rule.waitsForDay),
+  };
+}
+
+const byStatus = ([usual, inConsultation], type) =>
+  sql`case when status = 'in_progress' then ${inConsultation}::${sql.raw(type)} else ${usual} end`;
+
+/**
+ * `subject` is a table with the `patient_id`, and an appointment's `id`, `starts_at` and `status`.
+ * A thread or a call has one nudge at a time, which becomes as pressing as the latest message.
+ */
+export const insertNotice = (plan, subject) => sql`
+  insert into notices (patient_id, appointment_id, kind, details, send_at, expires_at,
+    fallback_at, fallback_waits_for_day, fallback_to)
+  select patient_id, id, ${plan.kind},
+    jsonb_strip_nulls(jsonb_build_object('startsAt', ${isoText('startsAt')})) || ${plan.details}::text::jsonb,
+    ${plan.sendAt}, ${plan.expiresAt},
+    ${byStatus(plan.fallbackAt, 'timestamptz')}, ${byStatus(plan.waitsForDay, 'boolean')}, ${plan.to}
+  from ${subject} as subject
+  on conflict (appointment_id, kind) where kind in ('message', 'doctor_waiting') do update set
+    fallback_at = least(notices.fallback_at, excluded.fallback_at),
+    fallback_waits_for_day = notices.fallback_waits_for_day and excluded.fallback_waits_for_day
+  where notices.fallback_at is not null`;
+
 /**
  * Queues a notice in the caller's transaction. `to` sends its SMS or e-mail to a contact that the
- * account no longer has. A thread or a call has one nudge at a time, however often it is queued.
+ * account no longer has.
  */
-export async function queueNotice({ db, now }, { kind, patientId, appointmentId, details, to }) {
-  if (!NOTICE_KINDS.includes(kind)) throw new TypeError(`There is no notice of kind ${kind}`);
-  const appointment =
-    appointmentId &&
-    (await db
-      .selectFrom('appointments')
-      .select(['startsAt', 'status'])
-      .where('id', '=', appointmentId)
-      .executeTakeFirstOrThrow());
-  const usual = ruleOf(kind);
-  const rule = { ...usual, ...(appointment?.status === 'in_progress' && usual.inConsultation) };
-
-  await db
-    .insertInto('notices')
-    .values({
-      patientId,
-      appointmentId,
-      kind,
-      details: { startsAt: appointment?.startsAt, ...details },
-      sendAt: now,
-      expiresAt: shift(now, rule.lifeMs),
-      fallbackAt: shift(now, rule.afterMs),
-      fallbackWaitsForDay: rule.waitsForDay,
-      fallbackTo: to,
-    })
-    .onConflict(conflict =>
-      conflict
-        .columns(['appointmentId', 'kind'])
-        .where(sql`kind in ('message', 'doctor_waiting')`)
-        // A nudge that is still waiting becomes as pressing as the latest message.
-        .doUpdateSet({
-          fallbackAt: sql`least(notices.fallback_at, excluded.fallback_at)`,
-          fallbackWaitsForDay: sql`notices.fallback_waits_for_day and excluded.fallback_waits_for_day`,
-        })
-        .where('notices.fallbackAt', 'is not', null),
-    )
-    .execute();
+export async function queueNotice({ db, now }, { patientId, appointmentId = null, ...notice }) {
+  const subject = sql`(
+    select given.*, starts_at, status
+    from (values (${patientId}::uuid, ${appointmentId}::uuid)) as given (patient_id, id)
+    left join appointments using (id)
+  )`;
+  await insertNotice(planNotice(now, notice), subject).execute(db);
 }
 
 /** Ends a nudge whose reason has gone: the thread was read, or the doctor no longer waits. */

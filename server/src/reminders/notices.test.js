@@ -9,7 +9,7 @@ import {
   startOfDay,
   wordNoticeAsSms,
 } from '@nogoya/rules';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { fitsOneSms } from '../gateways/kannel.js';
 import { queueNotice, settleNotices } from './notices.js';
 import { pushDue } from './pushDue.js';
@@ -103,7 +103,11 @@ it('sends SMS and sign-in codes while the push gateway hangs, and pushes again l
   let isHanging = true;
   const hung = pushDue.run(world.newContext()).then(() => (isHanging = false));
 
-  await smsFallback.run(world.newContext());
+  // The SMS job passes over a notice in the instant that the push job takes it.
+  await vi.waitUntil(
+    () => smsFallback.run(world.newContext()).then(() => smsCount(appointment)),
+    5000,
+  );
   const { status } = await world.anonymous.post('/auth/code', { to: randomPhone() });
   expect([await smsCount(appointment), status, isHanging]).toEqual([1, 200, true]);
 

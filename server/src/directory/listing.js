@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import { GAP_CHANNEL } from '../platform/bus.js';
+import { jsonOf } from '../platform/json.js';
+import { record, text, uuid } from '../platform/shapes.js';
+import { statement } from '../platform/statement.js';
+import { DOCTOR, isListed, selectDoctors } from './doctor.js';
+
+const NEVER = Number.MAX_SAFE_INTEGER;
+const LASTING = ['isListed', 'post', 'searchText'];
+const POST = record({ specialty: text, hospitalId: uuid, hospitalName: text, city: text });
+
+/** The doctors, or only those written after the snapshot `since`, and the snapshot now. */
+const readChanges = statement((ctx, { since }) => {
+  const changed = selectDoctors(ctx)
+    .select(eb => ['searchText', 'specialtyKey', 'cityKey', isListed(eb).as('isListed')])
+    // A restored backup holds the numbers of another server's transactions, which may lie ahead.
+    .$if(Boolean(since), all =>
+      all.where(sql`changed_in >= pg_snapshot_xmin(${since})
+        and changed_in < pg_snapshot_xmax(pg_current_snapshot())
+        and not pg_visible_in_snapshot(changed_in, ${since})`),
+    );
+  return sql`select pg_current_snapshot()::text as snapshot, json_agg(json_build_object(
+      'id', id, 'isListed', is_listed, 'hospitalId', hospital_id, 'searchText', search_text,
+      'specialtyKey', specialty_key, 'cityKey', city_key,
+      'soonestMs', coalesce(extract(epoch from next_slot_at) * 1000, ${sql.lit(NEVER)}),
+      'post', ${jsonOf(POST)}::text, 'json', ${jsonOf(DOCTOR)}::text
+    )) as doctors from ${changed} as changed`;
+});
+
+export const bySoonest = (a, b) => a.soonestMs - b.soonestMs || (a.id > b.id) - (a.id < b.id);
+
+function createListing(bus) {
+  const byId = new Map();
+  let listing;
+  let since;
+  let hadGap = false;
+  let lastRead = Promise.resolve();
+  let nextRead;
+
+  // What answers after a lost connection may be a standby, or a backup, with another history.
+  bus.subscribe(GAP_CHANNEL, () => (hadGap = true));
+
+  function apply(changes) {
+    let isSamePosts = Boolean(listing);
+    for (const doctor of changes) {
+      const known = byId.get(doctor.id);
+      isSamePosts &&= LASTING.every(field => known?.[field] === doctor[field]);
+      byId.set(doctor.id, known ? Object.assign(known, doctor) : doctor);
+    }
+    if (!isSamePosts) listing = [...byId.values()].filter(doctor => doctor.isListed);
+    if (changes.length > 0) listing.sort(bySoonest);
+  }
+
+  async function read(ctx) {
+    nextRead = undefined;
+    if (hadGap) [since, hadGap] = [undefined, false];
+    const [{ snapshot, doctors }] = await readChanges(ctx, { since });
+    if (!since) {
+      byId.clear();
+      listing = undefined;
+    }
+    apply(doctors ?? []);
+    since = snapshot;
+    return listing;
+  }
+
+  return ctx => {
+    if (!nextRead) {
+      nextRead = lastRead.then(() => read(ctx));
+      lastRead = nextRead.catch(() => {});
+    }
+    return nextRead;
+  };
+}
+
+const listings = new WeakMap();
+
+/**
+ * The listed doctors, soonest free slot first, from this process's memory. It is never stale: each
+ * call waits for a query for changes that starts after it, which calls that wait together share.
+ * It is the same array for as long as no doctor's LASTING fields change.
+ */
+export function listedDoctors(ctx) {
+  if (!listings.has(ctx.db)) listings.set(ctx.db, createListing(ctx.bus));
+  return listings.get(ctx.db)(ctx);
+}
