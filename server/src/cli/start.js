@@ -5,6 +5,8 @@ import { openParts, requireMigrated } from './parts.js';
 
 /** A stalled upload must not hold a restart up. Its client resumes on another process. */
 const CLOSE_LIMIT_MS = 20 * SECOND;
+/** Room for the clients of a lost process, who all come at once. */
+const BACKLOG = 4096;
 
 function serveMetrics({ metrics, hub }, { settings, database }) {
   metrics.watch('sockets', 'Open sockets', hub.count);
@@ -20,7 +22,7 @@ export default {
     await requireMigrated(parts.database.db);
     const server = await createServer(parts);
     if (settings.metrics.port) await serveMetrics(server, parts);
-    await server.app.listen({ host: settings.host, port: settings.port });
+    await server.app.listen({ host: settings.host, port: settings.port, backlog: BACKLOG });
     server.jobs.start();
 
     await new Promise(stop => ['SIGTERM', 'SIGINT'].forEach(signal => process.once(signal, stop)));

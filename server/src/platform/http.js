@@ -35,6 +35,9 @@ const openApiRoute = {
 };
 
 function refuse(error, request, reply) {
+  // A client that drops in the middle of an answer is no fault, and cannot be told anything.
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed)
+    return reply.hijack();
   const refusal = toRefusal(error, request.log);
   return reply
     .code(refusal.status)

@@ -29,13 +29,13 @@ export function createHub({ server, newContext, authenticate, frames, closeHandl
     clientTracking: false,
   });
 
-  server.on('upgrade', (request, stream, head) =>
-    sockets.handleUpgrade(request, stream, head, socket => {
-      const connection = new Connection(socket, languageOf(request), parts);
-      connections.add(connection);
-      connection.ended.then(() => connections.delete(connection));
-    }),
-  );
+  // Apart from the upgrade's closure, which would keep each request in memory while its socket lasts.
+  function admit(socket, request) {
+    const connection = new Connection(socket, languageOf(request), parts);
+    connections.add(connection);
+    connection.ended.then(() => connections.delete(connection));
+  }
+  server.on('upgrade', (...upgrade) => sockets.handleUpgrade(...upgrade, admit));
 
   // A client that reconnects catches up from the database, which mends whatever was missed.
   const sendAway = () => connections.forEach(connection => connection.close(SERVICE_RESTART));
