@@ -74,7 +74,7 @@ describe('the Android project', () => {
     const usedBy = {
       NetInfo: ['INTERNET', 'ACCESS_NETWORK_STATE'],
       Vibration: ['VIBRATE'],
-      'react-native-webrtc': ['CAMERA', 'RECORD_AUDIO'],
+      'react-native-webrtc': ['CAMERA', 'RECORD_AUDIO', 'CHANGE_NETWORK_STATE'],
       'react-native-incall-manager': [
         'MODIFY_AUDIO_SETTINGS',
         'WAKE_LOCK',

@@ -96,5 +96,8 @@ const withFontScale = Base =>
     return <Base style={[style, scaled]} {...props} />;
   };
 
+// Android's scroll views take the keyboard's focus, and a browser's must be told to.
+export const ScrollView = props => <Web.ScrollView tabIndex={0} {...props} />;
+
 export const Text = withFontScale(Web.Text);
 export const TextInput = withFontScale(Web.TextInput);

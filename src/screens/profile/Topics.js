@@ -5,7 +5,7 @@ import { Card, Stack, Text } from '@components/ui';
 export default function Topics({ under, topics }) {
   const { t } = useTranslation();
   return topics.map(topic => (
-    <Card key={topic} accessible tabIndex={0}>
+    <Card key={topic} accessible>
       <Stack gap="xs">
         <Text variant="strong">{t(`${under}.${topic}.title`)}</Text>
         <Text variant="small" color="soft">
