@@ -1,3 +1,25 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { API_URL = '', PUSH_GATEWAY = '' } = require('./tools/appSettings');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {});
+function resolveRequest(context, name, platform) {
+  // Expo's entry replaces fetch and URL, and expects Expo's dev server. All that our modules
+  // import from it comes from expo-modules-core.
+  if (name === 'expo') return context.resolveRequest(context, 'expo-modules-core', platform);
+  // We import it and its yup resolver requires it, which would bundle both of its builds.
+  const isESMImport = context.isESMImport && name !== 'react-hook-form';
+  return context.resolveRequest({ ...context, isESMImport }, name, platform);
+}
+
+async function getTransformOptions(entryFiles, { dev }) {
+  if (!dev && !(API_URL.startsWith('https://') && URL.canParse(API_URL))) {
+    throw new Error('A release needs API_URL to be an https address, in .env or the environment.');
+  }
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel writes both settings into the code that Metro caches.
+  cacheVersion: `${API_URL} ${PUSH_GATEWAY}`,
+  resolver: { resolveRequest },
+  transformer: { getTransformOptions },
+});

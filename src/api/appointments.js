@@ -29,10 +29,15 @@ export const useAppointments = when => useInfiniteQuery(appointmentsQuery(when))
 
 export const findListedAppointment = id => findInLists(LISTS, id);
 
+// All that can change on a list's card, which shows nothing of the price or the payment.
+const ON_CARDS = ['status', 'startsAt', 'heldUntil', 'mode', 'dependantId'];
+const differsInList = (listed, appointment) =>
+  ON_CARDS.some(field => listed?.[field] !== appointment[field]);
+
 async function fetchAppointment(id) {
   const appointment = await api.get(`/appointments/${id}`);
   const listed = findListedAppointment(id);
-  if (listed && listed.status !== appointment.status) refresh(LISTS);
+  if (listed && differsInList(listed, appointment)) refresh(LISTS);
   return appointment;
 }
 
@@ -56,7 +61,7 @@ const useChange = mutationFn =>
       const isReading = queryClient.isFetching({ queryKey }) > 0;
       queryClient.setQueryData(queryKey, known => ({ ...known, ...appointment }));
       if (isReading) refresh(queryKey);
-      refresh(LISTS);
+      if (differsInList(findListedAppointment(appointment.id), appointment)) refresh(LISTS);
     },
     // After a timeout the change may have been made, and after a refusal the copy may be stale.
     onError: error => error.status !== 400 && refreshAppointments(),
@@ -79,5 +84,5 @@ export const usePromo = id =>
 export const usePay = id =>
   useMutation({
     mutationFn: order => api.post(`/appointments/${id}/pay`, order),
-    onSettled: () => refreshAppointments(id),
+    onSettled: () => void refresh(keyOf(id)),
   });

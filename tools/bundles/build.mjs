@@ -1,0 +1,51 @@
+import { execFile } from 'node:child_process';
+import { mkdir, readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+export const ROOT = join(import.meta.dirname, '../..');
+export const RELEASE_URL = 'https://api.nogoya.example';
+
+const HERMESC_FOLDER = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
+  process.platform
+];
+const HERMESC = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC_FOLDER, 'hermesc');
+
+export const run = (program, args, env) =>
+  promisify(execFile)(program, args, { cwd: ROOT, env: { ...process.env, ...env } });
+
+/** Bundles the app into build/bundles with the command that Gradle and Xcode run. */
+export async function buildRelease(platform, { apiUrl = RELEASE_URL, name = platform } = {}) {
+  const folder = join(ROOT, 'build/bundles', name);
+  await rm(folder, { recursive: true, force: true });
+  await mkdir(folder, { recursive: true });
+  const file = join(folder, 'index.bundle');
+  const assets = join(folder, 'assets');
+  const options = {
+    platform,
+    dev: false,
+    minify: false,
+    'entry-file': 'index.js',
+    'bundle-output': file,
+    'sourcemap-output': `${file}.map`,
+    'assets-dest': assets,
+  };
+  const args = Object.entries(options).map(([option, value]) => `--${option}=${value}`);
+  await run(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...args], {
+    API_URL: apiUrl,
+  });
+  return {
+    platform,
+    file,
+    assets,
+    code: await readFile(file, 'utf8'),
+    map: JSON.parse(await readFile(`${file}.map`, 'utf8')),
+  };
+}
+
+/** Gives the path of the bytecode. */
+export async function compile({ file }) {
+  const bytecode = `${file}.hbc`;
+  await run(HERMESC, ['-w', '-emit-binary', '-O', '-output-source-map', '-out', bytecode, file]);
+  return bytecode;
+}
