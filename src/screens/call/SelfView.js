@@ -65,6 +65,7 @@ export default function SelfView(picture) {
 }
 
 const styles = StyleSheet.create({
-  place: { alignSelf: 'flex-end' },
-  picture: { ...SELF_VIEW, borderRadius: CORNERS.lg, borderWidth: 2, borderColor: COLORS.outline },
+  // In a parent with no size of its own, Yoga grows the picture to the height of the stage.
+  place: { ...SELF_VIEW, alignSelf: 'flex-end' },
+  picture: { borderRadius: CORNERS.lg, borderWidth: 2, borderColor: COLORS.outline },
 });

@@ -3,7 +3,8 @@ import SendFilesScreen from './SendFilesScreen';
 import ThreadScreen from './thread/ThreadScreen';
 
 export default [
-  { name: 'Thread', component: ThreadScreen, getId: ({ params }) => params.appointmentId },
+  // No `getId`: it moves a buried thread to the top, which freezes the native stack.
+  { name: 'Thread', component: ThreadScreen },
   { name: 'PickDocument', component: PickDocumentScreen },
   { name: 'SendFiles', component: SendFilesScreen },
 ];

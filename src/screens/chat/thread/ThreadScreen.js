@@ -17,8 +17,7 @@ import MessageList from './MessageList';
 import ThreadEnd from './ThreadEnd';
 import ThreadHead from './ThreadHead';
 
-export default function ThreadScreen({ route }) {
-  const { appointmentId, attach } = route.params;
+function Thread({ appointmentId, attach }) {
   const { t } = useTranslation();
   const now = useNow();
   const isLarge = useLargeText();
@@ -61,6 +60,10 @@ export default function ThreadScreen({ route }) {
       <MessageList id={appointmentId} end={end} isOpen={isOpen} now={now} {...timeline} />
     </Screen>
   );
+}
+
+export default function ThreadScreen({ route: { params } }) {
+  return <Thread key={params.appointmentId} {...params} />;
 }
 
 const styles = StyleSheet.create({
