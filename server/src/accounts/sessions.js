@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, MINUTE, shift } from '@nogoya/rules';
+import { sql } from 'kysely';
 import { sessionChannel } from '../platform/channels.js';
 import { signedOut } from '../platform/refusals.js';
 import { instant, record, text, uuid } from '../platform/shapes.js';
-import { isSessionLive } from './liveSessions.js';
+import { sharedLookup } from '../platform/sharedLookup.js';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE;
 const REFRESH_TOKEN_MS = 90 * DAY;
@@ -74,6 +75,11 @@ export function renewSession(ctx, refreshToken) {
   });
 }
 
+const findSession = sharedLookup(
+  { types: { sessionId: 'uuid' }, maxBatchSize: 500 },
+  ({ sessionId }) => sql`select from sessions where id = ${sessionId}`,
+);
+
 export async function findSessionHolder(ctx, accessToken) {
   const dot = accessToken.indexOf('.');
   const claim = accessToken.slice(0, dot);
@@ -81,7 +87,7 @@ export async function findSessionHolder(ctx, accessToken) {
 
   const [id, sessionId, , expiry] = claim.split('~');
   const expiresAt = new Date(Number(expiry));
-  const isLive = expiresAt > ctx.now && (await isSessionLive(ctx, sessionId));
+  const isLive = expiresAt > ctx.now && (await findSession(ctx, { sessionId }));
   return isLive ? { role: 'patient', id, sessionId, expiresAt } : null;
 }
 

@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import { lockOwnProfile } from '../accounts/patient.js';
 import { isDuplicate } from '../directory/input.js';
 import { refreshNextSlots, takeSlot } from '../directory/slots.js';
+import { jsonOf } from '../platform/json.js';
 import { fields, nullable, oneOf, text, uuid } from '../platform/shapes.js';
 import { statement } from '../platform/statement.js';
-import { APPOINTMENT_DETAIL, describeAppointment, NAMES } from './appointment.js';
+import { APPOINTMENT, APPOINTMENT_DETAIL, describeAppointment, NAMES } from './appointment.js';
 import { expireLapsedHolds, lockHoldOf, releaseHold } from './holds.js';
 import { findOffer, refusalOf } from './offer.js';
 import { modeNotOffered, slotTaken, tooManyHolds } from './refusals.js';
@@ -18,12 +19,13 @@ const takeAndHold = statement(
     const taking = takeSlot(db, slotId, { status: 'held', heldUntil }).where(
       sql`exists(select from patients where id = ${caller.id} and full_name is not null for share)`,
     );
-    return sql`with slot as (${taking})
+    return sql`with slot as (${taking}), held as (
     insert into appointments (patient_id, doctor_id, slot_id, starts_at, duration_min, held_until,
       mode, reason, status, price_xof, total_xof, created_at)
     select ${caller.id}, doctor_id, id, starts_at, duration_min, held_until,
       ${mode}, ${reason}, 'pending_payment', ${feeXof}, ${feeXof}, ${now} from slot
-    returning *, ${sql.join(NAMES)}`;
+    returning *, ${sql.join(NAMES)}
+  ) select ${jsonOf(APPOINTMENT)} as hold from held`;
   },
 );
 
@@ -38,8 +40,8 @@ async function writeHold(ctx, offer, { mode, reason = null }) {
   if (rows.length === 0) return undefined;
 
   if (offer.isSoonest) await refreshNextSlots(ctx, [offer.doctorId]);
-  announceChange(ctx, rows[0]);
-  return rows[0];
+  announceChange(ctx, rows[0].hold);
+  return rows[0].hold;
 }
 
 /** With the account locked: a repeat gives the same hold, and another slot replaces the old one. */

@@ -2,11 +2,15 @@ import { earliestBookableAt, HOUR, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { overlaps } from '../directory/slots.js';
 import { notFound } from '../platform/refusals.js';
-import { statement } from '../platform/statement.js';
+import { sharedLookup } from '../platform/sharedLookup.js';
 import { slotNotOffered, slotOverlaps, slotTooSoon } from './refusals.js';
 
-const readOffer = statement(
-  (ctx, { slotId, patientId, appointmentId, anHourAgo }) => sql`
+const readOffer = sharedLookup(
+  {
+    types: { slotId: 'uuid', patientId: 'uuid', appointmentId: 'uuid', anHourAgo: 'timestamptz' },
+    maxBatchSize: 16,
+  },
+  ({ slotId, patientId, appointmentId, anHourAgo }) => sql`
     select slots.id, doctor_id, starts_at, status, withdrawn, fee_xof,
       to_json(modes) as modes, starts_at <= next_slot_at as is_soonest,
       active and (select accredited from hospitals where id = hospital_id) as is_listed,
@@ -28,9 +32,9 @@ const readOffer = statement(
  */
 export async function findOffer(ctx, { slotId, patientId, appointmentId = null }) {
   const anHourAgo = shift(ctx.now, -HOUR);
-  const rows = await readOffer(ctx, { slotId, patientId, appointmentId, anHourAgo });
-  if (rows.length === 0) throw notFound();
-  return rows[0];
+  const offer = await readOffer(ctx, { slotId, patientId, appointmentId, anHourAgo });
+  if (!offer) throw notFound();
+  return offer;
 }
 
 /** Why the account cannot have this slot even if it is free, or null. */

@@ -2,12 +2,16 @@ import { sql } from 'kysely';
 import { answerList, isoText } from '../platform/json.js';
 import { notFound } from '../platform/refusals.js';
 import { byId, listOf } from '../platform/shapes.js';
-import { statement } from '../platform/statement.js';
+import { sharedLookup } from '../platform/sharedLookup.js';
 import { calendarAt, isBookable, SLOT } from './slots.js';
 
 // For hundreds of rows with nothing to escape, this is much quicker than `jsonOf`.
-const readFreeSlots = statement(
-  (ctx, { doctorId, ...calendar }) => sql`select array_to_string(array(
+const readFreeSlots = sharedLookup(
+  {
+    types: { doctorId: 'uuid', now: 'timestamptz', from: 'timestamptz', until: 'timestamptz' },
+    maxBatchSize: 4,
+  },
+  ({ doctorId, ...calendar }) => sql`select array_to_string(array(
       select concat('{"id":"', id, '","doctorId":"', (select doctors.id::text), '","startsAt":"',
         ${isoText('startsAt')},
         '","durationMin":', duration_min, ',"status":"free"}')
@@ -27,8 +31,8 @@ export default {
   response: listOf(SLOT),
 
   async handle(ctx, { params }, reply) {
-    const rows = await readFreeSlots(ctx, { doctorId: params.id, ...calendarAt(ctx.now) });
-    if (rows.length === 0) throw notFound();
-    return answerList(reply, { items: rows, nextCursor: null });
+    const slots = await readFreeSlots(ctx, { doctorId: params.id, ...calendarAt(ctx.now) });
+    if (!slots) throw notFound();
+    return answerList(reply, { items: [slots], nextCursor: null });
   },
 };

@@ -10,6 +10,26 @@ class Placeholder {
 
 const shapesTheText = value => value === undefined || value === null || typeof value === 'boolean';
 
+const isGroup = value => Array.isArray(value) || value.constructor === Object;
+
+/** Adds to `values` all that a placeholder stands for, and gives a text that names the form. */
+function gather(value, values) {
+  if (shapesTheText(value)) return String(value);
+  if (!isGroup(value)) return `$${values.push(value)}`;
+  let form = '';
+  for (const name in value) form += `${name}(${gather(value[name], values)})`;
+  return form;
+}
+
+/** The same value with placeholders, numbered in the order of `gather`. */
+function hide(value, values) {
+  if (shapesTheText(value)) return value;
+  if (!isGroup(value)) return new Placeholder(values.push(value) - 1);
+  const group = Array.isArray(value) ? [] : {};
+  for (const name in value) group[name] = hide(value[name], values);
+  return group;
+}
+
 /**
  * For a query on a hot path, where building it would cost more than running it. Gives
  * `run(ctx, values)`, which gives the rows. `build(ctx, values)` is called once for each form of the
@@ -19,24 +39,17 @@ const shapesTheText = value => value === undefined || value === null || typeof v
 export function statement(build) {
   const forms = new Map();
 
-  return async (ctx, given) => {
-    const values = [];
-    function hide(value) {
-      if (Array.isArray(value)) return value.map(hide);
-      if (shapesTheText(value)) return value;
-      if (value.constructor !== Object) return new Placeholder(values.push(value) - 1);
-      const fields = {};
-      for (const name in value) fields[name] = hide(value[name]);
-      return fields;
-    }
-    const hidden = hide(given);
-    const scope = {
-      now: hide(ctx.now),
-      caller: { role: ctx.caller?.role, id: hide(ctx.caller?.id) },
-    };
+  function compile(ctx, input) {
+    const { given, now, callerId } = hide(input, []);
+    const caller = { role: ctx.caller?.role, id: callerId };
+    return build(ctx.with({ now, caller }), given).compile(ctx.db);
+  }
 
-    const form = JSON.stringify([scope, hidden]);
-    if (!forms.has(form)) forms.set(form, build(ctx.with(scope), hidden).compile(ctx.db));
+  return async (ctx, given) => {
+    const input = { given, now: ctx.now, callerId: ctx.caller?.id };
+    const values = [];
+    const form = ctx.caller?.role + gather(input, values);
+    if (!forms.has(form)) forms.set(form, compile(ctx, input));
     const query = forms.get(form);
     const parameters = query.parameters.map(each =>
       each instanceof Placeholder ? values[each.index] : each,
