@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardRoom } from '@hooks/useKeyboardRoom';
 import { useLargeText } from '@hooks/useLargeText';
 import { COLORS, GAPS, SIZES } from '@theme';
 
@@ -22,12 +23,13 @@ export function usePagePadding() {
 export default function Screen({ head, footer, scroll = true, dark, refreshControl, children }) {
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
+  const keyboardRoom = useKeyboardRoom();
   // With large text a fixed footer would leave no room for the page, so it scrolls with it.
   const isFooterInPage = useLargeText() && scroll;
   const hasFixedFooter = Boolean(footer) && !isFooterInPage;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, dark && styles.dark]}>
+    <View style={[styles.screen, dark && styles.dark, keyboardRoom]}>
       <View style={[styles.column, { paddingTop: insets.top }]}>
         {head}
         {scroll ? (
@@ -54,7 +56,7 @@ export default function Screen({ head, footer, scroll = true, dark, refreshContr
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

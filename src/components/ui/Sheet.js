@@ -1,16 +1,9 @@
 import { mdiClose } from '@mdi/js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  PanResponder,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardRoom } from '@hooks/useKeyboardRoom';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { useLocked } from '@store/lock';
 import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
@@ -25,6 +18,7 @@ const SWIPE_TO_CLOSE = 48;
 export default function Sheet({ open, title, onClose, children, ...props }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardRoom = useKeyboardRoom();
   const isStill = useReducedMotion();
   const isLocked = useLocked();
   const swipe = useMemo(
@@ -47,7 +41,7 @@ export default function Sheet({ open, title, onClose, children, ...props }) {
       onRequestClose={onClose}
       {...props}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={[styles.scrim, keyboardRoom]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -68,7 +62,7 @@ export default function Sheet({ open, title, onClose, children, ...props }) {
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
