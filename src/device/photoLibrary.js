@@ -1,5 +1,8 @@
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { toPath } from './files';
+
+const IOS_CLOSING_MS = 600;
 
 /** Gives copies of the chosen photos, `{ path, type }`, or none when the picker is closed. */
 export async function chooseFromLibrary({ limit, longSide }) {
@@ -10,6 +13,8 @@ export async function chooseFromLibrary({ limit, longSide }) {
     maxHeight: longSide,
     quality: 0.9,
   });
+  // iOS answers while its picker still slides away, and cannot close our sheet until it has gone.
+  if (Platform.OS === 'ios') await new Promise(resolve => setTimeout(resolve, IOS_CLOSING_MS));
   if (errorCode) throw new Error(`The photo library failed: ${errorCode}`);
   return assets.map(({ uri, type }) => ({ path: toPath(uri), type }));
 }

@@ -1,5 +1,6 @@
 import { MINUTE } from '@nogoya/rules';
 import { watchAppState } from '@device/appState';
+import { closeSystemSheets } from '@device/native';
 import { useCurrentCall } from '@store/call';
 import { useLocked } from '@store/lock';
 import { updateAccount, useSession } from '@store/session';
@@ -45,6 +46,7 @@ export function startLock() {
   const stops = [
     navigationRef.addListener('state', applyLock),
     useCurrentCall.subscribe(applyLock),
+    useLocked.subscribe(isLocked => isLocked && closeSystemSheets()),
     watchAppState(state => {
       if (state === 'background') leftAt ??= Date.now();
       if (state !== 'active' || leftAt === null) return;

@@ -2,6 +2,7 @@ import { send } from '@api/http';
 import { queryClient } from '@api/queryClient';
 import { socket } from '@api/socket';
 import { getAccessToken } from '@api/tokens';
+import { closeSystemSheets } from '@device/native';
 import { loadPreferences } from '@store/preferences';
 import { forgetAccount, saveAccount, updateAccount, useSession } from '@store/session';
 import { forgetWaitingScreen } from '../navigator';
@@ -20,6 +21,7 @@ async function startEngines() {
 async function leave({ asked }) {
   const { account, vault } = useSession.getState();
   if (!account) return;
+  closeSystemSheets();
   useSession.setState({ status: 'starting', account: null, vault: null });
   const stopping = stops.map(async stop => stop({ asked }));
   stops = [];
