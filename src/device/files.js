@@ -93,11 +93,16 @@ function describe(response) {
  * Fetches `url` into `path` and gives `{ status, headers }`. Only a whole answer of status 200
  * leaves a file. It rejects when the link fails, when `signal` aborts, or after a silent minute.
  */
-export async function downloadFile({ path, ...request }) {
+export async function downloadFile({ path, onProgress, ...request }) {
   const draft = `${path}.part`;
+  // Of an answer with no stated length, a phone reports 0 bytes until the end.
+  const tell = bytes =>
+    bytes > 0 ? onProgress?.(bytes) : fileSize(draft).then(onProgress, () => {});
   await makeRoomFor(draft);
   try {
-    const answer = describe(await transfer({ ...request, method: 'GET', savedTo: draft }));
+    const answer = describe(
+      await transfer({ ...request, method: 'GET', savedTo: draft, onProgress: tell }),
+    );
     if (answer.status !== 200) return answer;
     if ((await fileSize(draft)) < Number(answer.headers['content-length'])) {
       throw new Error('Download interrupted.');
