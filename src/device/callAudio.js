@@ -48,7 +48,9 @@ export const watchHeadset = listener =>
 
 /** Android: tells whether a phone call or another app has taken the sound. */
 export const watchFocusLoss = listener =>
-  listen('onAudioFocusChange', ({ eventText }) => listener(FOCUS_LOSSES.includes(eventText)));
+  Platform.OS === 'android'
+    ? listen('onAudioFocusChange', ({ eventText }) => listener(FOCUS_LOSSES.includes(eventText)))
+    : () => {};
 
 /** Android: asks for the sound back, which is refused during a phone call. */
 export const regainFocus = async () =>

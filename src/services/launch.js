@@ -1,4 +1,5 @@
 import { whenSessionRefused } from '@api/tokens';
+import { closeCall } from './call';
 import { watchConnection } from './connection';
 import { followLinks } from './deepLinks';
 import { cutOff, resumeSession } from './session';
@@ -8,5 +9,9 @@ export function launch() {
   whenSessionRefused(cutOff);
   resumeSession();
   const stops = [watchConnection(), followLinks()];
-  return () => stops.forEach(stop => stop());
+  return () => {
+    stops.forEach(stop => stop());
+    // On Android the call's service outlives an app that is swiped away, with the microphone on.
+    closeCall();
+  };
 }

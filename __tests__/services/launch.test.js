@@ -1,0 +1,16 @@
+import { launch } from '@services/launch';
+import { useCurrentCall } from '@store/call';
+
+jest.mock('@services/session', () => ({ resumeSession() {} }));
+jest.mock('@services/connection', () => ({ watchConnection: () => () => {} }));
+jest.mock('@services/deepLinks', () => ({ followLinks: () => () => {} }));
+
+it('hangs up when the app is swiped away', () => {
+  const call = { hangUp: jest.fn() };
+  const close = launch();
+  useCurrentCall.setState({ call });
+
+  close();
+  expect(call.hangUp).toHaveBeenCalledTimes(1);
+  expect(useCurrentCall.getState().call).toBeNull();
+});
