@@ -1,13 +1,18 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { API_URL = '', PUSH_GATEWAY = '' } = require('./tools/appSettings');
 
+const RESOLVED_WITH = {
+  // We import it and its yup resolver requires it, which would bundle both of its builds.
+  'react-hook-form': { isESMImport: false },
+  // Its "react-native" field leads Metro away from the package's exports.
+  'intl-pluralrules/factory': { mainFields: ['main'] },
+};
+
 function resolveRequest(context, name, platform) {
   // Expo's entry replaces fetch and URL, and expects Expo's dev server. All that our modules
   // import from it comes from expo-modules-core.
-  if (name === 'expo') return context.resolveRequest(context, 'expo-modules-core', platform);
-  // We import it and its yup resolver requires it, which would bundle both of its builds.
-  const isESMImport = context.isESMImport && name !== 'react-hook-form';
-  return context.resolveRequest({ ...context, isESMImport }, name, platform);
+  const target = name === 'expo' ? 'expo-modules-core' : name;
+  return context.resolveRequest({ ...context, ...RESOLVED_WITH[name] }, target, platform);
 }
 
 async function getTransformOptions(entryFiles, { dev }) {

@@ -44,8 +44,17 @@ export async function buildRelease(platform, { apiUrl = RELEASE_URL, name = plat
 }
 
 /** Gives the path of the bytecode. */
-export async function compile({ file }) {
+export async function compile({ file }, ...flags) {
   const bytecode = `${file}.hbc`;
-  await run(HERMESC, ['-w', '-emit-binary', '-O', '-output-source-map', '-out', bytecode, file]);
+  await run(HERMESC, [
+    '-w',
+    '-emit-binary',
+    '-O',
+    '-output-source-map',
+    ...flags,
+    '-out',
+    bytecode,
+    file,
+  ]);
   return bytecode;
 }

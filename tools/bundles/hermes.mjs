@@ -54,7 +54,7 @@ const MISCOMPILED = {
 
 const GLOBAL_OBJECTS = words('global globalThis self window');
 
-const packageOf = source => source.match(/.*node_modules\/((@[^/]+\/)?[^/]+)/)?.[1];
+export const packageOf = source => source.match(/.*node_modules\/((@[^/]+\/)?[^/]+)/)?.[1];
 
 const ruleThatCalls = note => ({
   create: ({ sourceCode }) => ({
