@@ -44,6 +44,15 @@ scene('A video consultation', async ({ world, openApp, openDoctorPage, jump, sho
   await tap(desk, 'Camera off');
   await tap(app, t('call.control.microphone'), 'switch');
   await shootAt('voice', 'call.stage.farCameraOff.title');
+  // From here on, the doctor's page gives a weak link as the reason for its camera.
+  await desk.evaluate(() => {
+    const { send } = WebSocket.prototype;
+    WebSocket.prototype.send = function (frame) {
+      send.call(this, frame.replace('"camera":"off"', '"camera":"weak_link"'));
+    };
+  });
+  await tap(desk, 'Unmute');
+  await shootAt('weak-link', 'call.stage.weakLink.title');
   await pressBack(app);
   await shootAt('leaving', 'call.leave.text');
   await tap(app, t('call.leave.stay'));

@@ -1,3 +1,17 @@
+CREATE FUNCTION public.note_doctor_change() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  new.changed_in = pg_current_xact_id();
+  return new;
+end $$;
+CREATE FUNCTION public.note_hospital_change() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  update doctors set changed_in = pg_current_xact_id() where hospital_id = new.id;
+  return new;
+end $$;
 CREATE TABLE public.access_log (
     id bigint NOT NULL,
     credential_id uuid NOT NULL,
@@ -100,8 +114,8 @@ CREATE TABLE public.doctors (
     specialty_key text GENERATED ALWAYS AS (split_part(search_text, ' '::text, 2)) STORED,
     city_key text GENERATED ALWAYS AS (split_part(search_text, ' '::text, 4)) STORED,
     next_slot_at timestamp with time zone,
-    soonest_at timestamp with time zone GENERATED ALWAYS AS (COALESCE(next_slot_at, '9999-01-01 00:00:00+00'::timestamp with time zone)) STORED,
     slots_filled_until timestamp with time zone,
+    changed_in xid8 DEFAULT pg_current_xact_id() NOT NULL,
     CONSTRAINT doctors_fee_xof_check CHECK ((fee_xof >= 0)),
     CONSTRAINT doctors_modes_check CHECK ((modes <@ ARRAY['video'::text, 'chat'::text]))
 );
@@ -362,42 +376,43 @@ CREATE TABLE public.weekly_hours (
     CONSTRAINT weekly_hours_duration_min_check CHECK ((duration_min = ANY (ARRAY[15, 30]))),
     CONSTRAINT weekly_hours_weekday_check CHECK (((weekday >= 0) AND (weekday <= 6)))
 );
-INSERT INTO public.access_log OVERRIDING SYSTEM VALUE VALUES (1, '84990cb3-2d15-4f2f-9573-98b876c8d863', 'fd73c5fb-7d87-42da-a7a7-aec7f40d1b98', '94c330a2-c4e3-4f30-a666-262ab97cb836', 'appointment', 'ea662bcc-d15a-4427-9f43-bcbcc653552b', '2027-03-01 09:00:00+00');
-INSERT INTO public.appointments VALUES ('ea662bcc-d15a-4427-9f43-bcbcc653552b', '94c330a2-c4e3-4f30-a666-262ab97cb836', '01c6bdee-31f1-42d6-a467-c569f02ef13b', 'fd73c5fb-7d87-42da-a7a7-aec7f40d1b98', '3fe25cf1-65e8-4099-970d-31ea2ddfa3d3', '2027-03-01 08:55:00+00', 15, 'video', 'Fièvre depuis deux jours', 'completed', 'completed', 'doctor', NULL, 10000, 0, 10000, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00', NULL);
-INSERT INTO public.appointments VALUES ('a30d70d3-5806-4a37-843e-89e275f08515', '94c330a2-c4e3-4f30-a666-262ab97cb836', NULL, '475e67b3-5028-434c-8b21-3e435f271c95', '213729c6-e81d-4903-859c-eaba426c3617', '2027-03-03 09:00:00+00', 15, 'video', 'Fièvre depuis deux jours', 'confirmed', 'paid', 'provider', '8ea1566a-cbb9-4ad3-a798-a8c8fa678378', 10000, 2000, 8000, '2027-03-01 09:00:00+00', '2027-03-01 09:10:00+00', '2027-03-01 09:00:00+00', NULL, NULL, NULL, 1);
-INSERT INTO public.credentials VALUES ('84990cb3-2d15-4f2f-9573-98b876c8d863', 'doctor', 'fd73c5fb-7d87-42da-a7a7-aec7f40d1b98', 'Aminata Koné', 'gNdXemrUnwCKOc2as6WqABJ5UYnscL58Ah1GguvKAKw', '2027-03-01 09:00:00+00', NULL);
-INSERT INTO public.credentials VALUES ('c38268d6-1968-44b0-823c-e03348c8098c', 'doctor', '475e67b3-5028-434c-8b21-3e435f271c95', 'Aminata Koné', 'DHUPeR0qhVt3nxjaiA1n8dM41muTLotJmH47GWlngI8', '2027-03-01 09:00:00+00', NULL);
-INSERT INTO public.dependants VALUES ('01c6bdee-31f1-42d6-a467-c569f02ef13b', '94c330a2-c4e3-4f30-a666-262ab97cb836', 'Issa Traoré', '2022-08-12', 'M', 16.5, '2027-03-01', 'Arachide', '2027-03-01 09:00:00+00', NULL);
-INSERT INTO public.doctors VALUES ('fd73c5fb-7d87-42da-a7a7-aec7f40d1b98', 'e1533a83-d29a-4d40-8639-e97f557ece23', 'Aminata Koné', 'Pédiatrie', 'd19534d3', '', '{Français,Dioula}', '{video,chat}', 10000, true, 'aminatakone pediatrie chudecocody abidjan pediatrie paediatrics pediatre paediatrician pediatrician pediatrics', DEFAULT, DEFAULT, NULL, DEFAULT, NULL);
-INSERT INTO public.doctors VALUES ('475e67b3-5028-434c-8b21-3e435f271c95', '5fe04129-6334-43c4-b4ae-51786259d44c', 'Aminata Koné', 'Pédiatrie', '7834f791', '', '{Français,Dioula}', '{video,chat}', 10000, true, 'aminatakone pediatrie chudecocody abidjan pediatrie paediatrics pediatre paediatrician pediatrician pediatrics', DEFAULT, DEFAULT, NULL, DEFAULT, NULL);
-INSERT INTO public.documents VALUES ('165dbf93-7284-445f-8cce-fe208822915f', '94c330a2-c4e3-4f30-a666-262ab97cb836', '01c6bdee-31f1-42d6-a467-c569f02ef13b', NULL, 'Sérologie <b>&', 'lab', 'image/jpeg', 2240, 600, 400, 'documents/16/165dbf93-7284-445f-8cce-fe208822915f', 'documents/16/165dbf93-7284-445f-8cce-fe208822915f.thumbnail', 'patient', NULL, '2027-03-01 09:00:00+00');
-INSERT INTO public.hospitals VALUES ('e1533a83-d29a-4d40-8639-e97f557ece23', 'CHU de Cocody', 'Abidjan', 'Abidjan', true);
-INSERT INTO public.hospitals VALUES ('5fe04129-6334-43c4-b4ae-51786259d44c', 'CHU de Cocody', 'Abidjan', 'Abidjan', true);
-INSERT INTO public.kysely_migration VALUES ('001-platform', '2027-01-07T04:42:57.003Z');
-INSERT INTO public.kysely_migration VALUES ('002-directory', '2027-01-07T04:42:57.028Z');
-INSERT INTO public.kysely_migration VALUES ('003-accounts', '2027-01-07T04:42:57.073Z');
-INSERT INTO public.kysely_migration VALUES ('004-booking', '2027-01-07T04:42:57.143Z');
-INSERT INTO public.kysely_migration VALUES ('005-payments', '2027-01-07T04:42:57.179Z');
-INSERT INTO public.kysely_migration VALUES ('006-documents', '2027-01-07T04:42:57.198Z');
-INSERT INTO public.kysely_migration VALUES ('007-chat', '2027-01-07T04:42:57.205Z');
-INSERT INTO public.kysely_migration VALUES ('008-calls', '2027-01-07T04:42:57.222Z');
-INSERT INTO public.kysely_migration VALUES ('009-prescriptions', '2027-01-07T04:42:57.234Z');
-INSERT INTO public.kysely_migration VALUES ('010-reminders', '2027-01-07T04:42:57.264Z');
-INSERT INTO public.kysely_migration VALUES ('011-roster', '2027-01-07T04:42:57.280Z');
+INSERT INTO public.access_log OVERRIDING SYSTEM VALUE VALUES (1, 'b5f557ba-2939-40e9-9110-7316aac55dc2', '465dd51f-ad43-405c-927f-cb02f3406a32', '72c7bc52-8eab-4656-94f0-d254b147de1b', 'appointment', '3f6f7cc9-648c-480d-90c5-76efc90359ba', '2027-03-01 09:00:00+00');
+INSERT INTO public.appointments VALUES ('3f6f7cc9-648c-480d-90c5-76efc90359ba', '72c7bc52-8eab-4656-94f0-d254b147de1b', '149693b9-3372-4d22-b366-08494230b4fe', '465dd51f-ad43-405c-927f-cb02f3406a32', '5057d28a-48d9-46fe-a60e-3bb6f5f2ad4c', '2027-03-01 08:55:00+00', 15, 'video', 'Fièvre depuis deux jours', 'completed', 'completed', 'doctor', NULL, 10000, 0, 10000, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00', NULL);
+INSERT INTO public.appointments VALUES ('6288eb46-2bd3-4bed-a8bc-97a8aa2d38c5', '72c7bc52-8eab-4656-94f0-d254b147de1b', NULL, 'e4031f6a-365e-4a3f-9553-5e965e441c0b', '0580aa42-c793-400f-9bcf-59a1c5777a98', '2027-03-03 09:00:00+00', 15, 'video', 'Fièvre depuis deux jours', 'confirmed', 'paid', 'provider', 'ed68422e-f92b-404b-854b-a1ae89ad97f6', 10000, 2000, 8000, '2027-03-01 09:00:00+00', '2027-03-01 09:10:00+00', '2027-03-01 09:00:00+00', NULL, NULL, NULL, 1);
+INSERT INTO public.credentials VALUES ('b5f557ba-2939-40e9-9110-7316aac55dc2', 'doctor', '465dd51f-ad43-405c-927f-cb02f3406a32', 'Aminata Koné', 'My3Dcowgd0gOavHnKXjeHuFMQYvBjC_nMrZSaMbTL0k', '2027-03-01 09:00:00+00', NULL);
+INSERT INTO public.credentials VALUES ('f2be3707-ddb5-48e5-b9d5-c1ebcbd0c38c', 'doctor', 'e4031f6a-365e-4a3f-9553-5e965e441c0b', 'Aminata Koné', 'LqP4zjwHvlgweYvZEWzRMCI_Jlyzjc49DqZTQZFUhqM', '2027-03-01 09:00:00+00', NULL);
+INSERT INTO public.dependants VALUES ('149693b9-3372-4d22-b366-08494230b4fe', '72c7bc52-8eab-4656-94f0-d254b147de1b', 'Issa Traoré', '2022-08-12', 'M', 16.5, '2027-03-01', 'Arachide', '2027-03-01 09:00:00+00', NULL);
+INSERT INTO public.doctors VALUES ('465dd51f-ad43-405c-927f-cb02f3406a32', 'c8b757de-92b8-4f1a-aa74-8f4bdff202e7', 'Aminata Koné', 'Pédiatrie', '990edd14', '', '{Français,Dioula}', '{video,chat}', 10000, true, 'aminatakone pediatrie chudecocody abidjan pediatrie paediatrics pediatre paediatrician pediatrician pediatrics', DEFAULT, DEFAULT, NULL, NULL, '735');
+INSERT INTO public.doctors VALUES ('e4031f6a-365e-4a3f-9553-5e965e441c0b', 'cae5197a-4f0b-4835-9eef-846b3d96d82d', 'Aminata Koné', 'Pédiatrie', '81e58ef5', '', '{Français,Dioula}', '{video,chat}', 10000, true, 'aminatakone pediatrie chudecocody abidjan pediatrie paediatrics pediatre paediatrician pediatrician pediatrics', DEFAULT, DEFAULT, NULL, NULL, '754');
+INSERT INTO public.documents VALUES ('b505be83-b621-4af2-89cb-8bc24c31ced1', '72c7bc52-8eab-4656-94f0-d254b147de1b', '149693b9-3372-4d22-b366-08494230b4fe', NULL, 'Sérologie <b>&', 'lab', 'image/jpeg', 2240, 600, 400, 'documents/b5/b505be83-b621-4af2-89cb-8bc24c31ced1', 'documents/b5/b505be83-b621-4af2-89cb-8bc24c31ced1.thumbnail', 'patient', NULL, '2027-03-01 09:00:00+00');
+INSERT INTO public.hospitals VALUES ('c8b757de-92b8-4f1a-aa74-8f4bdff202e7', 'CHU de Cocody', 'Abidjan', 'Abidjan', true);
+INSERT INTO public.hospitals VALUES ('cae5197a-4f0b-4835-9eef-846b3d96d82d', 'CHU de Cocody', 'Abidjan', 'Abidjan', true);
+INSERT INTO public.kysely_migration VALUES ('001-platform', '2027-01-07T05:26:07.198Z');
+INSERT INTO public.kysely_migration VALUES ('002-directory', '2027-01-07T05:26:07.205Z');
+INSERT INTO public.kysely_migration VALUES ('003-accounts', '2027-01-07T05:26:07.218Z');
+INSERT INTO public.kysely_migration VALUES ('004-booking', '2027-01-07T05:26:07.228Z');
+INSERT INTO public.kysely_migration VALUES ('005-payments', '2027-01-07T05:26:07.236Z');
+INSERT INTO public.kysely_migration VALUES ('006-documents', '2027-01-07T05:26:07.244Z');
+INSERT INTO public.kysely_migration VALUES ('007-chat', '2027-01-07T05:26:07.248Z');
+INSERT INTO public.kysely_migration VALUES ('008-calls', '2027-01-07T05:26:07.252Z');
+INSERT INTO public.kysely_migration VALUES ('009-prescriptions', '2027-01-07T05:26:07.255Z');
+INSERT INTO public.kysely_migration VALUES ('010-reminders', '2027-01-07T05:26:07.260Z');
+INSERT INTO public.kysely_migration VALUES ('011-roster', '2027-01-07T05:26:07.263Z');
+INSERT INTO public.kysely_migration VALUES ('012-listing', '2027-01-07T05:26:07.274Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
-INSERT INTO public.messages VALUES ('739041a5-c1f0-4701-a7da-0fa050bd13c8', 'ea662bcc-d15a-4427-9f43-bcbcc653552b', 1, 'patient', 'first', 'Les boutons me démangent', NULL, '2027-03-01 09:00:00+00', NULL);
-INSERT INTO public.notices VALUES ('5bce6e25-f9b3-4a3e-94fd-845017b7b174', '94c330a2-c4e3-4f30-a666-262ab97cb836', 'a30d70d3-5806-4a37-843e-89e275f08515', 'h24', '{"mode": "video", "startsAt": "2027-03-03T09:00:00.000Z"}', '2027-03-02 09:00:00+00', '2027-03-03 08:45:00+00', NULL, NULL, '2027-03-02 09:30:00+00', 0, false, NULL, NULL);
-INSERT INTO public.notices VALUES ('71eecd60-d0ae-46d0-ac93-728e06ea98c4', '94c330a2-c4e3-4f30-a666-262ab97cb836', 'a30d70d3-5806-4a37-843e-89e275f08515', 'min15', '{"mode": "video", "startsAt": "2027-03-03T09:00:00.000Z"}', '2027-03-03 08:45:00+00', '2027-03-03 09:00:00+00', NULL, NULL, '2027-03-03 08:47:00+00', 0, false, NULL, NULL);
-INSERT INTO public.notices VALUES ('433158d2-43b9-43c9-9fc0-c237069e386b', '94c330a2-c4e3-4f30-a666-262ab97cb836', 'ea662bcc-d15a-4427-9f43-bcbcc653552b', 'prescription', '{"startsAt": "2027-03-01T08:55:00.000Z", "prescriptionId": "984d9816-9212-4ea8-886b-81cfb75f1abf"}', '2027-03-01 09:00:00+00', '2027-03-08 09:00:00+00', NULL, '2027-03-01 09:00:00+00', NULL, 0, true, NULL, NULL);
-INSERT INTO public.patients VALUES ('94c330a2-c4e3-4f30-a666-262ab97cb836', '09ce52f5-7726-4d0d-aadf-71e9e193793d', '+2250591414688', NULL, 'Awa Traoré', '1990-04-03', 'F', '+2250591414688', 'Pénicilline', 'en', 'test', '2027-03-01 09:00:00+00', true, true, NULL, '2027-03-01 09:00:00+00', NULL);
-INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES ('ed3e4394-50fb-493b-aa44-faa52ee91e79', 1, 'a30d70d3-5806-4a37-843e-89e275f08515', 'orange_money', 8000, '8ea1566a-cbb9-4ad3-a798-a8c8fa678378', 'MPD8984E.E200.A1178F', 'succeeded', 'NGYD01B6BCF7FA0239DF2E9', 'd8984ee2001178fa11e3834f04af7a476ac4c2d2ea2a778b9390103abf5e43b1', 'http://127.0.0.1:40029/dev/checkouts/d8984ee2001178fa11e3834f04af7a476ac4c2d2ea2a778b9390103abf5e43b1', '2c6a1eabe7bc835ba93765e3183ad699', false, NULL, true, '2027-03-01 09:00:00+00', NULL, NULL, NULL, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
-INSERT INTO public.prescriptions VALUES ('984d9816-9212-4ea8-886b-81cfb75f1abf', 'ea662bcc-d15a-4427-9f43-bcbcc653552b', '94c330a2-c4e3-4f30-a666-262ab97cb836', '01c6bdee-31f1-42d6-a467-c569f02ef13b', 'fd73c5fb-7d87-42da-a7a7-aec7f40d1b98', 'CH5CV2QC', '{"sex": "M", "fullName": "Issa Traoré", "weightKg": 16.5, "birthDate": "2022-08-12"}', '{"city": "Abidjan", "fullName": "Aminata Koné", "licenceNo": "d19534d3", "specialty": "Pédiatrie", "hospitalName": "CHU de Cocody"}', '[{"dosage": "1 gélule", "drugName": "Amoxicilline 500 mg", "frequency": "matin et soir", "durationDays": 7, "instructions": "Pendant le repas"}]', '2027-03-01 09:00:00+00', '2027-06-01', NULL);
-INSERT INTO public.promo_codes VALUES ('8ea1566a-cbb9-4ad3-a798-a8c8fa678378', '6416FD57B761', 'percent', 20, '2027-01-30 09:00:00+00', '2027-03-31 09:00:00+00', 100, 1, 1);
-INSERT INTO public.promo_uses VALUES ('a30d70d3-5806-4a37-843e-89e275f08515', '8ea1566a-cbb9-4ad3-a798-a8c8fa678378', '94c330a2-c4e3-4f30-a666-262ab97cb836', true);
-INSERT INTO public.rate_limits VALUES ('WNIvtgO7mydgdZZvXeW9_bM0daBwCusIfl7_rrlDi7Q', 1, '2027-03-01 09:10:00+00');
-INSERT INTO public.sessions VALUES ('66eb60d0-6550-481e-9b70-7c72fd20162f', '94c330a2-c4e3-4f30-a666-262ab97cb836', 'ZT4wq_BgSuM_mu07T2n4QQ', 0, NULL, 'c568c50ffe0f91daada3b915', '2027-03-01 09:00:00+00', '2027-05-30 09:00:00+00');
-INSERT INTO public.slots VALUES ('3fe25cf1-65e8-4099-970d-31ea2ddfa3d3', 'fd73c5fb-7d87-42da-a7a7-aec7f40d1b98', '2027-03-01 08:55:00+00', 15, 'booked', NULL, false, false);
-INSERT INTO public.slots VALUES ('213729c6-e81d-4903-859c-eaba426c3617', '475e67b3-5028-434c-8b21-3e435f271c95', '2027-03-03 09:00:00+00', 15, 'booked', NULL, false, false);
+INSERT INTO public.messages VALUES ('72b622c2-7452-4cd5-9fab-92e9c11d65b3', '3f6f7cc9-648c-480d-90c5-76efc90359ba', 1, 'patient', 'first', 'Les boutons me démangent', NULL, '2027-03-01 09:00:00+00', NULL);
+INSERT INTO public.notices VALUES ('364973a3-a49c-4d66-9950-9c424c74d7fb', '72c7bc52-8eab-4656-94f0-d254b147de1b', '6288eb46-2bd3-4bed-a8bc-97a8aa2d38c5', 'h24', '{"mode": "video", "startsAt": "2027-03-03T09:00:00.000Z"}', '2027-03-02 09:00:00+00', '2027-03-03 08:45:00+00', NULL, NULL, '2027-03-02 09:30:00+00', 0, false, NULL, NULL);
+INSERT INTO public.notices VALUES ('0c711ee9-0ca2-46e6-a0ae-5933c5c0efaa', '72c7bc52-8eab-4656-94f0-d254b147de1b', '6288eb46-2bd3-4bed-a8bc-97a8aa2d38c5', 'min15', '{"mode": "video", "startsAt": "2027-03-03T09:00:00.000Z"}', '2027-03-03 08:45:00+00', '2027-03-03 09:00:00+00', NULL, NULL, '2027-03-03 08:47:00+00', 0, false, NULL, NULL);
+INSERT INTO public.notices VALUES ('3ffa0b9f-0601-4808-9cfd-ef9466ea27da', '72c7bc52-8eab-4656-94f0-d254b147de1b', '3f6f7cc9-648c-480d-90c5-76efc90359ba', 'prescription', '{"startsAt": "2027-03-01T08:55:00.000Z", "prescriptionId": "3bfe2674-39d5-4ada-94a5-51b101e2119e"}', '2027-03-01 09:00:00+00', '2027-03-08 09:00:00+00', NULL, '2027-03-01 09:00:00+00', NULL, 0, true, NULL, NULL);
+INSERT INTO public.patients VALUES ('72c7bc52-8eab-4656-94f0-d254b147de1b', '783a1b24-eb49-4262-98be-2e30a44d4ac6', '+2250509886898', NULL, 'Awa Traoré', '1990-04-03', 'F', '+2250509886898', 'Pénicilline', 'fr', 'test', '2027-03-01 09:00:00+00', true, true, NULL, '2027-03-01 09:00:00+00', NULL);
+INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES ('d6678895-5df8-4c7f-b07d-ff4b24f43f80', 1, '6288eb46-2bd3-4bed-a8bc-97a8aa2d38c5', 'orange_money', 8000, 'ed68422e-f92b-404b-854b-a1ae89ad97f6', 'MP6848D4.3192.A42578', 'succeeded', 'NGYC78C2907C44047B7F2A2', '6848d4319242578b9d87a891b9c8c82825643341463274e370236e756eacd302', 'http://127.0.0.1:35495/dev/checkouts/6848d4319242578b9d87a891b9c8c82825643341463274e370236e756eacd302', '05f5c2c7d45cfcda038349c9f7448a5b', false, NULL, true, '2027-03-01 09:00:00+00', NULL, NULL, NULL, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
+INSERT INTO public.prescriptions VALUES ('3bfe2674-39d5-4ada-94a5-51b101e2119e', '3f6f7cc9-648c-480d-90c5-76efc90359ba', '72c7bc52-8eab-4656-94f0-d254b147de1b', '149693b9-3372-4d22-b366-08494230b4fe', '465dd51f-ad43-405c-927f-cb02f3406a32', 'K5PEUC3R', '{"sex": "M", "fullName": "Issa Traoré", "weightKg": 16.5, "birthDate": "2022-08-12"}', '{"city": "Abidjan", "fullName": "Aminata Koné", "licenceNo": "990edd14", "specialty": "Pédiatrie", "hospitalName": "CHU de Cocody"}', '[{"dosage": "1 gélule", "drugName": "Amoxicilline 500 mg", "frequency": "matin et soir", "durationDays": 7, "instructions": "Pendant le repas"}]', '2027-03-01 09:00:00+00', '2027-06-01', NULL);
+INSERT INTO public.promo_codes VALUES ('ed68422e-f92b-404b-854b-a1ae89ad97f6', 'B393858FEFDD', 'percent', 20, '2027-01-30 09:00:00+00', '2027-03-31 09:00:00+00', 100, 1, 1);
+INSERT INTO public.promo_uses VALUES ('6288eb46-2bd3-4bed-a8bc-97a8aa2d38c5', 'ed68422e-f92b-404b-854b-a1ae89ad97f6', '72c7bc52-8eab-4656-94f0-d254b147de1b', true);
+INSERT INTO public.rate_limits VALUES ('DkzKADErp2qvBs1Da-JQoYPUzUujQ2EJ3DwTAVuBd7I', 1, '2027-03-01 09:10:00+00');
+INSERT INTO public.sessions VALUES ('6fc52580-f0bf-4ab2-aecb-23b567506432', '72c7bc52-8eab-4656-94f0-d254b147de1b', 'dFiWo-pc-kwCb33_e3RFVQ', 0, NULL, 'd47b8ac33a99ad20630e4c58', '2027-03-01 09:00:00+00', '2027-05-30 09:00:00+00');
+INSERT INTO public.slots VALUES ('5057d28a-48d9-46fe-a60e-3bb6f5f2ad4c', '465dd51f-ad43-405c-927f-cb02f3406a32', '2027-03-01 08:55:00+00', 15, 'booked', NULL, false, false);
+INSERT INTO public.slots VALUES ('0580aa42-c793-400f-9bcf-59a1c5777a98', 'e4031f6a-365e-4a3f-9553-5e965e441c0b', '2027-03-03 09:00:00+00', 15, 'booked', NULL, false, false);
 SELECT pg_catalog.setval('public.access_log_id_seq', 1, true);
 SELECT pg_catalog.setval('public.payments_attempt_seq', 1, true);
 SELECT pg_catalog.setval('public.push_batches_id_seq', 1, false);
@@ -499,10 +514,8 @@ CREATE INDEX appointments_upcoming_by_doctor ON public.appointments USING btree 
 CREATE INDEX call_seats_by_socket ON public.call_seats USING btree (socket_id);
 CREATE INDEX call_stays_by_appointment ON public.call_stays USING btree (appointment_id);
 CREATE INDEX dependants_by_patient ON public.dependants USING btree (patient_id);
-CREATE INDEX doctors_by_city ON public.doctors USING btree (city_key, soonest_at, id) WHERE active;
-CREATE INDEX doctors_by_hospital ON public.doctors USING btree (hospital_id, soonest_at, id);
-CREATE INDEX doctors_by_specialty ON public.doctors USING btree (specialty_key, soonest_at, id) WHERE active;
-CREATE INDEX doctors_soonest ON public.doctors USING btree (soonest_at, id) WHERE active;
+CREATE INDEX doctors_by_change ON public.doctors USING btree (changed_in);
+CREATE INDEX doctors_by_hospital ON public.doctors USING btree (hospital_id);
 CREATE INDEX documents_by_appointment ON public.documents USING btree (appointment_id) WHERE (appointment_id IS NOT NULL);
 CREATE INDEX documents_by_patient ON public.documents USING btree (patient_id, created_at, id);
 CREATE INDEX loose_files_due ON public.loose_files USING btree (remove_at);
@@ -534,6 +547,8 @@ CREATE UNIQUE INDEX slots_by_doctor ON public.slots USING btree (doctor_id, star
 CREATE INDEX slots_withdrawn_from_hours ON public.slots USING btree (doctor_id, starts_at) WHERE (withdrawn AND from_hours);
 CREATE INDEX uploads_by_patient ON public.uploads USING btree (patient_id);
 CREATE INDEX uploads_lapsed ON public.uploads USING btree (expires_at);
+CREATE TRIGGER note_change BEFORE UPDATE ON public.doctors FOR EACH ROW EXECUTE FUNCTION public.note_doctor_change();
+CREATE TRIGGER note_change AFTER UPDATE ON public.hospitals FOR EACH ROW WHEN ((old.* IS DISTINCT FROM new.*)) EXECUTE FUNCTION public.note_hospital_change();
 ALTER TABLE ONLY public.access_log
     ADD CONSTRAINT access_log_credential_id_fkey FOREIGN KEY (credential_id) REFERENCES public.credentials(id);
 ALTER TABLE ONLY public.access_log
