@@ -1,8 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import CrashBoundary from '@components/CrashBoundary';
 import { Text } from '@components/ui';
+import { closeCall } from '@services/call';
 import { reportCrash } from '@services/crashReports';
 
+jest.mock('@services/call', () => ({ closeCall: jest.fn() }));
 jest.mock('@services/crashReports');
 
 it('replaces a screen that crashes with the emergency number and a retry', async () => {
@@ -20,6 +22,7 @@ it('replaces a screen that crashes with the emergency number and a retry', async
   );
   expect(await screen.findByRole('button', { name: 'Appeler le SAMU au 185' })).toBeOnTheScreen();
   expect(reportCrash.mock.calls).toEqual([[new TypeError('broken')]]);
+  expect(closeCall).toHaveBeenCalledTimes(1);
 
   isBroken = false;
   fireEvent.press(screen.getByRole('button', { name: 'Réessayer' }));

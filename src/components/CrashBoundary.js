@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { closeCall } from '@services/call';
 import { reportCrash } from '@services/crashReports';
 import Breakdown from './Breakdown';
 
@@ -11,6 +12,8 @@ export default class CrashBoundary extends Component {
 
   componentDidCatch(error) {
     reportCrash(error);
+    // The call's controls went with the screen, and its microphone would stay on.
+    closeCall();
   }
 
   render() {
