@@ -29,6 +29,22 @@ const readChanges = statement((ctx, { since }) => {
 
 export const bySoonest = (a, b) => a.soonestMs - b.soonestMs || (a.id > b.id) - (a.id < b.id);
 
+function placeIn(listing, doctor) {
+  let [low, high] = [0, listing.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (bySoonest(listing[middle], doctor) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Bookings move a doctor all the time, too often to sort the whole listing again. */
+function move(listing, doctor, changes) {
+  listing.splice(placeIn(listing, doctor), 1);
+  listing.splice(placeIn(listing, Object.assign(doctor, changes)), 0, doctor);
+}
+
 function createListing(bus) {
   const byId = new Map();
   let listing;
@@ -41,14 +57,15 @@ function createListing(bus) {
   bus.subscribe(GAP_CHANNEL, () => (hadGap = true));
 
   function apply(changes) {
-    let isSamePosts = Boolean(listing);
+    const isAsListed = doctor =>
+      LASTING.every(field => byId.get(doctor.id)?.[field] === doctor[field]);
+    const keepsListing = listing && changes.every(isAsListed);
     for (const doctor of changes) {
-      const known = byId.get(doctor.id);
-      isSamePosts &&= LASTING.every(field => known?.[field] === doctor[field]);
-      byId.set(doctor.id, known ? Object.assign(known, doctor) : doctor);
+      if (keepsListing && doctor.isListed) move(listing, byId.get(doctor.id), doctor);
+      else byId.set(doctor.id, doctor);
     }
-    if (!isSamePosts) listing = [...byId.values()].filter(doctor => doctor.isListed);
-    if (changes.length > 0) listing.sort(bySoonest);
+    if (!keepsListing)
+      listing = [...byId.values()].filter(doctor => doctor.isListed).sort(bySoonest);
   }
 
   async function read(ctx) {

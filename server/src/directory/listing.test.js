@@ -67,5 +67,14 @@ it('finds by a word that hundreds share, alone or with a rare one', async () => 
   );
   const ids = doctors => doctors.map(({ id }) => id);
   expect(ids(await find('konan'))).toEqual(ids(added).sort().slice(0, 20));
+  for (const [n, nextSlotAt] of [
+    [7, '2027-03-03'],
+    [8, '2027-03-02'],
+    [8, '2027-03-04'],
+  ]) {
+    await change(world.db, 'doctors', added[n].id, { nextSlotAt });
+    await find('konan');
+  }
+  expect(ids(await find('konan')).slice(0, 2)).toEqual(ids(added.slice(7, 9)));
   expect(ids(await find('konan 299'))).toEqual([added[299].id]);
 });
