@@ -57,8 +57,8 @@ export async function pickPhotos(limit) {
 export async function pickPdf() {
   const chosen = await choosePdf();
   if (!chosen) return [];
-  // Some providers know the size only once the file is fetched.
-  if (chosen.size) checkFileSize(chosen.size);
+  // Android has yet to fetch the file. iOS already holds a copy, which `measured` must remove.
+  if (chosen.size && chosen.uri.startsWith('content:')) checkFileSize(chosen.size);
   const name = [...cleanLine(chosen.name).replace(/\.pdf$/i, '')].slice(0, TITLE_LENGTH).join('');
   const title = name.trim() || i18n.t('documents.untitled');
   return [await measured({ path: await copyChosen(chosen), title, mimeType: PDF })];
