@@ -12,7 +12,10 @@ async function exportPdf(app) {
   return readSwitches(app);
 }
 
-test('acceptance check 10: The doctor issues a prescription: open Prescriptions. It lists the drug lines and the verification code, and a PDF can be exported.', async ({ world, openApp }) => {
+test('acceptance check 10: The doctor issues a prescription: open Prescriptions. It lists the drug lines and the verification code, and a PDF can be exported.', async ({
+  world,
+  openApp,
+}) => {
   const appointment = await world.appointment({ status: 'in_progress', startsInMs: 0 });
   const app = await openApp({ patient: appointment.patient, language: 'en' });
   await tap(app, 'Record', 'tab');
@@ -22,8 +25,16 @@ test('acceptance check 10: The doctor issues a prescription: open Prescriptions.
   const { id, verifyCode } = await prescribe(appointment);
   await tap(app, new RegExp(DRUG.drugName));
   await setSwitches(app, { online: false });
-  for (const text of [DRUG.drugName, '1 gélule · matin et soir · 7 days', formatVerifyCode(verifyCode)]) await expect(shown(app, text)).toBeVisible();
-  expect((await exportPdf(app)).shared).toMatchObject({ type: 'application/pdf', path: expect.stringMatching(`/${verifyCode}.pdf$`) });
+  for (const text of [
+    DRUG.drugName,
+    '1 gélule · matin et soir · 7 days',
+    formatVerifyCode(verifyCode),
+  ])
+    await expect(shown(app, text)).toBeVisible();
+  expect((await exportPdf(app)).shared).toMatchObject({
+    type: 'application/pdf',
+    path: expect.stringMatching(`/${verifyCode}.pdf$`),
+  });
 
   await appointment.doctor.post(`/clinic/prescriptions/${id}/revoke`);
   await setSwitches(app, { online: true });
@@ -31,9 +42,16 @@ test('acceptance check 10: The doctor issues a prescription: open Prescriptions.
   await expect(app.getByRole('button', { name: 'Share as PDF' })).toHaveCount(0);
 });
 
-test('a PDF of 25 lines keeps all its text, and its QR leads to a page that verifies it', async ({ world, openApp }, testInfo) => {
+test('a PDF of 25 lines keeps all its text, and its QR leads to a page that verifies it', async ({
+  world,
+  openApp,
+}, testInfo) => {
   const consultation = await consultationIn(world);
-  const items = Array.from({ length: 25 }, (_, index) => ({ ...DRUG, drugName: `Artéméther <b>& luméfantrine n° ${index + 1}`, instructions: 'À prendre au cœur d’un repas gras.' }));
+  const items = Array.from({ length: 25 }, (_, index) => ({
+    ...DRUG,
+    drugName: `Artéméther <b>& luméfantrine n° ${index + 1}`,
+    instructions: 'À prendre au cœur d’un repas gras.',
+  }));
   await prescribe(consultation, items);
   const app = await openApp({ patient: consultation.patient, language: 'en' });
   await tap(app, /^Latest prescription/);

@@ -11,7 +11,10 @@ async function openRecord(openApp, patient) {
   return app;
 }
 
-test('acceptance check 11: Upload a 12 MB PDF in the Medical Record. It is rejected with the message "Max 10 MB".', async ({ world, openApp }) => {
+test('acceptance check 11: Upload a 12 MB PDF in the Medical Record. It is rejected with the message "Max 10 MB".', async ({
+  world,
+  openApp,
+}) => {
   const app = await openRecord(openApp, await world.patient());
   await tap(app, 'Upload document');
   await choose(app, /^Choose a PDF/, { 'scan.pdf': makePdf(12 * 1024 * 1024) });
@@ -30,7 +33,12 @@ test('a document is added for a child, found, renamed and deleted', async ({ wor
   await tap(app, 'Issa Traoré', 'radio');
   await tap(app, 'Add to my record');
   const entries = app.getByRole('button', { name: /·/ });
-  await expect(entries).toHaveText([/^Échographie <1>.*for Issa/, /^Prescription/, /^Sérologie/, /^Video/]);
+  await expect(entries).toHaveText([
+    /^Échographie <1>.*for Issa/,
+    /^Prescription/,
+    /^Sérologie/,
+    /^Video/,
+  ]);
 
   await tap(app, 'Documents', 'radio');
   await expect(entries).toHaveCount(2);
@@ -52,11 +60,18 @@ test('a document is added for a child, found, renamed and deleted', async ({ wor
   await expect(entries).toHaveText([/^Prescription/, /^Sérologie/, /^Video/]);
 });
 
-test('after a cold start with no network, everything is readable without having been opened', async ({ world, openApp }) => {
+test('after a cold start with no network, everything is readable without having been opened', async ({
+  world,
+  openApp,
+}) => {
   const past = await consultationIn(world);
-  for (let count = 0; count < 22; count++) await prescribe(past, [{ ...DRUG, drugName: `Zinc ${count}` }]);
+  for (let count = 0; count < 22; count++)
+    await prescribe(past, [{ ...DRUG, drugName: `Zinc ${count}` }]);
   await past.complete();
-  await world.appointment({ patient: past.patient, doctor: await world.doctor({ fullName: 'Yao Kouassi' }) });
+  await world.appointment({
+    patient: past.patient,
+    doctor: await world.doctor({ fullName: 'Yao Kouassi' }),
+  });
   const app = await openApp({ patient: past.patient, language: 'en' });
   await expect(shown(app, 'Latest prescription')).toBeVisible();
   await restartOffline(app);

@@ -5,7 +5,8 @@ import { pressBack, readSwitches, setSwitches, shown, tap } from './support/phon
 
 const ALLOWED = { asked: { notifications: true } };
 
-const notificationOn = app => app.getByRole('region', { name: 'Notification' }).getByRole('button').first();
+const notificationOn = app =>
+  app.getByRole('region', { name: 'Notification' }).getByRole('button').first();
 const alarmCount = app => app.evaluate(() => Object.keys(window.tray.getState().alarms).length);
 
 const TAPS = {
@@ -17,19 +18,27 @@ const TAPS = {
   async 'closed, with an expired token'(app, world) {
     await setSwitches(app, { online: false });
     await world.advance(20 * MINUTE);
-    await app.evaluate(() => window.tray.setState(tray => ({ launchedBy: Object.values(tray.shown)[0], shown: {} })));
+    await app.evaluate(() =>
+      window.tray.setState(tray => ({ launchedBy: Object.values(tray.shown)[0], shown: {} })),
+    );
     await app.reload();
     await setSwitches(app, { online: true });
   },
 };
 
 for (const [state, tapReminder] of Object.entries(TAPS)) {
-  test(`a reminder tapped with the app ${state} opens its appointment once`, async ({ world, openApp, jump }) => {
+  test(`a reminder tapped with the app ${state} opens its appointment once`, async ({
+    world,
+    openApp,
+    jump,
+  }) => {
     const { patient } = await bookingsIn(world).paid({ startsInMs: 25 * HOUR });
     const app = await openApp({ patient, switches: ALLOWED });
     await expect.poll(() => alarmCount(app)).toBe(2);
     await jump(HOUR);
-    await expect(notificationOn(app)).toHaveText(/Rappel de rendez-vous.*\d\d\/\d\d\/\d{4} à 10:00/);
+    await expect(notificationOn(app)).toHaveText(
+      /Rappel de rendez-vous.*\d\d\/\d\d\/\d{4} à 10:00/,
+    );
 
     await tapReminder(app, world);
     await expect(shown(app, 'Affiché')).toBeVisible();
@@ -39,7 +48,11 @@ for (const [state, tapReminder] of Object.entries(TAPS)) {
   });
 }
 
-test('the 15-minute reminder leads to the device check, and Home counts down to Join', async ({ world, openApp, jump }) => {
+test('the 15-minute reminder leads to the device check, and Home counts down to Join', async ({
+  world,
+  openApp,
+  jump,
+}) => {
   const { patient } = await bookingsIn(world).paid({ startsInMs: 3 * HOUR + 15 * MINUTE });
   const app = await openApp({ patient, switches: ALLOWED });
   await expect(shown(app, 'Dans 3 h')).toBeVisible();
@@ -56,9 +69,15 @@ test('the 15-minute reminder leads to the device check, and Home counts down to 
   await expect(app.getByRole('button', { name: 'Rejoindre' })).toBeEnabled();
 });
 
-test('with notifications denied Home shows the banner, and the settings lead to each fix', async ({ world, openApp }) => {
+test('with notifications denied Home shows the banner, and the settings lead to each fix', async ({
+  world,
+  openApp,
+}) => {
   const { patient } = await world.appointment();
-  const app = await openApp({ patient, switches: { notifications: false, exactAlarms: false, batterySaving: true } });
+  const app = await openApp({
+    patient,
+    switches: { notifications: false, exactAlarms: false, batterySaving: true },
+  });
   await tap(app, /^Rappel de rendez-vous · .* à 09:00/);
   await expect(shown(app, '3 réglages à faire')).toBeVisible();
 

@@ -7,7 +7,10 @@ export function phonesUnderTest(world) {
   afterEach(() => phones.splice(0).forEach(phone => phone.kill()));
 
   return async (patient, { switches, ...options } = {}) => {
-    const phone = headlessPhone(world, { ...options, switches: { asked: { notifications: true }, ...switches } });
+    const phone = headlessPhone(world, {
+      ...options,
+      switches: { asked: { notifications: true }, ...switches },
+    });
     phones.push(phone);
     await phone.signIn(patient);
     return phone;

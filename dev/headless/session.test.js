@@ -9,13 +9,18 @@ const world = serverUnderTest();
 const phoneOf = phonesUnderTest(world);
 
 const keysOf = (phone, part) => [...phone.storage.keys()].filter(key => key.includes(part));
-const bytesOf = (phone, part) => keysOf(phone, part).reduce((sum, key) => sum + phone.storage.get(key).length, 0);
+const bytesOf = (phone, part) =>
+  keysOf(phone, part).reduce((sum, key) => sum + phone.storage.get(key).length, 0);
 
 async function withUnsentMessage() {
   const appointment = await world.appointment();
   const phone = await phoneOf(appointment.patient);
   phone.set({ online: false });
-  return { appointment, phone, write: () => phone.app.sendText(appointment.id, 'Il a 39 de fièvre') };
+  return {
+    appointment,
+    phone,
+    write: () => phone.app.sendText(appointment.id, 'Il a 39 de fièvre'),
+  };
 }
 
 async function saveCache(phone) {
@@ -56,8 +61,12 @@ it('keeps unsent messages through a session that is cut off, for that account al
   expect(await storedBodies(world, appointment)).toEqual([]);
 
   const ctx = world.newContext();
-  await phone.signIn({ tokens: async () => tokensFor(ctx, await openSession(ctx, appointment.patientId)) });
-  await expect.poll(() => storedBodies(world, appointment), { timeout: 20_000 }).toEqual(['Il a 39 de fièvre']);
+  await phone.signIn({
+    tokens: async () => tokensFor(ctx, await openSession(ctx, appointment.patientId)),
+  });
+  await expect
+    .poll(() => storedBodies(world, appointment), { timeout: 20_000 })
+    .toEqual(['Il a 39 de fièvre']);
 });
 
 it('ignores the tokens that the Keychain kept through an uninstall', async () => {
@@ -71,9 +80,17 @@ it('ignores the tokens that the Keychain kept through an uninstall', async () =>
 it('keeps ten years of history inside Android’s limits, with every prescription', async () => {
   const phone = await phoneOf(await world.patient());
   phone.set({ online: false });
-  const prescriptions = Array.from({ length: 1000 }, (_, id) => ({ id, text: 'Paracétamol '.repeat(80) }));
-  await phone.app.queryClient.fetchQuery({ queryKey: ['prescriptions'], queryFn: () => prescriptions, meta: { saved: 'first' } });
-  for (let thread = 0; thread < 250; thread++) phone.app.queryClient.setQueryData(['old', thread], 'Fièvre '.repeat(5000));
+  const prescriptions = Array.from({ length: 1000 }, (_, id) => ({
+    id,
+    text: 'Paracétamol '.repeat(80),
+  }));
+  await phone.app.queryClient.fetchQuery({
+    queryKey: ['prescriptions'],
+    queryFn: () => prescriptions,
+    meta: { saved: 'first' },
+  });
+  for (let thread = 0; thread < 250; thread++)
+    phone.app.queryClient.setQueryData(['old', thread], 'Fièvre '.repeat(5000));
   await saveCache(phone);
   expect(bytesOf(phone, 'async-storage/')).toBeLessThan(4 * 1024 * 1024);
 
@@ -81,16 +98,27 @@ it('keeps ten years of history inside Android’s limits, with every prescriptio
   expect(phone.app.queryClient.getQueryData(['prescriptions'])).toEqual(prescriptions);
 });
 
-it.each(['full', 'damaged'])('loses neither a queued message nor the session to a %s cache', async trouble => {
-  const { appointment, phone, write } = await withUnsentMessage();
-  phone.app.queryClient.setQueryData(['old'], 'Fièvre '.repeat(5000));
-  await saveCache(phone);
-  if (trouble === 'full') phone.storage.set('async-storage/other', 'x'.repeat(6 * 1024 * 1024 - bytesOf(phone, 'async-storage/')));
-  else for (const key of keysOf(phone, 'cache:')) phone.storage.set(key, phone.storage.get(key).slice(9));
-  await write();
+it.each(['full', 'damaged'])(
+  'loses neither a queued message nor the session to a %s cache',
+  async trouble => {
+    const { appointment, phone, write } = await withUnsentMessage();
+    phone.app.queryClient.setQueryData(['old'], 'Fièvre '.repeat(5000));
+    await saveCache(phone);
+    if (trouble === 'full')
+      phone.storage.set(
+        'async-storage/other',
+        'x'.repeat(6 * 1024 * 1024 - bytesOf(phone, 'async-storage/')),
+      );
+    else
+      for (const key of keysOf(phone, 'cache:'))
+        phone.storage.set(key, phone.storage.get(key).slice(9));
+    await write();
 
-  await phone.open();
-  phone.set({ online: true });
-  expect(phone.status()).toBe('signedIn');
-  await expect.poll(() => storedBodies(world, appointment), { timeout: 20_000 }).toEqual(['Il a 39 de fièvre']);
-});
+    await phone.open();
+    phone.set({ online: true });
+    expect(phone.status()).toBe('signedIn');
+    await expect
+      .poll(() => storedBodies(world, appointment), { timeout: 20_000 })
+      .toEqual(['Il a 39 de fièvre']);
+  },
+);

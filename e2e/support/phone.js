@@ -44,9 +44,16 @@ export const shown = (page, text, options) =>
 
 /** Lets the app finish what it is fetching, then kills it and starts it with no network. */
 export async function restartOffline(page) {
-  const answersSoFar = () => page.evaluate(() => performance.getEntriesByType('resource').filter(({ name }) => !name.includes('/dev/')).length);
+  const answersSoFar = () =>
+    page.evaluate(
+      () =>
+        performance.getEntriesByType('resource').filter(({ name }) => !name.includes('/dev/'))
+          .length,
+    );
   let before;
-  await expect.poll(async () => before === (before = await answersSoFar()), { intervals: [2000] }).toBe(true);
+  await expect
+    .poll(async () => before === (before = await answersSoFar()), { intervals: [2000] })
+    .toBe(true);
   await setSwitches(page, { online: false });
   await page.reload();
 }

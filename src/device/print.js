@@ -5,4 +5,5 @@ const A4_POINTS = { width: 595, height: 842 };
 const margins = { top: 45, right: 45, bottom: 45, left: 45 };
 
 /** Lays a page out as an A4 PDF in the cache folder, and gives the file's address. */
-export const printToPdf = async html => (await printToFileAsync({ html, margins, ...A4_POINTS })).uri;
+export const printToPdf = async html =>
+  (await printToFileAsync({ html, margins, ...A4_POINTS })).uri;

@@ -18,7 +18,11 @@ export default function Shared() {
       <h2>Shared from the phone</h2>
       <p>{shared.message ?? shared.path.split('/').at(-1)}</p>
       <div className="row">
-        {shared.path && <button className="main" onClick={() => open(shared)}>Open</button>}
+        {shared.path && (
+          <button className="main" onClick={() => open(shared)}>
+            Open
+          </button>
+        )}
         <button onClick={() => phone.setState({ shared: null })}>Dismiss</button>
       </div>
     </section>

@@ -70,4 +70,11 @@
   padding: 2px 8px;
   font-size: 13px;
 }
-.shared { position: fixed; right: 24px; bottom: 24px; max-width: 360px; overflow-wrap: anywhere; box-shadow: 0 8px 28px rgb(15 23 42 / 35%); }
+.shared {
+  position: fixed;
+  right: 24px;
+  bottom: 24px;
+  max-width: 360px;
+  overflow-wrap: anywhere;
+  box-shadow: 0 8px 28px rgb(15 23 42 / 35%);
+}

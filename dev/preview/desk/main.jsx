@@ -15,7 +15,8 @@ showPage(
       <Inbox />
       <Switches />
     </div>
-    <Handset /><Shared />
+    <Handset />
+    <Shared />
     <iframe
       className="doctor"
       title="The doctor’s page"

@@ -56,17 +56,15 @@ const deleteAccount = (ctx, patientId) =>
   });
 
 export const emptyDependants = ({ db, now }) =>
-  db
-    .updateTable('dependants')
-    .set({
-      fullName: null,
-      birthDate: null,
-      sex: null,
-      weightKg: null,
-      weighedOn: null,
-      notes: null,
-      deletedAt: now,
-    });
+  db.updateTable('dependants').set({
+    fullName: null,
+    birthDate: null,
+    sex: null,
+    weightKg: null,
+    weighedOn: null,
+    notes: null,
+    deletedAt: now,
+  });
 
 export const deleteOwnAccount = {
   method: 'DELETE',

@@ -4,10 +4,7 @@ import { GAPS } from '@theme';
 /** A column. `gap` is a key of GAPS. */
 export function Stack({ gap, center, grow, style, ...props }) {
   return (
-    <View
-      style={[styles[gap], center && styles.center, grow && styles.grow, style]}
-      {...props}
-    />
+    <View style={[styles[gap], center && styles.center, grow && styles.grow, style]} {...props} />
   );
 }
 
