@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer as createSocketServer } from 'node:net';
@@ -17,10 +18,18 @@ import { openEmbeddedDatabase } from './embeddedDatabase.js';
 
 const HOST = '127.0.0.1';
 
+// Below the system's own range, where any outgoing connection could take a port once it is probed.
+let nextPort = randomInt(11_000, 30_000);
+
 export async function freePort() {
-  const probe = createSocketServer().listen(0, HOST);
-  await once(probe, 'listening');
-  const { port } = probe.address();
+  const port = nextPort++;
+  const probe = createSocketServer().listen(port, HOST);
+  try {
+    await once(probe, 'listening');
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') return freePort();
+    throw error;
+  }
   await once(probe.close(), 'close');
   return port;
 }
