@@ -100,7 +100,7 @@ export default function CallPanel({ appointment: { id }, api, socket }) {
           <button className="danger" onClick={call.hangUp}>
             Hang up
           </button>
-          <label className="row soft">
+          <label className="row soft listen">
             <input type="checkbox" checked={isListening} onChange={() => listen(!isListening)} />
             Play the patient’s sound (it echoes without headphones)
           </label>

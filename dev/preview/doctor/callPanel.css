@@ -18,3 +18,6 @@
   border-radius: 8px;
   scale: -1 1;
 }
+.row.listen {
+  flex-wrap: nowrap;
+}
