@@ -44,7 +44,7 @@ function selectSharedIds(ctx) {
     .own('appointments')
     .innerJoin('documents', 'documents.appointmentId', 'appointments.id')
     .select('documents.id')
-    .where(eb => isOpen(eb).or('uploadedBy', '=', 'doctor'));
+    .where('uploadedBy', '=', 'doctor');
   const attached = ctx
     .own('appointments')
     .innerJoin('messages', 'messages.appointmentId', 'appointments.id')

@@ -31,10 +31,19 @@ test('a doctor sees a patient’s document only once it is shared, and until the
   expect(await listedIds(patient)).toHaveLength(3);
 });
 
+test('a file uploaded for a thread and never sent stays hidden from the doctor', async () => {
+  const { id: appointmentId, patient, doctor } = await world.appointment();
+  const unsent = await upload(patient, { appointmentId });
+  expect(await linkStatus(patient, unsent)).toBe(200);
+  expect(await linkStatus(doctor, unsent)).toBe(404);
+  expect(await listedIds(doctor)).toEqual([]);
+});
+
 test('a doctor cannot pass one patient’s document to another', async () => {
   const first = await world.appointment();
   const second = await world.appointment({ doctor: first.doctor, startsInMs: 0 });
   const { id: attachmentId } = await upload(first.patient, { appointmentId: first.id });
+  expect((await say(await first.patient.socket(), first, { attachmentId })).type).toBe('ack');
   expect((await say(await first.doctor.socket(), second, { attachmentId })).code).toBe('not_found');
 });
 
