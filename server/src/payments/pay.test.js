@@ -149,6 +149,19 @@ describe('money that comes after the hold', () => {
   });
 
   it.each([
+    ['releases', 'at the same time', 0, 'cancelled', 1],
+    ['keeps', 'just after it', 15 * MINUTE, 'confirmed', 0],
+  ])('%s the account’s newer hold %s', async (verb, when, gapMs, status, refunds) => {
+    const { after, other } = await payLate(async ({ patient, slot }) => {
+      const newer = await hold({ patient, startsInMs: slot.startsAt - world.now() + gapMs });
+      return { ...newer, checkoutId: await newer.checkout('orange_money') };
+    });
+    await settle(other.checkoutId);
+    expect(after.status).toBe('confirmed');
+    expect(await other.read()).toMatchObject({ status, refunds: { length: refunds } });
+  });
+
+  it.each([
     ['somebody else holds the slot', ({ slot }) => hold({ slot })],
     [
       'the account has booked something else',
@@ -172,6 +185,18 @@ describe('money that comes after the hold', () => {
     expect(await held.read()).toMatchObject({
       status: 'cancelled',
       refunds: [{ cause: 'paid_when_closed' }],
+    });
+  });
+
+  it('is refunded, without calling the booking closed, when a free code has confirmed it', async () => {
+    const held = await hold();
+    const checkoutId = await held.checkout('orange_money');
+    await ok(held.act('promo', { code: (await promo({ value: 100 })).code }));
+    await ok(held.pay());
+    await settle(checkoutId);
+    expect(await held.read()).toMatchObject({
+      status: 'confirmed',
+      refunds: [{ cause: 'paid_twice', amountXof: 10_000 }],
     });
   });
 

@@ -1,3 +1,4 @@
+import { isOverlapping } from '@nogoya/rules';
 import { lockHoldOf } from '../booking/holds.js';
 import { findOffer, refusalOf } from '../booking/offer.js';
 import { applyEvent, notifyPatient } from '../booking/transition.js';
@@ -27,8 +28,13 @@ async function regainSlot(tx, { slotId, patientId, createdAt }) {
   if (!isStillWaiting) return false;
 
   const newer = await lockHoldOf(tx, patientId);
-  if (newer?.slotId === slotId) await applyEvent(tx, newer, 'released', { statusBy: 'server' });
-  return Boolean(await takeSlot(tx.db, slotId, { status: 'booked' }).executeTakeFirst());
+  const releaseNewer = () => applyEvent(tx, newer, 'released', { statusBy: 'server' });
+  const isSameSlot = newer?.slotId === slotId;
+  if (isSameSlot) await releaseNewer();
+  const slot = await takeSlot(tx.db, slotId, { status: 'booked' }).executeTakeFirst();
+  // Its checkout may be open, and paying it would book the account twice for one time.
+  if (slot && newer && !isSameSlot && isOverlapping(newer, slot)) await releaseNewer();
+  return Boolean(slot);
 }
 
 const isPersonRemoved = async ({ db }, { dependantId }) =>
@@ -42,7 +48,8 @@ const isPersonRemoved = async ({ db }, { dependantId }) =>
 
 async function outcomeOf(tx, appointment, payment) {
   const others = (await paymentsOf(tx, appointment.id)).filter(({ id }) => id !== payment.id);
-  if (others.some(other => other.receivedAt && !other.doubt)) return 'paid_twice';
+  const isBooked = appointment.confirmedAt && appointment.status !== 'cancelled';
+  if (isBooked || others.some(other => other.receivedAt && !other.doubt)) return 'paid_twice';
   if (appointment.status === 'pending_payment') return 'paid';
   if (appointment.status !== 'expired' || (await isPersonRemoved(tx, appointment)))
     return 'paid_when_closed';
