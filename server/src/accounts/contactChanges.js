@@ -1,5 +1,6 @@
 import { refusal } from '@nogoya/rules';
 import { queueNotice } from '../reminders/notices.js';
+import { endSessions } from './sessions.js';
 
 const phoneTaken = refusal(409, 'phone_taken', {
   fr: 'Ce numéro sert déjà à un autre compte Nogoya. L’assistance peut le libérer.',
@@ -20,7 +21,19 @@ export const contactOf = patient => patient.signInPhone ?? patient.signInEmail;
 export const announceChange = (ctx, kind, before) =>
   queueNotice(ctx, { kind, patientId: before.id, to: contactOf(before) });
 
+/** Somebody with a new SIM often tries it first, which opens an account with no profile. */
+async function freeFromEmptyAccount(ctx, phone) {
+  const empty = await ctx.db
+    .updateTable('patients')
+    .set({ signInPhone: null })
+    .where(eb => eb.and({ signInPhone: phone, fullName: null }))
+    .returning('id')
+    .executeTakeFirst();
+  if (empty) await endSessions(ctx, empty.id);
+}
+
 export async function moveToNumber(ctx, patient, phone) {
+  await freeFromEmptyAccount(ctx, phone);
   const moved = await updatePatient(ctx, patient.id, { phone, signInPhone: phone }).catch(error => {
     throw error.constraint === 'patients_sign_in_phone_key' ? phoneTaken() : error;
   });

@@ -41,6 +41,9 @@ export default {
       if (before.birthDate && before.birthDate !== profile.birthDate) {
         await announceChange(tx, 'birth_date_changed', before);
       }
+      if (before.fullName && before.phone !== profile.phone) {
+        await announceChange(tx, 'phone_changed', before);
+      }
       return toPatient(
         await updatePatient(tx, before.id, { ...profile, ...(!before.consentedAt && consent) }),
       );
