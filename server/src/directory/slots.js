@@ -40,6 +40,13 @@ export const takeSlot = (db, id, { status, heldUntil = null }) =>
     .where(sql`status = 'free' and not withdrawn`)
     .returningAll();
 
+const IS_IN_WEEKLY_HOURS = sql`exists(
+  select from weekly_hours
+  where doctor_id = slots.doctor_id and weekday = extract(dow from starts_at at time zone 'UTC')
+    and extract(epoch from (starts_at at time zone 'UTC')::time) / 60
+      between from_min and until_min - slots.duration_min
+)`;
+
 /** `outcome` is the status table's: 'free', 'booked' or 'withdrawn'. */
 export const setSlot = ({ db }, id, outcome) =>
   db
@@ -48,6 +55,11 @@ export const setSlot = ({ db }, id, outcome) =>
       status: outcome === 'booked' ? 'booked' : 'free',
       withdrawn: outcome === 'withdrawn',
       heldUntil: null,
+      // The weekly hours that made the slot may have changed while it was taken.
+      ...(outcome === 'free' && {
+        withdrawn: sql`from_hours and not ${IS_IN_WEEKLY_HOURS}`,
+        fromHours: sql`from_hours and ${IS_IN_WEEKLY_HOURS}`,
+      }),
     })
     .where('id', '=', id)
     .execute();

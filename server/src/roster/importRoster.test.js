@@ -111,6 +111,19 @@ it('replaces free slots when the hours change, and leaves a booking alone', asyn
   expect((await booking.read()).status).toBe('confirmed');
 });
 
+it('offers a cancelled slot again only within the hours that the doctor has now', async () => {
+  await load({ doctors: doctorNamed('Gnahoré', 8), hours: hours('8;vendredi;9h;10h;30') });
+  const bookings = [];
+  for (const slot of (await slotsOf('gnahore')).slice(0, 2))
+    bookings.push(await bookingsIn(world).paid({ slot }));
+  await load({ hours: hours('8;vendredi;9h30;10h;30') });
+  for (const booking of bookings) await ok(booking.act('cancel'));
+  expect(await timesOf('gnahore')).toEqual(['03-05T09:30', '03-12T09:30']);
+
+  await load({ hours: hours('8;vendredi;9h;10h;30') });
+  expect(await timesOf('gnahore')).toContain('03-05T09:00');
+});
+
 it('keeps the next 14 days filled, without offering a withdrawn slot again', async () => {
   await load({ doctors: doctorNamed('Ehui', 7), hours: hours('7;samedi;9h;9h30;30') });
   await ok((await world.staff()).post(`/staff/slots/${(await slotsOf('ehui'))[1].id}/withdraw`));
