@@ -1,10 +1,10 @@
-import { transitionFor } from '@nogoya/rules';
+import { PAST_STATUSES, transitionFor } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { refreshNextSlots, setSlot } from '../directory/slots.js';
 import { giveUpCheckouts } from '../payments/checkouts.js';
 import { refundAppointment } from '../payments/refunds.js';
 import { doctorChannel, patientChannel } from '../platform/channels.js';
-import { queueNotice } from '../reminders/notices.js';
+import { queueNotice, settleNotices } from '../reminders/notices.js';
 import { removeReminders, scheduleReminders } from '../reminders/schedule.js';
 import { countPromoUse, giveBackPromoUses } from './promoUses.js';
 
@@ -62,6 +62,8 @@ export async function applyEvent(ctx, before, event, changes) {
     await giveBackPromoUses(ctx, after);
     if (after.confirmedAt) await removeReminders(ctx, after.id);
   }
+  if (after.confirmedAt && PAST_STATUSES.includes(to))
+    await settleNotices(ctx, { kind: 'doctor_waiting', appointmentId: after.id });
 
   const refunded = refund ? await refundAppointment(ctx, after.id, event) : false;
   if (notice) await notifyPatient(ctx, after, event, { refund: refunded });

@@ -177,3 +177,17 @@ test.runIf(TEST_DATABASE_URL)('a call holds with its two people on two processes
   expect(await doctor.next('call.signal')).toMatchObject({ description });
   expect(await statusOf(appointment)).toBe('in_progress');
 });
+
+test('a waiting doctor brings an SMS, unless the appointment has ended meanwhile', async () => {
+  const nudgesAfter = async (...actions) => {
+    const appointment = await dueNow();
+    const { id, patient, doctor } = appointment;
+    await enter(appointment, 'doctor');
+    for (const action of actions) await doctor.post(`/clinic/appointments/${id}/${action}`);
+    await world.advance(MINUTE);
+    return (await world.inbox(patient.phone, 'sms')).filter(({ text }) => /vous attend/.test(text));
+  };
+  expect(await nudgesAfter()).toHaveLength(1);
+  expect(await nudgesAfter('cancel')).toEqual([]);
+  expect(await nudgesAfter('start', 'complete')).toEqual([]);
+});
