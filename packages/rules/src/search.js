@@ -2,13 +2,14 @@ import { cleanText, withoutAccents, withoutSeparators } from './input/text.js';
 import { SPECIALTIES } from './specialties.js';
 
 const COURTESY_TITLES = ['dr', 'dre', 'docteur', 'docteure', 'doctor', 'pr'];
+export const SEARCH_PUNCTUATION = /['’‘ʼ`´"«»“”.,;:!?()/]/g;
 
 /** Drops case, accents, spaces and punctuation, which people type in every way. */
 export const searchKey = text =>
   withoutSeparators(withoutAccents(cleanText(text)))
     .toLowerCase()
     .replace(/œ/g, 'oe')
-    .replace(/['’‘ʼ`´"«»“”.,;:!?()/]/g, '');
+    .replace(SEARCH_PUNCTUATION, '');
 
 const wordsFor = ({ fr, en, titles }) => [fr, en, ...titles];
 

@@ -1,4 +1,4 @@
-import { PAGE_SIZE, readSearchTerms, RECORD_KINDS } from '@nogoya/rules';
+import { PAGE_SIZE, readSearchTerms, RECORD_KINDS, SEARCH_PUNCTUATION } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { answerList, jsonOf } from '../platform/json.js';
 import { pagedStatement } from '../platform/paging.js';
@@ -53,9 +53,10 @@ const SOURCES = {
 };
 
 // The same folding as the rules give a search: no accents, case, spaces or punctuation.
-const WORDS = sql`regexp_replace(lower(normalize(
+const IGNORED = `${SEARCH_PUNCTUATION.source}|[\u0300-\u036f\u2010-\u2015\u2212 -]`;
+const WORDS = sql`regexp_replace(regexp_replace(lower(normalize(
   concat_ws('|', words, doctor ->> 'fullName', doctor ->> 'specialty', person_name), nfd
-)), '[^a-z0-9|]', '', 'g')`;
+)), '[œŒ]', 'oe', 'g'), ${IGNORED}, '', 'g')`;
 
 /** One kind's share of a page, read from its own index, so that a long record costs no more. */
 function pageOfKind(kind, patientId, conditions) {

@@ -1,3 +1,4 @@
+import { makePdf, postDocument } from '@nogoya/dev/testing/files.js';
 import { addChild, consultationIn, prescribe } from '@nogoya/dev/testing/history.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { beforeAll, expect, it } from 'vitest';
@@ -48,4 +49,14 @@ it('searches titles, drugs and doctors, whatever the case, accents and apostroph
   expect(await kindsFor({ q: 'amoxi issa' })).toEqual(['prescription']);
   expect(await kindsFor({ q: 'Dr n’guessan', kind: 'consultation' })).toEqual(['consultation']);
   expect(await kindsFor({ q: 'radio' })).toEqual([]);
+});
+
+it('finds a title with a ligature or a sign by the words as they are written', async () => {
+  const owner = await world.patient();
+  const titles = ['Écho du cœur', 'Œil droit', 'Taux 100%', 'Groupe O+', 'Pré–opératoire (bis)'];
+  for (const title of titles) await postDocument(owner, makePdf(), { title });
+  const found = [];
+  for (const q of ['cœur', 'oeil', '100%', 'o+', 'pre-operatoire/bis'])
+    found.push(...(await owner.get(`/record?${new URLSearchParams({ q })}`)).body.items);
+  expect(found.map(({ title }) => title)).toEqual(titles);
 });
