@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { PGlite } from '@electric-sql/pglite';
+import { PGlite, types } from '@electric-sql/pglite';
 import { COLUMN_PARSERS, kyselyOver } from '@nogoya/server/platform/database.js';
 import lockfile from 'proper-lockfile';
 
@@ -66,6 +66,10 @@ export async function openEmbeddedDatabase(folder) {
       dataDir: folder,
       loadDataDir: isNew ? await emptyImage() : undefined,
       parsers: COLUMN_PARSERS,
+      // As with pg, it is the database that refuses what is not a time.
+      serializers: {
+        [types.TIMESTAMPTZ]: value => (value instanceof Date ? value.toISOString() : String(value)),
+      },
     }),
   );
 

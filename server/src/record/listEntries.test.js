@@ -60,3 +60,8 @@ it('finds a title with a ligature or a sign by the words as they are written', a
     found.push(...(await owner.get(`/record?${new URLSearchParams({ q })}`)).body.items);
   expect(found.map(({ title }) => title)).toEqual(titles);
 });
+
+it.each([true, 1e300])('refuses a cursor whose time is %s', async time => {
+  const cursor = Buffer.from(JSON.stringify([time, child.id])).toString('base64url');
+  expect((await patient.get(`/record?cursor=${cursor}`)).status).toBe(400);
+});

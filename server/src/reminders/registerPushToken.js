@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { fields, text } from '../platform/shapes.js';
 
 export default {
@@ -9,6 +10,7 @@ export default {
 
   async handle(ctx, { body }) {
     await ctx.transaction(async ({ db, caller }) => {
+      await sql`select pg_advisory_xact_lock(hashtextextended(${body.token}, 0))`.execute(db);
       // The phone's last user may have signed out offline, leaving their session with the token.
       await db
         .updateTable('sessions')

@@ -139,3 +139,10 @@ it('sends nothing to a push token that another account has since taken', async (
   expect(await world.inbox(first.phone, 'push')).toMatchObject([{ tokens: [] }]);
   expect(await world.inbox(second.phone, 'push')).toMatchObject([{ tokens: ['shared-phone'] }]);
 });
+
+it('leaves a push token with one session when several ask for it at once', async () => {
+  const patients = await Promise.all(Array.from({ length: 8 }, () => world.patient()));
+  await Promise.all(patients.map(one => ok(one.put('/me/push-token', { token: 'contested' }))));
+  const holders = world.db.selectFrom('sessions').select('id').where('pushToken', '=', 'contested');
+  expect(await holders.execute()).toHaveLength(1);
+});
