@@ -5,6 +5,7 @@ import { wrongOffset } from '../refusals.js';
 
 const PURPOSE = 'upload';
 const UPLOAD_LIFE_MS = 7 * DAY;
+const UNFINISHED_PER_PERSON = 20;
 // The most that a client sends again when the process that held its request is killed.
 const PART_BYTES = 32 * 1024;
 
@@ -23,6 +24,14 @@ export class UploadStore extends DataStore {
 
   async create(upload) {
     const { db, caller, now } = this.#ctx;
+    // The oldest go, since a refusal would block a person until their abandoned uploads lapse.
+    const oldest = db
+      .selectFrom('uploads')
+      .select('id')
+      .where(`${caller.role}Id`, '=', caller.id)
+      .orderBy('expiresAt', 'desc')
+      .offset(UNFINISHED_PER_PERSON - 1);
+    await db.deleteFrom('uploads').where('id', 'in', oldest).execute();
     await db
       .insertInto('uploads')
       .values({

@@ -59,6 +59,19 @@ test('an upload that is cut resumes from the very byte that it reached', async (
   expect(await world.db.selectFrom('uploadParts').selectAll().execute()).toEqual([]);
 });
 
+test('a person keeps their 20 latest unfinished uploads', async () => {
+  const [other, ofOther] = [patient, await open()];
+  patient = await world.patient();
+  const addresses = [];
+  for (let count = 0; count < 21; count++) {
+    await world.advance(1);
+    addresses.push(await open());
+  }
+  const answers = await Promise.all(addresses.map(address => head(address)));
+  expect(answers.map(({ status }) => status)).toEqual([404, ...Array(20).fill(200)]);
+  expect((await head(ofOther, other)).status).toBe(200);
+});
+
 test('a request that hangs on a dead link holds up no other, on any process', async () => {
   const elsewhere = TEST_DATABASE_URL ? patient.at((await world.startTwin()).url) : patient;
   const address = await open();
