@@ -57,8 +57,8 @@ export default {
   },
   prescription: {
     title: 'Prescription',
-    drugs_one: '{{count}} medicine',
-    drugs_other: '{{count}} medicines',
+    drugs_one: '{{count}} drug',
+    drugs_other: '{{count}} drugs',
     revoked: 'Revoked, do not use',
   },
   composer: { field: 'Your message', fieldShort: 'Message', camera: 'Camera', send: 'Send' },
