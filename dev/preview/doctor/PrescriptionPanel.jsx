@@ -24,6 +24,7 @@ export default function PrescriptionPanel({
   onChange,
 }) {
   const [lines, setLines] = useState([EXAMPLE]);
+  const [draftId, setDraftId] = useState(() => crypto.randomUUID());
   const call = useMutation({
     mutationFn: request => api.post(...request),
     onSuccess: () => onChange(),
@@ -33,8 +34,11 @@ export default function PrescriptionPanel({
   function prescribe(event) {
     event.preventDefault();
     const items = lines.map(line => ({ ...line, durationDays: Number(line.durationDays) }));
-    call.mutate([`/clinic/appointments/${id}/prescriptions`, { items }], {
-      onSuccess: () => setLines([BLANK]),
+    call.mutate([`/clinic/appointments/${id}/prescriptions`, { id: draftId, items }], {
+      onSuccess() {
+        setLines([BLANK]);
+        setDraftId(crypto.randomUUID());
+      },
     });
   }
 

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import {
   badInput,
   dayOf,
@@ -9,14 +10,19 @@ import {
   VERIFY_CODE_LENGTH,
 } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { arrayOf, byId, day, fields, nullable, text } from '../platform/shapes.js';
-import { announce, PRESCRIPTION } from './prescription.js';
+import { whenDuplicate } from '../directory/input.js';
+import { arrayOf, byId, day, fields, nullable, text, uuid } from '../platform/shapes.js';
+import { announce, PRESCRIPTION, toPrescription } from './prescription.js';
 
 const USUAL_VALIDITY = '3 months';
 
 const notNow = refusal(409, 'cannot_prescribe', {
   fr: 'Une ordonnance se rédige entre le début de la consultation et la fermeture de la conversation.',
   en: 'A prescription is issued between the start of the consultation and the closing of its thread.',
+});
+const idTaken = refusal(409, 'id_taken', {
+  fr: 'Cet identifiant (id) est celui d’une autre ordonnance.',
+  en: 'This id belongs to another prescription.',
 });
 const alreadyLapsed = badInput('valid_until_past', {
   fr: 'La date de fin de validité (validUntil) est déjà passée.',
@@ -87,13 +93,25 @@ const prescriber = ({ db, caller }) =>
     .where('doctors.id', '=', caller.id)
     .executeTakeFirstOrThrow();
 
+async function findRepeated({ db }, { id, appointmentId, items }) {
+  const row = await db
+    .selectFrom('prescriptions')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (row && !(row.appointmentId === appointmentId && isDeepStrictEqual(row.items, items)))
+    throw idTaken();
+  return row;
+}
+
 async function insertWithFreeCode(ctx, values) {
   const row = await ctx.db
     .insertInto('prescriptions')
     .values({ ...values, verifyCode: newVerifyCode() })
     .onConflict(conflict => conflict.column('verifyCode').doNothing())
     .returningAll()
-    .executeTakeFirst();
+    .executeTakeFirst()
+    .catch(whenDuplicate(idTaken));
   return row ?? insertWithFreeCode(ctx, values);
 }
 
@@ -103,7 +121,10 @@ export default {
   summary: 'Issues a prescription, valid for 3 months unless validUntil says otherwise',
   access: ['doctor'],
   params: byId,
-  body: fields({ items: arrayOf(ITEM, { minItems: 1, maxItems: 50 }) }, { validUntil: day }),
+  body: fields(
+    { items: arrayOf(ITEM, { minItems: 1, maxItems: 50 }) },
+    { id: uuid, validUntil: day },
+  ),
   response: PRESCRIPTION,
 
   handle(ctx, { params, body }) {
@@ -113,10 +134,14 @@ export default {
 
     return ctx.transaction(async tx => {
       const appointment = await tx.findOwn('appointments', params.id, { lock: true });
+      const { id } = body;
+      const repeated = id && (await findRepeated(tx, { id, appointmentId: appointment.id, items }));
+      if (repeated) return toPrescription(tx, repeated);
       if (appointment.status === 'confirmed' || threadState(appointment, tx.now) !== 'open')
         throw notNow();
 
       const row = await insertWithFreeCode(tx, {
+        id,
         appointmentId: appointment.id,
         patientId: appointment.patientId,
         dependantId: appointment.dependantId,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addChild, consultationIn, DRUG, prescribe } from '@nogoya/dev/testing/history.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { DAY } from '@nogoya/rules';
@@ -31,6 +32,19 @@ it('is issued from the start of the consultation until its thread closes', async
   await prescribe(consultation);
   await world.advance(1);
   await expect(prescribe(consultation)).rejects.toThrow('cannot_prescribe');
+});
+
+it('is issued once when a console repeats its request under one id', async () => {
+  const consultation = await consultationIn(world);
+  const id = randomUUID();
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => prescribe(consultation, [DRUG], { id })),
+  );
+  expect(second).toEqual({ ...first, id });
+  expect((await consultation.patient.get('/prescriptions')).body.items).toHaveLength(2);
+
+  await expect(prescribe(consultation, [DRUG, DRUG], { id })).rejects.toThrow('id_taken');
+  await expect(prescribe(await consultationIn(world), [DRUG], { id })).rejects.toThrow('id_taken');
 });
 
 it('names what is wrong with a line', async () => {
