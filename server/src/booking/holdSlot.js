@@ -1,8 +1,8 @@
 import { HOLD_MS, MODES, readReason, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { lockOwnProfile } from '../accounts/patient.js';
-import { isDuplicate } from '../directory/input.js';
 import { refreshNextSlots, takeSlot } from '../directory/slots.js';
+import { isDuplicate } from '../platform/database.js';
 import { jsonOf } from '../platform/json.js';
 import { fields, nullable, oneOf, text, uuid } from '../platform/shapes.js';
 import { statement } from '../platform/statement.js';

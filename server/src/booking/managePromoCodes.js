@@ -1,5 +1,6 @@
 import { readPromoCode } from '@nogoya/rules';
-import { readFields, readInstant, whenDuplicate } from '../directory/input.js';
+import { readFields, readInstant } from '../directory/input.js';
+import { whenDuplicate } from '../platform/database.js';
 import { fetchPage } from '../platform/paging.js';
 import { notFound } from '../platform/refusals.js';
 import {

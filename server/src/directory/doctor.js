@@ -1,4 +1,5 @@
 import { MODES, proseReader, searchTextOf } from '@nogoya/rules';
+import { whenDuplicate } from '../platform/database.js';
 import {
   arrayOf,
   flag,
@@ -10,7 +11,7 @@ import {
   uuid,
   whole,
 } from '../platform/shapes.js';
-import { lineReader, readFields, whenDuplicate } from './input.js';
+import { lineReader, readFields } from './input.js';
 import { hospitalUnknown, licenceTaken } from './refusals.js';
 
 export const DOCTOR_FIELDS = {

@@ -1,8 +1,6 @@
 import { proseReader } from '@nogoya/rules';
 import { valueOutOfRange } from '../platform/refusals.js';
 
-const UNIQUE_VIOLATION = '23505';
-
 /** The reader of a required one-line field of the staff API. */
 export const lineReader = (field, max = 150) =>
   proseReader({
@@ -25,9 +23,3 @@ export const readFields = (readers, given) =>
   Object.fromEntries(
     Object.entries(given).map(([name, value]) => [name, readers[name]?.(value) ?? value]),
   );
-
-export const isDuplicate = error => error.code === UNIQUE_VIOLATION;
-
-export const whenDuplicate = refuse => error => {
-  throw isDuplicate(error) ? refuse() : error;
-};

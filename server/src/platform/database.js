@@ -8,11 +8,18 @@ const BROADCAST_CHANNEL = 'nogoya';
 const RELISTEN_DELAY_MS = SECOND;
 const CONNECT_TIMEOUT_MS = 8 * SECOND;
 const CONNECTION_LIFE_SECONDS = 1800;
+const UNIQUE_VIOLATION = '23505';
 
 /** By PostgreSQL type id: counts are numbers, and a date stays a calendar date. */
 export const COLUMN_PARSERS = {
   [pg.types.builtins.INT8]: Number,
   [pg.types.builtins.DATE]: String,
+};
+
+export const isDuplicate = error => error.code === UNIQUE_VIOLATION;
+
+export const whenDuplicate = refuse => error => {
+  throw isDuplicate(error) ? refuse() : error;
 };
 
 export const kyselyOver = pool =>

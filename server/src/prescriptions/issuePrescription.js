@@ -10,7 +10,7 @@ import {
   VERIFY_CODE_LENGTH,
 } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { whenDuplicate } from '../directory/input.js';
+import { whenDuplicate } from '../platform/database.js';
 import { arrayOf, byId, day, fields, nullable, text, uuid } from '../platform/shapes.js';
 import { announce, PRESCRIPTION, toPrescription } from './prescription.js';
 
