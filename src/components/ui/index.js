@@ -4,6 +4,7 @@ export { default as Badge } from './Badge';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
 export { default as Chip } from './Chip';
+export { default as ChipStrip } from './ChipStrip';
 export { default as Choices } from './Choices';
 export { default as ConfirmSheet } from './ConfirmSheet';
 export { default as Count } from './Count';

@@ -2,12 +2,10 @@ import { mdiChevronDown, mdiClose } from '@mdi/js';
 import { searchKey } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useDoctorFilters } from '@api/doctors';
 import NotLoaded from '@components/NotLoaded';
-import { Chip, Choices, SearchField, Sheet, Text } from '@components/ui';
+import { Chip, ChipStrip, Choices, SearchField, Sheet, Text } from '@components/ui';
 import { formatSpecialty } from '@i18n/format';
-import { GAPS } from '@theme';
 
 const SHORT_LIST = 8;
 const NOTHING = { specialties: [], hospitals: [] };
@@ -91,21 +89,10 @@ function Filter({ name, filters, onChange }) {
 
 export default function FilterBar(props) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       {Object.keys(OPTIONS).map(name => (
         <Filter key={name} name={name} {...props} />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { marginHorizontal: -GAPS.lg },
-  chips: { gap: GAPS.sm, paddingHorizontal: GAPS.lg },
-});

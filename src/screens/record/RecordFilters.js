@@ -2,9 +2,7 @@ import { mdiChevronDown } from '@mdi/js';
 import { RECORD_KINDS } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, Choices, Row, SearchField, Sheet, Stack } from '@components/ui';
-import { GAPS } from '@theme';
+import { Chip, ChipStrip, Choices, Row, SearchField, Sheet, Stack } from '@components/ui';
 import { usePeople } from './usePeople';
 
 export default function RecordFilters({ filters, onChange }) {
@@ -21,13 +19,7 @@ export default function RecordFilters({ filters, onChange }) {
   return (
     <Stack gap="xs">
       <SearchField label={t('record.search')} value={filters.q} onChange={q => onChange({ q })} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipStrip>
         {people.length > 2 && (
           <Chip
             label={person.label}
@@ -47,7 +39,7 @@ export default function RecordFilters({ filters, onChange }) {
             />
           ))}
         </Row>
-      </ScrollView>
+      </ChipStrip>
       <Sheet
         open={isChoosingPerson}
         title={t('record.add.person')}
@@ -58,8 +50,3 @@ export default function RecordFilters({ filters, onChange }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { marginHorizontal: -GAPS.lg },
-  chips: { gap: GAPS.sm, paddingHorizontal: GAPS.lg },
-});
