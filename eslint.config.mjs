@@ -7,22 +7,65 @@ import globals from 'globals';
 import shims from './dev/preview/shimList.cjs';
 import aliases from './tools/aliases.js';
 
-// A folder may import from its own layer and from those after it.
-const LAYERS = [
-  ['navigation'],
-  ['screens'],
-  ['components'],
-  ['hooks'],
-  ['services'],
+// In each of these lists, a folder may import from its own line and from the lines above it.
+const APP_LAYERS = [
+  ['i18n', 'theme', 'config', 'assets'],
   ['api', 'store', 'device'],
-  ['i18n', 'theme', 'config'],
+  'services',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
 ];
-const inSource = folders => folders.map(folder => `./src/${folder}`);
+const SCREENS = [
+  'auth',
+  'reminders',
+  'documents',
+  'prescriptions',
+  'doctors',
+  'appointments',
+  'booking',
+  'chat',
+  'call',
+  'record',
+  'profile',
+  'home',
+];
+const SERVER_AREAS = [
+  'platform',
+  'gateways',
+  'notices',
+  'accounts',
+  'directory',
+  'promos',
+  'appointments',
+  'payments',
+  'documents',
+  'prescriptions',
+  'chat',
+  'calls',
+  'booking',
+  'consultation',
+  'record',
+];
+
+/** A folder that is in no line can be imported by none. */
+function oneWay(root, lines) {
+  const inRoot = folders => folders.flat().map(folder => `./${root}/${folder}`);
+  return lines.map((line, index) => ({
+    target: inRoot([line]),
+    from: `./${root}`,
+    except: lines
+      .slice(0, index + 1)
+      .flat()
+      .map(folder => `./${folder}`),
+  }));
+}
+
 const ZONES = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: inSource(layer),
-    from: inSource(LAYERS.slice(0, index + 1).flat()),
-  })),
+  ...oneWay('src', APP_LAYERS),
+  ...oneWay('src/screens', SCREENS),
+  ...oneWay('server/src', SERVER_AREAS),
   {
     target: ['./src', './index.js', './server', './packages'],
     from: ['./dev', './e2e', './bench'],

@@ -2,7 +2,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import App from './src/App';
-import { keepTextOutOfCrashes } from './src/services/crashReports';
+import { keepTextOutOfCrashes } from './src/services/app/crashReports';
 import { listenForNotices } from './src/services/reminders/background';
 
 keepTextOutOfCrashes();

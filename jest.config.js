@@ -10,6 +10,8 @@ module.exports = {
     Object.entries(shims).map(([name, file]) => [`^${name}$`, file]),
   ),
   transform: { '\\.(js|jsx|ts|tsx)$': 'babel-jest' },
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@noble))'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@noble|p-limit|yocto-queue))',
+  ],
   testTimeout: 30_000,
 };

@@ -5,7 +5,7 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { freePort } from '@nogoya/dev/server/compose.js';
+import { freePort } from '@nogoya/dev/server/freePort.js';
 import { openDevStore } from '@nogoya/dev/server/devStore.js';
 import { openEmbeddedDatabase } from '@nogoya/dev/server/embeddedDatabase.js';
 import { startStandIns } from '@nogoya/dev/stand-ins/index.js';

@@ -7,7 +7,7 @@ import CrashBoundary from '@components/CrashBoundary';
 import ToastHost from '@components/ToastHost';
 import RootNavigator from '@navigation/RootNavigator';
 import LockGate from '@screens/profile/lock/LockGate';
-import { launch } from '@services/launch';
+import { launch } from '@services/app/launch';
 
 export default function App() {
   useEffect(() => launch(), []);

@@ -1,6 +1,7 @@
 import { itemsOf, queryClient } from '@api/queryClient';
-import { noteMessage, noteRead } from '@api/threads';
+import * as threads from '@api/threads';
 
+const { noteMessage, noteRead } = threads.inbox;
 const inbox = () => queryClient.getQueryData(['threads']);
 const counts = () => [
   inbox().pages[0].unreadCount,

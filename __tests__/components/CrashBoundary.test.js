@@ -2,10 +2,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import CrashBoundary from '@components/CrashBoundary';
 import { Text } from '@components/ui';
 import { closeCall } from '@services/call';
-import { reportCrash } from '@services/crashReports';
+import { reportCrash } from '@services/app/crashReports';
 
 jest.mock('@services/call', () => ({ closeCall: jest.fn() }));
-jest.mock('@services/crashReports');
+jest.mock('@services/app/crashReports');
 
 it('replaces a screen that crashes with the emergency number and a retry', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -1,4 +1,4 @@
-import { judgeLink } from '@services/checkoutLinks';
+import { judgeLink } from '@services/booking/checkoutLinks';
 
 const CHECKOUT = 'https://pay.wave.com/c/cos-1';
 

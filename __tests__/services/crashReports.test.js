@@ -17,16 +17,17 @@ function launch({ isLinked = true, hasFirebase = true } = {}) {
   const { phone } = require('../../dev/preview/phone/phone');
   phone.setState({ hasFirebase, crashReports: [] });
   const { usePreferences } = require('@store/preferences');
-  const service = require('@services/crashReports');
+  const service = require('@services/app/crashReports');
   const nativeCrash = jest.fn();
   global.ErrorUtils.setGlobalHandler(nativeCrash);
   global.__DEV__ = false;
   service.keepTextOutOfCrashes();
   global.__DEV__ = true;
 
+  const stops = service.startCrashReports();
   return {
     nativeCrash,
-    signOut: service.startCrashReports(),
+    signOut: () => Promise.all(stops.map(stop => stop())),
     sent: () => phone.getState().crashReports,
     answer(sendsCrashReports) {
       usePreferences.setState({ sendsCrashReports });

@@ -1,9 +1,9 @@
-import { launch } from '@services/launch';
+import { launch } from '@services/app/launch';
 import { useCurrentCall } from '@store/call';
 
 jest.mock('@services/session', () => ({ resumeSession() {} }));
-jest.mock('@services/connection', () => ({ watchConnection: () => () => {} }));
-jest.mock('@services/deepLinks', () => ({ followLinks: () => () => {} }));
+jest.mock('@services/app/connection', () => ({ watchConnection: () => () => {} }));
+jest.mock('@services/navigation/deepLinks', () => ({ followLinks: () => () => {} }));
 
 it('hangs up when the app is swiped away', () => {
   const call = { hangUp: jest.fn() };

@@ -16,7 +16,7 @@ function stayAway(ms) {
 }
 
 it('closes a PDF that the system would show above the lock', () => {
-  const stop = startLock();
+  const stops = startLock();
   useSession.setState({ account: { lock: { pin: '1234' } } });
 
   stayAway(MINUTE);
@@ -25,5 +25,5 @@ it('closes a PDF that the system would show above the lock', () => {
   stayAway(2 * MINUTE);
   expect(useLocked.getState()).toBe(true);
   expect(closeSystemSheets).toHaveBeenCalledTimes(1);
-  stop();
+  stops.forEach(stop => stop());
 });

@@ -2,12 +2,12 @@
 export { api } from '@api/client';
 export { queryClient } from '@api/queryClient';
 export { socket } from '@api/socket';
-export { launch } from '@services/launch';
+export { launch } from '@services/app/launch';
 export { sendText } from '@services/outbox';
 export { listenForNotices } from '@services/reminders/background';
 export { whenLedgerIdle } from '@services/reminders/ledger';
-export { whenCacheRestored } from '@services/savedCache';
-export { beginSession, signOut } from '@services/session';
+export { whenCacheRestored } from '@services/session/savedCache';
+export { beginSession, deleteAccount, signOut } from '@services/session';
 export { useSession } from '@store/session';
 export { useSettings } from '@store/settings';
 export { phone } from '../preview/phone/phone.js';

@@ -1,3 +1,7 @@
+import { callOff } from '@nogoya/server/appointments/callOff.js';
+import { lockAppointment } from '@nogoya/server/appointments/appointment.js';
+import { PEER_LOST_CHANNEL } from '@nogoya/server/platform/socket/bus.js';
+import { bookingsIn } from '../testing/bookings.js';
 import { HOUR } from '@nogoya/rules';
 import { endSessions, openSession, tokensFor } from '@nogoya/server/accounts/sessions.js';
 import { expect, it } from 'vitest';
@@ -67,6 +71,28 @@ it('keeps unsent messages through a session that is cut off, for that account al
   await expect
     .poll(() => storedBodies(world, appointment), { timeout: 20_000 })
     .toEqual(['Il a 39 de fièvre']);
+});
+
+it('keeps unsent messages through a forced sign-out that follows a failed deletion', async () => {
+  const { appointment, phone, write } = await withUnsentMessage();
+  await write();
+  await expect(phone.app.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+  await endSessions(world.newContext(), appointment.patientId);
+  phone.set({ online: true });
+  await expect.poll(phone.status, { timeout: 20_000 }).toBe('signedOut');
+  expect(keysOf(phone, 'unsent:outbox:')).toHaveLength(1);
+});
+
+it('drops the alarms of a missed cancellation at a resync', async () => {
+  const { id, patient } = await bookingsIn(world).paid();
+  const phone = await phoneOf(patient);
+  const alarms = () => Object.keys(phone.tray().alarms);
+  expect(alarms()).not.toEqual([]);
+
+  const unheard = world.newContext({ bus: { publish() {} } });
+  await unheard.transaction(async tx => callOff(tx, await lockAppointment(tx, id)));
+  world.newContext().bus.publish(PEER_LOST_CHANNEL);
+  await expect.poll(alarms, { timeout: 20_000 }).toEqual([]);
 });
 
 it('ignores the tokens that the Keychain kept through an uninstall', async () => {

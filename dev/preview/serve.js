@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import { build, createServer } from 'vite';
-import { freePort } from '../server/compose.js';
+import { freePort } from '../server/freePort.js';
 
 const configFile = fileURLToPath(new URL('vite.config.js', import.meta.url));
 

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { DAY, MINUTE, shift } from '@nogoya/rules';
 import { refreshNextSlots } from '@nogoya/server/directory/slots.js';
-import { scheduleReminders } from '@nogoya/server/reminders/schedule.js';
+import { scheduleReminders } from '@nogoya/server/appointments/reminders.js';
 import { sql } from 'kysely';
 
 export const insertOne = ({ db }, table, values) =>

@@ -1,38 +1,20 @@
-import { randomInt } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer as createSocketServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createServer } from '@nogoya/server';
 import { createGateways } from '@nogoya/server/gateways/index.js';
-import { openPostgres } from '@nogoya/server/platform/database.js';
+import { migrate } from '@nogoya/server/platform/database/migrate.js';
+import { openPostgres } from '@nogoya/server/platform/database/postgres.js';
 import { createLog } from '@nogoya/server/platform/log.js';
-import { migrate } from '@nogoya/server/platform/migrate.js';
 import { readSettings } from '@nogoya/server/platform/settings.js';
 import { startStandIns } from '../stand-ins/index.js';
 import { openDevClock } from './devClock.js';
 import { devRoutes } from './devRoutes.js';
 import { openDevStore } from './devStore.js';
 import { openEmbeddedDatabase } from './embeddedDatabase.js';
+import { freePort } from './freePort.js';
 
 const HOST = '127.0.0.1';
-
-// Below the system's own range, where any outgoing connection could take a port once it is probed.
-let nextPort = randomInt(11_000, 30_000);
-
-export async function freePort() {
-  const port = nextPort++;
-  const probe = createSocketServer().listen(port, HOST);
-  try {
-    await once(probe, 'listening');
-  } catch (error) {
-    if (error.code === 'EADDRINUSE') return freePort();
-    throw error;
-  }
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /**
  * Starts the real server with local stand-ins, on `databaseUrl` or else on PGlite.

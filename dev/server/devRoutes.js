@@ -1,7 +1,7 @@
 import { readAddress } from '@nogoya/rules';
 import { issueCredential } from '@nogoya/server/accounts/credentials.js';
 import { notFound } from '@nogoya/server/platform/refusals.js';
-import { fields, oneOf, text, uuid } from '@nogoya/server/platform/shapes.js';
+import { fields, oneOf, text, uuid } from '@nogoya/server/platform/input/shapes.js';
 
 const TEN_YEARS_MS = 3.2e11;
 

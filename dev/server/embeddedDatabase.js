@@ -1,10 +1,11 @@
+import pLimit from 'p-limit';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite, types } from '@electric-sql/pglite';
-import { COLUMN_PARSERS, kyselyOver } from '@nogoya/server/platform/database.js';
+import { COLUMN_PARSERS, kyselyOver } from '@nogoya/server/platform/database/postgres.js';
 import lockfile from 'proper-lockfile';
 
 // Under node_modules, so that installing another PGlite discards it.
@@ -28,7 +29,7 @@ export async function emptyImage() {
 
 /** PGlite has one connection. This lends it out in turn, with the interface of a pg pool. */
 function poolOf(pglite) {
-  let lastTurn = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function query(text, parameters) {
     const result = parameters?.length
@@ -40,10 +41,8 @@ function poolOf(pglite) {
 
   return {
     connect: () =>
-      new Promise(lend => {
-        lastTurn = lastTurn.then(() => new Promise(release => lend({ query, release })));
-      }),
-    end: () => lastTurn.then(() => pglite.close()),
+      new Promise(lend => inTurn(() => new Promise(release => lend({ query, release })))),
+    end: () => inTurn(() => pglite.close()),
   };
 }
 

@@ -1,5 +1,5 @@
 import { createLog } from '@nogoya/server/platform/log.js';
-import { PEER_LOST_CHANNEL } from '@nogoya/server/platform/bus.js';
+import { PEER_LOST_CHANNEL } from '@nogoya/server/platform/socket/bus.js';
 import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { fillThread, say, storedBodies, storedMessages } from '../testing/chat.js';

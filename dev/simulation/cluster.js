@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { freePort } from '../server/compose.js';
+import { freePort } from '../server/freePort.js';
 import { createScratchDatabase, TEST_DATABASE_URL } from '../testing/postgres.js';
 import { startWorld } from '../testing/world.js';
 
@@ -18,12 +18,15 @@ async function startProcess(options) {
   const [first] = await Promise.race([once(child, 'message'), exited]);
   if (first !== 'listening') throw new Error('The server process did not start');
 
+  async function order(name) {
+    child.send(name);
+    return (await once(child, 'message'))[0];
+  }
+
   return {
     url: `http://127.0.0.1:${port}`,
-    async peakBytes() {
-      child.send('memory');
-      return (await once(child, 'message'))[0].peakBytes;
-    },
+    order,
+    peakBytes: async () => (await order('memory')).peakBytes,
     // PGlite lives in the process and does not survive a kill, so that one is asked to stop.
     end: () => (options.databaseUrl ? child.kill('SIGKILL') : child.disconnect(), exited),
   };
@@ -47,6 +50,12 @@ export async function startCluster(prepare) {
     prepared,
     servers,
     description: database ? 'two processes on PostgreSQL' : 'one process on PGlite',
+    /** Nobody is told of what is stored during `work`, until every socket gets a `resync`. */
+    async withFramesLost(work) {
+      await Promise.all(servers.map(server => server.order('loseFrames')));
+      await work();
+      await Promise.all(servers.map(server => server.order('resync')));
+    },
     async restart(server) {
       await server.end();
       servers[servers.indexOf(server)] = await startProcess(options);

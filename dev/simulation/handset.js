@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { PDF } from '@nogoya/rules';
+import { QueryClient } from '@tanstack/react-query';
 import axios from 'axios';
 import { runnerImport } from 'vite';
 import WebSocket from 'ws';
@@ -16,12 +17,11 @@ const { module: app } = await runnerImport(here('engines.js'), {
   resolve: { alias: [{ find: /^react-native$/, replacement: here('reactNative.js') }, ...alias] },
 });
 
-const NO_INBOX = { noteMessage: () => true, noteRead: () => true, refreshThreads: async () => [] };
 const never = () => new Promise(() => {});
 
 /**
- * The app's own socket, vault, outbox, uploads and catch-up, with no screen, on one `link`. Its
- * `threadIds` count as open. `diskDelayMs()` slows each write, and `aroundFetch` wraps each fetch.
+ * The app's own socket, vault, inbox, outbox, uploads and catch-up, with no screen, on one `link`.
+ * Its `threadIds` count as open. `diskDelayMs()` slows each write, and `aroundFetch` wraps each fetch.
  */
 export async function openHandset({
   link,
@@ -73,10 +73,17 @@ export async function openHandset({
       const held = (handset.held = new Map(handset.held));
       const url = `${link.url.replace('http', 'ws')}/socket`;
       const socket = app.createSocket({ url, getToken: async () => token });
+      const catchUp = app.createCatchUp(socket);
+      const inbox = app.createInbox(new QueryClient(), {
+        queryKey: ['threads'],
+        queryFn: async () => (await http.get('/threads')).data,
+        getNextPageParam: () => null,
+      });
       const threads = app.followThreads({
         socket,
+        onCatchUp: catchUp.onCatchUp,
         now: Date.now,
-        inbox: NO_INBOX,
+        inbox,
         cache: {
           get: id => held.get(id),
           set: (id, all) => held.set(id, all),
@@ -97,11 +104,11 @@ export async function openHandset({
       });
       function kill() {
         isKilled = true;
-        [outbox, threads, socket].forEach(part => part.stop());
+        [outbox.stop, catchUp.stop, ...threads.stops, socket.stop].forEach(stop => stop());
         link.cut();
       }
       socket.start();
-      return Object.assign(handset, { socket, threads, outbox, kill });
+      return Object.assign(handset, { socket, inbox, threads, outbox, kill });
     },
 
     restart() {

@@ -98,7 +98,7 @@ async function judge(players, url, shown) {
     for (const id of threadIds) {
       await until(
         () =>
-          !(handset.held.get(id).at(-1)?.seq > 1) ||
+          !(handset.held.get(id)?.at(-1)?.seq > 1) ||
           handset.threads.loadOlder(id).then(
             () => false,
             () => false,
@@ -106,7 +106,17 @@ async function judge(players, url, shown) {
       );
     }
   }
-  await until(() => countStale() === 0).catch(() => {});
+  const listed = await Promise.all(
+    players.slice(0, PATIENTS).map(({ token }) => createClient(url, () => token).get('/threads')),
+  );
+  const cardOf = thread => `${thread?.unreadCount} ${thread?.lastMessage?.body}`;
+  const countStaleCards = () =>
+    listed.flatMap(({ body }, index) =>
+      body.items.filter(
+        one => cardOf(one) !== cardOf(players[index].handset.inbox.findThread(one.id)),
+      ),
+    ).length;
+  await until(() => countStale() + countStaleCards() === 0).catch(() => {});
 
   const all = [...stored.values()].flat();
   const distinct = new Set(all);
@@ -116,7 +126,7 @@ async function judge(players, url, shown) {
       lost: shown.filter(body => !distinct.has(body)).length,
       doubled: all.length - distinct.size,
       reordered: [...stored.values()].reduce((sum, bodies) => sum + countReordered(bodies), 0),
-      staleScreens: countStale(),
+      staleScreens: countStale() + countStaleCards(),
     },
   };
 }
@@ -134,7 +144,14 @@ export async function simulate({ seed, messages, serverRestarts }) {
   const players = await Promise.all(
     cluster.prepared.map(async (person, writer) => {
       const link = await openLink(() => anyServer().url, { roundTripMs: 10 });
-      const handset = await openHandset({ ...person, link, diskDelayMs: () => balance() * 2 });
+      // One thread is on screen. The others are kept up through the inbox.
+      const threadIds = person.threadIds.slice(0, 1);
+      const handset = await openHandset({
+        ...person,
+        threadIds,
+        link,
+        diskDelayMs: () => balance() * 2,
+      });
       return { ...person, writer, link, handset, random: seededRandom(`${seed} ${writer}`) };
     }),
   );
@@ -142,16 +159,26 @@ export async function simulate({ seed, messages, serverRestarts }) {
   async function restartServers() {
     for (let done = 1; done <= serverRestarts; done++) {
       await until(() => tally.shown.length >= (messages * done) / (serverRestarts + 1), 5 * MINUTE);
+      await cluster.withFramesLost(() => sleep(100));
       await cluster.restart(anyServer());
     }
   }
 
+  async function writeLast(number) {
+    for (const { writer, handset, threadIds } of players)
+      await handset.write(threadIds[0], `${writer} ${number}`);
+    await until(() => players.every(({ handset }) => handset.unsent.length === 0), 2 * MINUTE);
+  }
+
   try {
     await Promise.all([restartServers(), ...players.map(player => play(player, messages, tally))]);
-    // An outbox writes in order, so once a last message is on disk all the others are.
-    for (const { writer, handset, threadIds } of players)
-      await handset.write(threadIds[0], `${writer} Infinity`);
-    await until(() => players.every(({ handset }) => handset.unsent.length === 0), 2 * MINUTE);
+    // An outbox writes in order, so once a last message is sent all the others are.
+    await writeLast(1e9);
+    // These come after every cut, so only a resync can bring them.
+    await until(() =>
+      players.every(({ handset, link }) => handset.socket.isReady() && !link.isDeaf),
+    );
+    await cluster.withFramesLost(() => writeLast(2e9));
     const { shown, ...events } = tally;
     return { ...(await judge(players, anyServer().url, shown)), events, on: cluster.description };
   } finally {

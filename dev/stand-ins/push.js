@@ -1,4 +1,4 @@
-import { fields, text } from '@nogoya/server/platform/shapes.js';
+import { fields, text } from '@nogoya/server/platform/input/shapes.js';
 import { devRoute } from '../server/devRoutes.js';
 
 /**

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
-import { freePort } from '../server/compose.js';
+import { freePort } from '../server/freePort.js';
 import { whenListening } from './waiting.js';
 
 const LOOPBACK = '127.0.0.1';

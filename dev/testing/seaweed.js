@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
-import { freePort } from '../server/compose.js';
+import { freePort } from '../server/freePort.js';
 import { waitUntil } from './waiting.js';
 
 const KEYS = { accessKey: 'nogoya', secretKey: 'for-tests-only' };

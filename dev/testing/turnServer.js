@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { freePort } from '../server/compose.js';
+import { freePort } from '../server/freePort.js';
 import { whenListening } from './waiting.js';
 
 const HOST = '127.0.0.1';

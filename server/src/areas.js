@@ -1,31 +1,35 @@
 import accounts from './accounts/index.js';
+import appointments from './appointments/index.js';
 import booking from './booking/index.js';
 import calls from './calls/index.js';
 import chat from './chat/index.js';
+import consultation from './consultation/index.js';
 import directory from './directory/index.js';
 import documents from './documents/index.js';
+import notices from './notices/index.js';
 import payments from './payments/index.js';
 import platform from './platform/index.js';
 import prescriptions from './prescriptions/index.js';
+import promos from './promos/index.js';
 import record from './record/index.js';
-import reminders from './reminders/index.js';
-import roster from './roster/index.js';
 
 /**
- * An area is `{ routes, frames, jobs, onSocketClose, plugin }`, each optional. Reminders come
- * late so that one pass over the jobs also sends the notices that the other jobs queue.
+ * An area is `{ routes, frames, jobs, onSocketClose, plugin }`, each optional. They are listed in
+ * the order of one pass over the jobs: money is seen before a hold expires, and notices go last.
  */
 export const AREAS = [
   platform,
   accounts,
   payments,
   calls,
-  booking,
+  appointments,
+  consultation,
   directory,
-  roster,
+  promos,
+  booking,
   documents,
   chat,
   prescriptions,
-  reminders,
+  notices,
   record,
 ];

@@ -1,13 +1,13 @@
-import { AREAS } from './areas.js';
-import { authenticate } from './accounts/authenticate.js';
 import { logStaffAction } from './accounts/accessLog.js';
-import { createBus } from './platform/bus.js';
+import { authenticate } from './accounts/authenticate.js';
+import { AREAS } from './areas.js';
 import { createContext } from './platform/context.js';
-import { createHttp } from './platform/http.js';
-import { createHub } from './platform/hub.js';
-import { createJobs } from './platform/jobs.js';
+import { createHttp } from './platform/http/createHttp.js';
+import { createJobs } from './platform/jobs/createJobs.js';
 import { createKeys } from './platform/keys.js';
 import { createMetrics } from './platform/metrics.js';
+import { createBus } from './platform/socket/bus.js';
+import { createHub } from './platform/socket/hub.js';
 
 /**
  * The server, as a function of its parts: `settings`, `database`, `clock`, `log` and `gateways`

@@ -19,3 +19,13 @@ export function explain(error) {
   if (error instanceof ApiError) return error.wording ?? i18n.t('common.failure.unreachable');
   return i18n.t('common.failure.unexpected');
 }
+
+/** An answer without the server's time is a proxy's, or a carrier's page about spent credit. */
+export const serverTimeOf = answer => answer?.headers['nogoya-time'];
+
+/** Gives back an answer, `{ status, headers, data }`, that is Nogoya's own and no refusal. */
+export function checkAnswer(answer) {
+  if (!serverTimeOf(answer)) throw new ApiError(0);
+  if (answer.status >= 400) throw new ApiError(answer.status, answer.data);
+  return answer;
+}

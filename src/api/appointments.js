@@ -1,22 +1,15 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { findInLists } from './findInLists';
-import { pagesOf, queryClient } from './queryClient';
+import { itemsOf, pagesOf, queryClient, refresh } from './queryClient';
 
 const ALL = ['appointments'];
 const LISTS = [...ALL, 'list'];
 const keyOf = id => [...ALL, 'one', id];
 
-function refresh(queryKey) {
-  // A first load that is under way may have been answered before the change.
-  queryClient.cancelQueries({ queryKey });
-  return queryClient.invalidateQueries({ queryKey });
-}
-
 /** Reads the lists again, with one appointment or with all. */
-export function refreshAppointments(id) {
-  (id ? [LISTS, keyOf(id)] : [ALL]).forEach(refresh);
-}
+export const refreshAppointments = id =>
+  Promise.all((id ? [LISTS, keyOf(id)] : [ALL]).map(refresh));
 
 /** `when` is 'upcoming', soonest first, or 'past', latest first. */
 export const appointmentsQuery = when => ({
@@ -27,29 +20,48 @@ export const appointmentsQuery = when => ({
 
 export const useAppointments = when => useInfiniteQuery(appointmentsQuery(when));
 
-export const findListedAppointment = id => findInLists(LISTS, id);
-
 // All that can change on a list's card, which shows nothing of the price or the payment.
 const ON_CARDS = ['status', 'startsAt', 'heldUntil', 'mode', 'dependantId'];
-const differsInList = (listed, appointment) =>
-  ON_CARDS.some(field => listed?.[field] !== appointment[field]);
 
-async function fetchAppointment(id) {
-  const appointment = await api.get(`/appointments/${id}`);
-  const listed = findListedAppointment(id);
-  if (listed && differsInList(listed, appointment)) refresh(LISTS);
-  return appointment;
+const appointmentsIn = data => (data?.id ? [data] : itemsOf(data));
+
+const fieldsOf = (copy, latest) =>
+  Object.fromEntries(Object.entries(latest).filter(([field]) => field in copy));
+
+/** Tells of each appointment that a list or a detail has just read. Gives the function that stops. */
+export const watchAppointments = listener =>
+  queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type === 'success' && !action.manual && query.queryKey[0] === ALL[0])
+      appointmentsIn(action.data).forEach(appointment => listener(appointment));
+  });
+
+/** Every answer about an appointment comes through here, so that all that shows it agrees. */
+export function noteAppointment(latest) {
+  const isOlder = copy =>
+    copy.id === latest.id && ON_CARDS.some(field => copy[field] !== latest[field]);
+  const update = copy => (isOlder(copy) ? { ...copy, ...fieldsOf(copy, latest) } : copy);
+  const updatePage = page => ({ ...page, items: page.items.map(update) });
+
+  for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: ALL })) {
+    if (!appointmentsIn(data).some(isOlder)) continue;
+    queryClient.setQueryData(
+      queryKey,
+      data.pages ? { ...data, pages: data.pages.map(updatePage) } : update(data),
+    );
+    // Its place in a list, or its payments, may have changed with it.
+    refresh(queryKey);
+  }
 }
 
 /** Until it has loaded once, `data` is a list's copy, which has no payments, refunds or reminders. */
 export function useAppointment(id, options) {
   const query = useQuery({
     queryKey: keyOf(id),
-    queryFn: () => fetchAppointment(id),
+    queryFn: () => api.get(`/appointments/${id}`),
     enabled: Boolean(id),
     ...options,
   });
-  return query.data ? query : { ...query, data: findListedAppointment(id) };
+  return query.data ? query : { ...query, data: findInLists(LISTS, id) };
 }
 
 const useChange = mutationFn =>
@@ -59,12 +71,16 @@ const useChange = mutationFn =>
       const queryKey = keyOf(appointment.id);
       // A read that is under way may be older than this answer, or newer.
       const isReading = queryClient.isFetching({ queryKey }) > 0;
+      const isListedRightly = findInLists(LISTS, appointment.id)?.status === appointment.status;
       queryClient.setQueryData(queryKey, known => ({ ...known, ...appointment }));
       if (isReading) refresh(queryKey);
-      if (differsInList(findListedAppointment(appointment.id), appointment)) refresh(LISTS);
+      noteAppointment(appointment);
+      if (!isListedRightly) refresh(LISTS);
     },
     // After a timeout the change may have been made, and after a refusal the copy may be stale.
-    onError: error => error.status !== 400 && refreshAppointments(),
+    onError(error) {
+      if (error.status !== 400) refreshAppointments();
+    },
   });
 
 export const useHoldSlot = () => useChange(choice => api.post('/appointments', choice));

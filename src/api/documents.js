@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { pagesOf, queryClient } from './queryClient';
+import { pagesOf, queryClient, refresh } from './queryClient';
+import { refreshRecord } from './record';
 
 const LIST = ['documents', 'list'];
 const keyOf = id => ['documents', 'one', id];
@@ -15,9 +16,7 @@ export function rememberDocument(document) {
   queryClient.setQueryData(keyOf(document.id), document);
 }
 
-export function refreshDocuments() {
-  for (const queryKey of [LIST, ['record']]) queryClient.invalidateQueries({ queryKey });
-}
+export const refreshDocuments = () => Promise.all([refresh(LIST), refreshRecord()]);
 
 export const useRenameDocument = id =>
   useMutation({

@@ -4,23 +4,23 @@ import { SERVER_URL } from '@config';
 import { i18n } from '@i18n';
 import { noteServerReached } from '@store/connection';
 import { noteServerTime } from '@store/settings';
-import { ApiError } from './ApiError';
+import { checkAnswer, serverTimeOf } from './ApiError';
 
 const http = axios.create({ baseURL: SERVER_URL, timeout: 10 * SECOND, validateStatus: null });
 
+export const headersFor = token => ({
+  'Accept-Language': i18n.language,
+  Authorization: token && `Bearer ${token}`,
+});
+
 /** Makes one call and gives the body of its answer, or throws an ApiError. */
 export async function send({ token, ...request }) {
-  const headers = { 'Accept-Language': i18n.language, Authorization: token && `Bearer ${token}` };
-  const response = await http.request({ ...request, headers }).catch(error => {
+  const response = await http.request({ ...request, headers: headersFor(token) }).catch(error => {
     if (axios.isCancel(error)) throw error;
   });
 
-  // An answer without the server's time is a proxy's, or a carrier's page about spent credit.
-  const serverTime = response?.headers['nogoya-time'];
+  const serverTime = serverTimeOf(response);
   noteServerReached(Boolean(serverTime));
-  if (!serverTime) throw new ApiError(0);
-
-  noteServerTime(serverTime);
-  if (response.status >= 400) throw new ApiError(response.status, response.data);
-  return response.data;
+  if (serverTime) noteServerTime(serverTime);
+  return checkAnswer(response).data;
 }

@@ -1,6 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { api } from './client';
+import { refresh } from './queryClient';
 
 /**
  * Any prescription may be needed at a pharmacy with no network, so the phone holds them all.
@@ -22,11 +23,13 @@ async function fetchAll({ client, queryKey }) {
   return [...fetched.values()];
 }
 
-export const prescriptionsQuery = queryOptions({
+const prescriptionsQuery = queryOptions({
   queryKey: ['prescriptions'],
   queryFn: fetchAll,
   meta: { saved: 'first' },
 });
+
+export const refreshPrescriptions = () => refresh(prescriptionsQuery.queryKey);
 
 /** Its `data` is an array, newest first. */
 export const usePrescriptions = select => useQuery({ ...prescriptionsQuery, select });

@@ -28,3 +28,10 @@ export const pagesOf = (url, params) => ({
 });
 
 export const itemsOf = data => data?.pages.flatMap(page => page.items) ?? [];
+
+/** Reads again what is on screen, and the rest when it next is. */
+export function refresh(queryKey) {
+  // A first load that is under way may have been answered before the change.
+  queryClient.cancelQueries({ queryKey, type: 'active' });
+  return queryClient.invalidateQueries({ queryKey });
+}

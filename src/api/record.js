@@ -1,7 +1,7 @@
-import { matchesSearch } from '@nogoya/rules';
+import { recordSearch } from '@nogoya/rules';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { itemsOf, pagesOf } from './queryClient';
+import { itemsOf, pagesOf, refresh } from './queryClient';
 
 export const recordQuery = {
   queryKey: ['record', 'all'],
@@ -9,20 +9,14 @@ export const recordQuery = {
   meta: { saved: 'whole' },
 };
 
-const wordsOf = ({ title, drugNames = [], doctor, personName }) => [
-  title,
-  ...drugNames,
-  doctor?.fullName,
-  doctor?.specialty,
-  personName,
-];
+export const refreshRecord = () => refresh(['record']);
 
 const passes =
   ({ kind, person, q }) =>
   entry =>
     (!kind || entry.kind === kind) &&
     (!person || (entry.dependantId ?? 'self') === person) &&
-    matchesSearch(wordsOf(entry), q);
+    recordSearch(q)(entry);
 
 /** The timeline. Until the server answers a filter, or when it cannot, the saved copy is filtered. */
 export function useRecord({ kind, person, q }) {

@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import { sendRequest } from '@device/files';
-import { ApiError } from './ApiError';
+import { checkAnswer } from './ApiError';
 
 /**
  * The calls of a resumable upload (tus 1.0). `withToken(call)` runs a call with an access token.
@@ -22,10 +22,7 @@ export function createUploadCalls({ serverUrl, withToken, getLanguage }) {
           ...headers,
         },
       }).catch(() => null);
-      if (!answer?.headers['nogoya-time']) throw new ApiError(0);
-      const body = answer.text ? JSON.parse(answer.text) : undefined;
-      if (answer.status >= 400) throw new ApiError(answer.status, body);
-      return { ...answer, body };
+      return checkAnswer(answer);
     });
 
   const offsetOf = ({ headers }) => Number(headers['upload-offset']);
@@ -53,7 +50,7 @@ export function createUploadCalls({ serverUrl, withToken, getLanguage }) {
       }).then(offsetOf),
 
     finish: async (address, details, options) =>
-      (await call('POST', `${address}/document`, { ...options, json: details })).body,
+      (await call('POST', `${address}/document`, { ...options, json: details })).data,
 
     giveUp: address => call('DELETE', address, {}),
   };

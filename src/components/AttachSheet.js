@@ -2,7 +2,7 @@ import { mdiCameraOutline, mdiFilePdfBox, mdiFolderHeartOutline, mdiImageOutline
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { pickPdf, pickPhotos, takePhoto } from '@services/uploads/pick';
+import { pickPdf, pickPhotos, takePhoto } from '@services/files/pick';
 import { COLORS } from '@theme';
 import FailureNotice from './FailureNotice';
 import { ListRow, Sheet } from './ui';

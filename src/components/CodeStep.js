@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { buzz } from '@device/haptics';
 import { useNow } from '@hooks/useNow';
 import { formatTimer } from '@i18n/format';
-import { showToast } from '@services/toast';
+import { showToast } from '@services/navigation/toast';
 import CodeBoxes from './CodeBoxes';
 import FailureNotice from './FailureNotice';
 import PageIntro from './PageIntro';

@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import { closeCall } from '@services/call';
-import { reportCrash } from '@services/crashReports';
-import Breakdown from './Breakdown';
+import { reportCrash } from '@services/app/crashReports';
+import FatalError from './FatalError';
 
 export default class CrashBoundary extends Component {
   state = { hasCrashed: false };
@@ -18,6 +18,6 @@ export default class CrashBoundary extends Component {
 
   render() {
     if (!this.state.hasCrashed) return this.props.children;
-    return <Breakdown onRetry={() => this.setState({ hasCrashed: false })} />;
+    return <FatalError onRetry={() => this.setState({ hasCrashed: false })} />;
   }
 }

@@ -3,7 +3,7 @@ import { EMERGENCY_NUMBER } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '@hooks/useLargeText';
-import { callNumber } from '@services/phoneCall';
+import { callNumber } from '@services/navigation/phoneCall';
 import { COLORS, CORNERS, GAPS } from '@theme';
 import { Icon, Row, Stack, Text, Touchable } from './ui';
 

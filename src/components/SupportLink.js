@@ -1,7 +1,7 @@
 import { mdiHeadset } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useService } from '@api/service';
-import { callNumber } from '@services/phoneCall';
+import { callNumber } from '@services/navigation/phoneCall';
 import { Button } from './ui';
 
 export default function SupportLink() {

@@ -83,14 +83,19 @@ async function transfer({ method, url, headers = {}, body, savedTo, onProgress, 
   }
 }
 
-function describe(response) {
-  const { status, headers } = response.info();
-  const entries = Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]);
-  return { status, headers: Object.fromEntries(entries) };
+async function describe(response) {
+  const { status, headers: sent } = response.info();
+  const headers = Object.fromEntries(
+    Object.entries(sent).map(([name, value]) => [name.toLowerCase(), value]),
+  );
+  // The answer to a HEAD has the type and no body. Of a saved answer, only `json` reads UTF-8.
+  const hasJson =
+    headers['content-type']?.startsWith('application/json') && (await response.text());
+  return { status, headers, data: hasJson ? await response.json() : undefined };
 }
 
 /**
- * Fetches `url` into `path` and gives `{ status, headers }`. Only a whole answer of status 200
+ * Fetches `url` into `path` and gives `{ status, headers, data }`. Only a whole answer of status 200
  * leaves a file. It rejects when the link fails, when `signal` aborts, or after a silent minute.
  */
 export async function downloadFile({ path, onProgress, ...request }) {
@@ -100,7 +105,7 @@ export async function downloadFile({ path, onProgress, ...request }) {
     bytes > 0 ? onProgress?.(bytes) : fileSize(draft).then(onProgress, () => {});
   await makeRoomFor(draft);
   try {
-    const answer = describe(
+    const answer = await describe(
       await transfer({ ...request, method: 'GET', savedTo: draft, onProgress: tell }),
     );
     if (answer.status !== 200) return answer;
@@ -114,8 +119,8 @@ export async function downloadFile({ path, onProgress, ...request }) {
   }
 }
 
-/** Sends `text`, the file at `path` or no body at all, and gives `{ status, headers, text }`. */
+/** Sends `text`, the file at `path` or no body at all, and gives `{ status, headers, data }`. */
 export async function sendRequest({ path, text, ...request }) {
   const response = await transfer({ ...request, body: path ? BlobUtil.wrap(path) : text });
-  return { ...describe(response), text: await response.text() };
+  return describe(response);
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchThumbnail } from '@services/downloads';
+import { fetchThumbnail } from '@services/files/downloads';
 
 /** The path of a picture of a picked file or a document. A PDF has none. */
 export function useThumbnail(file) {

@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'react-native';
-import Breakdown from '@components/Breakdown';
+import FatalError from '@components/FatalError';
 import { hideSplash } from '@device/splash';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import CallFrame from '@screens/call/CallFrame';
-import { navigationRef, openWaitingScreen } from '@services/navigator';
+import { navigationRef, openWaitingScreen } from '@services/navigation/navigator';
 import { resumeSession } from '@services/session';
 import { useSession } from '@store/session';
 import { COLORS } from '@theme';
@@ -30,7 +30,7 @@ export default function RootNavigator() {
   const stage = useSession(selectStage);
   const isStill = useReducedMotion();
   if (stage === 'starting') return null;
-  if (stage === 'unreadable') return <Breakdown onRetry={resumeSession} />;
+  if (stage === 'unreadable') return <FatalError onRetry={resumeSession} />;
 
   return (
     <NavigationContainer

@@ -3,7 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { AppRegistry } from 'react-native-web';
 import { queryClient } from '@api/queryClient';
-import { navigationRef, openScreen } from '@services/navigator';
+import { navigationRef, openScreen } from '@services/navigation/navigator';
 import { name } from '../../../app.json';
 import '../../../index.js';
 import { phone, watchSwitch } from './phone.js';

@@ -79,7 +79,8 @@ async function exchange({ path }, { body, ...request }) {
   if (path) await fileSystem.write(path, new Uint8Array(data));
   return {
     info: () => ({ status, headers: { ...headers } }),
-    text: () => Buffer.from(data).toString(),
+    text: () => Buffer.from(data).toString(path ? 'latin1' : 'utf8'),
+    json: () => JSON.parse(Buffer.from(data).toString()),
     path: () => path,
   };
 }

@@ -1,7 +1,7 @@
 import { shift } from '@nogoya/rules';
 import { paymentsOf } from '@nogoya/server/payments/payment.js';
 import { notFound } from '@nogoya/server/platform/refusals.js';
-import { fields, oneOf, text, uuid } from '@nogoya/server/platform/shapes.js';
+import { fields, oneOf, text, uuid } from '@nogoya/server/platform/input/shapes.js';
 import { devRoute } from '../../server/devRoutes.js';
 import { checkoutPage, ENDINGS } from './checkoutPage.js';
 import { createCheckouts } from './checkouts.js';

@@ -1,9 +1,17 @@
-import { readSearchTerms } from './search.js';
+import { readSearchTerms, searchKey } from './search.js';
 
 export const RECORD_KINDS = ['prescription', 'document', 'consultation'];
 
-/** Whether each term of a typed search is in one of the `texts`. */
-export function matchesSearch(texts, typed) {
-  const words = texts.map(text => readSearchTerms(text).join('')).join('|');
-  return readSearchTerms(typed).every(term => words.includes(term));
+const textsOf = ({ title, drugNames = [], doctor, personName }) => [
+  title,
+  ...drugNames,
+  doctor?.fullName,
+  doctor?.specialty,
+  personName,
+];
+
+/** Gives the test that an entry of the record holds each term of a typed search. */
+export function recordSearch(typed) {
+  const terms = readSearchTerms(typed);
+  return entry => terms.every(term => textsOf(entry).some(text => searchKey(text).includes(term)));
 }

@@ -2,7 +2,7 @@ import { cleanText, withoutAccents, withoutSeparators } from './input/text.js';
 import { SPECIALTIES } from './specialties.js';
 
 const COURTESY_TITLES = ['dr', 'dre', 'docteur', 'docteure', 'doctor', 'pr'];
-export const SEARCH_PUNCTUATION = /['’‘ʼ`´"«»“”.,;:!?()/]/g;
+const SEARCH_PUNCTUATION = /['’‘ʼ`´"«»“”.,;:!?()/]/g;
 
 /** Drops case, accents, spaces and punctuation, which people type in every way. */
 export const searchKey = text =>

@@ -1,5 +1,5 @@
 import { readPhone, readSignInCode } from '@nogoya/rules';
-import { fields, text } from '../platform/shapes.js';
+import { fields, text } from '../platform/input/shapes.js';
 import { birthDateRefusal } from './birthDateCheck.js';
 import { CODE_SENT, sendCode, withCode } from './codes.js';
 import { moveToNumber } from './contactChanges.js';

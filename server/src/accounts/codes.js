@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { DAY, HOUR, isEmail, MINUTE, shift, SIGN_IN_CODE_LENGTH } from '@nogoya/rules';
+import { instant, record, text } from '../platform/input/shapes.js';
 import { isSameSecret } from '../platform/keys.js';
 import { addressLimit, limit } from '../platform/limits.js';
-import { instant, record, text } from '../platform/shapes.js';
 import {
   addressPaused,
   codeLapsed,

@@ -1,5 +1,5 @@
 import { refusal } from '@nogoya/rules';
-import { queueNotice } from '../reminders/notices.js';
+import { queueNotice } from '../notices/queue.js';
 import { endSessions } from './sessions.js';
 
 const phoneTaken = refusal(409, 'phone_taken', {
@@ -18,7 +18,7 @@ export const updatePatient = ({ db }, id, changes) =>
 export const contactOf = patient => patient.signInPhone ?? patient.signInEmail;
 
 /** Tells the contact that the account had before the change, in case somebody else made it. */
-export const announceChange = (ctx, kind, before) =>
+export const tellFormerContact = (ctx, kind, before) =>
   queueNotice(ctx, { kind, patientId: before.id, to: contactOf(before) });
 
 /** Somebody with a new SIM often tries it first, which opens an account with no profile. */
@@ -37,6 +37,6 @@ export async function moveToNumber(ctx, patient, phone) {
   const moved = await updatePatient(ctx, patient.id, { phone, signInPhone: phone }).catch(error => {
     throw error.constraint === 'patients_sign_in_phone_key' ? phoneTaken() : error;
   });
-  if (phone !== patient.phone) await announceChange(ctx, 'phone_changed', patient);
+  if (phone !== patient.phone) await tellFormerContact(ctx, 'phone_changed', patient);
   return moved;
 }

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { sessionChannel } from '../platform/channels.js';
 import { notFound } from '../platform/refusals.js';
+import { sessionChannel } from '../platform/socket/channels.js';
 
 const PREFIX = 'ngy_';
 

@@ -1,5 +1,5 @@
 import { SEXES } from '@nogoya/rules';
-import { day, nullable, number, oneOf, record, text, uuid } from '../platform/shapes.js';
+import { day, nullable, number, oneOf, record, text, uuid } from '../platform/input/shapes.js';
 
 export const DEPENDANT = record({
   id: uuid,

@@ -1,4 +1,4 @@
-import { fields, text } from '../platform/shapes.js';
+import { fields, text } from '../platform/input/shapes.js';
 import { endSessions, renewSession } from './sessions.js';
 
 export default {

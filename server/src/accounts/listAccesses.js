@@ -1,6 +1,15 @@
 import { sql } from 'kysely';
-import { fetchPage } from '../platform/paging.js';
-import { instant, listOf, nullable, number, pageQuery, record, text } from '../platform/shapes.js';
+import { pagedList } from '../platform/database/paging.js';
+import {
+  instant,
+  listOf,
+  nullable,
+  number,
+  pageQuery,
+  record,
+  serial,
+  text,
+} from '../platform/input/shapes.js';
 
 // A console reads the same page many times in one consultation. The last read stands for them.
 const isLastOfItsHour = sql`not exists (
@@ -13,6 +22,14 @@ const isLastOfItsHour = sql`not exists (
     and later.subject_id is not distinct from access_log.subject_id
 )`;
 
+const fetchPage = pagedList({ by: { at: instant, 'accessLog.id': serial } }, ctx =>
+  ctx
+    .own('accessLog')
+    .leftJoin('doctors', 'doctors.id', 'accessLog.doctorId')
+    .select(['accessLog.id', 'at', 'action', 'doctors.fullName as doctorName'])
+    .where(isLastOfItsHour),
+);
+
 export default {
   method: 'GET',
   url: '/me/access-log',
@@ -21,13 +38,5 @@ export default {
   query: pageQuery(),
   response: listOf(record({ id: number, at: instant, action: text, doctorName: nullable(text) })),
 
-  handle: (ctx, { query }) =>
-    fetchPage(
-      ctx
-        .own('accessLog')
-        .leftJoin('doctors', 'doctors.id', 'accessLog.doctorId')
-        .select(['accessLog.id', 'at', 'action', 'doctors.fullName as doctorName'])
-        .where(isLastOfItsHour),
-      { by: ['at', 'accessLog.id'], cursor: query.cursor },
-    ),
+  handle: (ctx, { query }) => fetchPage(ctx, query),
 };

@@ -1,4 +1,4 @@
-import { listOf } from '../platform/shapes.js';
+import { listOf } from '../platform/input/shapes.js';
 import { DEPENDANT, ownDependants } from './dependant.js';
 
 export default {

@@ -1,5 +1,15 @@
 import { LANGUAGES, SEXES } from '@nogoya/rules';
-import { day, flag, instant, nullable, oneOf, record, text, uuid } from '../platform/shapes.js';
+import { statement } from '../platform/database/statement.js';
+import {
+  day,
+  flag,
+  instant,
+  nullable,
+  oneOf,
+  record,
+  text,
+  uuid,
+} from '../platform/input/shapes.js';
 import { profileRequired } from './refusals.js';
 
 export const PATIENT = record({
@@ -29,11 +39,11 @@ export const toPatient = row => ({
 export const selectAccount = ({ db }, id) =>
   db.selectFrom('patients').selectAll().where('id', '=', id);
 
+const lockOwnAccount = statement(ctx => selectAccount(ctx, ctx.caller.id).forNoKeyUpdate());
+
 /** Locks the caller's account until the transaction ends, and refuses one with no profile. */
 export async function lockOwnProfile(ctx) {
-  const patient = await selectAccount(ctx, ctx.caller.id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const [patient] = await lockOwnAccount(ctx);
   if (!patient.fullName) throw profileRequired();
   return patient;
 }

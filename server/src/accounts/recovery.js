@@ -1,5 +1,4 @@
 import { isEmail, readAddress, readBirthDate, readPhone } from '@nogoya/rules';
-import { notFound } from '../platform/refusals.js';
 import {
   byId,
   day,
@@ -11,11 +10,12 @@ import {
   record,
   text,
   uuid,
-} from '../platform/shapes.js';
+} from '../platform/input/shapes.js';
+import { notFound } from '../platform/refusals.js';
 import { logAccess } from './accessLog.js';
 import { wrongBirthDates } from './birthDateCheck.js';
 import { wrongCodes } from './codes.js';
-import { announceChange, moveToNumber, updatePatient } from './contactChanges.js';
+import { moveToNumber, tellFormerContact, updatePatient } from './contactChanges.js';
 import { selectAccount, toPatient } from './patient.js';
 import { endSessions } from './sessions.js';
 
@@ -101,7 +101,8 @@ export const recoveryRoutes = [
     body: fields({ birthDate: text }),
     async change(ctx, patient, body) {
       const birthDate = readBirthDate(body.birthDate, ctx.now);
-      if (birthDate !== patient.birthDate) await announceChange(ctx, 'birth_date_changed', patient);
+      if (birthDate !== patient.birthDate)
+        await tellFormerContact(ctx, 'birth_date_changed', patient);
       return updatePatient(ctx, patient.id, { birthDate });
     },
   }),

@@ -1,5 +1,5 @@
 import { readAddress } from '@nogoya/rules';
-import { fields, text } from '../platform/shapes.js';
+import { fields, text } from '../platform/input/shapes.js';
 import { CODE_SENT, sendCode } from './codes.js';
 
 export default {

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@nogoya/rules';
-import { fields, flag, oneOf } from '../platform/shapes.js';
+import { fields, flag, oneOf } from '../platform/input/shapes.js';
 import { updatePatient } from './contactChanges.js';
 import { lockOwnProfile, PATIENT, toPatient } from './patient.js';
 

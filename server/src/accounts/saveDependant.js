@@ -7,8 +7,8 @@ import {
   refusal,
   SEXES,
 } from '@nogoya/rules';
+import { byId, fields, nullable, oneOf, text } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId, fields, nullable, oneOf, text } from '../platform/shapes.js';
 import { DEPENDANT, ownDependants } from './dependant.js';
 import { lockOwnProfile } from './patient.js';
 

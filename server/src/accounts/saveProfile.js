@@ -1,7 +1,7 @@
 import { LANGUAGES, readBirthDate, readFullName, readNotes, readPhone, SEXES } from '@nogoya/rules';
+import { fields, nullable, oneOf, text } from '../platform/input/shapes.js';
 import { signedOut } from '../platform/refusals.js';
-import { fields, nullable, oneOf, text } from '../platform/shapes.js';
-import { announceChange, updatePatient } from './contactChanges.js';
+import { tellFormerContact, updatePatient } from './contactChanges.js';
 import { PATIENT, selectAccount, toPatient } from './patient.js';
 import { phoneIsProven } from './refusals.js';
 
@@ -39,10 +39,10 @@ export default {
 
       const consent = { consentVersion: body.consentVersion ?? 'unknown', consentedAt: tx.now };
       if (before.birthDate && before.birthDate !== profile.birthDate) {
-        await announceChange(tx, 'birth_date_changed', before);
+        await tellFormerContact(tx, 'birth_date_changed', before);
       }
       if (before.fullName && before.phone !== profile.phone) {
-        await announceChange(tx, 'phone_changed', before);
+        await tellFormerContact(tx, 'phone_changed', before);
       }
       return toPatient(
         await updatePatient(tx, before.id, { ...profile, ...(!before.consentedAt && consent) }),

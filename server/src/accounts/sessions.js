@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, MINUTE, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { sessionChannel } from '../platform/channels.js';
+import { sharedLookup } from '../platform/database/sharedLookup.js';
+import { instant, record, text, uuid } from '../platform/input/shapes.js';
 import { signedOut } from '../platform/refusals.js';
-import { instant, record, text, uuid } from '../platform/shapes.js';
-import { sharedLookup } from '../platform/sharedLookup.js';
+import { sessionChannel } from '../platform/socket/channels.js';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE;
 const REFRESH_TOKEN_MS = 90 * DAY;

@@ -1,5 +1,5 @@
 import { cleanLine, isEmail, readAddress, readSignInCode } from '@nogoya/rules';
-import { fields, flag, nullable, record, text } from '../platform/shapes.js';
+import { fields, flag, nullable, record, text } from '../platform/input/shapes.js';
 import { birthDateRefusal } from './birthDateCheck.js';
 import { withCode } from './codes.js';
 import { openSession, TOKENS, tokensFor } from './sessions.js';

@@ -1,4 +1,4 @@
-import { record, whole } from '../platform/shapes.js';
+import { record, whole } from '../platform/input/shapes.js';
 import { endSessions } from './sessions.js';
 
 export default {

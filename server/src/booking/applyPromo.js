@@ -1,12 +1,13 @@
 import { HOUR, priceOf, readPromoCode } from '@nogoya/rules';
+import { checkStillHeld } from '../appointments/holds.js';
+import { giveUpCheckouts } from '../appointments/money.js';
 import { checkQuietly } from '../payments/checkPayment.js';
-import { giveUpCheckouts } from '../payments/checkouts.js';
+import { fields, text } from '../platform/input/shapes.js';
 import { limit } from '../platform/limits.js';
-import { fields, text } from '../platform/shapes.js';
-import { describeAppointment, patientAction } from './appointment.js';
-import { checkStillHeld } from './holds.js';
-import { checkPromo, releaseReplacedPromos } from './promoUses.js';
-import { promoPaused, promoUnknown } from './refusals.js';
+import { checkPromo, releaseReplacedPromos } from '../promos/promoUses.js';
+import { promoPaused, promoUnknown } from '../promos/refusals.js';
+import { patientAction } from './action.js';
+import { describeAppointment } from './appointmentDetail.js';
 
 const unknownCodes = limit({
   name: 'unknown promo codes',

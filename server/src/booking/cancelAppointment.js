@@ -1,8 +1,8 @@
 import { canChange } from '@nogoya/rules';
-import { changeOwnAppointment, patientAction } from './appointment.js';
-import { releaseHold } from './holds.js';
+import { releaseHold } from '../appointments/holds.js';
+import { applyEvent } from '../appointments/transition.js';
+import { changeOwnAppointment, patientAction } from './action.js';
 import { tooLateToChange } from './refusals.js';
-import { applyEvent } from './transition.js';
 
 export const cancelAppointment = {
   ...patientAction('cancel'),

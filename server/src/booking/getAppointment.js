@@ -1,5 +1,5 @@
-import { byId } from '../platform/shapes.js';
-import { APPOINTMENT_DETAIL, describeAppointment } from './appointment.js';
+import { byId } from '../platform/input/shapes.js';
+import { APPOINTMENT_DETAIL, describeAppointment } from './appointmentDetail.js';
 
 export default {
   method: 'GET',

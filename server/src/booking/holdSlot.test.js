@@ -84,3 +84,14 @@ it('says why a slot cannot be held', async () => {
   expect((await ask(await world.patient({ fullName: null }), free)).code).toBe('profile_required');
   expect(await isFree(patient, free)).toBe(true);
 });
+
+it('answers a first hold, a repeat and a read with the same fields', async () => {
+  const { patient, slotId, read } = await bookingsIn(world).hold();
+  const other = await bookingsIn(world).slot(await world.doctor());
+  const first = await (
+    await world.patient()
+  ).post('/appointments', { slotId: other.id, mode: 'video' });
+  const repeat = await patient.post('/appointments', { slotId, mode: 'video' });
+  expect(repeat.body).toEqual(await read());
+  expect(Object.keys(first.body)).toEqual(Object.keys(repeat.body));
+});

@@ -1,12 +1,14 @@
 import { canChange, isOverlapping, wrongStatus } from '@nogoya/rules';
 import { lockOwnProfile } from '../accounts/patient.js';
+import { freeLapsedSlot, lockHoldOf } from '../appointments/holds.js';
+import { findOffer, refusalOf } from '../appointments/offer.js';
+import { slotOverlaps, slotTaken } from '../appointments/refusals.js';
+import { applyEvent } from '../appointments/transition.js';
 import { takeSlot } from '../directory/slots.js';
-import { fields, uuid } from '../platform/shapes.js';
-import { describeAppointment, patientAction } from './appointment.js';
-import { expireLapsedHolds, lockHoldOf } from './holds.js';
-import { findOffer, refusalOf } from './offer.js';
-import { slotOfAnotherDoctor, slotOverlaps, slotTaken, tooLateToChange } from './refusals.js';
-import { applyEvent } from './transition.js';
+import { fields, uuid } from '../platform/input/shapes.js';
+import { patientAction } from './action.js';
+import { describeAppointment } from './appointmentDetail.js';
+import { slotOfAnotherDoctor, tooLateToChange } from './refusals.js';
 
 async function move(tx, appointmentId, slotId) {
   const { id: patientId } = await lockOwnProfile(tx);
@@ -35,7 +37,7 @@ export default {
   body: fields({ slotId: uuid }),
 
   async handle(ctx, { params: { id }, body: { slotId } }) {
-    await expireLapsedHolds(ctx, { slotId });
+    await freeLapsedSlot(ctx, slotId);
     await ctx.transaction(tx => move(tx, id, slotId));
     return describeAppointment(ctx, id);
   },

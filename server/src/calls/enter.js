@@ -1,8 +1,8 @@
 import { MINUTE } from '@nogoya/rules';
-import { applyEvent } from '../booking/transition.js';
-import { socketChannel } from '../platform/channels.js';
+import { applyEvent } from '../appointments/transition.js';
+import { fields, flag, uuid } from '../platform/input/shapes.js';
 import { limit } from '../platform/limits.js';
-import { fields, flag, uuid } from '../platform/shapes.js';
+import { socketChannel } from '../platform/socket/channels.js';
 import { admit } from './admission.js';
 import {
   announce,
@@ -48,7 +48,7 @@ export default {
       }
 
       const stayId = mine?.stayId ?? (await startStay(tx, appointmentId));
-      const seat = { stayId, socketId, peerId, adapts, vouchedAt: tx.now };
+      const seat = { stayId, socketId, peerId, adapts, aliveAt: tx.now };
       seatedSockets(tx).add(socketId);
       await tx.db
         .insertInto('callSeats')

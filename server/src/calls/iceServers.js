@@ -1,12 +1,8 @@
-import { createHmac } from 'node:crypto';
 import { HOUR, SECOND, toMs } from '@nogoya/rules';
+import { turnCredential } from '../gateways/turnCredential.js';
 
 // An ICE restart allocates anew, so a credential has to outlast the longest call.
 const CREDENTIAL_LIFE_MS = 4 * HOUR;
-
-/** coturn's `use-auth-secret` scheme. */
-export const turnCredential = (secret, username) =>
-  createHmac('sha1', secret).update(username).digest('base64');
 
 export function iceServersFor({ settings, keys, caller, now }, appointmentId) {
   const { urls, secret } = settings.turn;

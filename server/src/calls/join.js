@@ -1,4 +1,4 @@
-import { arrayOf, byId, record, text } from '../platform/shapes.js';
+import { arrayOf, byId, record, text } from '../platform/input/shapes.js';
 import { admit } from './admission.js';
 import { iceServersFor } from './iceServers.js';
 

@@ -1,7 +1,7 @@
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { HOUR, MINUTE } from '@nogoya/rules';
 import { expect, test } from 'vitest';
-import { turnCredential } from './iceServers.js';
+import { turnCredential } from '../gateways/turnCredential.js';
 
 const RELAYS = ['turn:relay.test:3478?transport=udp', 'turns:relay.test:443?transport=tcp'];
 const world = serverUnderTest({

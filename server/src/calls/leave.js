@@ -1,5 +1,5 @@
 import { joinState } from '@nogoya/rules';
-import { fields, oneOf, uuid } from '../platform/shapes.js';
+import { fields, oneOf, uuid } from '../platform/input/shapes.js';
 import { announce, PEER_ID, seatedSockets, seatsOf, vacate } from './seats.js';
 
 export default {

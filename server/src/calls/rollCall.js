@@ -8,35 +8,35 @@ const EVERY_MS = 10 * SECOND;
 const OVERDUE_MS = 3 * EVERY_MS;
 const ANSWER_WITHIN_MS = SECOND;
 
-async function vouch(ctx) {
+async function markSeatsAlive(ctx) {
   const socketIds = [...seatedSockets(ctx)];
   if (socketIds.length === 0) return;
   await ctx.db
     .updateTable('callSeats')
-    .set({ vouchedAt: ctx.now })
+    .set({ aliveAt: ctx.now })
     .where('socketId', '=', sql`any(${socketIds}::uuid[])`)
     .execute();
 }
 
 const overdueSeats = ({ db, now }) =>
-  db.selectFrom('callSeats').selectAll().where('vouchedAt', '<', shift(now, -OVERDUE_MS)).execute();
+  db.selectFrom('callSeats').selectAll().where('aliveAt', '<', shift(now, -OVERDUE_MS)).execute();
 
 /**
- * Ends the stays that a killed process left open, at the last time that it vouched for them.
+ * Ends the stays that a killed process left open, at the last time that it marked them alive.
  * A no-show is judged on how long the doctor stayed, so a stay must not outlast its socket.
  */
 async function run(ctx) {
-  await vouch(ctx);
+  await markSeatsAlive(ctx);
   if ((await overdueSeats(ctx)).length === 0) return;
   ctx.publish(CHANNEL, {});
   await sleep(ANSWER_WITHIN_MS);
-  for (const seat of await overdueSeats(ctx)) await vacate(ctx, seat, 'dropped', seat.vouchedAt);
+  for (const seat of await overdueSeats(ctx)) await vacate(ctx, seat, 'dropped', seat.aliveAt);
 }
 
 export function answerRollCalls(app, newContext) {
   const { bus, log } = newContext();
   bus.subscribe(CHANNEL, () =>
-    vouch(newContext()).catch(err => log.error({ err }, 'roll call went unanswered')),
+    markSeatsAlive(newContext()).catch(err => log.error({ err }, 'roll call went unanswered')),
   );
   // After an outage this has to come before the job that judges absences.
   app.addHook('onListen', () => run(newContext()));

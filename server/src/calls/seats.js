@@ -1,7 +1,8 @@
 import { joinState } from '@nogoya/rules';
-import { doctorChannel, patientChannel } from '../platform/channels.js';
-import { text } from '../platform/shapes.js';
-import { queueNotice, settleNotices } from '../reminders/notices.js';
+import { notifyPatient } from '../appointments/transition.js';
+import { settleNotices } from '../notices/queue.js';
+import { text } from '../platform/input/shapes.js';
+import { doctorChannel, patientChannel } from '../platform/socket/channels.js';
 
 export const PEER_ID = { ...text, pattern: '^[\\w.-]{1,64}$' };
 
@@ -42,10 +43,10 @@ export function announce(ctx, appointment, role, event, seat) {
 }
 
 /** Starts or ends the nudge that tells a patient that the doctor is waiting. */
-export function noteDoctorWaiting(ctx, { id, patientId }, isWaiting) {
-  const nudge = { kind: 'doctor_waiting', patientId, appointmentId: id };
-  return isWaiting ? queueNotice(ctx, nudge) : settleNotices(ctx, nudge);
-}
+export const noteDoctorWaiting = (ctx, appointment, isWaiting) =>
+  isWaiting
+    ? notifyPatient(ctx, appointment, 'doctor_waiting')
+    : settleNotices(ctx, { kind: 'doctor_waiting', appointmentId: appointment.id });
 
 const endStay = ({ db }, { stayId }, endedAt) =>
   db.updateTable('callStays').set({ endedAt }).where('id', '=', stayId).execute();

@@ -1,5 +1,5 @@
-import { socketChannel } from '../platform/channels.js';
-import { fields, flag, nullable, oneOf, text, uuid, whole } from '../platform/shapes.js';
+import { fields, flag, nullable, oneOf, text, uuid, whole } from '../platform/input/shapes.js';
+import { socketChannel } from '../platform/socket/channels.js';
 import { notInCall } from './refusals.js';
 import { PEER_ID, seatsOf } from './seats.js';
 

@@ -142,24 +142,24 @@ test('a patient gets an SMS when the doctor has waited a minute, unless they cam
   expect(await world.inbox(prompt.patient.phone, 'sms')).toEqual([]);
 });
 
-test('a stay that a killed process left open ends when it was last vouched for', async () => {
+test('a stay that a killed process left open ends when it was last known alive', async () => {
   const appointment = await dueNow();
   const place = { appointmentId: appointment.id, role: 'doctor' };
-  const vouchedAt = shift(world.now(), MINUTE);
+  const aliveAt = shift(world.now(), MINUTE);
   const stayId = randomUUID();
   const insert = (table, values) => world.db.insertInto(table).values(values).execute();
   await insert('callStays', { ...place, id: stayId, startedAt: world.now() });
   await insert('callSeats', {
     ...place,
     stayId,
-    vouchedAt,
+    aliveAt,
     socketId: randomUUID(),
     peerId: 'gone',
     adapts: false,
   });
 
   await world.advance(31 * MINUTE);
-  expect(await rowsOf('callStays', appointment)).toMatchObject([{ endedAt: vouchedAt }]);
+  expect(await rowsOf('callStays', appointment)).toMatchObject([{ endedAt: aliveAt }]);
   expect(await statusOf(appointment)).not.toBe('no_show');
 });
 

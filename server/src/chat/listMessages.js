@@ -1,11 +1,23 @@
 import { logAccess } from '../accounts/accessLog.js';
-import { fetchPage } from '../platform/paging.js';
+import { pagedList } from '../platform/database/paging.js';
+import { byId, listOf, pageQuery, record, whole } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId, listOf, pageQuery, record, whole } from '../platform/shapes.js';
 import { MESSAGE, withAttachments } from './message.js';
 import { readSeqOf } from './thread.js';
 
 const CATCH_UP_SIZE = 200;
+
+const listIn = order =>
+  pagedList({ by: { seq: whole }, ...order }, ({ db }, { id, before, since }) =>
+    db
+      .selectFrom('messages')
+      .selectAll()
+      .where('appointmentId', '=', id)
+      .$if(Boolean(before), query => query.where('seq', '<', before))
+      .$if(Boolean(since), query => query.where('seq', '>', since)),
+  );
+const newestFirst = listIn();
+const oldestFirst = listIn({ direction: 'asc', size: CATCH_UP_SIZE });
 
 export default {
   method: 'GET',
@@ -27,16 +39,8 @@ export default {
       .executeTakeFirstOrThrow(() => notFound());
     await logAccess(ctx, { action: 'thread', patientId, subjectId: id });
 
-    const isCatchUp = after !== undefined;
-    const { items, nextCursor } = await fetchPage(
-      ctx.db
-        .selectFrom('messages')
-        .selectAll()
-        .where('appointmentId', '=', id)
-        .$if(before !== undefined, query => query.where('seq', '<', before))
-        .$if(isCatchUp, query => query.where('seq', '>', after)),
-      { by: ['seq'], cursor, ...(isCatchUp && { direction: 'asc', size: CATCH_UP_SIZE }) },
-    );
+    const fetchPage = after === undefined ? newestFirst : oldestFirst;
+    const { items, nextCursor } = await fetchPage(ctx, { id, cursor, before, since: after });
     return { items: await withAttachments(ctx, items), nextCursor, readUpTo };
   },
 };

@@ -1,7 +1,7 @@
 import { MODES, STATUSES } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { answerList, jsonOf, selectJson } from '../platform/json.js';
-import { pagedStatement } from '../platform/paging.js';
+import { showToDoctor } from '../appointments/appointment.js';
+import { pagedList } from '../platform/database/paging.js';
 import {
   instant,
   listOf,
@@ -12,14 +12,18 @@ import {
   text,
   uuid,
   whole,
-} from '../platform/shapes.js';
+} from '../platform/input/shapes.js';
+import { OTHER_ROLE } from './thread.js';
 
 const PREVIEW_LENGTH = 100;
 
-const DOCTOR = record({ fullName: text });
-const ATTACHMENT = record({ mimeType: text, title: text });
-const LAST_TEXT = record({ seq: whole, senderRole: text, body: nullable(text), sentAt: instant });
-const LAST_MESSAGE = record({ ...LAST_TEXT.properties, attachment: ATTACHMENT });
+const LAST_MESSAGE = record({
+  seq: whole,
+  senderRole: text,
+  body: nullable(text),
+  sentAt: instant,
+  attachment: record({ mimeType: text, title: text }),
+});
 
 const THREAD = record({
   id: uuid,
@@ -29,9 +33,9 @@ const THREAD = record({
   confirmedAt: instant,
   completedAt: nullable(instant),
   doctorId: uuid,
-  doctor: DOCTOR,
+  doctor: record({ fullName: text }),
   dependantId: nullable(uuid),
-  personName: { ...nullable(text), description: 'The dependant’s name, when there is one' },
+  personName: { ...nullable(text), description: 'A patient gets only a dependant’s' },
   activeAt: instant,
   prescribedAt: nullable(instant),
   unreadCount: whole,
@@ -39,49 +43,64 @@ const THREAD = record({
   lastMessage: nullable(LAST_MESSAGE),
 });
 
+const PERSON_NAMES = {
+  patient: sql`dependants.full_name`,
+  doctor: sql`coalesce(dependants.full_name,
+    (select full_name from patients where id = appointments.patient_id))`,
+};
+
 // The total is counted in the same statement, so that it and the rows always agree.
-const threadsOf = patientId => sql`(
-  select appointments.*, dependants.full_name as person_name, prescribed_at, last_message,
-    (select ${jsonOf(DOCTOR)} from doctors where id = doctor_id) as doctor,
+const threadsOf = ({ role, id }) => sql`(
+  select appointments.id, mode, status, starts_at, confirmed_at, completed_at, doctor_id, dependant_id,
+    appointments.patient_id, ${PERSON_NAMES[role]} as person_name, prescribed_at, last.*,
+    (select full_name from doctors where id = doctor_id) as doctor_name,
     coalesce(greatest(sent_at, prescribed_at), confirmed_at) as active_at,
     coalesce(first_unread - 1, seq, 0) as read_seq,
     unread_count, sum(unread_count) over () as unread_total
   from appointments
   left join dependants on dependants.id = dependant_id
   left join lateral (
-    select seq, sent_at, case when attachment is null
-      then ${jsonOf(LAST_TEXT)} else ${jsonOf(LAST_MESSAGE)} end as last_message
-    from (
-      select seq, sender_role, sent_at, left(body, ${sql.lit(PREVIEW_LENGTH)}) as body,
-        (select ${jsonOf(ATTACHMENT)} from documents where id = attachment_id) as attachment
-      from messages where appointment_id = appointments.id order by seq desc limit 1
-    ) as message
+    select seq, sender_role, sent_at, left(body, ${sql.lit(PREVIEW_LENGTH)}) as body,
+      (select json_build_object('mimeType', mime_type, 'title', title)
+        from documents where id = attachment_id) as attachment
+    from messages where appointment_id = appointments.id order by seq desc limit 1
   ) as last on true
   cross join lateral (
     select count(*)::integer as unread_count, min(seq) as first_unread from messages
-    where appointment_id = appointments.id and sender_role = 'doctor' and read_at is null
+    where appointment_id = appointments.id and sender_role = ${sql.lit(OTHER_ROLE[role])}
+      and read_at is null
   ) as unread
   cross join lateral (
     select max(issued_at) as prescribed_at from prescriptions where appointment_id = appointments.id
   ) as prescribed
-  where appointments.patient_id = ${patientId} and confirmed_at is not null
+  where ${sql.ref(`appointments.${role}Id`)} = ${id} and confirmed_at is not null
     and dependants.deleted_at is null
 )`;
 
-const fetchThreads = pagedStatement({ by: ['activeAt', 'id'] }, ({ db, caller }) =>
-  db.selectFrom(threadsOf(caller.id).as('threads')).select([selectJson(THREAD), 'unreadTotal']),
+const fetchPage = pagedList({ by: { activeAt: instant, id: uuid } }, ({ db, caller }) =>
+  db.selectFrom(threadsOf(caller).as('threads')).selectAll(),
 );
+
+function toThread(row) {
+  const { seq, senderRole, body, sentAt, attachment, doctorName } = row;
+  const lastMessage = seq && { seq, senderRole, body, sentAt, attachment: attachment ?? undefined };
+  return Object.assign(row, { lastMessage, doctor: { fullName: doctorName } });
+}
 
 export default {
   method: 'GET',
   url: '/threads',
   summary: 'The inbox: each appointment’s thread, latest activity first, and the unread total',
-  access: ['patient'],
+  access: ['patient', 'doctor'],
   query: pageQuery(),
   response: listOf(THREAD, { unreadCount: whole }),
 
-  async handle(ctx, { query: { cursor } }, reply) {
-    const page = await fetchThreads(ctx, { cursor });
-    return answerList(reply, { ...page, unreadCount: page.items[0]?.unreadTotal ?? 0 });
+  async handle(ctx, { query }) {
+    const { items, nextCursor } = await fetchPage(ctx, query);
+    const shown =
+      ctx.caller.role === 'doctor'
+        ? await Promise.all(items.map(row => showToDoctor(ctx, row)))
+        : items;
+    return { items: shown.map(toThread), nextCursor, unreadCount: items[0]?.unreadTotal ?? 0 };
   },
 };

@@ -1,5 +1,5 @@
-import { fields, uuid, whole } from '../platform/shapes.js';
-import { settleNotices } from '../reminders/notices.js';
+import { settleNotices } from '../notices/queue.js';
+import { fields, uuid, whole } from '../platform/input/shapes.js';
 import { OTHER_ROLE, tellThread } from './thread.js';
 
 export default {

@@ -1,5 +1,5 @@
 import { DOCUMENT } from '../documents/document.js';
-import { instant, nullable, oneOf, record, text, uuid, whole } from '../platform/shapes.js';
+import { instant, nullable, oneOf, record, text, uuid, whole } from '../platform/input/shapes.js';
 
 const { canChange, ...ATTACHMENT_FIELDS } = DOCUMENT.properties;
 

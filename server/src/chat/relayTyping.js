@@ -1,6 +1,7 @@
-import { callerChannel } from '../platform/channels.js';
-import { fields, uuid } from '../platform/shapes.js';
-import { checkThreadIsOpen, OTHER_ROLE } from './thread.js';
+import { checkThreadIsOpen } from '../appointments/openThread.js';
+import { fields, uuid } from '../platform/input/shapes.js';
+import { callerChannel } from '../platform/socket/channels.js';
+import { OTHER_ROLE } from './thread.js';
 
 export default {
   type: 'typing',

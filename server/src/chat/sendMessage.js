@@ -1,13 +1,12 @@
 import { cleanText, isInStartWindow, joinOpensAt, readMessage, Refusal } from '@nogoya/rules';
-import { applyEvent } from '../booking/transition.js';
+import { checkThreadIsOpen } from '../appointments/openThread.js';
+import { applyEvent, notifyPatient } from '../appointments/transition.js';
 import { findDocument } from '../documents/document.js';
+import { fields, nullable, text, uuid, verbatim } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { fields, nullable, text, uuid } from '../platform/shapes.js';
-import { queueNotice } from '../reminders/notices.js';
 import { inTurn } from './inTurn.js';
 import { toFrameMessage, withAttachments } from './message.js';
-import { storeText } from './storeText.js';
-import { announceMessage, checkThreadIsOpen, insertMessage } from './thread.js';
+import { insertMessage, tellThread } from './thread.js';
 
 /** Whether a message from the doctor, written now, starts the consultation. */
 async function startsConsultation({ db, now }, appointment) {
@@ -31,14 +30,15 @@ async function insert(tx, appointment, { clientTempId, body, attachmentId }) {
     : undefined;
   if (attachment && attachment.patientId !== appointment.patientId) throw notFound();
 
-  const { rows } = await insertMessage(tx, {
+  const [message] = await insertMessage(tx, {
+    senderRole: tx.caller.role,
     appointmentId: appointment.id,
     clientTempId,
     body: attachment && !cleanText(body) ? null : readMessage(body),
     attachmentId,
     sentAt: tx.clock.now(),
-  }).execute(tx.db);
-  return rows[0] && toFrameMessage({ ...rows[0], attachment });
+  });
+  return message && toFrameMessage({ ...message, attachment });
 }
 
 async function findRepeat(tx, { appointmentId, clientTempId }) {
@@ -63,11 +63,12 @@ async function store(tx, frame) {
     throw error;
   }
   if (!message) return findRepeat(tx, frame);
-  announceMessage(tx, appointment, message);
+  tellThread(tx, appointment, { type: 'message', message, notToSocket: tx.socket.id });
 
   if (tx.caller.role === 'doctor') {
-    if (await startsConsultation(tx, appointment)) await applyEvent(tx, appointment, 'started');
-    await queueNotice(tx, { kind: 'message', patientId: appointment.patientId, appointmentId });
+    const starts = await startsConsultation(tx, appointment);
+    const { status } = starts ? await applyEvent(tx, appointment, 'started') : appointment;
+    await notifyPatient(tx, appointment, 'message', { isPressing: status === 'in_progress' });
   }
   return message;
 }
@@ -76,16 +77,12 @@ export default {
   type: 'message',
   access: ['patient', 'doctor'],
   shape: fields(
-    { appointmentId: uuid, clientTempId: { ...text, maxLength: 64 } },
+    { appointmentId: uuid, clientTempId: { ...verbatim, maxLength: 64 } },
     { body: nullable(text), attachmentId: nullable(uuid) },
   ),
 
   async handle(ctx, frame) {
-    const message = await inTurn(
-      ctx,
-      frame,
-      async () => (await storeText(ctx, frame)) ?? ctx.transaction(tx => store(tx, frame)),
-    );
+    const message = await inTurn(ctx, frame, () => ctx.transaction(tx => store(tx, frame)));
     ctx.socket.send({ type: 'ack', clientTempId: frame.clientTempId, message });
   },
 };

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import iconv from 'iconv-lite';
-import { importRoster } from '../roster/importRoster.js';
+import { importRoster } from '../directory/roster/importRoster.js';
 import { withContext } from './parts.js';
 
 async function readText(name, encoding) {

@@ -1,4 +1,4 @@
-import { migrate } from '../platform/migrate.js';
+import { migrate } from '../platform/database/migrate.js';
 import { openParts } from './parts.js';
 
 export default {

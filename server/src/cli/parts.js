@@ -1,11 +1,11 @@
 import { createGateways } from '../gateways/index.js';
-import { createBus } from '../platform/bus.js';
 import { systemClock as clock } from '../platform/clock.js';
 import { createContext } from '../platform/context.js';
-import { openPostgres } from '../platform/database.js';
+import { pendingMigrations } from '../platform/database/migrate.js';
+import { openPostgres } from '../platform/database/postgres.js';
 import { createKeys } from '../platform/keys.js';
 import { createLog } from '../platform/log.js';
-import { pendingMigrations } from '../platform/migrate.js';
+import { createBus } from '../platform/socket/bus.js';
 
 /** The server's parts in production: PostgreSQL, the real clock, and the gateways of the settings. */
 export async function openParts(settings) {

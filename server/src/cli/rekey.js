@@ -1,6 +1,11 @@
 import { resealFile } from '../documents/files.js';
-import { fetchPage } from '../platform/paging.js';
+import { pagedList } from '../platform/database/paging.js';
+import { uuid } from '../platform/input/shapes.js';
 import { withContext } from './parts.js';
+
+const fetchPage = pagedList({ by: { id: uuid } }, ({ db }) =>
+  db.selectFrom('documents').selectAll(),
+);
 
 async function reseal(ctx, { id, storagePath, thumbnailPath }) {
   const paths = [storagePath, thumbnailPath].filter(Boolean);
@@ -24,10 +29,7 @@ export default {
       let count = 0;
       let cursor;
       do {
-        const page = await fetchPage(ctx.db.selectFrom('documents').selectAll(), {
-          by: ['id'],
-          cursor,
-        });
+        const page = await fetchPage(ctx, { cursor });
         await Promise.all(page.items.map(document => reseal(ctx, document)));
         count += page.items.length;
         cursor = page.nextCursor;

@@ -1,5 +1,6 @@
 import { MODES, proseReader, searchTextOf } from '@nogoya/rules';
-import { whenDuplicate } from '../platform/database.js';
+import { whenDuplicate } from '../platform/database/postgres.js';
+import { lineReader, readFields } from '../platform/input/readers.js';
 import {
   arrayOf,
   flag,
@@ -10,8 +11,7 @@ import {
   text,
   uuid,
   whole,
-} from '../platform/shapes.js';
-import { lineReader, readFields } from './input.js';
+} from '../platform/input/shapes.js';
 import { hospitalUnknown, licenceTaken } from './refusals.js';
 
 export const DOCTOR_FIELDS = {

@@ -1,5 +1,5 @@
+import { byId } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId } from '../platform/shapes.js';
 import { DOCTOR, isListed, selectDoctors } from './doctor.js';
 
 export default {

@@ -5,6 +5,7 @@ import listFreeSlots from './listFreeSlots.js';
 import manageDoctors from './manageDoctors.js';
 import manageHospitals from './manageHospitals.js';
 import manageSlots from './manageSlots.js';
+import { fillCalendars } from './roster/calendars.js';
 import searchDoctors from './searchDoctors.js';
 import { refreshNextSlots } from './slots.js';
 
@@ -18,5 +19,8 @@ export default {
     ...manageDoctors,
     ...manageSlots,
   ],
-  jobs: [{ name: 'refresh next slots', everyMs: 30 * SECOND, run: refreshNextSlots }],
+  jobs: [
+    { name: 'refresh next slots', everyMs: 30 * SECOND, run: refreshNextSlots },
+    fillCalendars,
+  ],
 };

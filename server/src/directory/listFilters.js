@@ -1,4 +1,4 @@
-import { arrayOf, record, text, uuid } from '../platform/shapes.js';
+import { arrayOf, record, text, uuid } from '../platform/input/shapes.js';
 import { listedDoctors } from './listing.js';
 
 const answers = new WeakMap();
@@ -7,8 +7,7 @@ const inKeyOrder = map => [...map.keys()].sort().map(key => map.get(key));
 
 function filtersOf(doctors) {
   const [specialties, hospitals] = [new Map(), new Map()];
-  for (const { specialtyKey, post } of doctors) {
-    const { specialty, hospitalId: id, hospitalName: name, city } = JSON.parse(post);
+  for (const { specialtyKey, specialty, hospitalId: id, hospitalName: name, city } of doctors) {
     specialties.set(specialtyKey, specialty);
     hospitals.set(id, { id, name, city });
   }
@@ -25,10 +24,9 @@ export default {
     hospitals: arrayOf(record({ id: uuid, name: text, city: text })),
   }),
 
-  async handle(ctx, request, reply) {
+  async handle(ctx) {
     const doctors = await listedDoctors(ctx);
-    if (!answers.has(doctors)) answers.set(doctors, JSON.stringify(filtersOf(doctors)));
-    reply.type('application/json');
+    if (!answers.has(doctors)) answers.set(doctors, filtersOf(doctors));
     return answers.get(doctors);
   },
 };

@@ -1,23 +1,20 @@
 import { sql } from 'kysely';
-import { answerList, isoText } from '../platform/json.js';
+import { isoText } from '../platform/database/postgres.js';
+import { sharedLookup } from '../platform/database/sharedLookup.js';
+import { byId, listOf } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId, listOf } from '../platform/shapes.js';
-import { sharedLookup } from '../platform/sharedLookup.js';
 import { calendarAt, isBookable, SLOT } from './slots.js';
 
-// For hundreds of rows with nothing to escape, this is much quicker than `jsonOf`.
 const readFreeSlots = sharedLookup(
   {
     types: { doctorId: 'uuid', now: 'timestamptz', from: 'timestamptz', until: 'timestamptz' },
     maxBatchSize: 4,
   },
-  ({ doctorId, ...calendar }) => sql`select array_to_string(array(
-      select concat('{"id":"', id, '","doctorId":"', (select doctors.id::text), '","startsAt":"',
-        ${isoText('startsAt')},
-        '","durationMin":', duration_min, ',"status":"free"}')
+  ({ doctorId, ...calendar }) => sql`select to_json(array(
+      select json_build_array(id, ${isoText('startsAt')}, duration_min)
       from slots where doctor_id = ${doctorId} and active and accredited and ${isBookable(calendar)}
       order by starts_at
-    ), ',') as json
+    )) as slots, doctors.id as doctor_id
     from doctors join hospitals on hospitals.id = hospital_id
     where doctors.id = ${doctorId}`,
 );
@@ -30,9 +27,17 @@ export default {
   params: byId,
   response: listOf(SLOT),
 
-  async handle(ctx, { params }, reply) {
-    const slots = await readFreeSlots(ctx, { doctorId: params.id, ...calendarAt(ctx.now) });
-    if (!slots) throw notFound();
-    return answerList(reply, { items: [slots], nextCursor: null });
+  async handle(ctx, { params }) {
+    const found = await readFreeSlots(ctx, { doctorId: params.id, ...calendarAt(ctx.now) });
+    if (!found) throw notFound();
+    const { doctorId, slots } = found;
+    const toSlot = ([id, startsAt, durationMin]) => ({
+      id,
+      doctorId,
+      startsAt,
+      durationMin,
+      status: 'free',
+    });
+    return { items: slots.map(toSlot), nextCursor: null };
   },
 };

@@ -1,13 +1,11 @@
 import { sql } from 'kysely';
-import { GAP_CHANNEL } from '../platform/bus.js';
-import { jsonOf } from '../platform/json.js';
-import { record, text, uuid } from '../platform/shapes.js';
-import { statement } from '../platform/statement.js';
-import { DOCTOR, isListed, selectDoctors } from './doctor.js';
+import pLimit from 'p-limit';
+import { statement } from '../platform/database/statement.js';
+import { GAP_CHANNEL } from '../platform/socket/bus.js';
+import { isListed, selectDoctors } from './doctor.js';
 
 const NEVER = Number.MAX_SAFE_INTEGER;
-const LASTING = ['isListed', 'post', 'searchText'];
-const POST = record({ specialty: text, hospitalId: uuid, hospitalName: text, city: text });
+const LASTING = ['isListed', 'specialty', 'hospitalId', 'hospitalName', 'city', 'searchText'];
 
 /** The doctors, or only those written after the snapshot `since`, and the snapshot now. */
 const readChanges = statement((ctx, { since }) => {
@@ -19,12 +17,8 @@ const readChanges = statement((ctx, { since }) => {
         and changed_in < pg_snapshot_xmax(pg_current_snapshot())
         and not pg_visible_in_snapshot(changed_in, ${since})`),
     );
-  return sql`select pg_current_snapshot()::text as snapshot, json_agg(json_build_object(
-      'id', id, 'isListed', is_listed, 'hospitalId', hospital_id, 'searchText', search_text,
-      'specialtyKey', specialty_key, 'cityKey', city_key,
-      'soonestMs', coalesce(extract(epoch from next_slot_at) * 1000, ${sql.lit(NEVER)}),
-      'post', ${jsonOf(POST)}::text, 'json', ${jsonOf(DOCTOR)}::text
-    )) as doctors from ${changed} as changed`;
+  return sql`select snapshot::text, changed.*
+    from pg_current_snapshot() as snapshot left join ${changed} as changed on true`;
 });
 
 export const bySoonest = (a, b) => a.soonestMs - b.soonestMs || (a.id > b.id) - (a.id < b.id);
@@ -47,10 +41,10 @@ function move(listing, doctor, changes) {
 
 function createListing(bus) {
   const byId = new Map();
+  const inTurn = pLimit(1);
   let listing;
   let since;
   let hadGap = false;
-  let lastRead = Promise.resolve();
   let nextRead;
 
   // What answers after a lost connection may be a standby, or a backup, with another history.
@@ -71,23 +65,24 @@ function createListing(bus) {
   async function read(ctx) {
     nextRead = undefined;
     if (hadGap) [since, hadGap] = [undefined, false];
-    const [{ snapshot, doctors }] = await readChanges(ctx, { since });
+    const rows = await readChanges(ctx, { since });
     if (!since) {
       byId.clear();
       listing = undefined;
     }
-    apply(doctors ?? []);
-    since = snapshot;
+    apply(
+      rows
+        .filter(({ id }) => id)
+        .map(({ snapshot, ...doctor }) => ({
+          ...doctor,
+          soonestMs: doctor.nextSlotAt?.getTime() ?? NEVER,
+        })),
+    );
+    since = rows[0].snapshot;
     return listing;
   }
 
-  return ctx => {
-    if (!nextRead) {
-      nextRead = lastRead.then(() => read(ctx));
-      lastRead = nextRead.catch(() => {});
-    }
-    return nextRead;
-  };
+  return ctx => (nextRead ??= inTurn(read, ctx));
 }
 
 const listings = new WeakMap();

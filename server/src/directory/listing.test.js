@@ -2,7 +2,7 @@ import { ok } from '@nogoya/dev/testing/bookings.js';
 import { TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { beforeAll, expect, it } from 'vitest';
-import { GAP_CHANNEL } from '../platform/bus.js';
+import { GAP_CHANNEL } from '../platform/socket/bus.js';
 import { addDoctors, updateDoctor } from './doctor.js';
 
 const world = serverUnderTest();

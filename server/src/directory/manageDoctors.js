@@ -1,8 +1,7 @@
 import { revokeCredential } from '../accounts/credentials.js';
-import { callOffInactiveDoctors } from '../booking/callOff.js';
-import { fetchPage } from '../platform/paging.js';
+import { pagedList } from '../platform/database/paging.js';
+import { fields, listOf, pageQuery, uuid, verbatim } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId, fields, listOf, pageQuery, uuid } from '../platform/shapes.js';
 import {
   addDoctors,
   DOCTOR,
@@ -34,6 +33,11 @@ export const changeDoctor = (ctx, id, changes) =>
     return selectDoctor(tx, id).executeTakeFirstOrThrow();
   });
 
+const fetchPage = pagedList(
+  { by: { fullName: verbatim, 'doctors.id': uuid }, direction: 'asc' },
+  (ctx, filters) => selectDoctors(ctx).where(eb => eb.and(filters)),
+);
+
 const list = {
   method: 'GET',
   url: '/staff/doctors',
@@ -41,11 +45,7 @@ const list = {
   access: ['staff'],
   query: pageQuery({ hospitalId: uuid }),
   response: listOf(DOCTOR),
-  handle: (ctx, { query: { cursor, ...filters } }) =>
-    fetchPage(
-      selectDoctors(ctx).where(eb => eb.and(filters)),
-      { by: ['fullName', 'doctors.id'], direction: 'asc', cursor },
-    ),
+  handle: (ctx, { query }) => fetchPage(ctx, query),
 };
 
 const add = {
@@ -61,21 +61,4 @@ const add = {
   },
 };
 
-const change = {
-  method: 'PATCH',
-  url: '/staff/doctors/:id',
-  summary: 'Changes a doctor',
-  description:
-    'Deactivating revokes their credentials and cancels their appointments with refunds.',
-  access: ['staff'],
-  params: byId,
-  body: fields({}, { ...DOCTOR_FIELDS, ...OPTIONAL_DOCTOR_FIELDS }),
-  response: DOCTOR,
-  async handle(ctx, { params: { id }, body }) {
-    const changed = await changeDoctor(ctx, id, body);
-    if (body.active === false) await callOffInactiveDoctors.run(ctx);
-    return changed;
-  },
-};
-
-export default [list, add, change];
+export default [list, add];

@@ -1,8 +1,18 @@
-import { fetchPage } from '../platform/paging.js';
+import { pagedList } from '../platform/database/paging.js';
+import { lineReader, readFields } from '../platform/input/readers.js';
+import {
+  byId,
+  fields,
+  flag,
+  listOf,
+  pageQuery,
+  record,
+  text,
+  uuid,
+  verbatim,
+} from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId, fields, flag, listOf, pageQuery, record, text, uuid } from '../platform/shapes.js';
 import { updateDoctor } from './doctor.js';
-import { lineReader, readFields } from './input.js';
 
 const FIELDS = { name: text, city: text, region: text, accredited: flag };
 const HOSPITAL = record({ id: uuid, ...FIELDS });
@@ -38,6 +48,10 @@ export const changeHospital = (ctx, id, changes) =>
     return hospital;
   });
 
+const fetchPage = pagedList({ by: { name: verbatim, id: uuid }, direction: 'asc' }, ({ db }) =>
+  db.selectFrom('hospitals').selectAll(),
+);
+
 const list = {
   method: 'GET',
   url: '/staff/hospitals',
@@ -45,12 +59,7 @@ const list = {
   access: ['staff'],
   query: pageQuery(),
   response: listOf(HOSPITAL),
-  handle: ({ db }, { query: { cursor } }) =>
-    fetchPage(db.selectFrom('hospitals').selectAll(), {
-      by: ['name', 'id'],
-      direction: 'asc',
-      cursor,
-    }),
+  handle: (ctx, { query }) => fetchPage(ctx, query),
 };
 
 const add = {

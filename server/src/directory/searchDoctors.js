@@ -1,26 +1,20 @@
 import { PAGE_SIZE, readSearchTerms, searchKey, specialtyKey } from '@nogoya/rules';
-import { answerList } from '../platform/json.js';
-import { readCursor, toPage } from '../platform/paging.js';
-import { badCursor } from '../platform/refusals.js';
-import { listOf, pageQuery, text, uuid } from '../platform/shapes.js';
+import { pagingBy } from '../platform/database/paging.js';
+import { listOf, pageQuery, serial, text, uuid } from '../platform/input/shapes.js';
 import { DOCTOR } from './doctor.js';
 import { bySoonest, listedDoctors } from './listing.js';
 import { shortlistFor } from './shortlist.js';
 
 const filter = { ...text, maxLength: 200 };
 
-function lastSeenIn(cursor) {
-  const [soonestMs, id] = readCursor(cursor, 2);
-  if (typeof soonestMs !== 'number' || typeof id !== 'string') throw badCursor();
-  return { soonestMs, id };
-}
+const { readCursor, toPage } = pagingBy({ soonestMs: serial, id: uuid });
 
 const readSearch = ({ q, specialty, city, hospitalId, cursor }) => ({
   specialtyKey: specialty && specialtyKey(specialty),
   cityKey: city && searchKey(city),
   hospitalId: hospitalId?.toLowerCase(),
   terms: q ? readSearchTerms(q) : [],
-  lastSeen: cursor && lastSeenIn(cursor),
+  lastSeen: readCursor(cursor),
 });
 
 const matches = (doctor, search) =>
@@ -55,12 +49,8 @@ export default {
   }),
   response: listOf(DOCTOR),
 
-  async handle(ctx, { query }, reply) {
+  async handle(ctx, { query }) {
     const search = readSearch(query);
-    const found = findAmong(await listedDoctors(ctx), search);
-    return answerList(
-      reply,
-      toPage(found, ({ soonestMs, id }) => [soonestMs, id]),
-    );
+    return toPage(findAmong(await listedDoctors(ctx), search));
   },
 };

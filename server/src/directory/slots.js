@@ -1,6 +1,6 @@
 import { calendarEndsAt, earliestBookableAt } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { flag, instant, nullable, oneOf, record, uuid } from '../platform/shapes.js';
+import { flag, instant, nullable, oneOf, record, uuid } from '../platform/input/shapes.js';
 
 export const SLOT_DURATIONS = [15, 30];
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { notFound } from '../platform/refusals.js';
-import { forgetLoose, storeFiles } from './files.js';
+import { unscheduleRemoval, storeFiles } from './files.js';
 import { prepareFile } from './intake/prepare.js';
 
 /** Holds off a deletion of the person until this transaction ends, or refuses after one. */
@@ -46,7 +46,7 @@ export async function addDocument(ctx, { bytes: sent, ...columns }) {
       .returningAll()
       .executeTakeFirst();
     if (!added) return findByUploadKey(tx, columns.uploadKey);
-    await forgetLoose(tx, Object.keys(files));
+    await unscheduleRemoval(tx, Object.keys(files));
     return added;
   });
 }

@@ -1,7 +1,18 @@
-import { DOCUMENT_TYPES, FOLLOW_UP_MS, shift } from '@nogoya/rules';
+import { DOCUMENT_TYPES, threadState } from '@nogoya/rules';
+import { sql } from 'kysely';
 import { logAccess } from '../accounts/accessLog.js';
+import { statement } from '../platform/database/statement.js';
+import {
+  flag,
+  instant,
+  nullable,
+  oneOf,
+  record,
+  text,
+  uuid,
+  whole,
+} from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { flag, instant, nullable, oneOf, record, text, uuid, whole } from '../platform/shapes.js';
 import { documentIsShared } from './refusals.js';
 
 export const DOCUMENT = record({
@@ -33,42 +44,55 @@ const selectCanChange = eb =>
     ])
     .as('canChange');
 
-/** A doctor keeps what they uploaded, and sees what was shared in a thread until it closes. */
-function selectSharedIds(ctx) {
-  const isOpen = eb =>
-    eb.or([
-      eb('status', 'in', ['confirmed', 'in_progress']),
-      eb('status', '=', 'completed').and('completedAt', '>', shift(ctx.now, -FOLLOW_UP_MS)),
-    ]);
-  const uploaded = ctx
-    .own('appointments')
-    .innerJoin('documents', 'documents.appointmentId', 'appointments.id')
-    .select('documents.id')
-    .where('uploadedBy', '=', 'doctor');
-  const attached = ctx
+const readShares = statement((ctx, { documentId = null }) =>
+  ctx
     .own('appointments')
     .innerJoin('messages', 'messages.appointmentId', 'appointments.id')
-    .select('attachmentId')
-    .where('attachmentId', 'is not', null)
-    .where(isOpen);
-  return uploaded.unionAll(attached);
+    .select(['attachmentId', 'status', 'confirmedAt', 'completedAt'])
+    .where('attachmentId', documentId ? '=' : 'is not', documentId),
+);
+
+/** What was shared in a doctor's threads that are still open, or only that one document. */
+export async function findSharedIds(ctx, documentId) {
+  if (ctx.caller.role === 'patient') return undefined;
+  const shares = await readShares(ctx, { documentId });
+  return shares
+    .filter(share => threadState(share, ctx.now) === 'open')
+    .map(share => share.attachmentId);
 }
 
-/** The documents that the caller may read. */
-export function selectDocuments(ctx) {
+/** The documents that the caller may read. A doctor has the `sharedIds`, and keeps their own uploads. */
+export function selectDocuments(ctx, { sharedIds }) {
+  const ownAppointment = ctx
+    .own('appointments')
+    .select('id')
+    .whereRef('id', '=', 'documents.appointmentId');
   const documents =
     ctx.caller.role === 'patient'
       ? ctx.own('documents')
-      : ctx.db.selectFrom('documents').where('id', 'in', selectSharedIds(ctx));
+      : ctx.db.selectFrom('documents').where(
+          'id',
+          'in',
+          sql`(
+          select unnest(${sharedIds}::uuid[])
+          union all select id from documents where uploaded_by = 'doctor' and exists${ownAppointment}
+        )`,
+        );
   return documents.selectAll().select(selectCanChange);
 }
 
-/** With `hold`, it can be neither renamed nor deleted until the transaction ends. */
-export const findDocument = (ctx, id, { hold = false } = {}) =>
-  selectDocuments(ctx)
+const readDocument = statement((ctx, { id, hold, sharedIds }) =>
+  selectDocuments(ctx, { sharedIds })
     .where('id', '=', id)
-    .$if(hold, query => query.forKeyShare('documents'))
-    .executeTakeFirstOrThrow(() => notFound());
+    .$if(hold, query => query.forKeyShare('documents')),
+);
+
+/** With `hold`, it can be neither renamed nor deleted until the transaction ends. */
+export async function findDocument(ctx, id, { hold = false } = {}) {
+  const [document] = await readDocument(ctx, { id, hold, sharedIds: await findSharedIds(ctx, id) });
+  if (!document) throw notFound();
+  return document;
+}
 
 /** Finds a document in order to show it, which for a doctor is logged. */
 export async function openDocument(ctx, id) {

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND, shift } from '@nogoya/rules';
+import { onDueRows } from '../platform/jobs/dueRows.js';
 
 const PURPOSE = 'document';
-const SWEEP_BATCH = 100;
 
 export const readStoredFile = async ({ keys, storage }, path) =>
   keys.open(PURPOSE, await storage.get(path));
@@ -15,25 +15,25 @@ export const resealFile = async (ctx, path) =>
 /** The decrypted bytes of a row of `documents`. */
 export const readDocumentBytes = (ctx, { storagePath }) => readStoredFile(ctx, storagePath);
 
-const loosen = ({ db }, paths, removeAt) =>
+const scheduleRemoval = ({ db }, paths, removeAt) =>
   db
-    .insertInto('looseFiles')
+    .insertInto('unusedFiles')
     .values(paths.map(path => ({ path, removeAt })))
     .execute();
 
 /**
- * Stores `{ path: bytes }` encrypted. They are noted as loose first, so that they go again
- * whatever stops the caller before its `forgetLoose` commits.
+ * Stores `{ path: bytes }` encrypted. Their removal is scheduled first, so that they go again
+ * whatever stops the caller before its `unscheduleRemoval` commits.
  */
 export async function storeFiles(ctx, files) {
-  await loosen(ctx, Object.keys(files), shift(ctx.clock.now(), HOUR));
+  await scheduleRemoval(ctx, Object.keys(files), shift(ctx.clock.now(), HOUR));
   await Promise.all(
     Object.entries(files).map(([path, bytes]) => writeStoredFile(ctx, path, bytes)),
   );
 }
 
-export const forgetLoose = ({ db }, paths) =>
-  db.deleteFrom('looseFiles').where('path', 'in', paths).execute();
+export const unscheduleRemoval = ({ db }, paths) =>
+  db.deleteFrom('unusedFiles').where('path', 'in', paths).execute();
 
 /** Deletes documents in the caller's transaction. Their files go within seconds of its commit. */
 export const removeDocuments = (ctx, ids) =>
@@ -44,33 +44,22 @@ export const removeDocuments = (ctx, ids) =>
       .returning(['storagePath', 'thumbnailPath'])
       .execute();
     const paths = removed.flatMap(Object.values).filter(Boolean);
-    if (paths.length > 0) await loosen(tx, paths, tx.now);
+    if (paths.length > 0) await scheduleRemoval(tx, paths, tx.now);
   });
 
-export const sweepLooseFiles = {
-  name: 'sweep loose files',
+export const removeUnusedFiles = {
+  name: 'remove unused files',
   everyMs: 5 * SECOND,
-
-  async run(ctx) {
-    const { db, now, storage } = ctx;
-    const due = db
-      .selectFrom('looseFiles')
-      .select('path')
-      .where('removeAt', '<=', now)
-      .limit(SWEEP_BATCH)
-      .forUpdate()
-      .skipLocked();
-    const claimed = await db
-      .updateTable('looseFiles')
-      .set({ removeAt: shift(now, MINUTE) })
-      .where('path', 'in', due)
-      .returning('path')
-      .execute();
-    if (claimed.length === 0) return;
-
-    const paths = claimed.map(({ path }) => path);
-    await Promise.all(paths.map(path => storage.remove(path)));
-    await forgetLoose(ctx, paths);
-    await this.run(ctx);
-  },
+  run: onDueRows({
+    table: 'unusedFiles',
+    key: 'path',
+    batchSize: 100,
+    due: (files, now) => files.where('removeAt', '<=', now),
+    claim: now => ({ removeAt: shift(now, MINUTE) }),
+    async deliver(ctx, files) {
+      const paths = files.map(({ path }) => path);
+      await Promise.all(paths.map(path => ctx.storage.remove(path)));
+      await unscheduleRemoval(ctx, paths);
+    },
+  }),
 };

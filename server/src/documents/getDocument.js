@@ -1,4 +1,4 @@
-import { byId } from '../platform/shapes.js';
+import { byId } from '../platform/input/shapes.js';
 import { DOCUMENT, openDocument } from './document.js';
 
 export default {

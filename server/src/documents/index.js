@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import deleteDocument from './deleteDocument.js';
-import { sweepLooseFiles } from './files.js';
+import { removeUnusedFiles } from './files.js';
 import getDocument from './getDocument.js';
 import getThumbnail from './getThumbnail.js';
 import { followLink, makeLink } from './links.js';
@@ -24,7 +24,7 @@ export default {
     ...tusRoutes,
     finishUpload,
   ],
-  jobs: [sweepLooseFiles, forgetLapsedUploads],
+  jobs: [removeUnusedFiles, forgetLapsedUploads],
 
   async plugin(app) {
     await app.register(multipart);

@@ -1,6 +1,6 @@
 import { fileNameOf, MINUTE, PDF, shift } from '@nogoya/rules';
+import { byId, fields, instant, record, text } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId, fields, instant, record, text } from '../platform/shapes.js';
 import { openDocument } from './document.js';
 import { readDocumentBytes } from './files.js';
 import { linkExpired } from './refusals.js';

@@ -1,7 +1,9 @@
 import { logAccess } from '../accounts/accessLog.js';
-import { fetchPage } from '../platform/paging.js';
-import { listOf, pageQuery } from '../platform/shapes.js';
-import { DOCUMENT, selectDocuments } from './document.js';
+import { pagedList } from '../platform/database/paging.js';
+import { instant, listOf, pageQuery, uuid } from '../platform/input/shapes.js';
+import { DOCUMENT, findSharedIds, selectDocuments } from './document.js';
+
+const fetchPage = pagedList({ by: { createdAt: instant, id: uuid } }, selectDocuments);
 
 export default {
   method: 'GET',
@@ -12,7 +14,7 @@ export default {
   response: listOf(DOCUMENT),
 
   async handle(ctx, { query: { cursor } }) {
-    const page = await fetchPage(selectDocuments(ctx), { by: ['createdAt', 'id'], cursor });
+    const page = await fetchPage(ctx, { cursor, sharedIds: await findSharedIds(ctx) });
     for (const patientId of new Set(page.items.map(document => document.patientId))) {
       await logAccess(ctx, { action: 'document', patientId });
     }

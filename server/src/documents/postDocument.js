@@ -1,6 +1,6 @@
 import { fileTooLarge } from '@nogoya/rules';
+import { compileShape, shapeRefusal } from '../platform/input/validation.js';
 import { unreadable, wrongContentType } from '../platform/refusals.js';
-import { compileShape, shapeRefusal } from '../platform/validation.js';
 import { DOCUMENT } from './document.js';
 import { MAX_INCOMING_BYTES } from './intake/identify.js';
 import { DETAILS, receiveDocument, uploadLimit } from './receive.js';

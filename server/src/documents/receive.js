@@ -1,7 +1,7 @@
 import { DOCUMENT_TYPES, HOUR, readDocumentTitle } from '@nogoya/rules';
-import { checkThreadIsOpen } from '../chat/thread.js';
+import { checkThreadIsOpen } from '../appointments/openThread.js';
+import { fields, nullable, oneOf, text, uuid, verbatim } from '../platform/input/shapes.js';
 import { limit } from '../platform/limits.js';
-import { fields, nullable, oneOf, text, uuid } from '../platform/shapes.js';
 import { addDocument, findByUploadKey } from './addDocument.js';
 import { threadMissing } from './refusals.js';
 
@@ -13,7 +13,7 @@ export const DETAILS = fields(
   {
     appointmentId: nullable(uuid),
     dependantId: nullable(uuid),
-    clientTempId: { ...text, maxLength: 64 },
+    clientTempId: { ...verbatim, maxLength: 64 },
   },
 );
 

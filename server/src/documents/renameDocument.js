@@ -1,5 +1,5 @@
 import { DOCUMENT_TYPES, readDocumentTitle } from '@nogoya/rules';
-import { byId, fields, oneOf, text } from '../platform/shapes.js';
+import { byId, fields, oneOf, text } from '../platform/input/shapes.js';
 import { DOCUMENT, lockChangeable } from './document.js';
 
 export default {

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import tls from 'node:tls';
 import { HOUR, SECOND } from '@nogoya/rules';
-import { turnCredential } from '../calls/iceServers.js';
+import { turnCredential } from './turnCredential.js';
 
 // Numbers from RFC 8489 and RFC 8656.
 const METHOD = { binding: 0x0001, allocate: 0x0003 };

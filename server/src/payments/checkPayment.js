@@ -1,10 +1,10 @@
 import { CURRENCY } from '@nogoya/rules';
 import { selectAccount } from '../accounts/patient.js';
-import { lockAppointment } from '../booking/appointment.js';
-import { expireLapsedHolds } from '../booking/holds.js';
-import { releaseReplacedPromos } from '../booking/promoUses.js';
-import { announceChange } from '../booking/transition.js';
+import { lockAppointment } from '../appointments/appointment.js';
+import { freeLapsedSlot } from '../appointments/holds.js';
+import { announceChange } from '../appointments/transition.js';
 import { GatewayError } from '../gateways/GatewayError.js';
+import { releaseReplacedPromos } from '../promos/promoUses.js';
 import { findPayment, savePayment } from './payment.js';
 import { receiveMoney } from './receiveMoney.js';
 
@@ -64,7 +64,7 @@ export async function checkPayment(asking, known) {
     .select(['patientId', 'slotId'])
     .where('id', '=', known.appointmentId)
     .executeTakeFirstOrThrow();
-  await expireLapsedHolds(ctx, { slotId });
+  await freeLapsedSlot(ctx, slotId);
 
   await ctx.transaction(async tx => {
     await selectAccount(tx, patientId).forNoKeyUpdate().execute();

@@ -1,7 +1,8 @@
-import { lockAppointment } from '../booking/appointment.js';
-import { announceChange } from '../booking/transition.js';
-import { lineReader } from '../directory/input.js';
-import { fetchPage } from '../platform/paging.js';
+import { lockAppointment } from '../appointments/appointment.js';
+import { requestRefund } from '../appointments/money.js';
+import { announceChange } from '../appointments/transition.js';
+import { pagedList } from '../platform/database/paging.js';
+import { lineReader } from '../platform/input/readers.js';
 import {
   byId,
   fields,
@@ -10,12 +11,12 @@ import {
   oneOf,
   pageQuery,
   record,
+  serial,
   text,
   whole,
-} from '../platform/shapes.js';
+} from '../platform/input/shapes.js';
 import { checkPayment, whenWalletFails } from './checkPayment.js';
 import { DOUBTS, findPayment, PAYMENT_FIELDS, savePayment } from './payment.js';
-import { requestRefund } from './refunds.js';
 import { notInDoubt, notVerified } from './refusals.js';
 
 const readNote = lineReader('note', 500);
@@ -29,6 +30,14 @@ const DOUBTED = record({
 
 const onePayment = { method: 'POST', access: ['staff'], params: byId, response: DOUBTED };
 
+const fetchPage = pagedList({ by: { attempt: serial }, direction: 'asc' }, ({ db }, { doubt }) =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('doubt', 'in', doubt ? [doubt] : DOUBTS)
+    .where('doubtResolution', 'is', null),
+);
+
 const list = {
   method: 'GET',
   url: '/staff/payments',
@@ -36,15 +45,7 @@ const list = {
   access: ['staff'],
   query: pageQuery({ doubt: oneOf(DOUBTS) }),
   response: listOf(DOUBTED),
-  handle: ({ db }, { query: { cursor, doubt } }) =>
-    fetchPage(
-      db
-        .selectFrom('payments')
-        .selectAll()
-        .where('doubt', 'in', doubt ? [doubt] : DOUBTS)
-        .where('doubtResolution', 'is', null),
-      { by: ['attempt'], direction: 'asc', cursor },
-    ),
+  handle: (ctx, { query }) => fetchPage(ctx, query),
 };
 
 const askAgain = {

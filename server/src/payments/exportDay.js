@@ -1,7 +1,7 @@
 import { DAY, PROVIDERS, shift } from '@nogoya/rules';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
-import { day, fields, oneOf, uuid } from '../platform/shapes.js';
+import { day, fields, oneOf, uuid } from '../platform/input/shapes.js';
 
 const COLUMNS = [
   'provider',

@@ -1,6 +1,5 @@
 import doubtQueue from './doubtQueue.js';
 import exportDay from './exportDay.js';
-import pay from './pay.js';
 import payRefunds from './payRefunds.js';
 import pollPayments from './pollPayments.js';
 import receiveCallback from './receiveCallback.js';
@@ -8,6 +7,6 @@ import refundQueue from './refundQueue.js';
 import returnPage from './returnPage.js';
 
 export default {
-  routes: [pay, receiveCallback, returnPage, ...refundQueue, ...doubtQueue, exportDay],
+  routes: [receiveCallback, returnPage, ...refundQueue, ...doubtQueue, exportDay],
   jobs: [pollPayments, payRefunds],
 };

@@ -1,19 +1,14 @@
 import { DAY, MINUTE, SECOND } from '@nogoya/rules';
-import { lockAppointment } from '../booking/appointment.js';
-import { announceChange, notifyPatient } from '../booking/transition.js';
+import { lockAppointment } from '../appointments/appointment.js';
+import { announceChange, notifyPatient } from '../appointments/transition.js';
+import { onDueRows } from '../platform/jobs/dueRows.js';
+import { nextTryByAge } from '../platform/jobs/nextTry.js';
 import { whenWalletFails } from './checkPayment.js';
-import { claimDue } from './claimDue.js';
 import { findPayment, savePayment } from './payment.js';
 
 const TRY_FOR_MS = DAY;
 
-const TRIES = {
-  table: 'refunds',
-  dueAt: 'nextTryAt',
-  bornAt: 'requestedAt',
-  pace: [[10 * MINUTE, MINUTE]],
-  thenMs: 15 * MINUTE,
-};
+const TRIES = { pace: [[10 * MINUTE, MINUTE]], thenMs: 15 * MINUTE };
 
 const updateRequested = ({ db }, id, changes) =>
   db
@@ -58,8 +53,11 @@ async function tryRefund(ctx, { id, paymentId, requestedAt }) {
 export default {
   name: 'pay refunds',
   everyMs: 10 * SECOND,
-  async run(ctx) {
-    for await (const refunds of claimDue(ctx, TRIES))
-      await Promise.all(refunds.map(refund => tryRefund(ctx, refund)));
-  },
+  run: onDueRows({
+    table: 'refunds',
+    batchSize: 25,
+    due: (refunds, now) => refunds.where('nextTryAt', '<=', now).orderBy('nextTryAt'),
+    claim: now => ({ nextTryAt: nextTryByAge(now, 'requestedAt', TRIES) }),
+    deliver: (ctx, refunds) => Promise.all(refunds.map(refund => tryRefund(ctx, refund))),
+  }),
 };

@@ -1,6 +1,15 @@
 import { PROVIDERS } from '@nogoya/rules';
+import {
+  flag,
+  instant,
+  nullable,
+  oneOf,
+  record,
+  text,
+  uuid,
+  whole,
+} from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { flag, instant, nullable, oneOf, record, text, uuid, whole } from '../platform/shapes.js';
 
 export const DOUBTS = ['mismatch', 'unanswered'];
 

@@ -1,15 +1,13 @@
 import { DAY, HOLD_MS, HOUR, MINUTE, SECOND, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
+import { onDueRows } from '../platform/jobs/dueRows.js';
+import { nextTryByAge } from '../platform/jobs/nextTry.js';
 import { checkQuietly } from './checkPayment.js';
-import { claimDue } from './claimDue.js';
 
 export const HOLD_POLL_MS = 30 * SECOND;
 const POLL_FOR_MS = DAY;
 
 const POLLS = {
-  table: 'payments',
-  dueAt: 'nextPollAt',
-  bornAt: 'createdAt',
   pace: [
     [HOLD_MS, HOLD_POLL_MS],
     [HOUR, 2 * MINUTE],
@@ -17,11 +15,15 @@ const POLLS = {
   thenMs: HOUR,
 };
 
-const handOverStale = ({ db, now }, ids) =>
+const handOverStale = ({ db, now }, payments) =>
   db
     .updateTable('payments')
     .set({ nextPollAt: null, doubt: sql`case when status = 'pending' then 'unanswered' end` })
-    .where('id', 'in', ids)
+    .where(
+      'id',
+      'in',
+      payments.map(({ id }) => id),
+    )
     .where('nextPollAt', 'is not', null)
     .where('createdAt', '<=', shift(now, -POLL_FOR_MS))
     .execute();
@@ -29,13 +31,14 @@ const handOverStale = ({ db, now }, ids) =>
 export default {
   name: 'poll open payments',
   everyMs: 2 * SECOND,
-  async run(ctx) {
-    for await (const payments of claimDue(ctx, POLLS)) {
+  run: onDueRows({
+    table: 'payments',
+    batchSize: 25,
+    due: (payments, now) => payments.where('nextPollAt', '<=', now).orderBy('nextPollAt'),
+    claim: now => ({ nextPollAt: nextTryByAge(now, 'createdAt', POLLS) }),
+    async deliver(ctx, payments) {
       await checkQuietly(ctx, payments);
-      await handOverStale(
-        ctx,
-        payments.map(payment => payment.id),
-      );
-    }
-  },
+      await handOverStale(ctx, payments);
+    },
+  }),
 };

@@ -1,8 +1,11 @@
 import { PassThrough } from 'node:stream';
 import { PROVIDERS } from '@nogoya/rules';
-import { fields, flag, oneOf, record } from '../platform/shapes.js';
+import { fields, flag, oneOf, record, verbatim } from '../platform/input/shapes.js';
+import { compileShape } from '../platform/input/validation.js';
 import { checkPayment, whenWalletFails } from './checkPayment.js';
 import { badSignature, notVerified } from './refusals.js';
+
+const isKey = compileShape(verbatim);
 
 /** Keeps the bytes that a signature covers, as they go to the JSON parser. */
 async function keepChunks(request, reply, payload) {
@@ -28,7 +31,7 @@ export default {
       whenWalletFails(ctx, badSignature()),
     );
     const payment =
-      typeof callbackKey === 'string' &&
+      isKey(callbackKey) &&
       (await ctx.db
         .selectFrom('payments')
         .selectAll()

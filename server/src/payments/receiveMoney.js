@@ -1,10 +1,10 @@
 import { isOverlapping } from '@nogoya/rules';
-import { lockHoldOf } from '../booking/holds.js';
-import { findOffer, refusalOf } from '../booking/offer.js';
-import { applyEvent, notifyPatient } from '../booking/transition.js';
+import { lockHoldOf } from '../appointments/holds.js';
+import { requestRefund } from '../appointments/money.js';
+import { findOffer, refusalOf } from '../appointments/offer.js';
+import { applyEvent, notifyPatient } from '../appointments/transition.js';
 import { takeSlot } from '../directory/slots.js';
 import { paymentsOf, savePayment } from './payment.js';
-import { requestRefund } from './refunds.js';
 
 /** Takes an expired hold's slot back, if the patient can still be thought to want it. */
 async function regainSlot(tx, { slotId, patientId, createdAt }) {

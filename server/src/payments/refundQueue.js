@@ -1,18 +1,19 @@
 import { refundDueAt } from '@nogoya/rules';
-import { lineReader } from '../directory/input.js';
-import { fetchPage } from '../platform/paging.js';
-import { notFound } from '../platform/refusals.js';
+import { pagedList } from '../platform/database/paging.js';
+import { lineReader } from '../platform/input/readers.js';
 import {
   byId,
   fields,
   flag,
+  instant,
   listOf,
   nullable,
   pageQuery,
   record,
   text,
   uuid,
-} from '../platform/shapes.js';
+} from '../platform/input/shapes.js';
+import { notFound } from '../platform/refusals.js';
 import { REFUND, selectRefunds } from './payment.js';
 import { markRefundPaid } from './payRefunds.js';
 import { refundAlreadyPaid, refundUnderWay } from './refusals.js';
@@ -23,6 +24,12 @@ const findRefund = (ctx, id) =>
   selectRefunds(ctx)
     .where('refunds.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound());
+
+const fetchPage = pagedList(
+  { by: { requestedAt: instant, 'refunds.id': uuid }, direction: 'asc' },
+  ctx =>
+    selectRefunds(ctx).where('refunds.status', '=', 'requested').where('nextTryAt', 'is', null),
+);
 
 const list = {
   method: 'GET',
@@ -39,10 +46,7 @@ const list = {
     }),
   ),
   async handle(ctx, { query: { cursor } }) {
-    const page = await fetchPage(
-      selectRefunds(ctx).where('refunds.status', '=', 'requested').where('nextTryAt', 'is', null),
-      { by: ['requestedAt', 'refunds.id'], direction: 'asc', cursor },
-    );
+    const page = await fetchPage(ctx, { cursor });
     const items = page.items.map(refund => ({ ...refund, overdue: ctx.now > refundDueAt(refund) }));
     return { ...page, items };
   },

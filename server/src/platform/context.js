@@ -1,8 +1,11 @@
-import { isStalePlan } from './PreparingClient.js';
+import { isStalePlan } from './database/PreparingClient.js';
+import { statement } from './database/statement.js';
 import { notFound } from './refusals.js';
 
 const DEADLOCK = '40P01';
 const MAX_TRIES = 3;
+
+const finders = {};
 
 const CONTEXT = {
   /** Selects the caller's own rows of a table that has a `patientId` or `doctorId` column. */
@@ -12,12 +15,17 @@ const CONTEXT = {
   },
 
   /** One of the caller's rows, locked on request. Somebody else's is a 404. */
-  findOwn(table, id, { lock = false } = {}) {
-    return this.own(table)
-      .selectAll()
-      .where('id', '=', id)
-      .$if(lock, query => query.forNoKeyUpdate())
-      .executeTakeFirstOrThrow(() => notFound());
+  async findOwn(table, id, { lock = false } = {}) {
+    const find = (finders[table] ??= statement((ctx, given) =>
+      ctx
+        .own(table)
+        .selectAll()
+        .where('id', '=', given.id)
+        .$if(given.lock, query => query.forNoKeyUpdate()),
+    ));
+    const [row] = await find(this, { id, lock });
+    if (!row) throw notFound();
+    return row;
   },
 
   /**

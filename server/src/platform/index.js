@@ -1,6 +1,6 @@
+import { flag, record, text } from './input/shapes.js';
 import { forgetLapsedLimits } from './limits.js';
 import { notReady } from './refusals.js';
-import { flag, record, text } from './shapes.js';
 
 const health = {
   method: 'GET',

@@ -44,10 +44,6 @@ export const tooDeep = badInput('too_deep', {
   fr: ({ max }) => `Cette demande dépasse ${max} niveaux d’imbrication.`,
   en: ({ max }) => `This request is nested more than ${max} levels deep.`,
 });
-export const valueOutOfRange = badInput('value_out_of_range', {
-  fr: 'Une valeur de cette demande est hors limites ou contient un caractère interdit.',
-  en: 'A value in this request is out of range or holds a forbidden character.',
-});
 export const badCursor = badInput('bad_cursor', {
   fr: 'Ce curseur de page (cursor) n’est pas valide.',
   en: 'This page cursor is not valid.',

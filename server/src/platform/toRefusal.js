@@ -1,12 +1,5 @@
 import { Refusal } from '@nogoya/rules';
-import {
-  notFound,
-  serverFault,
-  tooLarge,
-  unreadable,
-  valueOutOfRange,
-  wrongContentType,
-} from './refusals.js';
+import { notFound, serverFault, tooLarge, unreadable, wrongContentType } from './refusals.js';
 
 const FRAMEWORK_REFUSALS = {
   404: notFound,
@@ -14,12 +7,10 @@ const FRAMEWORK_REFUSALS = {
   413: tooLarge,
   415: wrongContentType,
 };
-const POSTGRES_DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
 
 /** The one place where anything thrown becomes an answer, for requests and frames alike. */
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
-  if (POSTGRES_DATA_EXCEPTION.test(error.code)) return valueOutOfRange();
   if (/^FST_/.test(error.code) && error.statusCode < 500) {
     return (FRAMEWORK_REFUSALS[error.statusCode] ?? unreadable)();
   }

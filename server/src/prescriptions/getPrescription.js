@@ -1,5 +1,5 @@
 import { logAccess } from '../accounts/accessLog.js';
-import { byId } from '../platform/shapes.js';
+import { byId } from '../platform/input/shapes.js';
 import { PRESCRIPTION, toPrescription } from './prescription.js';
 
 export default {

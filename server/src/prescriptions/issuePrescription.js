@@ -10,8 +10,9 @@ import {
   VERIFY_CODE_LENGTH,
 } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { whenDuplicate } from '../platform/database.js';
-import { arrayOf, byId, day, fields, nullable, text, uuid } from '../platform/shapes.js';
+import { findPersonSeen } from '../appointments/personSeen.js';
+import { whenDuplicate } from '../platform/database/postgres.js';
+import { arrayOf, byId, day, fields, nullable, text, uuid } from '../platform/input/shapes.js';
 import { announce, PRESCRIPTION, toPrescription } from './prescription.js';
 
 const USUAL_VALIDITY = '3 months';
@@ -64,18 +65,10 @@ const newVerifyCode = () =>
     () => VERIFY_CODE_ALPHABET[randomInt(VERIFY_CODE_ALPHABET.length)],
   ).join('');
 
-async function personSeen({ db }, { patientId, dependantId }) {
-  const {
-    fullName,
-    birthDate,
-    sex,
-    weightKg = null,
-  } = await db
-    .selectFrom(dependantId ? 'dependants' : 'patients')
-    .selectAll()
-    .where('id', '=', dependantId ?? patientId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow(() => notNow());
+async function personSeen(ctx, appointment) {
+  const person = await findPersonSeen(ctx, appointment);
+  if (!person) throw notNow();
+  const { fullName, birthDate, sex, weightKg } = person;
   return { fullName, birthDate, sex, weightKg };
 }
 

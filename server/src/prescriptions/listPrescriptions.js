@@ -1,7 +1,13 @@
 import { ofPresentPeople } from '../accounts/dependant.js';
-import { fetchPage } from '../platform/paging.js';
-import { listOf, pageQuery, whole } from '../platform/shapes.js';
+import { pagedList } from '../platform/database/paging.js';
+import { instant, listOf, pageQuery, uuid, whole } from '../platform/input/shapes.js';
 import { PRESCRIPTION, toPrescription } from './prescription.js';
+
+const selectOwn = ctx => ctx.own('prescriptions').where(ofPresentPeople('prescriptions'));
+
+const fetchPage = pagedList({ by: { issuedAt: instant, id: uuid } }, ctx =>
+  selectOwn(ctx).selectAll(),
+);
 
 export default {
   method: 'GET',
@@ -13,10 +19,9 @@ export default {
   response: listOf(PRESCRIPTION, { total: whole, revokedTotal: whole }),
 
   async handle(ctx, { query }) {
-    const own = ctx.own('prescriptions').where(ofPresentPeople('prescriptions'));
     const [page, totals] = await Promise.all([
-      fetchPage(own.selectAll(), { by: ['issuedAt', 'id'], cursor: query.cursor }),
-      own
+      fetchPage(ctx, query),
+      selectOwn(ctx)
         .select(({ fn }) => [fn.countAll().as('total'), fn.count('revokedAt').as('revokedTotal')])
         .executeTakeFirst(),
     ]);

@@ -1,5 +1,5 @@
 import { SEXES } from '@nogoya/rules';
-import { patientChannel } from '../platform/channels.js';
+import { queueNotice } from '../notices/queue.js';
 import {
   arrayOf,
   day,
@@ -11,8 +11,8 @@ import {
   text,
   uuid,
   whole,
-} from '../platform/shapes.js';
-import { queueNotice } from '../reminders/notices.js';
+} from '../platform/input/shapes.js';
+import { patientChannel } from '../platform/socket/channels.js';
 
 const SHOWN_TO_DOCTOR = 50;
 

@@ -1,6 +1,6 @@
 import { readVerifyCode } from '@nogoya/rules';
+import { byId, fields, instant, record, text, uuid } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId, fields, instant, record, text, uuid } from '../platform/shapes.js';
 import { announce, PRESCRIPTION, toPrescription } from './prescription.js';
 
 async function revoke(ctx, row) {

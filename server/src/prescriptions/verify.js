@@ -1,7 +1,7 @@
 import { DAY, MINUTE, readBirthDate, readVerifyCode, Refusal, refusal } from '@nogoya/rules';
 import { birthDateWrong } from '../accounts/refusals.js';
+import { fields, text } from '../platform/input/shapes.js';
 import { addressLimit, limit } from '../platform/limits.js';
-import { fields, text } from '../platform/shapes.js';
 import { verifyPage } from './verifyPage.js';
 
 const unknownCode = refusal(404, 'unknown_prescription', {

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { contactOf, updatePatient } from '../accounts/contactChanges.js';
 import { selectAccount } from '../accounts/patient.js';
 import { endSessions } from '../accounts/sessions.js';
+import { byId } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { byId } from '../platform/shapes.js';
 import { eraseRecord } from './erasure.js';
 
 const ERASED_FIELDS = [

@@ -7,8 +7,8 @@ import {
   timeOf,
   UPCOMING_STATUSES,
 } from '@nogoya/rules';
-import { applyEvent } from '../booking/transition.js';
-import { releaseHold } from '../booking/holds.js';
+import { releaseHold } from '../appointments/holds.js';
+import { applyEvent } from '../appointments/transition.js';
 import { removeDocuments } from '../documents/files.js';
 
 const appointmentTooNear = refusal(409, 'appointment_too_near', {

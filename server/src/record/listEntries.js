@@ -1,7 +1,8 @@
-import { PAGE_SIZE, readSearchTerms, RECORD_KINDS, SEARCH_PUNCTUATION } from '@nogoya/rules';
+import { PAGE_SIZE, RECORD_KINDS, recordSearch } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { answerList, jsonOf } from '../platform/json.js';
-import { pagedStatement } from '../platform/paging.js';
+import { pagingBy, selectPage } from '../platform/database/paging.js';
+import { isoText } from '../platform/database/postgres.js';
+import { statement } from '../platform/database/statement.js';
 import {
   arrayOf,
   instant,
@@ -13,20 +14,23 @@ import {
   text,
   uuid,
   whole,
-} from '../platform/shapes.js';
+} from '../platform/input/shapes.js';
 
-const DOCTOR = record({ fullName: text, specialty: text });
+const ORDER = { at: instant, id: uuid };
+const SEARCH_STEP = 500;
+
 const ENTRY_FIELDS = {
   kind: oneOf(RECORD_KINDS),
-  id: uuid,
-  at: instant,
+  ...ORDER,
   dependantId: nullable(uuid),
   personName: nullable(text),
-  doctor: nullable(DOCTOR),
+  doctor: nullable(record({ fullName: text, specialty: text })),
 };
 
-const DOCTOR_NOW = sql`(select ${jsonOf(DOCTOR)} from doctors where doctors.id = doctor_id)`;
-const DRUG_NAMES = sql`jsonb_path_query_array(items, '$[*].drugName')`;
+const DOCTOR_NOW = sql`(
+  select jsonb_build_object('fullName', full_name, 'specialty', specialty)
+  from doctors where doctors.id = doctor_id
+)`;
 
 /** For each kind: its table, which rows count, its own fields, and the columns that give them. */
 const SOURCES = {
@@ -34,57 +38,64 @@ const SOURCES = {
     table: 'appointments',
     counts: sql`status in ('in_progress', 'completed')`,
     fields: { mode: text },
-    columns: sql`starts_at as at, null as words, mode, ${DOCTOR_NOW} as doctor`,
+    columns: sql`starts_at as at, ${DOCTOR_NOW} as doctor, json_build_object('mode', mode) as own`,
   },
   prescription: {
     table: 'prescriptions',
     counts: sql`true`,
     fields: { drugNames: arrayOf(text), revokedAt: nullable(instant) },
-    columns: sql`issued_at as at, ${DRUG_NAMES} as words, ${DRUG_NAMES} as drug_names, revoked_at,
-      json_build_object('fullName', doctor ->> 'fullName', 'specialty', doctor ->> 'specialty') as doctor`,
+    columns: sql`issued_at as at, doctor, json_build_object(
+      'drugNames', jsonb_path_query_array(items, '$[*].drugName'), 'revokedAt', ${isoText('revokedAt')}
+    ) as own`,
   },
   document: {
     table: 'documents',
     counts: sql`true`,
     fields: { title: text, type: text, mimeType: text, sizeBytes: whole },
-    columns: sql`entry.created_at as at, title as words, title, type, mime_type, size_bytes,
-      (select ${DOCTOR_NOW} from appointments where id = appointment_id and uploaded_by = 'doctor') as doctor`,
+    columns: sql`entry.created_at as at,
+      (select ${DOCTOR_NOW} from appointments where id = appointment_id and uploaded_by = 'doctor') as doctor,
+      json_build_object('title', title, 'type', type, 'mimeType', mime_type, 'sizeBytes', size_bytes) as own`,
   },
 };
 
-// The same folding as the rules give a search: no accents, case, spaces or punctuation.
-const IGNORED = `${SEARCH_PUNCTUATION.source}|[\u0300-\u036f\u2010-\u2015\u2212 -]`;
-const WORDS = sql`regexp_replace(regexp_replace(lower(normalize(
-  concat_ws('|', words, doctor ->> 'fullName', doctor ->> 'specialty', person_name), nfd
-)), '[œŒ]', 'oe', 'g'), ${IGNORED}, '', 'g')`;
-
-/** One kind's share of a page, read from its own index, so that a long record costs no more. */
-function pageOfKind(kind, patientId, conditions) {
-  const { table, counts, fields, columns } = SOURCES[kind];
-  return sql`(
-    select at, id, ${jsonOf(record({ ...ENTRY_FIELDS, ...fields }))}::text as json from (
-      select ${sql.lit(kind)} as kind, entry.id, dependant_id, dependants.full_name as person_name, ${columns}
-      from ${sql.table(table)} as entry left join dependants on dependants.id = dependant_id
-      where entry.patient_id = ${patientId} and dependants.deleted_at is null and ${counts}
-    ) as entries
-    where ${sql.join([sql`true`, ...conditions], sql` and `)}
-    order by at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}
+function selectKind({ db, caller }, kind, { isSelf, dependantId }) {
+  const { table, counts, columns } = SOURCES[kind];
+  const entries = sql`(
+    select ${sql.lit(kind)} as kind, entry.id, dependant_id, dependants.full_name as person_name, ${columns}
+    from ${sql.table(table)} as entry left join dependants on dependants.id = dependant_id
+    where entry.patient_id = ${caller.id} and dependants.deleted_at is null and ${counts}
   )`;
+  return db
+    .selectFrom(entries.as('entries'))
+    .selectAll()
+    .$if(isSelf, all => all.where('dependantId', 'is', null))
+    .$if(Boolean(dependantId), all => all.where('dependantId', '=', dependantId));
 }
 
-const fetchEntries = pagedStatement({ by: ['at', 'id'] }, ({ db, caller }, filters) => {
-  const { kinds, after, isSelf, dependantId, terms } = filters;
-  const conditions = [
-    after && sql`(at, id) < (${sql.join(after)})`,
-    isSelf && sql`dependant_id is null`,
-    dependantId && sql`dependant_id = ${dependantId}`,
-    ...terms.map(term => sql`strpos(${WORDS}, ${term}) > 0`),
-  ].filter(Boolean);
-  const shares = RECORD_KINDS.filter((kind, index) => kinds[index]).map(kind =>
-    pageOfKind(kind, caller.id, conditions),
-  );
-  return db.selectFrom(sql`(${sql.join(shares, sql` union all `)})`.as('shares')).select('json');
-});
+/** Each kind's share is read from its own index, so that a long record costs no more. */
+const readerOf = size =>
+  statement((ctx, { kinds, after, ...person }) => {
+    const inPage = query => selectPage(query, { by: ORDER, size, after });
+    const shares = RECORD_KINDS.filter(kind => kinds[kind]).map(kind =>
+      inPage(selectKind(ctx, kind, person)),
+    );
+    return inPage(
+      ctx.db.selectFrom(sql`(${sql.join(shares, sql` union all `)})`.as('shares')).selectAll(),
+    );
+  });
+const READERS = new Map([PAGE_SIZE, SEARCH_STEP].map(size => [size, readerOf(size)]));
+
+const { readCursor, toPage } = pagingBy(ORDER);
+
+/** Gives more than a page, when there is more. The rules judge the search, as they do on the phone. */
+async function findEntries(ctx, { q, ...filters }, found = []) {
+  const size = q ? SEARCH_STEP : PAGE_SIZE;
+  const rows = await READERS.get(size)(ctx, filters);
+  found.push(...rows.map(row => Object.assign(row, row.own)).filter(recordSearch(q)));
+  if (found.length > PAGE_SIZE || rows.length <= size) return found;
+  const { at, id } = rows.at(-1);
+  return findEntries(ctx, { q, ...filters, after: { at, id } }, found);
+}
 
 export default {
   method: 'GET',
@@ -95,21 +106,21 @@ export default {
   access: ['patient'],
   query: pageQuery({
     kind: oneOf(RECORD_KINDS),
-    person: { ...text, pattern: '^(self|[0-9a-f-]{36})$' },
+    person: { anyOf: [uuid, { const: 'self' }] },
     q: { ...text, maxLength: 100 },
   }),
   response: listOf(
     record(Object.assign({}, ENTRY_FIELDS, ...Object.values(SOURCES).map(({ fields }) => fields))),
   ),
 
-  async handle(ctx, { query: { cursor, kind, person, q } }, reply) {
-    const page = await fetchEntries(ctx, {
-      kinds: RECORD_KINDS.map(each => each === (kind ?? each)),
-      cursor,
+  async handle(ctx, { query: { cursor, kind, person, q } }) {
+    const entries = await findEntries(ctx, {
+      q,
+      kinds: Object.fromEntries(RECORD_KINDS.map(each => [each, each === (kind ?? each)])),
+      after: readCursor(cursor),
       isSelf: person === 'self',
       dependantId: person === 'self' ? undefined : person,
-      terms: readSearchTerms(q),
     });
-    return answerList(reply, page);
+    return toPage(entries);
   },
 };

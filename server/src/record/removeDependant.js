@@ -1,5 +1,5 @@
 import { lockOwnProfile } from '../accounts/patient.js';
-import { byId } from '../platform/shapes.js';
+import { byId } from '../platform/input/shapes.js';
 import { emptyDependants } from './deleteAccount.js';
 import { eraseRecord } from './erasure.js';
 

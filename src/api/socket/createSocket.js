@@ -20,8 +20,9 @@ export function createSocket({ url, getToken, renewToken = getToken, getLanguage
   let retryTimer;
   let renewTimer;
 
+  // A listener that throws is reported as a rejection, and does not stop those after it.
   const emit = (type, frame) =>
-    [...(listeners.get(type) ?? [])].forEach(listener => listener(frame));
+    [...(listeners.get(type) ?? [])].forEach(async listener => listener(frame));
   const sendAuth = () => wire.send({ type: 'auth', token, language: getLanguage?.() });
 
   function retryLater() {

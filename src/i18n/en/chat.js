@@ -6,6 +6,12 @@ export default {
   joinCall: 'Join the video call',
   offline: 'Sending will resume by itself.',
   notice: { title: 'New message', detail: '{{doctor}} wrote to you. Tap to read.' },
+  damaged: {
+    title_one: 'One message could not be sent',
+    title_other: '{{count}} messages could not be sent',
+    text: 'The phone’s storage had a problem. Check what you last sent, then send what is missing again.',
+    dismiss: 'Got it',
+  },
   inbox: {
     empty: 'No chats yet',
     emptyHint:

@@ -82,7 +82,6 @@ export default {
     text: 'You get a zip file that both you and another health system can read. It holds all your documents, so prefer Wi-Fi if you have many.',
     confirm: 'Download',
     progress: '{{size}} MB received',
-    tooOften: 'You have already exported your record several times. Try again in an hour.',
   },
   others: {
     title: 'Sign out other devices',

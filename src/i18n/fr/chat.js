@@ -6,6 +6,12 @@ export default {
   joinCall: 'Rejoindre l’appel vidéo',
   offline: 'L’envoi reprendra tout seul.',
   notice: { title: 'Nouveau message', detail: '{{doctor}} vous a écrit. Touchez pour lire.' },
+  damaged: {
+    title_one: 'Un message n’a pas pu être envoyé',
+    title_other: '{{count}} messages n’ont pas pu être envoyés',
+    text: 'La mémoire du téléphone a eu un problème. Vérifiez vos derniers envois, puis renvoyez ce qui manque.',
+    dismiss: 'J’ai compris',
+  },
   inbox: {
     empty: 'Aucune conversation',
     emptyHint:

@@ -82,7 +82,6 @@ export default {
     text: 'Vous recevez un fichier zip, lisible par vous et par un autre système de santé. Il contient tous vos documents : préférez le Wi-Fi si vous en avez beaucoup.',
     confirm: 'Télécharger',
     progress: '{{size}} Mo reçus',
-    tooOften: 'Vous avez déjà exporté votre dossier plusieurs fois. Réessayez dans une heure.',
   },
   others: {
     title: 'Déconnecter les autres appareils',

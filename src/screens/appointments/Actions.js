@@ -8,7 +8,7 @@ import JoinButton from '@components/JoinButton';
 import { Button, Notice, Row } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatTime } from '@i18n/format';
-import { stepOf } from '../booking/steps';
+import { stepOf } from '@services/booking/steps';
 
 function HoldActions({ appointment, now }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useLargeText } from '@hooks/useLargeText';
 import { useNow } from '@hooks/useNow';
 import { formatDate } from '@i18n/format';
 import { GAPS } from '@theme';
-import { hasOpenPayment, stepOf } from '../booking/steps';
+import { hasOpenPayment, stepOf } from '@services/booking/steps';
 
 const STRAY_PAYMENTS = ['paid_too_late', 'paid_when_closed', 'paid_twice'];
 

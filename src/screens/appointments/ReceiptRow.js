@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import FailureNotice from '@components/FailureNotice';
 import { Amount, Button, Divider, Fact, ListRow, Sheet } from '@components/ui';
 import { formatInlineMoney } from '@i18n/format';
-import { sharePdf } from '@services/pdf';
+import { sharePdf } from '@services/files/pdf';
 import { receiptGroups, receiptNumberOf, receiptPage } from './receipt';
 
 export default function ReceiptRow({ appointment }) {

@@ -13,7 +13,7 @@ import VillageCall from '@components/art/VillageCall';
 import SupportLink from '@components/SupportLink';
 import { Button, Chip, Icon, Notice, Row, Screen, Stack, Text, Touchable } from '@components/ui';
 import { LANGUAGE_NAMES } from '@i18n';
-import { callNumber } from '@services/phoneCall';
+import { callNumber } from '@services/navigation/phoneCall';
 import { useSession } from '@store/session';
 import { useSettings } from '@store/settings';
 import { GAPS } from '@theme';

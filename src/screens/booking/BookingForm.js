@@ -16,7 +16,7 @@ import { Button, Card, Choices, FormField, Notice, Text } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useReadForm } from '@hooks/useReadForm';
 import { formatInlineMoney, formatTime, formatWhen } from '@i18n/format';
-import { draftFor, saveDraft } from '@services/bookingDraft';
+import { draftFor, saveDraft } from '@services/booking/draft';
 import { useOnline } from '@store/connection';
 import ChangeRule from '../appointments/ChangeRule';
 import HoldFrame from './HoldFrame';

@@ -9,7 +9,7 @@ import BookingClosed from './BookingClosed';
 import BookingForm from './BookingForm';
 import Confirmation from './Confirmation';
 import PaymentState from './PaymentState';
-import { hasOpenPayment, stepOf } from './steps';
+import { hasOpenPayment, stepOf } from '@services/booking/steps';
 import { usePayment } from './usePayment';
 
 const POLL_MS = { pending_payment: 3 * SECOND, expired: 15 * SECOND };

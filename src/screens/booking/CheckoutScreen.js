@@ -18,8 +18,8 @@ import {
 } from '@components/ui';
 import { openOutside, WebPage } from '@device/webPage';
 import { useLargeText } from '@hooks/useLargeText';
-import { judgeLink } from '@services/checkoutLinks';
-import { showFailure } from '@services/toast';
+import { judgeLink } from '@services/booking/checkoutLinks';
+import { showFailure } from '@services/navigation/toast';
 import { COLORS, GAPS } from '@theme';
 import OrangeHint from './OrangeHint';
 

@@ -9,7 +9,7 @@ import { Badge, Button, ConfirmSheet, Screen, TopBar } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatTimer } from '@i18n/format';
 import { useOnline } from '@store/connection';
-import { hasOpenPayment } from './steps';
+import { hasOpenPayment } from '@services/booking/steps';
 
 function Countdown({ until }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { mdiDialpad } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useService } from '@api/service';
 import { Notice, Touchable } from '@components/ui';
-import { callNumber } from '@services/phoneCall';
+import { callNumber } from '@services/navigation/phoneCall';
 
 /** For Orange Money, says how to get the payment code. A tap opens the dialler on it. */
 export default function OrangeHint({ provider, isBrief }) {

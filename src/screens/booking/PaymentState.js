@@ -6,7 +6,7 @@ import { Amount, Button, Card, Fact, Outcome } from '@components/ui';
 import { formatTime } from '@i18n/format';
 import { useOnline } from '@store/connection';
 import HoldFrame from './HoldFrame';
-import { currentPayment } from './steps';
+import { currentPayment } from '@services/booking/steps';
 
 const LOOKS = {
   pending: { icon: mdiTimerSand, tone: 'waiting' },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePay } from '@api/appointments';
 import { shareText } from '@device/share';
 import { formatTime } from '@i18n/format';
-import { showFailure } from '@services/toast';
+import { showFailure } from '@services/navigation/toast';
 
 /** Asks the server for a checkout, then `open`s it here or `share`s it with somebody else. */
 export function usePayment({ id, totalXof, heldUntil }, onStarted) {

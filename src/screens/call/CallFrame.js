@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Icon, Row, Text, Touchable } from '@components/ui';
 import { formatTimer } from '@i18n/format';
 import { isUnderWay } from '@services/call/engine/phases';
-import { openScreen } from '@services/navigator';
+import { openScreen } from '@services/navigation/navigator';
 import { useCurrentCall } from '@store/call';
 import { COLORS, GAPS, SIZES } from '@theme';
 import { useCallState } from './useCallState';

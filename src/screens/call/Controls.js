@@ -16,7 +16,7 @@ import { requestPermission } from '@device/permissions';
 import { openAppSettings } from '@device/system';
 import { makeChoice } from '@services/call';
 import { cameraStateOf } from '@services/call/engine/capture';
-import { showToast } from '@services/toast';
+import { showToast } from '@services/navigation/toast';
 import { COLORS, CORNERS, GAPS, SIZES, TONES } from '@theme';
 import { useCallState } from './useCallState';
 

@@ -12,7 +12,7 @@ import { Button, ConfirmSheet, IconButton, Row, Screen, TopBar, Touchable } from
 import ZoomablePhoto from '@components/ZoomablePhoto';
 import { useThumbnail } from '@hooks/useThumbnail';
 import { sendFile } from '@services/outbox';
-import { discardPicked, takePhoto } from '@services/uploads/pick';
+import { discardPicked, takePhoto } from '@services/files/pick';
 import { COLORS, CORNERS } from '@theme';
 import MessageField from './MessageField';
 

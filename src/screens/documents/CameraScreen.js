@@ -5,7 +5,7 @@ import { Button, Outcome, Screen, TopBar } from '@components/ui';
 import { watchAppState } from '@device/appState';
 import { hasPermission, requestPermission } from '@device/permissions';
 import { openAppSettings } from '@device/system';
-import { handOverPhotos } from '@services/uploads/pick';
+import { handOverPhotos } from '@services/files/pick';
 import Viewfinder from './Viewfinder';
 
 /** Opened by `takePhoto`, which it answers with one photo or with none. */

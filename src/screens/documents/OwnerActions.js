@@ -8,8 +8,8 @@ import { deleteDocument, forgetDocument, useRenameDocument } from '@api/document
 import FailureNotice from '@components/FailureNotice';
 import { Button, ConfirmSheet, FormField, IconButton, Row, Sheet } from '@components/ui';
 import { useReadForm } from '@hooks/useReadForm';
-import { removeDownload } from '@services/downloads';
-import { showToast } from '@services/toast';
+import { removeDownload } from '@services/files/downloads';
+import { showToast } from '@services/navigation/toast';
 
 /** Rename and Delete, for an upload of the patient's that no doctor has been sent. */
 export default function OwnerActions({ document }) {

@@ -13,8 +13,8 @@ import { openInReader } from '@device/files';
 import { useThumbnail } from '@hooks/useThumbnail';
 import { formatDate } from '@i18n/format';
 import { formatSize } from '@i18n/formatFile';
-import { fetchDocumentFile, shareDocument } from '@services/downloads';
-import { showFailure, showToast } from '@services/toast';
+import { fetchDocumentFile, shareDocument } from '@services/files/downloads';
+import { showFailure, showToast } from '@services/navigation/toast';
 import OwnerActions from './OwnerActions';
 
 /** Fetches the file while the screen is open. Leaving stops it, and spares the rest of the data. */

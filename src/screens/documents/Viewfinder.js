@@ -7,7 +7,7 @@ import { IconButton, Notice, Row, Screen, Text, TopBar, Touchable } from '@compo
 import { Camera, useCameraDevice } from '@device/camera';
 import { toPath } from '@device/files';
 import { useIsSeen } from '@hooks/useIsSeen';
-import { preparePhoto } from '@services/uploads/pick';
+import { preparePhoto } from '@services/files/pick';
 import { COLORS, CORNERS, GAPS } from '@theme';
 
 export default function Viewfinder({ onPhoto, onFailure }) {

@@ -2,6 +2,7 @@ import { mdiMagnify } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useAppointments } from '@api/appointments';
 import { itemsOf, queryClient } from '@api/queryClient';
+import DamagedOutboxNotice from '@components/DamagedOutboxNotice';
 import EmergencyBanner from '@components/EmergencyBanner';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
@@ -38,6 +39,7 @@ export default function HomeScreen({ navigation }) {
     <Screen refreshControl={<PullToRefresh onRefresh={refresh} />}>
       <Greeting />
       <EmergencyBanner />
+      <DamagedOutboxNotice />
       {upcoming.data ? (
         <OfflineNotice query={upcoming} />
       ) : (

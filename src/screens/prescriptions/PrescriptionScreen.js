@@ -24,9 +24,9 @@ import {
 } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatAge, formatAgo, formatDate } from '@i18n/format';
-import { sharePdf } from '@services/pdf';
+import { sharePdf } from '@services/files/pdf';
 import { prescriptionPrintout } from '@services/prescriptions/printout';
-import { showFailure } from '@services/toast';
+import { showFailure } from '@services/navigation/toast';
 import VerificationCard from './VerificationCard';
 
 const exportPdf = prescription =>

@@ -10,7 +10,7 @@ import PageIntro from '@components/PageIntro';
 import PhoneField, { maskPhone } from '@components/PhoneField';
 import { Button, FormField, Screen, TopBar } from '@components/ui';
 import { useReadForm } from '@hooks/useReadForm';
-import { showToast } from '@services/toast';
+import { showToast } from '@services/navigation/toast';
 
 export default function ChangeNumberScreen({ navigation }) {
   const { t } = useTranslation();

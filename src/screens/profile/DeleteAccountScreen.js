@@ -6,7 +6,7 @@ import { explain } from '@api/ApiError';
 import OfflineNotice from '@components/OfflineNotice';
 import { Button, ConfirmSheet, ListRow, RowGroup, Screen, TopBar } from '@components/ui';
 import { deleteAccount } from '@services/session';
-import { showToast } from '@services/toast';
+import { showToast } from '@services/navigation/toast';
 import { useOnline } from '@store/connection';
 import ExportRow from './ExportRow';
 

@@ -9,7 +9,7 @@ import OfflineNotice from '@components/OfflineNotice';
 import PersonFields, { PERSON_READERS, personDefaults } from '@components/PersonFields';
 import { Button, ConfirmSheet, ListRow, RowGroup, Screen, TopBar } from '@components/ui';
 import { useReadForm } from '@hooks/useReadForm';
-import { showToast } from '@services/toast';
+import { showToast } from '@services/navigation/toast';
 
 export default function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { explain } from '@api/ApiError';
 import { ConfirmSheet, ListRow } from '@components/ui';
 import { formatDecimal } from '@i18n/format';
-import { exportRecord } from '@services/exportRecord';
+import { exportRecord } from '@services/record/exportRecord';
 
 const MEGABYTE = 1024 * 1024;
 

@@ -5,7 +5,7 @@ import { useSignOutOthers } from '@api/account';
 import { explain } from '@api/ApiError';
 import OfflineNotice from '@components/OfflineNotice';
 import { ConfirmSheet, ListRow, RowGroup, Screen, ToggleRow, TopBar } from '@components/ui';
-import { showToast } from '@services/toast';
+import { showToast } from '@services/navigation/toast';
 import { savePreferences, usePreferences } from '@store/preferences';
 import ExportRow from './ExportRow';
 

@@ -10,7 +10,7 @@ import { Button, Card, Choices, FormField, Row, Screen, Stack, Text, TopBar } fr
 import { useReadForm } from '@hooks/useReadForm';
 import { formatFile } from '@i18n/formatFile';
 import { queueUpload } from '@services/outbox';
-import { discardPicked } from '@services/uploads/pick';
+import { discardPicked } from '@services/files/pick';
 import { usePeople } from './usePeople';
 
 export default function AddDocumentScreen({ navigation, route }) {

@@ -4,7 +4,7 @@ import { Button } from '@components/ui';
 import { cachePath, writeText } from '@device/files';
 import { shareFile } from '@device/share';
 import { toCalendarFile } from '@services/reminders/calendar';
-import { showFailure } from '@services/toast';
+import { showFailure } from '@services/navigation/toast';
 import { serverNow } from '@store/settings';
 
 async function shareEvent(appointment) {

@@ -6,7 +6,7 @@ import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
 import { Button, RowGroup, Screen, Text, ToggleRow, TopBar } from '@components/ui';
 import { TEST_DELAY_MS, testReminder, useReadiness } from '@services/reminders/readiness';
-import { showFailure, showToast } from '@services/toast';
+import { showFailure, showToast } from '@services/navigation/toast';
 import { useOnline } from '@store/connection';
 import ReadinessCard from './ReadinessCard';
 

@@ -55,4 +55,4 @@ export function makeChoice(call, changes) {
   savePreferences({ lastCall: { appointmentId: call.appointmentId, choices } });
 }
 
-export const startCalls = () => closeCall;
+export const startCalls = () => [closeCall];

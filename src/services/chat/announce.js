@@ -1,12 +1,12 @@
 import { mdiMessageTextOutline } from '@mdi/js';
-import { findThread } from '@api/threads';
+import { inbox } from '@api/threads';
 import { isInFront } from '@device/appState';
 import { buzz } from '@device/haptics';
 import { i18n } from '@i18n';
 import { formatDoctor } from '@i18n/format';
 import { useLocked } from '@store/lock';
-import { currentScreen, openScreen } from '../navigator';
-import { showToast } from '../toast';
+import { currentScreen, openScreen } from '../navigation/navigator';
+import { showToast } from '../navigation/toast';
 
 /** Tells of a doctor's message that came while another screen is in front. It quotes no text. */
 export function announce({ appointmentId, senderRole }) {
@@ -14,7 +14,7 @@ export function announce({ appointmentId, senderRole }) {
   const isInThread = screen?.name === 'Thread' && screen.params.appointmentId === appointmentId;
   if (senderRole !== 'doctor' || isInThread || !isInFront() || useLocked.getState()) return;
 
-  const doctor = findThread(appointmentId)?.doctor;
+  const doctor = inbox.findThread(appointmentId)?.doctor;
   buzz.tap();
   showToast(i18n.t('chat.notice.title'), {
     tone: 'info',

@@ -16,7 +16,7 @@ export function setDraft(appointmentId, text) {
 }
 
 /** Keeps what was typed in each thread and not sent. */
-export async function startDrafts(vault) {
+export async function startDrafts({ vault }) {
   let timer = null;
   useDrafts.setState((await vault.get(NAME)) ?? {}, true);
 
@@ -28,18 +28,14 @@ export async function startDrafts(vault) {
     (Object.keys(drafts).length > 0 ? vault.set(NAME, drafts) : vault.remove(NAME)).catch(() => {});
   }
 
-  const stops = [
+  return [
     watchAppState(() => timer && save()),
     useDrafts.subscribe((drafts, before) => {
       // A draft that was just sent must not come back if the app is killed now.
       if (Object.keys(drafts).length < Object.keys(before).length) save();
       else timer ??= setTimeout(save, SAVE_DELAY_MS);
     }),
+    () => timer && save(),
+    () => useDrafts.setState({}, true),
   ];
-
-  return () => {
-    stops.forEach(stop => stop());
-    if (timer) save();
-    useDrafts.setState({}, true);
-  };
 }

@@ -1,18 +1,13 @@
-import { SECOND, threadState } from '@nogoya/rules';
-import { backoffMs } from '@api/backoff';
+import { threadState } from '@nogoya/rules';
 import { createTimelines, lacksFirstPage, unbrokenSeq } from './timelines';
 
-const RETRY = { firstMs: 2 * SECOND, mostMs: 30 * SECOND };
 const RECENT_THREADS = 5;
-const REASONS_TO_CATCH_UP = ['ready', 'resync', 'status', 'prescription'];
 
 /**
  * Keeps the `inbox` and the threads in `cache` equal to the server's. Frames are applied as they
  * come, and whenever one may have been missed the rest is fetched.
  */
-export function followThreads({ socket, cache, inbox, fetchMessages, now }) {
-  let retryTimer;
-
+export function followThreads({ socket, onCatchUp, cache, inbox, fetchMessages, now }) {
   const timelines = createTimelines({
     cache,
     fetchMessages,
@@ -40,17 +35,10 @@ export function followThreads({ socket, cache, inbox, fetchMessages, now }) {
     await Promise.all(behind.map(({ id }) => timelines.catchUp(id)));
   }
 
-  async function catchUp(failures = 0) {
-    clearTimeout(retryTimer);
+  const catchUp = onCatchUp(() => {
     const mountedIds = cache.mountedIds();
-    try {
-      await Promise.all([...mountedIds.map(timelines.catchUp), catchUpOthers(mountedIds)]);
-    } catch {
-      clearTimeout(retryTimer);
-      if (!socket.isReady()) return;
-      retryTimer = setTimeout(catchUp, backoffMs(failures, RETRY), failures + 1);
-    }
-  }
+    return Promise.all([...mountedIds.map(timelines.catchUp), catchUpOthers(mountedIds)]);
+  });
 
   function receive({ message }) {
     const fitsInbox = inbox.noteMessage(message);
@@ -66,8 +54,8 @@ export function followThreads({ socket, cache, inbox, fetchMessages, now }) {
     socket.on('ack', receive),
     socket.on('message', receive),
     socket.on('read', receiveRead),
-    ...REASONS_TO_CATCH_UP.map(type => socket.on(type, () => catchUp())),
-    () => clearTimeout(retryTimer),
+    socket.on('status', catchUp),
+    socket.on('prescription', catchUp),
   ];
-  return { ...timelines, stop: () => stops.forEach(stop => stop()) };
+  return { ...timelines, stops };
 }

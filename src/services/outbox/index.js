@@ -11,12 +11,12 @@ import { copyFile, listFolder, privatePath, removeFile } from '@device/files';
 import { i18n } from '@i18n';
 import { useSession } from '@store/session';
 import { serverNow } from '@store/settings';
-import { keepAsDownloaded } from '../downloads';
-import { discardPicked } from '../uploads/pick';
-import { resumeUpload } from '../uploads/resume';
+import { keepAsDownloaded } from '../files/downloads';
+import { discardPicked } from '../files/pick';
+import { resumeUpload } from '../files/resumeUpload';
 import { openOutbox } from './openOutbox';
 
-const useOutbox = create(() => ({ items: [] }));
+const useOutbox = create(() => ({ items: [], damagedCount: 0 }));
 
 const calls = createUploadCalls({
   serverUrl: SERVER_URL,
@@ -31,6 +31,14 @@ let folder;
 export const unsentFilePath = ({ id, file }) => `${folder}/${id}.${file.mimeType.split('/')[1]}`;
 
 export const useUnsentCount = () => useOutbox(({ items }) => items.length);
+
+/** How many unsent items the phone's storage has damaged. */
+export const useDamagedCount = () => useOutbox(({ damagedCount }) => damagedCount);
+
+export function forgetDamaged() {
+  useOutbox.setState({ damagedCount: 0 });
+  return outbox.forgetDamaged();
+}
 
 /** A thread's unsent items, in order. */
 export const useUnsent = appointmentId =>
@@ -96,15 +104,11 @@ async function removeStrayFiles() {
   await Promise.allSettled(paths.filter(path => !wanted.includes(path)).map(removeFile));
 }
 
-export async function startOutbox(vault) {
+export async function startOutbox({ vault }) {
   const ownFolder = (folder = privatePath(`unsent-${useSession.getState().account.patientId}`));
   const onChange = items => useOutbox.setState({ items });
   outbox = await openOutbox({ vault, socket, upload, explain, onChange, onUploaded });
+  useOutbox.setState({ damagedCount: outbox.damagedCount });
   await removeStrayFiles();
-
-  return async ({ asked }) => {
-    outbox.stop();
-    onChange([]);
-    if (asked) await removeFile(ownFolder);
-  };
+  return [outbox.stop, () => onChange([]), ({ asked }) => asked && removeFile(ownFolder)];
 }

@@ -4,7 +4,7 @@ import { openQueue } from './queue';
 
 const RETRY = { firstMs: SECOND, mostMs: 30 * SECOND };
 const ACK_PATIENCE_MS = 5 * SECOND;
-const PASSING_CODES = [
+const RETRYABLE_CODES = [
   'unreachable',
   'server_fault',
   'signed_out',
@@ -79,7 +79,7 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
 
   function fail({ id, appointmentId }, refusal) {
     awaitingAck.delete(id);
-    if (!PASSING_CODES.includes(refusal.code)) return queue.update(id, { refusal });
+    if (!RETRYABLE_CODES.includes(refusal.code)) return queue.update(id, { refusal });
 
     // The server drops what followed a frame that failed, so the whole thread goes again.
     for (const item of queue.items()) {
@@ -124,6 +124,9 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
   advance();
 
   return {
+    damagedCount: queue.damagedCount,
+    forgetDamaged: queue.forgetDamaged,
+
     /** Resolves once the item is on disk. */
     add: (fields, prepare) => queue.add(fields, prepare).then(advance),
 

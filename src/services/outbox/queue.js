@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { randomId } from '@device/random';
 import { UNSENT } from '@store/vault';
 
@@ -10,10 +11,11 @@ const inOrder = items => [...items].sort((a, b) => a.position - b.position);
  * `clientTempId` on every attempt. `onChange` is given the whole list.
  */
 export async function openQueue(vault, onChange) {
-  const stored = await Promise.all((await vault.names(PREFIX)).map(name => vault.get(name)));
+  const names = await vault.names(PREFIX);
+  const stored = await Promise.all(names.map(name => vault.get(name)));
+  const damaged = names.filter((name, index) => !stored[index]);
   let items = inOrder(stored.filter(Boolean));
   let lastPosition = items.at(-1)?.position ?? 0;
-  let writing = Promise.resolve();
 
   const find = id => items.find(item => item.id === id);
   const show = next => onChange((items = next));
@@ -21,17 +23,13 @@ export async function openQueue(vault, onChange) {
     show(inOrder(items.map(item => (item.id === id ? { ...item, ...changes } : item))));
 
   // One write at a time, so that a slow one is never overtaken by the next.
-  function write(work) {
-    const turn = writing.then(work);
-    writing = turn.catch(() => {});
-    return turn;
-  }
-
+  const write = pLimit(1);
   // A change that fails to reach the disk only means that a step is repeated after a restart.
+  const tryToWrite = work => write(work).catch(() => {});
+
   function update(id, changes) {
     note(id, changes);
-    write(() => find(id) && vault.set(PREFIX + id, find(id)));
-    return writing;
+    return tryToWrite(() => find(id) && vault.set(PREFIX + id, find(id)));
   }
 
   show(items);
@@ -41,6 +39,10 @@ export async function openQueue(vault, onChange) {
     update,
     /** Changes an item on screen only. */
     note,
+
+    /** Entries that cannot be read stay on disk until the patient has been told of them. */
+    damagedCount: damaged.length,
+    forgetDamaged: () => tryToWrite(() => vault.remove(...damaged)),
 
     /** The item shows once `prepare(item)` is done and it is on disk. Otherwise this rejects. */
     add: (fields, prepare) =>
@@ -55,8 +57,7 @@ export async function openQueue(vault, onChange) {
 
     remove(id) {
       show(items.filter(item => item.id !== id));
-      write(() => vault.remove(PREFIX + id));
-      return writing;
+      return tryToWrite(() => vault.remove(PREFIX + id));
     },
   };
 }

@@ -1,7 +1,6 @@
 import pushGateway from '@push-gateway';
 import { api } from '@api/client';
 import { socket } from '@api/socket';
-import { watchAppState } from '@device/appState';
 import { takeLaunchNotification, withdrawAllNotifications } from '@device/notifications';
 import { randomId } from '@device/random';
 import { useLocked } from '@store/lock';
@@ -20,32 +19,26 @@ async function registerPush() {
   await savePreferences({ ownPushToken, registeredPushToken: token });
 }
 
-function recheckPhone() {
+/** Keeps the phone's alarms and notifications in step with the server while signed in. */
+export function startReminders({ onCatchUp }) {
+  let isRegistered = false;
   checkReadiness();
   updateNotices();
-}
-
-/** Keeps the phone's alarms and notifications in step with the server while signed in. */
-export function startReminders() {
-  let registration = null;
-  recheckPhone();
   takeLaunchNotification().then(openTapped);
 
-  const stops = [
-    socket.on('ready', () => (registration ??= registerPush().catch(() => (registration = null)))),
-    ...['ready', 'status', 'notice'].map(type => socket.on(type, syncNotices)),
-    watchAppState(state => state === 'active' && recheckPhone()),
+  onCatchUp(checkReadiness);
+  onCatchUp(syncNotices);
+  onCatchUp(() => isRegistered || registerPush().then(() => (isRegistered = true)));
+
+  return [
+    ...['status', 'notice'].map(type => socket.on(type, syncNotices)),
     useLocked.subscribe(isLocked => isLocked || updateNotices()),
     useSettings.subscribe((now, before) => {
       if (now.language !== before.language || now.clockOffsetMs !== before.clockOffsetMs)
         updateNotices();
     }),
-  ];
-
-  return async () => {
-    stops.forEach(stop => stop());
-    await withdrawAllNotifications();
+    withdrawAllNotifications,
     // A turn that was under way may still set an alarm.
-    whenLedgerIdle().then(withdrawAllNotifications);
-  };
+    () => void whenLedgerIdle().then(withdrawAllNotifications),
+  ];
 }

@@ -1,8 +1,9 @@
+import pLimit from 'p-limit';
 import { useSession } from '@store/session';
 
 const NAME = 'notices';
 
-let lastTurn = Promise.resolve();
+const inTurn = pLimit(1);
 
 /**
  * Lends out the signed-in account's ledger, one turn at a time, and saves it after. It maps a
@@ -11,7 +12,7 @@ let lastTurn = Promise.resolve();
  */
 export function withLedger(work) {
   const { vault } = useSession.getState();
-  const turn = lastTurn.then(async () => {
+  return inTurn(async () => {
     if (!vault || useSession.getState().vault !== vault) return undefined;
     const ledger = (await vault.get(NAME)) ?? {};
     try {
@@ -20,8 +21,6 @@ export function withLedger(work) {
       await vault.set(NAME, ledger);
     }
   });
-  lastTurn = turn.catch(() => {});
-  return turn;
 }
 
-export const whenLedgerIdle = () => lastTurn;
+export const whenLedgerIdle = () => inTurn(() => {});

@@ -1,6 +1,6 @@
 import { toMs } from '@nogoya/rules';
 import { serverNow } from '@store/settings';
-import { openScreen } from '../navigator';
+import { openScreen } from '../navigation/navigator';
 
 function screenOf({ kind, appointmentId, details, expiresAt }) {
   const isCurrent = toMs(expiresAt) > serverNow();

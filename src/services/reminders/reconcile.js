@@ -13,8 +13,8 @@ import { i18n } from '@i18n';
 import { useLocked } from '@store/lock';
 import { useSession } from '@store/session';
 import { serverNow } from '@store/settings';
-import { currentScreen } from '../navigator';
-import { showToast } from '../toast';
+import { currentScreen } from '../navigation/navigator';
+import { showToast } from '../navigation/toast';
 import { openNotice } from './openNotice';
 
 // Android keeps 50 alarms for an app, and iOS 64.

@@ -1,5 +1,5 @@
+import { refreshAppointments } from '@api/appointments';
 import { api } from '@api/client';
-import { queryClient } from '@api/queryClient';
 import { isOnline } from '@store/connection';
 import { withLedger } from './ledger';
 import { adoptList, reconcile } from './reconcile';
@@ -14,7 +14,7 @@ async function reportShown() {
   if (!ids?.length) return;
   await api.post('/notices/shown', { ids });
   await withLedger(ledger => ids.forEach(id => ledger[id] && (ledger[id].isReported = true)));
-  queryClient.invalidateQueries({ queryKey: ['appointments'] });
+  refreshAppointments();
 }
 
 /** Applies `change` to the ledger, brings the phone in line with it, and reports what was shown. */

@@ -1,26 +1,33 @@
+import { startCrashReports } from '../app/crashReports';
+import { startLanguageSync } from '../app/language';
+import { startAppointments } from '../booking';
 import { startCalls } from '../call';
 import { startChat } from '../chat';
-import { startCrashReports } from '../crashReports';
-import { startLanguageSync } from '../language';
-import { startLiveAppointments } from '../liveAppointments';
+import { startDrafts } from '../chat/drafts';
+import { startDownloads } from '../files/downloads';
 import { startLock } from '../lock';
-import { startOfflineCopies } from '../offlineCopies';
+import { startOutbox } from '../outbox';
+import { startOfflineCopies } from '../record/offlineCopies';
 import { startReminders } from '../reminders';
-import { startSavedCache } from '../savedCache';
+import { startSavedCache } from './savedCache';
 
 /**
- * What runs while a patient is signed in. Each is given the account's vault before the first
- * screen shows, so it never waits on the network. It gives back `stop({ asked })`, which leaves
- * nothing of the account on the phone. When the patient did not ask, unsent work is kept.
+ * What runs while a patient is signed in. Each is given `{ vault, onCatchUp }` before the first
+ * screen shows, so it never waits on the network. It gives back a list of `stop({ asked })`, which
+ * leave nothing of the account on the phone. When the patient did not ask, unsent work is kept.
  */
 export const ENGINES = [
   startCrashReports,
   startLock,
   startSavedCache,
+  startDownloads,
   startOfflineCopies,
   startLanguageSync,
-  startLiveAppointments,
+  startAppointments,
+  // Threads listen first, so that an acked message is in its thread before it leaves the outbox.
   startChat,
+  startOutbox,
+  startDrafts,
   startCalls,
   startReminders,
 ];

@@ -2,18 +2,27 @@ import { send } from '@api/http';
 import { queryClient } from '@api/queryClient';
 import { socket } from '@api/socket';
 import { getAccessToken } from '@api/tokens';
+import { watchAppState } from '@device/appState';
 import { closeSystemSheets } from '@device/native';
 import { loadPreferences } from '@store/preferences';
-import { forgetAccount, saveAccount, updateAccount, useSession } from '@store/session';
-import { forgetWaitingScreen } from '../navigator';
+import { forgetAccount, saveAccount, useSession } from '@store/session';
+import { forgetWaitingScreen } from '../navigation/navigator';
 import { openAccount, wakeAccount } from './account';
+import { createCatchUp } from './catchUp';
 import { ENGINES } from './engines';
-import { queueFarewell, sendFarewells } from './farewells';
+import { queueSignOut, sendPendingSignOuts } from './pendingSignOuts';
 
 let stops = [];
+let isBeingDeleted = false;
 
 async function startEngines() {
-  for (const start of ENGINES) stops.push(await start(useSession.getState().vault));
+  const { vault } = useSession.getState();
+  const { catchUp, onCatchUp, stop } = createCatchUp(socket);
+  stops.push(
+    stop,
+    watchAppState(state => state === 'active' && catchUp()),
+  );
+  for (const start of ENGINES) stops.push(...(await start({ vault, onCatchUp })));
   socket.start();
   useSession.setState({ status: 'signedIn', wasCutOff: false });
 }
@@ -44,7 +53,7 @@ export async function resumeSession() {
   try {
     if (await wakeAccount()) await startEngines();
     else useSession.setState({ status: 'signedOut' });
-    sendFarewells();
+    sendPendingSignOuts();
   } catch {
     useSession.setState({ status: 'unreadable' });
   }
@@ -61,8 +70,8 @@ async function leaveAndTell({ asked }) {
   const { account } = useSession.getState();
   if (!account) return;
   await leave({ asked });
-  await queueFarewell(account.refreshToken);
-  sendFarewells();
+  await queueSignOut(account.refreshToken);
+  sendPendingSignOuts();
 }
 
 export const signOut = () => leaveAndTell({ asked: true });
@@ -71,16 +80,12 @@ export const signOut = () => leaveAndTell({ asked: true });
 export const lockOut = () => leaveAndTell({ asked: false });
 
 /** Ends a session that the server has refused. Unsent messages wait for that account's return. */
-export const cutOff = () =>
-  leave({ asked: useSession.getState().account?.isBeingDeleted === true });
+export const cutOff = () => leave({ asked: isBeingDeleted });
 
 export async function deleteAccount() {
   const token = await getAccessToken();
   // The socket may learn that the session is over before this answer comes, or in its place.
-  await updateAccount({ isBeingDeleted: true });
-  await send({ method: 'DELETE', url: '/me', token }).catch(async error => {
-    if (error.code !== 'unreachable') await updateAccount({ isBeingDeleted: false });
-    throw error;
-  });
+  isBeingDeleted = true;
+  await send({ method: 'DELETE', url: '/me', token }).finally(() => (isBeingDeleted = false));
   await leave({ asked: true });
 }

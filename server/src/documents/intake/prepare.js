@@ -7,6 +7,7 @@ import {
   PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
 } from '@nogoya/rules';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { decodeHeic } from './heic.js';
 import { identify } from './identify.js';
@@ -21,19 +22,10 @@ const within = side => ({ width: side, height: side, fit: 'inside', withoutEnlar
 const asJpeg = (image, quality) =>
   image.flatten({ background: 'white' }).jpeg({ quality }).toBuffer();
 
-function createLine() {
-  let last = Promise.resolve();
-  return work => {
-    const turn = last.then(work);
-    last = turn.then(Boolean, Boolean);
-    return turn;
-  };
-}
-
 // One picture at a time in each line bounds memory and leaves cores to the sockets. HEIC is slow,
 // so it has a line of its own and holds up no other photo.
-const inHeicLine = createLine();
-const inPhotoLine = createLine();
+const inHeicLine = pLimit(1);
+const inPhotoLine = pLimit(1);
 
 async function open(bytes, kind) {
   if (kind !== 'heic') return sharp(bytes, { failOn: 'truncated' }).autoOrient();

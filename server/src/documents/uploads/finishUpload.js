@@ -1,5 +1,5 @@
 import { Refusal } from '@nogoya/rules';
-import { byId } from '../../platform/shapes.js';
+import { byId } from '../../platform/input/shapes.js';
 import { DOCUMENT } from '../document.js';
 import { DETAILS, receiveDocument } from '../receive.js';
 import { readUpload, removeUpload } from './store.js';

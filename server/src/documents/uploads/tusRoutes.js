@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { checkFileSize, fileTooLarge, MINUTE } from '@nogoya/rules';
 import { ERRORS, Server } from '@tus/server';
-import { byId } from '../../platform/shapes.js';
+import { byId } from '../../platform/input/shapes.js';
 import { MAX_INCOMING_BYTES } from '../intake/identify.js';
 import { uploadLimit } from '../receive.js';
 import { badUploadRequest, wrongOffset } from '../refusals.js';

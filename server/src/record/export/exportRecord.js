@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { dayOf, HOUR } from '@nogoya/rules';
+import { dayOf, HOUR, refusal } from '@nogoya/rules';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { readDocumentBytes } from '../../documents/files.js';
 import { limit } from '../../platform/limits.js';
@@ -7,7 +7,15 @@ import { toFhirBundle } from './fhir.js';
 import { gatherRecord } from './gather.js';
 import { summaryPage } from './summaryPage.js';
 
-const exportsPerHour = limit({ name: 'record exports', max: 10, windowMs: HOUR });
+const exportsPerHour = limit({
+  name: 'record exports',
+  max: 10,
+  windowMs: HOUR,
+  refuse: refusal(429, 'too_many_requests', {
+    fr: 'Vous avez déjà exporté votre dossier plusieurs fois. Réessayez dans une heure.',
+    en: 'You have already exported your record several times. Try again in an hour.',
+  }),
+});
 
 /** Reads each document only when the client has taken the one before, so memory holds one at a time. */
 async function* zipOf(ctx, record) {

@@ -1,6 +1,6 @@
 import { ofPresentPeople, ownDependants } from '../../accounts/dependant.js';
 import { lockOwnProfile } from '../../accounts/patient.js';
-import { selectOwnAppointments } from '../../booking/appointment.js';
+import { selectOwnAppointments } from '../../appointments/appointment.js';
 
 /** All that the caller's record holds, but for the bytes of its documents. */
 export const gatherRecord = ctx =>

@@ -10,7 +10,7 @@ import { IconButton } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { draftOf, setDraft, useDraft } from '@services/chat/drafts';
 import { sendText } from '@services/outbox';
-import { takePhoto } from '@services/uploads/pick';
+import { takePhoto } from '@services/files/pick';
 import MessageField from '../MessageField';
 
 const TYPING_EVERY_MS = 3 * SECOND;

@@ -8,7 +8,7 @@ import { copyText } from '@device/clipboard';
 import { buzz } from '@device/haptics';
 import { useLargeText } from '@hooks/useLargeText';
 import { discardUnsent, retryUnsent } from '@services/outbox';
-import { showToast } from '@services/toast';
+import { showToast } from '@services/navigation/toast';
 import { COLORS, CORNERS, GAPS } from '@theme';
 import Attachment, { PHOTO_WIDTH } from './Attachment';
 import Stamp from './Stamp';

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, IconButton, Row, Text, TopBar, Touchable } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { formatDoctor } from '@i18n/format';
-import { callNumber } from '@services/phoneCall';
+import { callNumber } from '@services/navigation/phoneCall';
 import { useOnline } from '@store/connection';
 import { GAPS, SIZES } from '@theme';
 

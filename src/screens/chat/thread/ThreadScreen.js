@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppointment } from '@api/appointments';
 import { useMessages } from '@api/messages';
 import { useListedThread } from '@api/threads';
+import DamagedOutboxNotice from '@components/DamagedOutboxNotice';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
 import { Screen, TopBar } from '@components/ui';
@@ -56,7 +57,8 @@ function Thread({ appointmentId, attach }) {
         )
       }
     >
-      <OfflineNotice text={isOpen && !isLarge && t('chat.offline')} style={styles.offline} />
+      <OfflineNotice text={isOpen && !isLarge && t('chat.offline')} style={styles.notice} />
+      <DamagedOutboxNotice style={styles.notice} />
       <MessageList id={appointmentId} end={end} isOpen={isOpen} now={now} {...timeline} />
     </Screen>
   );
@@ -68,5 +70,5 @@ export default function ThreadScreen({ route: { params } }) {
 
 const styles = StyleSheet.create({
   closing: { gap: GAPS.sm, paddingTop: GAPS.sm, paddingBottom: GAPS.widest + GAPS.sm },
-  offline: { marginHorizontal: GAPS.lg, marginVertical: GAPS.xs },
+  notice: { marginHorizontal: GAPS.lg, marginVertical: GAPS.xs },
 });

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { findThread } from '@api/threads';
+import { inbox } from '@api/threads';
 
 const STEP_MS = 120;
 const MOST_STEPS = 40;
 
 /** Where the patient had stopped when the thread was opened, and whether that is loaded yet. */
 export function useFirstUnread(appointmentId, messages) {
-  const [thread] = useState(() => findThread(appointmentId));
+  const [thread] = useState(() => inbox.findThread(appointmentId));
   if (!thread?.unreadCount) return {};
   if (messages.at(-1)?.seq > thread.readSeq + 1) return { isFurtherBack: true };
   const unread = messages.filter(

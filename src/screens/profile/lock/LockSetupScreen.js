@@ -5,7 +5,7 @@ import PageIntro from '@components/PageIntro';
 import { RowGroup, Screen, Stack, ToggleRow, TopBar } from '@components/ui';
 import { hasFingerprint } from '@device/fingerprint';
 import { setLock } from '@services/lock';
-import { showFailure, showToast } from '@services/toast';
+import { showFailure, showToast } from '@services/navigation/toast';
 import { savePreferences } from '@store/preferences';
 import PinPad from './PinPad';
 

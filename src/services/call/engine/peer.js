@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import { stateWishes, tuneRemote, videoLimitOf, withoutVoiceSource } from './sdp';
 
@@ -9,7 +10,7 @@ const ignore = () => {};
  */
 export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send, on }) {
   const connection = rtc.createConnection({ iceServers, bundlePolicy: 'max-bundle' });
-  let steps = Promise.resolve();
+  const steps = pLimit(1);
   let isClosed = false;
   let remote = null;
   let earlyCandidates = [];
@@ -26,7 +27,7 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   if (!camera && leads) connection.addTransceiver('video', { direction: 'recvonly' });
 
   function inTurn(step) {
-    steps = steps.then(() => isClosed || step()).catch(() => isClosed || on.broken());
+    steps(() => isClosed || step()).catch(() => isClosed || on.broken());
   }
 
   function sendDescription() {

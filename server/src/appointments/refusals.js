@@ -1,0 +1,30 @@
+import { refusal } from '@nogoya/rules';
+
+export const slotTaken = refusal(409, 'slot_taken', {
+  fr: 'Ce créneau vient d’être pris',
+  en: 'This slot was just taken',
+});
+export const slotNotOffered = refusal(409, 'slot_not_offered', {
+  fr: 'Ce créneau n’est plus proposé',
+  en: 'This slot is no longer offered',
+});
+export const slotTooSoon = refusal(409, 'slot_too_soon', {
+  fr: 'Un créneau se réserve au plus tard 10 minutes avant son début.',
+  en: 'A slot can be chosen until 10 minutes before it starts.',
+});
+export const slotOverlaps = refusal(409, 'slot_overlaps', {
+  fr: 'Vous avez déjà un rendez-vous à cette heure.',
+  en: 'You already have an appointment at that time.',
+});
+export const holdExpired = refusal(409, 'hold_expired', {
+  fr: 'Les 10 minutes sont écoulées. Choisissez à nouveau un créneau.',
+  en: 'The 10 minutes are over. Choose a slot again.',
+});
+export const threadNotOpen = refusal(409, 'thread_not_open', {
+  fr: 'La conversation s’ouvre quand le rendez-vous est confirmé.',
+  en: 'The chat opens once the appointment is confirmed.',
+});
+export const threadClosed = refusal(409, 'thread_closed', {
+  fr: 'Cette conversation est fermée.',
+  en: 'This chat is closed.',
+});

@@ -1,0 +1,14 @@
+import { refusal } from '@nogoya/rules';
+
+export const outsideStartWindow = refusal(409, 'outside_start_window', {
+  fr: 'Une consultation commence entre 5 minutes avant et 30 minutes après l’heure prévue.',
+  en: 'A consultation starts between 5 minutes before and 30 minutes after its time.',
+});
+export const problemNotReportable = refusal(409, 'problem_not_reportable', {
+  fr: 'Un problème se signale dans les 7 jours qui suivent la consultation.',
+  en: 'A problem can be reported in the 7 days after the consultation.',
+});
+export const problemAlreadyDecided = refusal(409, 'problem_already_decided', {
+  fr: 'Une autre décision a déjà été prise sur ce signalement.',
+  en: 'This report has already been decided otherwise.',
+});

@@ -1,0 +1,77 @@
+import { SECOND, wordNotice } from '@nogoya/rules';
+import { sql } from 'kysely';
+import { GatewayError } from '../gateways/GatewayError.js';
+import { onDueRows } from '../platform/jobs/dueRows.js';
+import { nextTryByCount } from '../platform/jobs/nextTry.js';
+import { patientChannel } from '../platform/socket/channels.js';
+import { isCurrent } from './queue.js';
+
+const LANES = 3;
+const PUSH_TIMEOUT_MS = 8 * SECOND;
+
+/** Those of the notices that are neither stale nor switched off, as the gateway takes them. */
+async function messagesOf({ db, now }, noticeIds) {
+  const { rows } = await sql`
+    select notices.id, kind, patient_id, appointment_id, details, expires_at, language,
+      to_json(array(
+        select push_token from sessions where patient_id = patients.id and push_token is not null
+      )) as tokens
+    from notices join patients on patients.id = patient_id
+    where notices.id = any(${noticeIds}) and deleted_at is null and ${isCurrent(now)}`.execute(db);
+  return rows.map(({ tokens, language, ...notice }) => ({
+    tokens,
+    notice: {
+      ...notice,
+      expiresAt: notice.expiresAt.toISOString(),
+      ...wordNotice(notice, language),
+    },
+  }));
+}
+
+/** A batch's row stands for its notices until the gateway has accepted them. */
+const announceDue = onDueRows({
+  table: 'notices',
+  batchSize: 1000,
+  select: ['id', 'kind', 'patientId', isCurrent(sql.ref('takenAt')).as('isCurrent')],
+  due: (notices, now) =>
+    notices.where('takenAt', 'is', null).where('sendAt', '<=', now).orderBy('sendAt'),
+  claim: now => ({ takenAt: now }),
+  settle(tx, notices) {
+    for (const { id, kind, patientId } of notices.filter(notice => notice.isCurrent))
+      tx.publish(patientChannel(patientId), { type: 'notice', id, kind });
+    const batch = { noticeIds: notices.map(({ id }) => id), retryAt: tx.now };
+    return tx.db.insertInto('pushBatches').values(batch).execute();
+  },
+});
+
+async function handOver(ctx, [{ id, noticeIds }]) {
+  const messages = await messagesOf(ctx, noticeIds);
+  let timer;
+  const tooSlow = new Promise((resolve, reject) => {
+    timer = setTimeout(() => reject(new GatewayError('push_timeout')), PUSH_TIMEOUT_MS);
+  });
+  try {
+    if (messages.length > 0) await Promise.race([ctx.push.send(messages), tooSlow]);
+  } catch (err) {
+    ctx.log.warn({ err }, 'push batch will be tried again');
+    return false;
+  } finally {
+    clearTimeout(timer);
+  }
+  await ctx.db.deleteFrom('pushBatches').where('id', '=', id).execute();
+}
+
+const pushBatches = onDueRows({
+  table: 'pushBatches',
+  due: (batches, now) => batches.where('retryAt', '<=', now).orderBy('tries').orderBy('id'),
+  claim: now => ({ tries: sql`tries + 1`, retryAt: nextTryByCount(now, 'tries') }),
+  deliver: handOver,
+});
+
+/** Sends what is due on the socket and through the push gateway, at least once, with a stable id. */
+export const pushDue = {
+  name: 'push due notices',
+  everyMs: SECOND,
+  run: ctx =>
+    Promise.all(Array.from({ length: LANES }, () => announceDue(ctx).then(() => pushBatches(ctx)))),
+};

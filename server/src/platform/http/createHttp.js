@@ -1,0 +1,88 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import { SECOND } from '@nogoya/rules';
+import Fastify from 'fastify';
+import { compileShape, MAX_JSON_BYTES, readJson, shapeRefusal } from '../input/validation.js';
+import { notFound } from '../refusals.js';
+import { toRefusal } from '../toRefusal.js';
+import { addHeaders } from './headers.js';
+import { languageOf } from './language.js';
+import { createRequestLimit } from './requestLimit.js';
+import { toFastifyRoute } from './routes.js';
+
+const OPENAPI = {
+  openapi: '3.1.0',
+  info: { title: 'Nogoya', version: '1' },
+  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+};
+
+const COMPRESSION = {
+  encodings: ['gzip'],
+  // A compressed request could grow far past the limit on bodies.
+  globalDecompression: false,
+  threshold: 512,
+  // Up to this size, handing the work to another thread costs more than doing it.
+  syncThreshold: 64 * 1024,
+};
+
+const openApiRoute = {
+  method: 'GET',
+  url: '/openapi.json',
+  summary: 'This document',
+  access: ['public'],
+  handle: (ctx, request) => request.server.swagger(),
+};
+
+function refuse(error, request, reply) {
+  // A client that drops in the middle of an answer is no fault, and cannot be told anything.
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed)
+    return reply.hijack();
+  const refusal = toRefusal(error, request.log);
+  return reply
+    .code(refusal.status)
+    .type('application/json')
+    .send(refusal.bodyIn(languageOf(request)));
+}
+
+export async function createHttp({ settings, clock, log, metrics, routes, ...routeParts }) {
+  const app = Fastify({
+    loggerInstance: log,
+    // Fastify's own lines hold the address, and so search words, codes and signed links.
+    logController: new Fastify.LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: refuse,
+    schemaErrorFormatter: (errors, part) => (part === 'params' ? notFound() : shapeRefusal(errors)),
+  });
+
+  await app.register(compress, COMPRESSION);
+  await app.register(cors, {
+    origin: settings.corsOrigins,
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Nogoya-Time'],
+  });
+  await app.register(swagger, { openapi: OPENAPI });
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, async (request, body) =>
+    body ? readJson(body) : {},
+  );
+  app.setValidatorCompiler(({ schema, httpPart }) =>
+    compileShape(schema, { inAddress: httpPart !== 'body' }),
+  );
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
+  app.decorateRequest('ctx', null);
+  app.addHook('onSend', addHeaders(clock));
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const labels = { method, route: routeOptions.url ?? 'unknown', status: statusCode };
+    metrics.requests.observe(labels, elapsedTime / SECOND);
+    log.info({ ...labels, ms: Math.round(elapsedTime) });
+    done();
+  });
+
+  const parts = { ...routeParts, admit: createRequestLimit() };
+  for (const route of [openApiRoute, ...routes]) app.route(toFastifyRoute(route, parts));
+  return app;
+}

@@ -1,0 +1,74 @@
+import { record, text } from '../input/shapes.js';
+import { forbidden } from '../refusals.js';
+import { languageOf } from './language.js';
+
+const REFUSAL = { ...record({ code: text, message: text }), additionalProperties: true };
+
+const bearerOf = request => request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+
+/**
+ * An operation is `{ method, url, summary, access, params, query, body, response, handle }`.
+ * `access` lists 'public', or the roles that may call: 'patient', 'doctor', 'staff'.
+ * `handle(ctx, request, reply)` gives the answer, or nothing for a 204. `options` go to Fastify.
+ */
+export function toFastifyRoute(operation, { newContext, admit, authenticate, logStaffAction }) {
+  const {
+    method,
+    url,
+    summary,
+    description,
+    hidden,
+    access,
+    params,
+    query,
+    body,
+    response,
+    handle,
+    options,
+  } = operation;
+  const isPublic = access.includes('public');
+
+  return {
+    method,
+    url,
+    schema: {
+      summary,
+      description,
+      hide: hidden,
+      'x-access': access,
+      security: isPublic ? [] : [{ bearer: [] }],
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      response: { ...(response && { 200: response }), '4xx': REFUSAL },
+    },
+
+    // Before the body is read, so that a stranger cannot make the server take one in.
+    async onRequest(request) {
+      const ctx = newContext({ language: languageOf(request), address: request.ip });
+      request.ctx = ctx;
+      await admit(ctx);
+      if (isPublic) return;
+      ctx.caller = await authenticate(ctx, bearerOf(request));
+      if (!access.includes(ctx.caller.role)) throw forbidden();
+    },
+
+    preValidation(request, reply, done) {
+      if (body) request.body ??= {};
+      done();
+    },
+
+    async handler(request, reply) {
+      const { ctx } = request;
+      // A body can be slow to arrive, and a deadline is judged when the request is whole.
+      ctx.now = ctx.clock.now();
+      const answer = await handle(ctx, request, reply);
+      if (ctx.caller?.role === 'staff') {
+        await logStaffAction(ctx, `${method} ${url}`, request.params.id ?? answer?.id);
+      }
+      return answer === undefined && !reply.sent ? reply.code(204).send() : answer;
+    },
+
+    ...options,
+  };
+}

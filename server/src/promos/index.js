@@ -1,0 +1,3 @@
+import managePromoCodes from './managePromoCodes.js';
+
+export default { routes: managePromoCodes };

@@ -1,3 +1,0 @@
-import { fillCalendars } from './calendars.js';
-
-export default { jobs: [fillCalendars] };

@@ -1,0 +1,13 @@
+import { noteAppointment, refreshAppointments, watchAppointments } from '@api/appointments';
+import { socket } from '@api/socket';
+import { forgetConfirmedDraft } from './draft';
+
+/** Follows changes as the server announces them, and catches up on those missed while away. */
+export function startAppointments({ onCatchUp }) {
+  onCatchUp(refreshAppointments);
+  return [
+    socket.on('status', ({ appointmentId }) => refreshAppointments(appointmentId)),
+    watchAppointments(noteAppointment),
+    watchAppointments(forgetConfirmedDraft),
+  ];
+}
