@@ -7,7 +7,8 @@ const inKeyOrder = map => [...map.keys()].sort().map(key => map.get(key));
 
 function filtersOf(doctors) {
   const [specialties, hospitals] = [new Map(), new Map()];
-  for (const { specialtyKey, specialty, hospitalId: id, hospitalName: name, city } of doctors) {
+  for (const { row } of doctors) {
+    const { specialtyKey, specialty, hospitalId: id, hospitalName: name, city } = row;
     specialties.set(specialtyKey, specialty);
     hospitals.set(id, { id, name, city });
   }

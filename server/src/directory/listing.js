@@ -21,6 +21,18 @@ const readChanges = statement((ctx, { since }) => {
     from pg_current_snapshot() as snapshot left join ${changed} as changed on true`;
 });
 
+/** A search reads thousands of these, which is quick only while they all have one small shape. */
+const toEntry = doctor => ({
+  id: doctor.id,
+  soonestMs: doctor.nextSlotAt?.getTime() ?? NEVER,
+  isListed: doctor.isListed,
+  hospitalId: doctor.hospitalId,
+  specialtyKey: doctor.specialtyKey,
+  cityKey: doctor.cityKey,
+  searchText: doctor.searchText,
+  row: doctor,
+});
+
 export const bySoonest = (a, b) => a.soonestMs - b.soonestMs || (a.id > b.id) - (a.id < b.id);
 
 function placeIn(listing, doctor) {
@@ -52,7 +64,7 @@ function createListing(bus) {
 
   function apply(changes) {
     const isAsListed = doctor =>
-      LASTING.every(field => byId.get(doctor.id)?.[field] === doctor[field]);
+      LASTING.every(field => byId.get(doctor.id)?.row[field] === doctor.row[field]);
     const keepsListing = listing && changes.every(isAsListed);
     for (const doctor of changes) {
       if (keepsListing && doctor.isListed) move(listing, byId.get(doctor.id), doctor);
@@ -70,14 +82,7 @@ function createListing(bus) {
       byId.clear();
       listing = undefined;
     }
-    apply(
-      rows
-        .filter(({ id }) => id)
-        .map(({ snapshot, ...doctor }) => ({
-          ...doctor,
-          soonestMs: doctor.nextSlotAt?.getTime() ?? NEVER,
-        })),
-    );
+    apply(rows.filter(({ id }) => id).map(toEntry));
     since = rows[0].snapshot;
     return listing;
   }

@@ -51,6 +51,7 @@ export default {
 
   async handle(ctx, { query }) {
     const search = readSearch(query);
-    return toPage(findAmong(await listedDoctors(ctx), search));
+    const { items, nextCursor } = toPage(findAmong(await listedDoctors(ctx), search));
+    return { items: items.map(({ row }) => row), nextCursor };
   },
 };

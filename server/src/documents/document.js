@@ -44,40 +44,33 @@ const selectCanChange = eb =>
     ])
     .as('canChange');
 
-const readShares = statement((ctx, { documentId = null }) =>
-  ctx
-    .own('appointments')
-    .innerJoin('messages', 'messages.appointmentId', 'appointments.id')
-    .select(['attachmentId', 'status', 'confirmedAt', 'completedAt'])
-    .where('attachmentId', documentId ? '=' : 'is not', documentId),
-);
+const readShares = statement((ctx, { documentId = null }) => {
+  const through = (table, column) =>
+    ctx
+      .own('appointments')
+      .innerJoin(table, 'appointmentId', 'appointments.id')
+      .select([`${column} as id`, 'status', 'confirmedAt', 'completedAt'])
+      .select(sql.lit(table === 'documents').as('isOwn'))
+      .where(column, documentId ? '=' : 'is not', documentId);
+  return through('documents', 'documents.id')
+    .where('uploadedBy', '=', 'doctor')
+    .unionAll(through('messages', 'attachmentId'));
+});
 
-/** What was shared in a doctor's threads that are still open, or only that one document. */
+/** A doctor keeps what they uploaded, and sees what was shared in a thread until it closes. */
 export async function findSharedIds(ctx, documentId) {
   if (ctx.caller.role === 'patient') return undefined;
-  const shares = await readShares(ctx, { documentId });
-  return shares
-    .filter(share => threadState(share, ctx.now) === 'open')
-    .map(share => share.attachmentId);
+  return (await readShares(ctx, { documentId }))
+    .filter(share => share.isOwn || threadState(share, ctx.now) === 'open')
+    .map(share => share.id);
 }
 
-/** The documents that the caller may read. A doctor has the `sharedIds`, and keeps their own uploads. */
+/** The documents that the caller may read: a patient's own, or a doctor's `sharedIds`. */
 export function selectDocuments(ctx, { sharedIds }) {
-  const ownAppointment = ctx
-    .own('appointments')
-    .select('id')
-    .whereRef('id', '=', 'documents.appointmentId');
   const documents =
     ctx.caller.role === 'patient'
       ? ctx.own('documents')
-      : ctx.db.selectFrom('documents').where(
-          'id',
-          'in',
-          sql`(
-          select unnest(${sharedIds}::uuid[])
-          union all select id from documents where uploaded_by = 'doctor' and exists${ownAppointment}
-        )`,
-        );
+      : ctx.db.selectFrom('documents').where('id', '=', sql`any(${sharedIds})`);
   return documents.selectAll().select(selectCanChange);
 }
 

@@ -22,6 +22,7 @@ const COMPRESSION = {
   // A compressed request could grow far past the limit on bodies.
   globalDecompression: false,
   threshold: 512,
+  zlibOptions: { level: 3 },
   // Up to this size, handing the work to another thread costs more than doing it.
   syncThreshold: 64 * 1024,
 };
