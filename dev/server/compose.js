@@ -38,6 +38,12 @@ export async function startDevServer({
   const store = await openDevStore(database.db);
   await migrate(database.db);
   const clock = await openDevClock(store, frozenAt);
+  // A new database has had no outage, whatever past its appointments are given.
+  await database.db
+    .updateTable('heartbeat')
+    .set({ at: clock.now() })
+    .where('at', '=', new Date(0))
+    .execute();
 
   const url = `http://${HOST}:${port || (await freePort())}`;
   const standIns = await startStandIns({ db: database.db, store, clock, serverUrl: url });

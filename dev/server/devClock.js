@@ -1,3 +1,5 @@
+import { shift } from '@nogoya/rules';
+import { noteRunning } from '@nogoya/server/consultation/outages.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const CHANNEL = 'dev clock';
@@ -20,9 +22,16 @@ export async function openDevClock(store, frozenAt) {
       });
     },
 
-    /** Jumps in one step, as after an outage, then runs the jobs that fell due. */
-    async advance(ms) {
-      const { bus, settings } = server.newContext();
+    /** Jumps in one step, then runs the jobs that fell due. Unless `isDown`, it is no outage. */
+    async advance(ms, { isDown = false } = {}) {
+      const { bus, db, now, settings } = server.newContext();
+      if (!isDown) {
+        await noteRunning.run(server.newContext());
+        await db
+          .updateTable('heartbeat')
+          .set({ at: shift(now, ms) })
+          .execute();
+      }
       const jump = { offsetMs: offsetMs + ms };
       bus.publish(CHANNEL, jump);
       await store.put('clock', 'offset', jump);

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { findInLists } from './findInLists';
 import { itemsOf, pagesOf, queryClient, refresh } from './queryClient';
+import { inbox } from './threads';
 
 const ALL = ['appointments'];
 const LISTS = [...ALL, 'list'];
@@ -53,6 +54,10 @@ export function noteAppointment(latest) {
   }
 }
 
+/** Offline, the inbox may be all that the phone knows of an appointment. */
+export const findAppointment = id =>
+  queryClient.getQueryData(keyOf(id)) ?? findInLists(LISTS, id) ?? inbox.findThread(id);
+
 /** Until it has loaded once, `data` is a list's copy, which has no payments, refunds or reminders. */
 export function useAppointment(id, options) {
   const query = useQuery({
@@ -64,19 +69,24 @@ export function useAppointment(id, options) {
   return query.data ? query : { ...query, data: findInLists(LISTS, id) };
 }
 
+function keepAnswer(appointment) {
+  const queryKey = keyOf(appointment.id);
+  // A read that is under way may be older than this answer, or newer.
+  const isReading = queryClient.isFetching({ queryKey }) > 0;
+  const isListedRightly = findInLists(LISTS, appointment.id)?.status === appointment.status;
+  queryClient.setQueryData(queryKey, known => ({ ...known, ...appointment }));
+  if (isReading) refresh(queryKey);
+  noteAppointment(appointment);
+  if (!isListedRightly) refresh(LISTS);
+}
+
+export const reportAttempt = (id, at) =>
+  api.post(`/appointments/${id}/attempt`, { at }).then(keepAnswer);
+
 const useChange = mutationFn =>
   useMutation({
     mutationFn,
-    onSuccess(appointment) {
-      const queryKey = keyOf(appointment.id);
-      // A read that is under way may be older than this answer, or newer.
-      const isReading = queryClient.isFetching({ queryKey }) > 0;
-      const isListedRightly = findInLists(LISTS, appointment.id)?.status === appointment.status;
-      queryClient.setQueryData(queryKey, known => ({ ...known, ...appointment }));
-      if (isReading) refresh(queryKey);
-      noteAppointment(appointment);
-      if (!isListedRightly) refresh(LISTS);
-    },
+    onSuccess: keepAnswer,
     // After a timeout the change may have been made, and after a refusal the copy may be stale.
     onError(error) {
       if (error.status !== 400) refreshAppointments();
@@ -85,7 +95,7 @@ const useChange = mutationFn =>
 
 export const useHoldSlot = () => useChange(choice => api.post('/appointments', choice));
 
-/** `action` is 'release', 'cancel', 'reschedule' or 'problem'. */
+/** `action` is 'visit', 'release', 'cancel', 'reschedule' or 'problem'. */
 export const useAppointmentAction = (id, action) =>
   useChange(body => api.post(`/appointments/${id}/${action}`, body));
 

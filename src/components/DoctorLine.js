@@ -1,13 +1,14 @@
 import { useLargeText } from '@hooks/useLargeText';
 import { formatDoctor, formatSpecialty } from '@i18n/format';
-import { Avatar, Row, Stack, Text } from './ui';
+import Portrait from './Portrait';
+import { Row, Stack, Text } from './ui';
 
 /** A doctor, `{ fullName, specialty, hospitalName }`. `detail` replaces the second line. */
 export default function DoctorLine({ doctor, detail, dark }) {
   const isLarge = useLargeText();
   return (
     <Row>
-      {!isLarge && <Avatar name={doctor.fullName} />}
+      {!isLarge && <Portrait doctor={doctor} />}
       <Stack grow>
         <Text variant="strong" color={dark ? 'inverse' : 'text'}>
           {formatDoctor(doctor)}

@@ -2,9 +2,12 @@ import { mdiVideo, mdiVideoOffOutline } from '@mdi/js';
 import { joinOpensAt, joinState, SECOND } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
 import { buzz } from '@device/haptics';
 import { useNow } from '@hooks/useNow';
-import { formatTime } from '@i18n/format';
+import { formatHour } from '@i18n/format';
+import { noteAttempt } from '@services/booking/attempts';
+import { showToast } from '@services/navigation/toast';
 import { useOnline } from '@store/connection';
 import { Button } from './ui';
 
@@ -19,16 +22,35 @@ export default function JoinButton({ appointment, ...props }) {
 
   function join() {
     buzz.tap();
-    navigation.navigate('Call', { appointmentId: appointment.id }, { pop: true });
+    noteAttempt(appointment.id);
+    if (isOnline) navigation.navigate('Call', { appointmentId: appointment.id }, { pop: true });
+    else
+      showToast(t('appointments.attempt.title'), {
+        tone: 'waiting',
+        detail: t('appointments.attempt.detail'),
+      });
   }
 
-  return (
+  const button = more => (
     <Button
       icon={state === 'offline' ? mdiVideoOffOutline : mdiVideo}
-      label={t(`call.join.${state}`, { time: formatTime(joinOpensAt(appointment)) })}
+      label={t(`call.join.${state}`, { time: formatHour(joinOpensAt(appointment)) })}
       disabled={state !== 'open'}
-      onPress={join}
       {...props}
+      {...more}
     />
   );
+  if (state !== 'offline') return button({ onPress: join });
+
+  // A disabled button hears no tap, and this one must still count as her trying.
+  return (
+    <Pressable onPress={join} style={props.grow && styles.grow}>
+      {button({ style: [props.style, styles.untouchable] })}
+    </Pressable>
+  );
 }
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1, maxWidth: '100%' },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -23,6 +23,12 @@ const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 /** "10:00" */
 export const formatTime = instant => inAbidjan(instant).format('HH:mm');
 
+/** A time in a sentence: "21 h 30" or "8 h" in French, "21:30" in English. */
+export const formatHour = instant =>
+  i18n.language === 'fr'
+    ? inAbidjan(instant).format('H[\u00a0h\u00a0]mm').replace('\u00a000', '')
+    : formatTime(instant);
+
 /** "7 janvier 2027" */
 export const formatDate = instant => inAbidjan(instant).format(i18n.t('common.time.datePattern'));
 

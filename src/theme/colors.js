@@ -23,6 +23,12 @@ export const COLORS = {
   danger: '#C62828',
   dangerWash: '#FDECEC',
 
+  sunInk: '#8A4300',
+  roseInk: '#9B2350',
+  leafInk: '#2B6420',
+  plumInk: '#553699',
+  skyInk: '#1F4C9B',
+
   stage: '#0F172A',
   stageSoft: '#CBD5E1',
   glass: 'rgba(255, 255, 255, 0.14)',
@@ -38,4 +44,12 @@ export const TONES = {
   danger: { ink: 'danger', ground: COLORS.dangerWash },
   neutral: { ink: 'soft', ground: COLORS.line },
   onDark: { ink: 'inverse', ground: COLORS.glass },
+
+  // For specialties and kinds of document.
+  teal: { ink: 'deep', ground: '#D3EFF5' },
+  sun: { ink: 'sunInk', ground: '#FFE6C4' },
+  rose: { ink: 'roseInk', ground: '#FBDDE6' },
+  leaf: { ink: 'leafInk', ground: '#DCEFD5' },
+  plum: { ink: 'plumInk', ground: '#E7DFF7' },
+  sky: { ink: 'skyInk', ground: '#D9E6FB' },
 };

@@ -64,6 +64,8 @@ const WORDING = {
     ],
   },
   missed_each_other: NOT_HELD,
+  service_down: NOT_HELD,
+  tried_offline: NOT_HELD,
   not_held: NOT_HELD,
   patient_absent: {
     fr: ['Rendez-vous manqué', 'Vous avez manqué votre rendez-vous du {when}.'],
@@ -87,6 +89,10 @@ const WORDING = {
   paid_twice: {
     fr: ['Remboursement demandé', 'Vous avez payé deux fois. Le second paiement vous sera rendu.'],
     en: ['Refund requested', 'You paid twice. The second payment will be returned.'],
+  },
+  paid_when_free: {
+    fr: ['Remboursement demandé', 'Ce rendez-vous est gratuit. Votre paiement vous sera rendu.'],
+    en: ['Refund requested', 'This appointment is free. Your payment will be returned.'],
   },
   problem_decided: {
     fr: ['Réponse à votre signalement', 'Ouvrez l’application pour la lire.{refund}'],

@@ -25,6 +25,8 @@ const TRANSITIONS = {
   doctor_absent:     { from: 'confirmed',       to: 'cancelled', refund: true, notice: true },
   patient_absent:    { from: 'confirmed',       to: 'no_show', notice: true },
   missed_each_other: { from: 'confirmed',       to: 'cancelled', refund: true, notice: true },
+  service_down:      { from: 'confirmed',       to: 'cancelled', refund: true, notice: true },
+  tried_offline:     { from: 'no_show',         to: 'cancelled', refund: true, notice: true },
   completed:         { from: 'in_progress',     to: 'completed' },
   not_held:          { from: 'in_progress',     to: 'cancelled', refund: true, notice: true },
 };

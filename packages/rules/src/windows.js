@@ -36,6 +36,9 @@ export const joinClosesAt = ({ startsAt }) => shift(startsAt, JOIN_LATE_MS);
 export const isInStartWindow = (appointment, now) =>
   toMs(now) >= toMs(joinOpensAt(appointment)) && toMs(now) <= toMs(joinClosesAt(appointment));
 
+/** Until when a phone that had no network in the start window can say that the patient tried. */
+export const attemptDeadline = ({ startsAt }) => shift(startsAt, DAY);
+
 /** 'open', 'early', 'closed', or 'none' for an appointment that has no call. */
 export function joinState(appointment, now) {
   if (appointment.mode !== 'video') return 'none';

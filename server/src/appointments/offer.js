@@ -1,9 +1,9 @@
-import { earliestBookableAt, HOUR, shift } from '@nogoya/rules';
+import { calendarEndsAt, earliestBookableAt, HOUR, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { overlaps } from '../directory/slots.js';
 import { sharedLookup } from '../platform/database/sharedLookup.js';
 import { notFound } from '../platform/refusals.js';
-import { slotNotOffered, slotOverlaps, slotTooSoon } from './refusals.js';
+import { slotNotOffered, slotOverlaps, slotTooFar, slotTooSoon } from './refusals.js';
 
 const readOffer = sharedLookup(
   {
@@ -41,5 +41,6 @@ export async function findOffer(ctx, { slotId, patientId, appointmentId = null }
 export function refusalOf(offer, now) {
   if (offer.withdrawn || !offer.isListed) return slotNotOffered();
   if (offer.startsAt < earliestBookableAt(now)) return slotTooSoon();
+  if (offer.startsAt >= calendarEndsAt(now)) return slotTooFar();
   return offer.isBusy ? slotOverlaps() : null;
 }

@@ -1,4 +1,4 @@
-import { refusal } from '@nogoya/rules';
+import { CALENDAR_DAYS, refusal } from '@nogoya/rules';
 
 export const slotTaken = refusal(409, 'slot_taken', {
   fr: 'Ce créneau vient d’être pris',
@@ -11,6 +11,10 @@ export const slotNotOffered = refusal(409, 'slot_not_offered', {
 export const slotTooSoon = refusal(409, 'slot_too_soon', {
   fr: 'Un créneau se réserve au plus tard 10 minutes avant son début.',
   en: 'A slot can be chosen until 10 minutes before it starts.',
+});
+export const slotTooFar = refusal(409, 'slot_too_far', {
+  fr: `Un créneau se réserve dans les ${CALENDAR_DAYS} jours à venir.`,
+  en: `A slot can be chosen only within the next ${CALENDAR_DAYS} days.`,
 });
 export const slotOverlaps = refusal(409, 'slot_overlaps', {
   fr: 'Vous avez déjà un rendez-vous à cette heure.',

@@ -74,6 +74,12 @@ export async function applyEvent(ctx, before, event, changes) {
   }
   if (after.confirmedAt && PAST_STATUSES.includes(to))
     await settleNotices(ctx, { kind: 'doctor_waiting', appointmentId: after.id });
+  if (from === 'no_show')
+    await settleNotices(ctx, {
+      kind: 'patient_absent',
+      appointmentId: after.id,
+      patientId: after.patientId,
+    });
 
   const refunded = refund ? await refundAppointment(ctx, after.id, event) : false;
   if (notice) await notifyPatient(ctx, after, event, { refund: refunded });

@@ -1,7 +1,7 @@
 import { HOUR, priceOf, readPromoCode } from '@nogoya/rules';
 import { checkStillHeld } from '../appointments/holds.js';
 import { giveUpCheckouts } from '../appointments/money.js';
-import { checkQuietly } from '../payments/checkPayment.js';
+import { checkBriefly } from '../payments/checkPayment.js';
 import { fields, text } from '../platform/input/shapes.js';
 import { limit } from '../platform/limits.js';
 import { checkPromo, releaseReplacedPromos } from '../promos/promoUses.js';
@@ -51,7 +51,7 @@ async function changePromo(ctx, id, code) {
     return { givenUp: await giveUpCheckouts(tx, id) };
   });
   if (isUnknown) throw promoUnknown();
-  await checkQuietly(ctx, givenUp);
+  await checkBriefly(ctx, givenUp);
   return describeAppointment(ctx, id);
 }
 

@@ -14,6 +14,7 @@ import {
   oneOf,
   record,
   text,
+  uuid,
   whole,
 } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
@@ -31,6 +32,10 @@ export const APPOINTMENT_DETAIL = record({
   ...APPOINTMENT.properties,
   promoCode: nullable(text),
   lastProvider: { ...nullable(oneOf(PROVIDERS)), description: 'What the account chose last' },
+  replacedById: {
+    ...nullable(uuid),
+    description: 'The booking whose late payment released this hold',
+  },
   receiptNo: nullable(whole),
   payments: arrayOf(PAYMENT),
   refunds: arrayOf(REFUND),

@@ -4,6 +4,7 @@ import getAppointment from './getAppointment.js';
 import holdSlot from './holdSlot.js';
 import pay from './pay.js';
 import reschedule from './reschedule.js';
+import { changeVisit } from './saveVisit.js';
 
 export default {
   routes: [
@@ -11,6 +12,7 @@ export default {
     getAppointment,
     applyPromo,
     removePromo,
+    changeVisit,
     pay,
     releaseSlot,
     cancelAppointment,

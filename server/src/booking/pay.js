@@ -1,5 +1,4 @@
-import { PROVIDERS, readReason, Refusal } from '@nogoya/rules';
-import { ownDependants } from '../accounts/dependant.js';
+import { PROVIDERS, Refusal } from '@nogoya/rules';
 import { lockOwnProfile } from '../accounts/patient.js';
 import { checkStillHeld } from '../appointments/holds.js';
 import { findOffer } from '../appointments/offer.js';
@@ -7,22 +6,12 @@ import { slotOverlaps } from '../appointments/refusals.js';
 import { applyEvent } from '../appointments/transition.js';
 import { openCheckout } from '../payments/openCheckout.js';
 import { providerRequired } from '../payments/refusals.js';
-import { fields, nullable, oneOf, record, text, uuid, whole } from '../platform/input/shapes.js';
-import { notFound } from '../platform/refusals.js';
+import { fields, nullable, oneOf, record, text, whole } from '../platform/input/shapes.js';
 import { reservePromoUse } from '../promos/promoUses.js';
 import { promoDropped, totalChanged } from '../promos/refusals.js';
 import { patientAction } from './action.js';
 import { setPromo } from './applyPromo.js';
-
-async function saveVisit(tx, hold, { reason, dependantId }) {
-  const visit = { reason: readReason(reason ?? hold.reason), dependantId };
-  if (dependantId) {
-    await ownDependants(tx)
-      .where('id', '=', dependantId)
-      .executeTakeFirstOrThrow(() => notFound());
-  }
-  await tx.db.updateTable('appointments').set(visit).where('id', '=', hold.id).execute();
-}
+import { saveVisit, VISIT } from './saveVisit.js';
 
 /** Gives the appointment, or the refusal of its code, whose removal must still be committed. */
 async function prepare(tx, id, body) {
@@ -54,8 +43,7 @@ export default {
     {},
     {
       provider: nullable(oneOf(PROVIDERS)),
-      reason: nullable(text),
-      dependantId: { ...nullable(uuid), description: 'Null for the account holder' },
+      ...VISIT,
       seenTotalXof: { ...whole, description: 'Refuses to go on if the total is another one' },
     },
   ),

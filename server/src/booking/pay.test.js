@@ -1,4 +1,5 @@
-import { bookingsIn, ok } from '@nogoya/dev/testing/bookings.js';
+import { bookingsIn, checkoutIdOf, ok } from '@nogoya/dev/testing/bookings.js';
+import { addChild } from '@nogoya/dev/testing/history.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { DAY, HOUR, MINUTE, PROVIDERS, SECOND, shift } from '@nogoya/rules';
 import { describe, expect, it } from 'vitest';
@@ -149,12 +150,15 @@ describe('money that comes after the hold', () => {
   });
 
   it.each([
-    ['releases', 'at the same time', 0, 'cancelled', 1],
-    ['keeps', 'just after it', 15 * MINUTE, 'confirmed', 0],
-  ])('%s the account’s newer hold %s', async (verb, when, gapMs, status, refunds) => {
+    ['releases', 'for another person at the same time', true, 0, 'cancelled', 1],
+    ['keeps', 'for another person just after it', true, 15 * MINUTE, 'confirmed', 0],
+    ['releases', 'for the same person, whenever it is', false, 5 * HOUR, 'cancelled', 1],
+  ])('%s the account’s newer hold %s', async (verb, when, isForChild, gapMs, status, refunds) => {
     const { after, other } = await payLate(async ({ patient, slot }) => {
       const newer = await hold({ patient, startsInMs: slot.startsAt - world.now() + gapMs });
-      return { ...newer, checkoutId: await newer.checkout('orange_money') };
+      const dependantId = isForChild ? (await addChild(patient)).id : null;
+      const { body } = await newer.pay('orange_money', { dependantId });
+      return { ...newer, checkoutId: checkoutIdOf(body.checkoutUrl) };
     });
     await settle(other.checkoutId);
     expect(after.status).toBe('confirmed');
@@ -196,7 +200,7 @@ describe('money that comes after the hold', () => {
     await settle(checkoutId);
     expect(await held.read()).toMatchObject({
       status: 'confirmed',
-      refunds: [{ cause: 'paid_twice', amountXof: 10_000 }],
+      refunds: [{ cause: 'paid_when_free', amountXof: 10_000 }],
     });
   });
 

@@ -6,6 +6,7 @@ import { socketChannel } from '../platform/socket/channels.js';
 import { admit } from './admission.js';
 import {
   announce,
+  endSound,
   noteDoctorWaiting,
   PEER_ID,
   presenceFrame,
@@ -47,6 +48,7 @@ export default {
         if (resume) return;
       }
 
+      if (mine && mine.peerId !== peerId) await endSound(tx, mine, tx.now);
       const stayId = mine?.stayId ?? (await startStay(tx, appointmentId));
       const seat = { stayId, socketId, peerId, adapts, aliveAt: tx.now };
       seatedSockets(tx).add(socketId);

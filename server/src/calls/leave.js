@@ -2,6 +2,13 @@ import { joinState } from '@nogoya/rules';
 import { fields, oneOf, uuid } from '../platform/input/shapes.js';
 import { announce, PEER_ID, seatedSockets, seatsOf, vacate } from './seats.js';
 
+const noteChatChosen = ({ db, now }, { id, joinAttemptedAt }) =>
+  db
+    .updateTable('appointments')
+    .set({ choseChatAt: now, joinAttemptedAt: joinAttemptedAt ?? now })
+    .where('id', '=', id)
+    .execute();
+
 export default {
   type: 'call.leave',
   access: ['patient', 'doctor'],
@@ -11,11 +18,13 @@ export default {
     const { role } = ctx.caller;
     const appointment = await ctx.findOwn('appointments', appointmentId);
     const { mine } = await seatsOf(ctx, appointmentId, role);
+    const isOpen = joinState(appointment, ctx.now) === 'open';
 
+    if (isOpen && role === 'patient' && reason === 'chat') await noteChatChosen(ctx, appointment);
     if (mine) {
       const isThisDevice = mine.socketId === ctx.socket.id || mine.peerId === peerId;
       if (isThisDevice) await vacate(ctx, mine, reason);
-    } else if (joinState(appointment, ctx.now) === 'open') {
+    } else if (isOpen) {
       // Someone whose socket dropped, or who never got in, can still say where they went.
       announce(ctx, appointment, role, reason);
     }

@@ -1,4 +1,5 @@
 import { joinState } from '@nogoya/rules';
+import { lockAppointment } from '../appointments/appointment.js';
 import { notifyPatient } from '../appointments/transition.js';
 import { settleNotices } from '../notices/queue.js';
 import { text } from '../platform/input/shapes.js';
@@ -48,18 +49,20 @@ export const noteDoctorWaiting = (ctx, appointment, isWaiting) =>
     ? notifyPatient(ctx, appointment, 'doctor_waiting')
     : settleNotices(ctx, { kind: 'doctor_waiting', appointmentId: appointment.id });
 
+export const endSound = ({ db }, { stayId }, endedAt) =>
+  db
+    .updateTable('callSounds')
+    .set({ endedAt })
+    .where(eb => eb.and({ stayId, endedAt: null }))
+    .execute();
+
 const endStay = ({ db }, { stayId }, endedAt) =>
   db.updateTable('callStays').set({ endedAt }).where('id', '=', stayId).execute();
 
 /** Frees a seat, unless another socket has taken it since it was read. */
 export const vacate = (ctx, { appointmentId, role, socketId }, event, endedAt = ctx.now) =>
   ctx.transaction(async tx => {
-    const appointment = await tx.db
-      .selectFrom('appointments')
-      .selectAll()
-      .where('id', '=', appointmentId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
+    const appointment = await lockAppointment(tx, appointmentId);
     const seat = await tx.db
       .deleteFrom('callSeats')
       .where(eb => eb.and({ appointmentId, role, socketId }))
@@ -67,6 +70,7 @@ export const vacate = (ctx, { appointmentId, role, socketId }, event, endedAt = 
       .executeTakeFirst();
     if (!seat) return;
 
+    await endSound(tx, seat, endedAt);
     await endStay(tx, seat, endedAt);
     if (role === 'doctor') await noteDoctorWaiting(tx, appointment, false);
     if (joinState(appointment, tx.now) === 'open') announce(tx, appointment, role, event);

@@ -1,4 +1,4 @@
-import { cleanText, isInStartWindow, joinOpensAt, readMessage, Refusal } from '@nogoya/rules';
+import { cleanText, isInStartWindow, readMessage, Refusal } from '@nogoya/rules';
 import { checkThreadIsOpen } from '../appointments/openThread.js';
 import { applyEvent, notifyPatient } from '../appointments/transition.js';
 import { findDocument } from '../documents/document.js';
@@ -9,18 +9,10 @@ import { toFrameMessage, withAttachments } from './message.js';
 import { insertMessage, tellThread } from './thread.js';
 
 /** Whether a message from the doctor, written now, starts the consultation. */
-async function startsConsultation({ db, now }, appointment) {
-  if (appointment.status !== 'confirmed' || !isInStartWindow(appointment, now)) return false;
-  if (appointment.mode === 'chat' || appointment.joinAttemptedAt) return true;
-  const fromPatient = await db
-    .selectFrom('messages')
-    .select('id')
-    .where(eb => eb.and({ appointmentId: appointment.id, senderRole: 'patient' }))
-    .where('sentAt', '>=', joinOpensAt(appointment))
-    .limit(1)
-    .executeTakeFirst();
-  return Boolean(fromPatient);
-}
+const startsConsultation = (appointment, now) =>
+  appointment.status === 'confirmed' &&
+  isInStartWindow(appointment, now) &&
+  (appointment.mode === 'chat' || appointment.choseChatAt);
 
 /** Gives the new message, or nothing when this one is already stored. */
 async function insert(tx, appointment, { clientTempId, body, attachmentId }) {
@@ -66,7 +58,7 @@ async function store(tx, frame) {
   tellThread(tx, appointment, { type: 'message', message, notToSocket: tx.socket.id });
 
   if (tx.caller.role === 'doctor') {
-    const starts = await startsConsultation(tx, appointment);
+    const starts = startsConsultation(appointment, tx.now);
     const { status } = starts ? await applyEvent(tx, appointment, 'started') : appointment;
     await notifyPatient(tx, appointment, 'message', { isPressing: status === 'in_progress' });
   }

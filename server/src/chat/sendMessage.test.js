@@ -140,14 +140,15 @@ describe('a doctor’s message', () => {
     ['starts a chat consultation in the window', { mode: 'chat' }, 5, false, 'in_progress'],
     ['does not start one before the window', { mode: 'chat' }, 6, true, 'confirmed'],
     ['does not start a video one that the patient has not come to', {}, 0, false, 'confirmed'],
-    ['starts a video one whose patient wrote in the window', {}, 0, true, 'in_progress'],
+    ['does not start a video one whose patient only wrote', {}, 0, true, 'confirmed'],
     [
-      'starts a video one whose patient tried Join',
+      'nor one whose patient only tried Join',
       { joinAttemptedAt: new Date() },
       0,
       false,
-      'in_progress',
+      'confirmed',
     ],
+    ['starts one that she switched to chat', { choseChatAt: new Date() }, 0, false, 'in_progress'],
   ])('%s', async (name, fields, minutesAhead, patientWrites, status) => {
     const { appointment, patient, doctor } = await openThread({
       ...fields,

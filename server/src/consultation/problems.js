@@ -28,18 +28,21 @@ const readAnswer = proseReader({
   max: 500,
 });
 
+export const openProblem = ({ db, now }, appointmentId, kind) =>
+  db
+    .insertInto('problemReports')
+    .values({ appointmentId, kind, status: 'open', reportedAt: now })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+
 const report = {
   ...patientAction('problem'),
   summary: 'Reports a problem, once, in the 7 days after a completed or missed appointment',
   body: fields({ kind: oneOf(PROBLEM_KINDS) }),
   handle: (ctx, { params: { id }, body: { kind } }) =>
-    changeOwnAppointment(ctx, id, ({ db, now }, appointment) => {
-      if (!canReportProblem(appointment, now)) throw problemNotReportable();
-      return db
-        .insertInto('problemReports')
-        .values({ appointmentId: id, kind, status: 'open', reportedAt: now })
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
+    changeOwnAppointment(ctx, id, (tx, appointment) => {
+      if (!canReportProblem(appointment, tx.now)) throw problemNotReportable();
+      return openProblem(tx, id, kind);
     }),
 };
 

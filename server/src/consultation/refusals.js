@@ -12,3 +12,12 @@ export const problemAlreadyDecided = refusal(409, 'problem_already_decided', {
   fr: 'Une autre décision a déjà été prise sur ce signalement.',
   en: 'This report has already been decided otherwise.',
 });
+
+export const attemptOutsideWindow = refusal(409, 'attempt_outside_window', {
+  fr: 'Cet essai n’a pas eu lieu à l’heure du rendez-vous.',
+  en: 'This attempt was not made at the time of the appointment.',
+});
+export const attemptTooLate = refusal(409, 'attempt_too_late', {
+  fr: 'Plus de 24 heures ont passé depuis ce rendez-vous. Utilisez « Signaler un problème ».',
+  en: 'This appointment was over 24 hours ago. Use "Report a problem".',
+});

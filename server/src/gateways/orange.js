@@ -23,7 +23,7 @@ export function createOrange({ url, environment, clientId, clientSecret, merchan
   // Orange allows 50 token calls a minute, so all who need one at the same time share it.
   const renewToken = () => (renewal ??= fetchToken().finally(() => (renewal = null)));
 
-  async function call(name, json) {
+  async function call(name, json, signal) {
     const post = () =>
       callWallet('orange', `${url}/orange-money-webpay/${environment}/v1/${name}`, {
         method: 'POST',
@@ -33,6 +33,7 @@ export function createOrange({ url, environment, clientId, clientSecret, merchan
           'Content-Type': 'application/json',
         },
         body: JSON.stringify(json),
+        signal,
       });
 
     if (!token || token.staleAt <= clock.now()) await renewToken();
@@ -45,14 +46,14 @@ export function createOrange({ url, environment, clientId, clientSecret, merchan
   }
 
   return {
-    async open({ orderRef, amountXof, returnUrl, callbackUrl, language }) {
+    async open({ orderRef, amountXof, returnUrl, failureUrl, callbackUrl, language }) {
       const answer = await call('webpayment', {
         merchant_key: merchantKey,
         currency: environment === 'dev' ? SANDBOX_CURRENCY : CURRENCY,
         order_id: orderRef,
         amount: amountXof,
         return_url: returnUrl,
-        cancel_url: returnUrl,
+        cancel_url: failureUrl,
         notif_url: callbackUrl,
         lang: language,
         reference: 'Nogoya',
@@ -65,20 +66,15 @@ export function createOrange({ url, environment, clientId, clientSecret, merchan
       };
     },
 
-    async read({ orderRef, amountXof, checkoutId }) {
-      const answer = await call('transactionstatus', {
-        order_id: orderRef,
-        amount: amountXof,
-        pay_token: checkoutId,
-      });
+    async read({ orderRef, amountXof, checkoutId }, signal) {
+      const question = { order_id: orderRef, amount: amountXof, pay_token: checkoutId };
+      const answer = await call('transactionstatus', question, signal);
       return {
         state: ENDINGS[answer.status] ?? 'pending',
         // Orange does not say that a failed page cannot be tried again, so it is still polled.
         isFinal: answer.status === 'SUCCESS' || answer.status === 'EXPIRED',
-        orderRef: answer.order_id,
-        // The answer has neither: the amount is part of the question, and the currency of the order.
-        amount: amountXof,
-        currency: CURRENCY,
+        // Orange states no amount. It was fixed when this order and its token were made.
+        mismatch: answer.order_id === orderRef ? null : `order ${answer.order_id}`,
         transactionId: answer.txnid,
       };
     },

@@ -5,10 +5,11 @@ import { createWave } from './wave.js';
  * The mobile money adapters, by provider. Each has:
  *
  * - `open(order)`, which gives `{ checkoutId, checkoutUrl, callbackKey, providerRef }`;
- * - `read(payment)`, which gives the provider's own word: `{ state, isFinal, orderRef, amount,
- *   currency, transactionId }`, the state being 'pending', 'succeeded' or 'failed';
+ * - `read(payment, signal)`, which gives the provider's own word: `{ state, isFinal, mismatch,
+ *   transactionId }`. The state is 'pending', 'succeeded' or 'failed', and `mismatch` is what the
+ *   provider states when that is not what was asked;
  * - `readCallback(request)`, which gives the `callbackKey` that a callback is about, if any;
- * - `close(payment)` and `refund(payment)`, where the provider has such a call.
+ * - `close(payment, signal)` and `refund(payment)`, where the provider has such a call.
  */
 export const createWallets = (settings, clock) => ({
   wave: createWave(settings.wave, clock),

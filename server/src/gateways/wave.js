@@ -26,27 +26,29 @@ export function isSignedByWave(secret, body, now, header = '') {
   );
 }
 
-function toReport(session) {
-  const isPaid = session.payment_status === 'succeeded';
-  const isDead = session.checkout_status === 'expired' && session.payment_status !== 'processing';
+function toReport(session, { orderRef, amountXof }) {
+  const { amount, currency, client_reference: reference, payment_status: status } = session;
+  const isPaid = status === 'succeeded';
+  const isDead = session.checkout_status === 'expired' && status !== 'processing';
+  const hasFailed = isDead || session.last_payment_error || status === 'cancelled';
+  const isAsAsked = reference === orderRef && Number(amount) === amountXof && currency === CURRENCY;
   return {
-    state: isPaid ? 'succeeded' : isDead || session.last_payment_error ? 'failed' : 'pending',
+    state: isPaid ? 'succeeded' : hasFailed ? 'failed' : 'pending',
     // After a failed attempt, an open session can still be paid.
     isFinal: isPaid || isDead,
-    orderRef: session.client_reference,
-    amount: Number(session.amount),
-    currency: session.currency,
+    mismatch: isAsAsked ? null : `${amount} ${currency}, ${reference}`,
     transactionId: session.transaction_id,
   };
 }
 
 /** Wave Checkout. */
 export function createWave({ url, apiKey, webhookSecret, signingSecret }, clock) {
-  function call(method, path, json) {
+  function call(method, path, { json, signal } = {}) {
     const body = json && JSON.stringify(json);
     return callWallet('wave', `${url}/v1/checkout/sessions${path}`, {
       method,
       body,
+      signal,
       headers: {
         Authorization: `Bearer ${apiKey}`,
         ...(body && { 'Content-Type': 'application/json' }),
@@ -58,14 +60,15 @@ export function createWave({ url, apiKey, webhookSecret, signingSecret }, clock)
   }
 
   return {
-    async open({ orderRef, amountXof, returnUrl }) {
-      const session = await call('POST', '', {
+    async open({ orderRef, amountXof, returnUrl, failureUrl }) {
+      const json = {
         amount: String(amountXof),
         currency: CURRENCY,
         client_reference: orderRef,
         success_url: returnUrl,
-        error_url: returnUrl,
-      }).catch(async error => {
+        error_url: failureUrl,
+      };
+      const session = await call('POST', '', { json }).catch(async error => {
         if (error.final) throw error;
         // Only the answer may have been lost.
         const { result } = await call('GET', `/search?client_reference=${orderRef}`);
@@ -76,10 +79,11 @@ export function createWave({ url, apiKey, webhookSecret, signingSecret }, clock)
       return { checkoutId: id, callbackKey: id, providerRef: id, checkoutUrl };
     },
 
-    read: async ({ checkoutId }) => toReport(await call('GET', `/${checkoutId}`)),
+    read: async (payment, signal) =>
+      toReport(await call('GET', `/${payment.checkoutId}`, { signal }), payment),
 
-    close: ({ checkoutId }) =>
-      call('POST', `/${checkoutId}/expire`).catch(error => {
+    close: ({ checkoutId }, signal) =>
+      call('POST', `/${checkoutId}/expire`, { signal }).catch(error => {
         // Already paid or expired: the next read tells which.
         if (error.code !== 'wave_409') throw error;
       }),

@@ -47,9 +47,9 @@ export async function queueNotice(
   });
 }
 
-/** Ends a nudge whose reason has gone: the thread was read, or the doctor no longer waits. */
-export async function settleNotices({ db, now }, { kind, appointmentId }) {
-  const isIt = eb => eb('appointmentId', '=', appointmentId).and('kind', '=', sql.lit(kind));
+/** Ends a notice whose reason has gone. Only a nudge is found quickly without its `patientId`. */
+export async function settleNotices({ db, now }, { kind, ...whose }) {
+  const isIt = eb => eb.and(whose).and('kind', '=', sql.lit(kind));
   if (kind === 'message') return db.deleteFrom('notices').where(isIt).execute();
 
   // A call has one SMS in all, so a nudge that went out by SMS stays to block another.

@@ -1,4 +1,4 @@
-import { CURRENCY } from '@nogoya/rules';
+import { SECOND } from '@nogoya/rules';
 import { selectAccount } from '../accounts/patient.js';
 import { lockAppointment } from '../appointments/appointment.js';
 import { freeLapsedSlot } from '../appointments/holds.js';
@@ -7,6 +7,8 @@ import { GatewayError } from '../gateways/GatewayError.js';
 import { releaseReplacedPromos } from '../promos/promoUses.js';
 import { findPayment, savePayment } from './payment.js';
 import { receiveMoney } from './receiveMoney.js';
+
+const BRIEF_MS = 1.5 * SECOND;
 
 /** A `catch` handler that logs a provider's failure, then throws `refusal` if there is one. */
 export const whenWalletFails = (ctx, refusal) => err => {
@@ -18,9 +20,6 @@ export const whenWalletFails = (ctx, refusal) => err => {
 const isSettled = ({ status, doubt }) =>
   status === 'succeeded' || status === 'refunded' || doubt === 'mismatch';
 
-const isAsAsked = (payment, { orderRef, amount, currency }) =>
-  orderRef === payment.orderRef && amount === payment.amountXof && currency === CURRENCY;
-
 async function recordReport(tx, appointment, payment, report) {
   if (report.state === 'failed') {
     const ending = report.isFinal && { nextPollAt: null, doubt: null };
@@ -29,11 +28,11 @@ async function recordReport(tx, appointment, payment, report) {
   }
 
   const answered = { providerRef: report.transactionId || payment.providerRef, nextPollAt: null };
-  if (!isAsAsked(payment, report)) {
+  if (report.mismatch) {
     return savePayment(tx, payment.id, {
       ...answered,
       doubt: 'mismatch',
-      doubtDetail: `${report.amount} ${report.currency}, ${report.orderRef}`,
+      doubtDetail: report.mismatch,
       doubtResolution: null,
     });
   }
@@ -50,11 +49,11 @@ async function recordReport(tx, appointment, payment, report) {
  * Asks the provider what became of a payment, and acts on the answer. Callbacks and polls both
  * come through here, so nothing that a callback says is ever believed, and a repeat does nothing.
  */
-export async function checkPayment(asking, known) {
+export async function checkPayment(asking, known, signal) {
   if (isSettled(known)) return;
   const wallet = asking.wallets[known.provider];
-  if (known.unwanted) await wallet.close?.(known).catch(whenWalletFails(asking));
-  const report = await wallet.read(known);
+  if (known.unwanted) await wallet.close?.(known, signal).catch(whenWalletFails(asking));
+  const report = await wallet.read(known, signal);
   const isNews = report.isFinal || (report.state === 'failed' && known.status !== 'failed');
   if (!isNews) return;
 
@@ -79,5 +78,11 @@ export async function checkPayment(asking, known) {
 }
 
 /** Checks several payments at once. One whose provider fails is left to the next poll. */
-export const checkQuietly = (ctx, payments) =>
-  Promise.all(payments.map(payment => checkPayment(ctx, payment).catch(whenWalletFails(ctx))));
+export const checkQuietly = (ctx, payments, signal) =>
+  Promise.all(
+    payments.map(payment => checkPayment(ctx, payment, signal).catch(whenWalletFails(ctx))),
+  );
+
+/** The same while a patient waits, who may be leaving that wallet because it hangs. */
+export const checkBriefly = (ctx, payments) =>
+  checkQuietly(ctx, payments, AbortSignal.timeout(BRIEF_MS));

@@ -7,7 +7,7 @@ import { announceChange } from '../appointments/transition.js';
 import { limit } from '../platform/limits.js';
 import { reservePromoUse } from '../promos/promoUses.js';
 import { totalChanged } from '../promos/refusals.js';
-import { checkQuietly, whenWalletFails } from './checkPayment.js';
+import { checkBriefly, whenWalletFails } from './checkPayment.js';
 import { isAwaited, paymentsOf } from './payment.js';
 import { HOLD_POLL_MS } from './pollPayments.js';
 import { providerDown } from './refusals.js';
@@ -68,6 +68,7 @@ export async function openCheckout(ctx, hold, provider) {
       ...order,
       language: ctx.language,
       returnUrl: publicUrl + CHECKOUT_RETURN_PATH,
+      failureUrl: `${publicUrl}${CHECKOUT_RETURN_PATH}?outcome=failed`,
       callbackUrl: `${publicUrl}/payments/${provider}/callback`,
     })
     .catch(whenWalletFails(ctx, providerDown({ provider })));
@@ -78,6 +79,6 @@ export async function openCheckout(ctx, hold, provider) {
   if (givenUp.length === 0) return checkoutUrl;
 
   // Closing the earlier checkout may show that it has just been paid.
-  await checkQuietly(ctx, givenUp);
+  await checkBriefly(ctx, givenUp);
   return (await ctx.findOwn('appointments', hold.id)).confirmedAt ? null : checkoutUrl;
 }

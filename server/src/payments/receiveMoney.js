@@ -7,7 +7,7 @@ import { takeSlot } from '../directory/slots.js';
 import { paymentsOf, savePayment } from './payment.js';
 
 /** Takes an expired hold's slot back, if the patient can still be thought to want it. */
-async function regainSlot(tx, { slotId, patientId, createdAt }) {
+async function regainSlot(tx, { id, slotId, patientId, dependantId, createdAt }) {
   if (refusalOf(await findOffer(tx, { slotId, patientId }), tx.now)) return false;
   const isStillWaiting = await tx.db
     .selectFrom('patients')
@@ -28,12 +28,16 @@ async function regainSlot(tx, { slotId, patientId, createdAt }) {
   if (!isStillWaiting) return false;
 
   const newer = await lockHoldOf(tx, patientId);
-  const releaseNewer = () => applyEvent(tx, newer, 'released', { statusBy: 'server' });
+  const releaseNewer = () =>
+    applyEvent(tx, newer, 'released', { statusBy: 'server', replacedById: id });
   const isSameSlot = newer?.slotId === slotId;
   if (isSameSlot) await releaseNewer();
   const slot = await takeSlot(tx.db, slotId, { status: 'booked' }).executeTakeFirst();
-  // Its checkout may be open, and paying it would book the account twice for one time.
-  if (slot && newer && !isSameSlot && isOverlapping(newer, slot)) await releaseNewer();
+  if (slot && newer && !isSameSlot) {
+    // Its checkout may be open, and paying it would book one need, or one time, twice.
+    const isForAnother = newer.isPersonKnown && newer.dependantId !== dependantId;
+    if (!isForAnother || isOverlapping(newer, slot)) await releaseNewer();
+  }
   return Boolean(slot);
 }
 
@@ -48,8 +52,8 @@ const isPersonRemoved = async ({ db }, { dependantId }) =>
 
 async function outcomeOf(tx, appointment, payment) {
   const others = (await paymentsOf(tx, appointment.id)).filter(({ id }) => id !== payment.id);
-  const isBooked = appointment.confirmedAt && appointment.status !== 'cancelled';
-  if (isBooked || others.some(other => other.receivedAt && !other.doubt)) return 'paid_twice';
+  if (others.some(other => other.receivedAt && !other.doubt)) return 'paid_twice';
+  if (appointment.confirmedAt && appointment.status !== 'cancelled') return 'paid_when_free';
   if (appointment.status === 'pending_payment') return 'paid';
   if (appointment.status !== 'expired' || (await isPersonRemoved(tx, appointment)))
     return 'paid_when_closed';

@@ -1,11 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNERS, TONES } from '@theme';
+import { TONES } from '@theme';
 
-export default function Disc({ size, tone, children }) {
+/** A tinted circle, or with `square` a rounded tile. */
+export default function Disc({ size, tone, square, children }) {
   return (
     <View
       aria-hidden
-      style={[styles.disc, { width: size, height: size, backgroundColor: TONES[tone].ground }]}
+      style={[
+        styles.disc,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * (square ? 0.3 : 0.5),
+          backgroundColor: TONES[tone].ground,
+        },
+      ]}
     >
       {children}
     </View>
@@ -13,5 +22,5 @@ export default function Disc({ size, tone, children }) {
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNERS.pill },
+  disc: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -34,6 +34,10 @@ export default {
   prescription: 'Prescription',
   deviceCheck: 'Test my camera and microphone',
   ifPaid: 'If you paid, it will be confirmed or refunded',
+  attempt: {
+    title: 'No network: the call cannot open',
+    detail: 'Your attempt is noted. Open Nogoya again within 24 hours, once you have network.',
+  },
   story: {
     free: 'Confirmed. Nothing to pay.',
     paid_late: 'Your payment arrived. Confirmed.',
@@ -47,10 +51,13 @@ export default {
     doctor_absent: 'The doctor could not attend.',
     patient_absent: 'You missed this appointment',
     missed_each_other: NOT_HELD,
+    service_down: `Nogoya was unavailable at that time. ${NOT_HELD}`,
+    tried_offline: `Your phone had no network. ${NOT_HELD}`,
     not_held: NOT_HELD,
     completed: 'Completed. You can write until {{date}}.',
     paid_too_late: 'Your payment arrived too late.',
     paid_when_closed: 'This booking was closed.',
+    paid_when_free: 'This appointment is free, so nothing was due.',
     paid_twice: 'You paid twice.',
   },
   rule: {

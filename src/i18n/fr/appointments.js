@@ -34,6 +34,10 @@ export default {
   prescription: 'Ordonnance',
   deviceCheck: 'Tester ma caméra et mon micro',
   ifPaid: 'Si vous avez payé, le rendez-vous sera confirmé ou remboursé',
+  attempt: {
+    title: 'Pas de réseau : l’appel ne peut pas s’ouvrir',
+    detail: 'Votre essai est noté. Rouvrez Nogoya dans les 24 heures, dès que le réseau revient.',
+  },
   story: {
     free: 'Confirmé. Rien à payer.',
     paid_late: 'Votre paiement est arrivé. Confirmé.',
@@ -47,10 +51,13 @@ export default {
     doctor_absent: 'Le médecin n’a pas pu être présent.',
     patient_absent: 'Vous avez manqué ce rendez-vous',
     missed_each_other: NOT_HELD,
+    service_down: `Nogoya était en panne à cette heure-là. ${NOT_HELD}`,
+    tried_offline: `Votre téléphone n’avait pas de réseau. ${NOT_HELD}`,
     not_held: NOT_HELD,
     completed: 'Terminé. Vous pouvez écrire jusqu’au {{date}}.',
     paid_too_late: 'Votre paiement est arrivé trop tard.',
     paid_when_closed: 'Cette réservation était fermée.',
+    paid_when_free: 'Ce rendez-vous est gratuit : il n’y avait rien à payer.',
     paid_twice: 'Vous avez payé deux fois.',
   },
   rule: {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Avatar, Stack, Text } from '@components/ui';
+import Portrait from '@components/Portrait';
+import { Stack, Text } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { COLORS, CORNERS, GAPS } from '@theme';
 import { SELF_VIEW } from './SelfView';
@@ -25,7 +26,7 @@ export default function StageMessage({ reason, doctor, children }) {
         {!isLarge && (
           <Halo>
             <Halo>
-              <Avatar name={doctor.fullName} size={isShort ? 48 : 104} />
+              <Portrait doctor={doctor} size={isShort ? 48 : 104} />
             </Halo>
           </Halo>
         )}

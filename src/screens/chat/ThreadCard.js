@@ -2,7 +2,8 @@ import { mdiLockOutline } from '@mdi/js';
 import { dayOf, MINUTE, PDF, threadState } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, Count, Icon, Row, Stack, Text } from '@components/ui';
+import Portrait from '@components/Portrait';
+import { Card, Count, Icon, Row, Stack, Text } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { useNow } from '@hooks/useNow';
 import { formatDoctor, formatShortDate, formatTime } from '@i18n/format';
@@ -62,7 +63,7 @@ export default function ThreadCard({ thread }) {
       onPress={() => navigation.navigate('Thread', { appointmentId: id })}
     >
       <Row>
-        {!isLarge && <Avatar name={doctor.fullName} />}
+        {!isLarge && <Portrait doctor={doctor} />}
         <Stack grow>
           <Row gap="sm">
             <Text variant="strong" grow>

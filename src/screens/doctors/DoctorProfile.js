@@ -2,7 +2,8 @@ import { mdiCheckDecagram, mdiMapMarkerOutline, mdiTranslate } from '@mdi/js';
 import { searchKey } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Badge, Icon, Row, Stack, Text } from '@components/ui';
+import Portrait from '@components/Portrait';
+import { Badge, Icon, Row, Stack, Text } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { formatDoctor, formatSpecialty } from '@i18n/format';
 import { GAPS } from '@theme';
@@ -27,7 +28,7 @@ export default function DoctorProfile({ doctor }) {
   return (
     <>
       <Row>
-        {!useLargeText() && <Avatar name={doctor.fullName} size={72} />}
+        {!useLargeText() && <Portrait doctor={doctor} size={72} />}
         <Stack grow style={styles.identity}>
           <Text variant="heading" role="heading">
             {formatDoctor(doctor)}

@@ -11,6 +11,7 @@ import { copyFile, listFolder, privatePath, removeFile } from '@device/files';
 import { i18n } from '@i18n';
 import { useSession } from '@store/session';
 import { serverNow } from '@store/settings';
+import { noteAttempt } from '../booking/attempts';
 import { keepAsDownloaded } from '../files/downloads';
 import { discardPicked } from '../files/pick';
 import { resumeUpload } from '../files/resumeUpload';
@@ -47,19 +48,21 @@ export const useUnsent = appointmentId =>
 /** Uploads to the record: `{ id, details: { title, type, dependantId }, file, sentBytes, refusal }`. */
 export const usePendingUploads = () => useUnsent(null);
 
-export const sendText = (appointmentId, body) =>
-  outbox.add({ appointmentId, body, queuedAt: serverNow() });
+function add(fields, prepare) {
+  noteAttempt(fields.appointmentId);
+  return outbox.add({ ...fields, queuedAt: serverNow() }, prepare);
+}
+
+export const sendText = (appointmentId, body) => add({ appointmentId, body });
 
 async function addFile({ path, ...file }, fields) {
-  await outbox.add({ ...fields, file, sentBytes: 0, queuedAt: serverNow() }, item =>
-    copyFile(path, unsentFilePath(item)),
-  );
+  await add({ ...fields, file, sentBytes: 0 }, item => copyFile(path, unsentFilePath(item)));
   await discardPicked([{ path }]);
 }
 
 /** Sends a picked file, or a document of the record, with `body` as its caption. */
 export function sendFile(appointmentId, file, body) {
-  if (file.id) return outbox.add({ appointmentId, body, attachment: file, queuedAt: serverNow() });
+  if (file.id) return add({ appointmentId, body, attachment: file });
   const details = { title: file.title, type: file.mimeType === PDF ? 'other' : 'photo' };
   return addFile(file, { appointmentId, body, details });
 }

@@ -1,6 +1,7 @@
 import { startCrashReports } from '../app/crashReports';
 import { startLanguageSync } from '../app/language';
 import { startAppointments } from '../booking';
+import { startAttempts } from '../booking/attempts';
 import { startCalls } from '../call';
 import { startChat } from '../chat';
 import { startDrafts } from '../chat/drafts';
@@ -24,6 +25,7 @@ export const ENGINES = [
   startOfflineCopies,
   startLanguageSync,
   startAppointments,
+  startAttempts,
   // Threads listen first, so that an acked message is in its thread before it leaves the outbox.
   startChat,
   startOutbox,

@@ -3,7 +3,8 @@ import { EMERGENCY_NUMBER, joinState } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, IconButton, Row, Text, TopBar, Touchable } from '@components/ui';
+import Portrait from '@components/Portrait';
+import { IconButton, Row, Text, TopBar, Touchable } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { formatDoctor } from '@i18n/format';
 import { callNumber } from '@services/navigation/phoneCall';
@@ -29,7 +30,7 @@ export default function ThreadHead({ appointment, now }) {
           onPress={open('Appointment')}
           style={styles.avatar}
         >
-          <Avatar name={doctor.fullName} size={40} />
+          <Portrait doctor={doctor} size={40} />
         </Touchable>
       )}
       <Touchable

@@ -49,6 +49,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
   function closeLink() {
     clearTimeout(startOverTimer);
     link?.close();
+    seat?.reportSound(false);
     link = farId = toldState = null;
     set(NO_LINK);
   }
@@ -64,7 +65,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     farId = peerId;
     let counted = { bytes: 0, at: performance.now() };
 
-    function report({ isUp, bytes, ...figures }) {
+    function report({ isUp, hasSound, bytes, ...figures }) {
       const at = performance.now();
       set(state => ({
         ...figures,
@@ -72,6 +73,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
         talkedMs: state.talkedMs + (state.phase === 'live' ? at - counted.at : 0),
       }));
       counted = { bytes, at };
+      if (role === 'patient') seat.reportSound(hasSound && !get().choices.interrupted);
       raise(isUp ? 'heard' : 'silence');
       tellState();
     }

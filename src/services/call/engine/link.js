@@ -77,6 +77,7 @@ export function openLink({ adapts, getChoices, isFilming, signalling, on, ...pee
       isUp: upAt !== null && sample.at - upAt < SILENCE_SHOWN_MS + (reading.roundTripMs ?? 0),
       quality: reading.roundTripMs === undefined ? null : gradeLink(policy, reading),
       isVideoHeld: upAt !== null && policy.rung === VOICE,
+      hasSound: sample.at - reading.voiceAt < SILENCE_SHOWN_MS,
       hasPicture: sample.at - reading.frameAt < FROZEN_MS,
       bytes: sample.bytesBilled,
     });

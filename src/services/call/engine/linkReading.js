@@ -11,6 +11,7 @@ export const FIRST_READING = {
   roundTrips: [],
   heardAt: null,
   silentMs: 0,
+  voiceAt: -Infinity,
   frameAt: -Infinity,
   lossAt: -Infinity,
   speechAt: -Infinity,
@@ -68,6 +69,7 @@ export function read(before, sample) {
     wasBusy: isHeard
       ? growth('videoPacketsIn', samples.find(within(1.2 * SECOND))) > 4
       : before.wasBusy,
+    voiceAt: growth('voicePacketsIn') > 0 ? at : before.voiceAt,
     frameAt: growth('framesIn') > 0 ? at : before.frameAt,
     isQuiet: isSparse('voicePacketsOut'),
     speechAt: isSparse('voicePacketsIn') ? before.speechAt : at,

@@ -1,3 +1,7 @@
+import { SECOND } from '@nogoya/rules';
+
+const SOUND_REPORT = { everyMs: 5 * SECOND, forMs: 8 * SECOND };
+
 const newPeerId = () => Math.random().toString(36).slice(2, 12);
 
 /**
@@ -7,6 +11,7 @@ const newPeerId = () => Math.random().toString(36).slice(2, 12);
 export function takeSeat({ socket, appointmentId, on }) {
   let peerId;
   let isConfirmed;
+  let soundToldAt = null;
   let connectedAt = -Infinity;
 
   const send = (type, fields) => socket.send({ type, appointmentId, ...fields });
@@ -41,6 +46,15 @@ export function takeSeat({ socket, appointmentId, on }) {
     startOver,
     signal: fields => send('call.signal', fields),
     socketAgeMs: () => performance.now() - connectedAt,
+
+    /** The server keeps the fee of a call left open only if sound reached the patient. */
+    reportSound(flowing) {
+      const now = performance.now();
+      const isNews =
+        soundToldAt === null ? flowing : !flowing || now - soundToldAt >= SOUND_REPORT.everyMs;
+      if (isNews && send('call.media', { flowing, forMs: SOUND_REPORT.forMs }))
+        soundToldAt = flowing ? now : null;
+    },
 
     /** Stops listening, and gives the peer id that the seat was held under. */
     release() {

@@ -1,0 +1,33 @@
+import { joinOpensAt } from '@nogoya/rules';
+import { sql } from 'kysely';
+import { outagesSince } from './outages.js';
+
+/** What happened since an appointment's join window opened. A span that is still open ends now. */
+export async function gatherEvidence({ db, now }, appointment) {
+  const opensAt = joinOpensAt(appointment);
+  const its = table => db.selectFrom(table).where('appointmentId', '=', appointment.id);
+
+  const messages = await its('messages')
+    .select('senderRole')
+    .where('sentAt', '>=', opensAt)
+    .orderBy('seq')
+    .execute();
+  const prescriptions = await its('prescriptions')
+    .select('id')
+    .where('revokedAt', 'is', null)
+    .execute();
+  return {
+    writers: messages.map(message => message.senderRole),
+    hasOutcome: prescriptions.length > 0,
+    doctorStays: await its('callStays')
+      .select(['startedAt', sql`least(ended_at, ${now})`.as('endedAt')])
+      .where('role', '=', 'doctor')
+      .execute(),
+    sounds: await db
+      .selectFrom('callSounds')
+      .select(['startedAt', sql`least(ended_at, lapses_at, ${now})`.as('endedAt')])
+      .where('stayId', 'in', its('callStays').select('id'))
+      .execute(),
+    outages: await outagesSince({ db, now }, opensAt),
+  };
+}
