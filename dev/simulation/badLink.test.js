@@ -112,6 +112,25 @@ const receivedBytes = async () => {
   return (await uploads.select('receivedBytes').executeTakeFirst())?.receivedBytes;
 };
 
+test('a file goes in slices that cross 32 kbit/s within a minute, or at a slower pace', async () => {
+  const pdf = makePdf(600_000);
+  const offsets = [0];
+  await launch();
+  const { take } = phone.pace;
+  phone.pace.take = async sendSlice => {
+    if (offsets.length === 4) phone.pace.slowTo(send => send(50_000));
+    offsets.push(await take(sendSlice));
+    return offsets.at(-1);
+  };
+  await phone.attach(appointment.id, pdf);
+
+  const { message } = await doctor.next('message');
+  expect((await fetchBytes(appointment.doctor, message.attachment)).equals(pdf)).toBe(true);
+  const sizes = offsets.slice(1).map((offset, index) => offset - offsets[index]);
+  expect(Math.max(...sizes)).toBeLessThan((32_000 / 8) * 45);
+  expect(sizes.slice(3, -1)).toEqual(Array(4).fill(50_000));
+});
+
 test.each([
   ['resumes after the app is killed', false],
   ['starts again when the server has let it lapse', true],

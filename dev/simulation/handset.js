@@ -38,12 +38,14 @@ export async function openHandset({
     withToken: call => call(token),
     getLanguage: () => 'en',
   });
+  const pace = app.createUploadPace();
   const upload = ({ id, appointmentId, file, checkpoint }, listeners) => {
     const details = { title: 'Analyse', type: 'lab', appointmentId, clientTempId: id };
-    return app.resumeUpload(calls, { file, details, checkpoint }, listeners);
+    return app.resumeUpload({ calls, pace }, { file, details, checkpoint }, listeners);
   };
 
   const handset = {
+    pace,
     held: new Map(),
     unsent: [],
     /** The bodies in a thread, oldest first. */

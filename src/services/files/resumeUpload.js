@@ -6,17 +6,17 @@ const fileGone = refusal(410, 'file_gone', {
   en: 'This file is no longer on the phone. Choose it again.',
 });
 
-async function sendRest(calls, { path, sizeBytes }, { address, offset }, { signal, onProgress }) {
-  const rest = offset > 0 ? `${path}.rest` : path;
+async function sendSlice(calls, { path, address, offset, end }, { signal, onProgress }) {
+  const slice = `${path}.slice`;
   try {
-    if (offset > 0) await sliceFile(path, rest, offset, sizeBytes);
+    await sliceFile(path, slice, offset, end);
     return await calls.send(address, offset, {
-      path: rest,
+      path: slice,
       signal,
       onProgress: sent => onProgress(offset + sent),
     });
   } finally {
-    if (offset > 0) await removeFile(rest);
+    await removeFile(slice);
   }
 }
 
@@ -24,24 +24,28 @@ async function sendRest(calls, { path, sizeBytes }, { address, offset }, { signa
  * Takes a file from wherever its upload stands to being a document, which it gives. `checkpoint`
  * is the last one, `{ address, offset }`, that an earlier attempt handed to `onCheckpoint`.
  */
-export async function resumeUpload(calls, { file, details, checkpoint }, listeners) {
+export async function resumeUpload({ calls, pace }, { file, details, checkpoint }, listeners) {
   const { signal, onCheckpoint } = listeners;
+  const { path, sizeBytes } = file;
   // A file that is missing would be sent as zero bytes, with no error.
-  if ((await fileSize(file.path).catch(() => null)) !== file.sizeBytes) throw fileGone();
+  if ((await fileSize(path).catch(() => null)) !== sizeBytes) throw fileGone();
 
   const address = checkpoint?.address ?? (await calls.open(file, { signal }));
   let offset = checkpoint?.offset ?? 0;
   try {
-    if (checkpoint && offset < file.sizeBytes) offset = await calls.askOffset(address, { signal });
+    if (checkpoint && offset < sizeBytes) offset = await calls.askOffset(address, { signal });
     await onCheckpoint({ address, offset });
-    if (offset < file.sizeBytes) {
-      offset = await sendRest(calls, file, { address, offset }, listeners);
+    while (offset < sizeBytes) {
+      offset = await pace.take(mostBytes => {
+        const end = Math.min(sizeBytes, offset + mostBytes);
+        return sendSlice(calls, { path, address, offset, end }, listeners);
+      });
       await onCheckpoint({ address, offset });
     }
     return await calls.finish(address, details, { signal });
   } catch (error) {
     const hasLapsed = error.status === 404 && checkpoint;
     if (!hasLapsed) throw error;
-    return resumeUpload(calls, { file, details }, listeners);
+    return resumeUpload({ calls, pace }, { file, details }, listeners);
   }
 }

@@ -15,6 +15,7 @@ import { noteAttempt } from '../booking/attempts';
 import { keepAsDownloaded } from '../files/downloads';
 import { discardPicked } from '../files/pick';
 import { resumeUpload } from '../files/resumeUpload';
+import { uploadPace } from '../files/uploadPace';
 import { openOutbox } from './openOutbox';
 
 const useOutbox = create(() => ({ items: [], damagedCount: 0 }));
@@ -86,7 +87,11 @@ export function discardUnsent(id) {
 function upload(item, listeners) {
   const file = { ...item.file, path: unsentFilePath(item) };
   const details = { ...item.details, appointmentId: item.appointmentId, clientTempId: item.id };
-  return resumeUpload(calls, { file, details, checkpoint: item.checkpoint }, listeners);
+  return resumeUpload(
+    { calls, pace: uploadPace },
+    { file, details, checkpoint: item.checkpoint },
+    listeners,
+  );
 }
 
 async function onUploaded(item, document, markUploaded) {
