@@ -85,6 +85,7 @@ describe('the Android project', () => {
         'FOREGROUND_SERVICE',
         'FOREGROUND_SERVICE_CAMERA',
         'FOREGROUND_SERVICE_MICROPHONE',
+        'FOREGROUND_SERVICE_DATA_SYNC',
       ],
       createTriggerNotification: [
         'POST_NOTIFICATIONS',
@@ -111,11 +112,9 @@ describe('the Android project', () => {
     expect(added.filter(name => !(name in permissions))).toEqual([]);
   });
 
-  it('declares the service types that a call asks for, and no backup', () => {
+  it('declares the service types that the code asks for, and no backup', () => {
     const { service, allowBackup } = manifest.application;
-    const asked = captures(device, /FOREGROUND_SERVICE_TYPE_(\w+)/g)
-      .join('|')
-      .toLowerCase();
+    const asked = captures(device, /(\w+): AndroidForegroundServiceType/g).join('|');
     expect(service).toContainEqual(
       expect.objectContaining({
         name: 'app.notifee.core.ForegroundService',

@@ -17,6 +17,7 @@ const CHANNELS = {
   reminders: { importance: AndroidImportance.HIGH, sound: 'default' },
   messages: { importance: AndroidImportance.HIGH, sound: 'default' },
   call: { importance: AndroidImportance.LOW },
+  sending: { importance: AndroidImportance.LOW },
 };
 const EVENTS = { [EventType.PRESS]: 'tapped', [EventType.DELIVERED]: 'delivered' };
 

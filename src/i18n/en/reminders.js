@@ -5,6 +5,7 @@ export default {
     reminders: 'Appointment reminders',
     messages: 'Messages and updates',
     call: 'Call in progress',
+    sending: 'Sending',
   },
   toFix_one: 'One setting to fix',
   toFix_other: '{{count}} settings to fix',

@@ -5,6 +5,7 @@ export default {
     reminders: 'Rappels de rendez-vous',
     messages: 'Messages et suivi',
     call: 'Appel en cours',
+    sending: 'Envoi en cours',
   },
   toFix_one: 'Un réglage à faire',
   toFix_other: '{{count}} réglages à faire',

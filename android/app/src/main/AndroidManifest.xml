@@ -15,6 +15,9 @@
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_CAMERA" />
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MICROPHONE" />
 
+  <!-- Sending after the app is left -->
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" />
+
   <!-- Reminders. Notifee brings the receiver that sets its alarms again after a reboot. -->
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
@@ -85,7 +88,7 @@
     <!-- Notifee declares a short service, which Android would end 3 minutes into a call. -->
     <service
       android:name="app.notifee.core.ForegroundService"
-      android:foregroundServiceType="camera|microphone"
+      android:foregroundServiceType="camera|microphone|dataSync"
       tools:replace="android:foregroundServiceType" />
     <service android:name="com.oney.WebRTCModule.MediaProjectionService" tools:node="remove" />
   </application>

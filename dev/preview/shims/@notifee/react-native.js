@@ -1,8 +1,10 @@
 import { askPermission, isGranted, phone } from '../../phone/phone.js';
+import { service } from '../../phone/service.js';
 import { eventHandlers, INEXACT_DELAY_MS, post, takeOut, tray } from '../../phone/tray.js';
 
 export const AlarmType = { SET_AND_ALLOW_WHILE_IDLE: 1, SET_EXACT_AND_ALLOW_WHILE_IDLE: 3 };
 export const AndroidForegroundServiceType = {
+  FOREGROUND_SERVICE_TYPE_DATA_SYNC: 1,
   FOREGROUND_SERVICE_TYPE_CAMERA: 64,
   FOREGROUND_SERVICE_TYPE_MICROPHONE: 128,
 };
@@ -42,7 +44,7 @@ export default {
   openBatteryOptimizationSettings: opener('battery'),
 
   async displayNotification(notification) {
-    if (checked(notification).android.asForegroundService) tray.setState({ service: notification });
+    if (checked(notification).android.asForegroundService) service.show(notification);
     else post(notification);
     return notification.id;
   },
@@ -76,6 +78,6 @@ export default {
     eventHandlers.foreground = handler;
     return () => (eventHandlers.foreground = null);
   },
-  registerForegroundService() {},
-  stopForegroundService: async () => tray.setState({ service: null }),
+  registerForegroundService: service.register,
+  stopForegroundService: async () => void service.stop(),
 };
