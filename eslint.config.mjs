@@ -38,6 +38,7 @@ const SERVER_AREAS = [
   'accounts',
   'directory',
   'promos',
+  'tasks',
   'appointments',
   'payments',
   'documents',

@@ -82,6 +82,7 @@ it('sets alarms by the server’s time on a phone whose clock is wrong', async (
   expect(alarmsOn(phone).map(({ ringsAt }) => ringsAt - phoneNow)).toEqual([
     HOUR,
     25 * HOUR - 15 * MINUTE,
+    25 * HOUR,
   ]);
 });
 
@@ -97,11 +98,13 @@ it('has its alarms follow a change of language, a move and a cancellation', asyn
   expect(await titlesAfter(phone.app.useSettings.setState({ language: 'en' }))).toEqual([
     'Appointment reminder',
     'Your appointment is near',
+    'It is time',
   ]);
   expect((await patient.get('/me')).body.language).toBe('en');
   const slot = await bookings.slot(doctor, 5 * HOUR);
   expect(await titlesAfter(ok(act('reschedule', { slotId: slot.id })))).toEqual([
     'Your appointment is near',
+    'It is time',
   ]);
   expect(await titlesAfter(ok(act('cancel')))).toEqual([]);
 });

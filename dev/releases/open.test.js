@@ -3,7 +3,7 @@ import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { headlessPhone } from '../headless/headlessPhone.js';
 import { openEmbeddedDatabase } from '../server/embeddedDatabase.js';
 import { storedBodies } from '../testing/chat.js';
@@ -13,24 +13,30 @@ import { readEverything } from './readEverything.js';
 
 const RELEASES = readdirSync(import.meta.dirname).filter(name => /^\d/.test(name));
 
+async function upgradeFrom(release, frozenAt, change = '') {
+  const saved = name => join(import.meta.dirname, release, name);
+  const folder = await mkdtemp(join(tmpdir(), 'nogoya-release-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await cp(saved('files'), join(folder, 'files'), { recursive: true });
+  const database = await openEmbeddedDatabase(join(folder, 'database'));
+  await sql.raw((await readFile(saved('database.sql'), 'utf8')) + change).execute(database.db);
+  await database.close();
+  const world = await startWorld({ folder, frozenAt });
+  onTestFinished(world.close);
+  return world;
+}
+
 it('has saved the stores of this version', async () => {
   expect(RELEASES).toContain(JSON.parse(await readFile('package.json')).version);
 });
 
 it.for(RELEASES)(
   'opens the database, the files and the phone of release %s whole',
-  async (release, { onTestFinished }) => {
+  async release => {
     const saved = name => join(import.meta.dirname, release, name);
     const { savedAt, unsent, answers } = JSON.parse(await readFile(saved('expected.json')));
 
-    const folder = await mkdtemp(join(tmpdir(), 'nogoya-release-'));
-    onTestFinished(() => rm(folder, { recursive: true }));
-    await cp(saved('files'), join(folder, 'files'), { recursive: true });
-    const database = await openEmbeddedDatabase(join(folder, 'database'));
-    await sql.raw(await readFile(saved('database.sql'), 'utf8')).execute(database.db);
-    await database.close();
-    const world = await startWorld({ folder, frozenAt: savedAt });
-    onTestFinished(world.close);
+    const world = await upgradeFrom(release, savedAt);
 
     const phone = headlessPhone(world, { switches: { online: false } });
     onTestFinished(phone.kill);
@@ -46,7 +52,9 @@ it.for(RELEASES)(
       world.url,
       () => phone.app.useSession.getState().account.accessToken,
     );
-    expect(await readEverything(patient)).toMatchObject(answers);
+    // An upgrade may add notices, and takes none away.
+    const notices = { items: expect.arrayContaining(answers['/notices'].items) };
+    expect(await readEverything(patient)).toMatchObject({ ...answers, '/notices': notices });
 
     phone.set({ online: true });
     await expect
@@ -54,3 +62,22 @@ it.for(RELEASES)(
       .toContain(unsent.body);
   },
 );
+
+it('gives the bookings of 1.0.0 their alarm at the start, and its treatments their renewal', async () => {
+  const world = await upgradeFrom(
+    '1.0.0',
+    '2027-03-01T09:00:00Z',
+    `update public.prescriptions
+     set issued_at = '2099-01-01 15:00Z', items = jsonb_set(items, '{0,durationDays}', '30')`,
+  );
+  const added = await world.db
+    .selectFrom('notices')
+    .select(['kind', 'sendAt'])
+    .where('kind', 'in', ['starting', 'renewal'])
+    .orderBy('sendAt')
+    .execute();
+  expect(added).toEqual([
+    { kind: 'starting', sendAt: new Date('2027-03-03T09:00Z') },
+    { kind: 'renewal', sendAt: new Date('2099-01-24T09:00Z') },
+  ]);
+});

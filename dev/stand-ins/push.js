@@ -13,6 +13,11 @@ export function createLocalPush({ db, store, deliver }) {
       if (standIn.outage === 'refuse') throw new Error('The push service is down');
       if (standIn.outage === 'hang') return new Promise(() => {});
       for (const { tokens, notice } of messages) {
+        // A phone shows nothing for it, so it is in nobody's inbox.
+        if (notice.isWithdrawn) {
+          await deliver({ channel: 'push', text: `Withdrawn: ${notice.kind}`, tokens, notice });
+          continue;
+        }
         const account = await db
           .selectFrom('patients')
           .selectAll()

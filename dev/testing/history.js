@@ -14,6 +14,18 @@ export const DRUG = {
 export const prescribe = ({ id, doctor }, items = [DRUG], more) =>
   ok(doctor.post(`/clinic/appointments/${id}/prescriptions`, { items, ...more }));
 
+export const ADVICE = {
+  advice: 'Faites-le boire souvent.',
+  warningSigns: 'Allez à l’hôpital s’il devient somnolent.',
+  tests: ['Goutte épaisse'],
+  referral: 'Pédiatrie, CHU de Bouaké',
+};
+
+export const conclude = ({ id, doctor }, changes) =>
+  ok(doctor.put(`/clinic/appointments/${id}/conclusion`, { ...ADVICE, ...changes }));
+
+export const tasksOf = async patient => (await ok(patient.get('/tasks'))).items;
+
 /** A consultation under way, with a message, a prescription and a document of the person seen. */
 export async function consultationIn(world, fields) {
   const appointment = await world.appointment({

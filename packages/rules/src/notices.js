@@ -1,8 +1,17 @@
 import { formatMoney } from './money.js';
-import { dayFirst, HOUR, MINUTE, timeOf } from './time.js';
+import { dayFirst, HOUR, MINUTE, timeOf, toMs } from './time.js';
+import { JOIN_EARLY_MS } from './windows.js';
 
 export const REMINDER_LEADS = { h24: 24 * HOUR, min15: 15 * MINUTE };
 export const REMINDER_KINDS = Object.keys(REMINDER_LEADS);
+
+/** These speak of an appointment as planned, and are untrue once it has been moved or has ended. */
+export const PLAN_NOTICE_KINDS = [...REMINDER_KINDS, 'starting', 'doctor_waiting', 'paid_late'];
+
+/** Whether a notice has done its work once the patient opens what it calls her to. */
+export const isAnsweredByOpening = ({ kind, sendAt }, now) =>
+  ['starting', 'prescription', 'conclusion'].includes(kind) &&
+  toMs(now) >= toMs(sendAt) - JOIN_EARLY_MS;
 
 const NOT_HELD = {
   fr: ['Consultation annulée', 'La consultation du {when} n’a pas pu avoir lieu.{refund}'],
@@ -12,7 +21,7 @@ const NOT_HELD = {
 /**
  * The title and the text of each kind of notice. They show on a locked, shared phone and go out by
  * SMS, so they name no person, place or medical detail, and use only letters that GSM-7 has.
- * Details: `refund` (true when one was requested) and `amountXof`.
+ * Details: `startsAt`, `refund` (true when one was requested), `amountXof` and `dueOn`.
  */
 const WORDING = {
   h24: {
@@ -29,6 +38,27 @@ const WORDING = {
       'It starts on {when} (Abidjan time). Open the app to get ready.',
     ],
   },
+  starting: {
+    fr: ['C’est l’heure', 'Ouvrez l’application pour votre rendez-vous du {when}.'],
+    en: ['It is time', 'Open the app for your appointment of {when}.'],
+  },
+  follow_up: {
+    fr: [
+      'Pensez à votre suivi',
+      'Un rendez-vous est conseillé vers le {day}. Ouvrez l’application pour le réserver.',
+    ],
+    en: [
+      'Time for your follow-up',
+      'An appointment is advised around {day}. Open the app to book it.',
+    ],
+  },
+  renewal: {
+    fr: [
+      'Ordonnance à renouveler',
+      'Elle couvre jusqu’au {day}. Ouvrez l’application pour revoir le médecin.',
+    ],
+    en: ['Prescription to renew', 'It lasts until {day}. Open the app to see the doctor again.'],
+  },
   doctor_waiting: {
     fr: ['Le médecin vous attend', 'Ouvrez l’application pour rejoindre votre rendez-vous.'],
     en: ['The doctor is waiting', 'Open the app to join your appointment.'],
@@ -40,6 +70,10 @@ const WORDING = {
   prescription: {
     fr: ['Nouveau document', 'Un document vous attend dans votre dossier.'],
     en: ['New document', 'A document is waiting in your record.'],
+  },
+  conclusion: {
+    fr: ['Conseils du médecin', 'Ils vous attendent dans votre dossier.'],
+    en: ['The doctor’s advice', 'It is waiting in your record.'],
   },
   prescription_revoked: {
     fr: ['Ordonnance révoquée', 'Ne l’utilisez plus. Ouvrez l’application pour savoir laquelle.'],
@@ -132,6 +166,7 @@ const PHRASES = {
 const BLANKS = {
   when: ({ startsAt }, phrases) => `${dayFirst(startsAt)} ${phrases.at} ${timeOf(startsAt)}`,
   refund: ({ refund }, phrases) => (refund ? phrases.refund : ''),
+  day: ({ dueOn }) => dayFirst(dueOn),
   amount: ({ amountXof }) => formatMoney(amountXof),
 };
 

@@ -36,6 +36,11 @@ export const joinClosesAt = ({ startsAt }) => shift(startsAt, JOIN_LATE_MS);
 export const isInStartWindow = (appointment, now) =>
   toMs(now) >= toMs(joinOpensAt(appointment)) && toMs(now) <= toMs(joinClosesAt(appointment));
 
+/** From 5 minutes before the start until it ends, whether it has started or not. */
+export const isInConsultation = (appointment, now) =>
+  appointment.status === 'in_progress' ||
+  (appointment.status === 'confirmed' && toMs(now) >= toMs(joinOpensAt(appointment)));
+
 /** Until when a phone that had no network in the start window can say that the patient tried. */
 export const attemptDeadline = ({ startsAt }) => shift(startsAt, DAY);
 
@@ -59,6 +64,10 @@ export function threadState(appointment, now) {
   const inFollowUp = status === 'completed' && toMs(now) < toMs(threadClosesAt(appointment));
   return inFollowUp ? 'open' : 'read_only';
 }
+
+/** Whether the doctor may issue a prescription or write the conclusion. */
+export const canWriteOutcome = (appointment, now) =>
+  appointment.status !== 'confirmed' && threadState(appointment, now) === 'open';
 
 export function canReportProblem(appointment, now) {
   if (!['completed', 'no_show'].includes(appointment.status)) return false;

@@ -90,6 +90,7 @@ async function takeTurnToSend(ctx, address) {
 export async function sendCode(ctx, address) {
   const row = await ctx.transaction(tx => takeTurnToSend(tx, address));
   const validMinutes = Math.ceil((row.expiresAt - ctx.now) / MINUTE);
+  const sent = { to: address, resendAt: shift(ctx.now, RESEND_DELAY_MS), expiresAt: row.expiresAt };
   const gateway = isEmail(address) ? ctx.mail : ctx.sms;
   try {
     await gateway.send({
@@ -98,13 +99,18 @@ export async function sendCode(ctx, address) {
       ...WORDING[ctx.language](codeOf(ctx, row), validMinutes),
     });
   } catch (err) {
+    // A slow gateway has most often taken it, and if not she can ask again in a minute.
+    if (err.mayHaveGone) {
+      ctx.log.warn({ err }, 'sign-in code may not have been sent');
+      return sent;
+    }
     if (err.final && err.cause?.command === 'RCPT TO') throw mailboxRefused();
     ctx.log.error({ err }, 'sign-in code not sent');
     await updateCode(ctx, address, { sentAt: null });
     await sends.giveBack(ctx, address);
     throw codeNotSent();
   }
-  return { to: address, resendAt: shift(ctx.now, RESEND_DELAY_MS), expiresAt: row.expiresAt };
+  return sent;
 }
 
 /**

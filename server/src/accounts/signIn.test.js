@@ -71,6 +71,15 @@ describe('asking for a code', () => {
     expect((await ask(to)).status).toBe(200);
   });
 
+  it('counts as sent a code that a slow gateway took without answering', async () => {
+    const to = randomPhone();
+    world.standIns.kannel.outage = 'hang';
+    const code = await codeFor(to).finally(() => (world.standIns.kannel.outage = null));
+
+    expect((await ask(to)).status).toBe(429);
+    expect((await signIn({ to, code })).status).toBe(200);
+  });
+
   it('says so when the mail server knows no such mailbox', async () => {
     expect(await ask('awa@nowhere.invalid')).toMatchObject({
       status: 400,

@@ -1,5 +1,6 @@
-import { REMINDER_KINDS, REMINDER_LEADS, shift } from '@nogoya/rules';
-import { ruleOf } from '../notices/kinds.js';
+import { PLAN_NOTICE_KINDS, REMINDER_KINDS, REMINDER_LEADS, shift } from '@nogoya/rules';
+import { sql } from 'kysely';
+import { ofAppointment, queueNotice, withdrawNotices } from '../notices/queue.js';
 import { flag, instant, nullable, oneOf, record, uuid } from '../platform/input/shapes.js';
 
 export const REMINDER = record({
@@ -7,50 +8,44 @@ export const REMINDER = record({
   appointmentId: uuid,
   kind: oneOf(REMINDER_KINDS),
   sendAt: instant,
-  sent: flag,
+  sent: { ...flag, description: 'A gateway has accepted it, or a phone has shown it' },
   shownAt: nullable(instant),
   fallbackSentBy: nullable(oneOf(['sms', 'email'])),
 });
 
-/** Finds an appointment's notices through its patient, which spares the table one more index. */
-const ofAppointment = id => eb =>
-  eb.and({
-    appointmentId: id,
-    patientId: eb.selectFrom('appointments').select('patientId').where('id', '=', id),
-  });
-
-export const remindersOf = ({ db }, appointmentId) =>
+export const remindersOf = ({ db }, appointment) =>
   db
     .selectFrom('notices')
     .select(['id', 'appointmentId', 'kind', 'sendAt', 'shownAt', 'fallbackSentBy'])
-    .select(eb => eb.fn.coalesce(eb('takenAt', '<', eb.ref('expiresAt')), eb.lit(false)).as('sent'))
-    .where(ofAppointment(appointmentId))
+    .select(sql`num_nonnulls(pushed_at, shown_at, fallback_sent_by) > 0`.as('sent'))
+    .where(ofAppointment(appointment))
     .where('kind', 'in', REMINDER_KINDS)
     .orderBy('sendAt')
     .execute();
 
-export const removeReminders = ({ db }, appointmentId) =>
-  db
-    .deleteFrom('notices')
-    .where(ofAppointment(appointmentId))
-    .where('kind', 'in', REMINDER_KINDS)
-    .execute();
-
-/** Replaces an appointment's reminders with those still ahead, in the caller's transaction. */
+/** Queues the reminders that are still ahead and the alarm at the start, in the caller's transaction. */
 export async function scheduleReminders(ctx, { id, patientId, startsAt, mode }) {
-  await removeReminders(ctx, id);
-  const ahead = REMINDER_KINDS.map((kind, index) => {
-    const sendAt = shift(startsAt, -REMINDER_LEADS[kind]);
-    return {
+  const steps = Object.entries({ ...REMINDER_LEADS, starting: 0 }).map(([kind, leadMs]) => ({
+    kind,
+    sendAt: shift(startsAt, -leadMs),
+  }));
+  for (const [index, step] of steps.entries()) {
+    if (step.sendAt <= ctx.now) continue;
+    await queueNotice(ctx, {
+      ...step,
       patientId,
       appointmentId: id,
-      kind,
       details: { startsAt, mode },
-      sendAt,
       // Each gives way to the next, so that after an outage only the latest goes out.
-      expiresAt: shift(startsAt, -(REMINDER_LEADS[REMINDER_KINDS[index + 1]] ?? 0)),
-      fallbackAt: shift(sendAt, ruleOf(kind).afterMs),
-    };
-  }).filter(({ sendAt }) => sendAt > ctx.now);
-  if (ahead.length > 0) await ctx.db.insertInto('notices').values(ahead).execute();
+      expiresAt: steps[index + 1]?.sendAt,
+    });
+  }
+}
+
+/** Takes back all that speaks of an appointment as planned, once it has been moved or has ended. */
+export function withdrawPlan(ctx, appointment) {
+  // One that ran its course keeps its reminders, as a trace of what the patient was told.
+  const kept = ['completed', 'no_show'].includes(appointment.status) ? REMINDER_KINDS : [];
+  const kinds = PLAN_NOTICE_KINDS.filter(kind => !kept.includes(kind));
+  return withdrawNotices(ctx, appointment, kinds);
 }

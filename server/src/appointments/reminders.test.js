@@ -1,8 +1,9 @@
 import { bookingsIn, ok } from '@nogoya/dev/testing/bookings.js';
 import { TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
-import { DAY, HOUR, MINUTE, SECOND } from '@nogoya/rules';
+import { DAY, HOUR, MINUTE, SECOND, shift } from '@nogoya/rules';
 import { expect, it } from 'vitest';
+import { loadPush } from '../gateways/push.js';
 import { pushDue } from '../notices/pushDue.js';
 
 const world = serverUnderTest();
@@ -32,6 +33,13 @@ it('sends each reminder once, however often and from however many processes the 
   }
   expect(await pushedTo(patient)).toEqual(['h24', 'min15']);
   expect((await read()).reminders).toMatchObject([{ sent: true }, { sent: true }]);
+});
+
+it('does not call sent a reminder that no gateway took and no phone showed', async () => {
+  const { read } = await bookings.paid({ startsInMs: 20 * MINUTE });
+  const clock = { now: () => shift(world.now(), 5 * MINUTE) };
+  await pushDue.run(world.newContext({ clock, push: await loadPush() }));
+  expect((await read()).reminders).toMatchObject([{ sent: false }]);
 });
 
 it('tells an open app on its socket', async () => {

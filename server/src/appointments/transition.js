@@ -1,11 +1,12 @@
-import { PAST_STATUSES, transitionFor } from '@nogoya/rules';
+import { transitionFor } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { refreshNextSlots, setSlot } from '../directory/slots.js';
-import { queueNotice, settleNotices } from '../notices/queue.js';
+import { queueNotice, withdrawNotices } from '../notices/queue.js';
 import { doctorChannel, patientChannel } from '../platform/socket/channels.js';
 import { countPromoUse, giveBackPromoUses } from '../promos/promoUses.js';
+import { reviewTasks } from '../tasks/task.js';
 import { giveUpCheckouts, refundAppointment } from './money.js';
-import { removeReminders, scheduleReminders } from './reminders.js';
+import { scheduleReminders, withdrawPlan } from './reminders.js';
 
 /** Tells both sides' open apps to read the appointment again. */
 export function announceChange(ctx, { id, patientId, doctorId, status }) {
@@ -64,22 +65,14 @@ export async function applyEvent(ctx, before, event, changes) {
   }
   if (from === 'pending_payment') await giveUpCheckouts(ctx, after.id);
 
+  if (before.confirmedAt && to !== 'in_progress') await withdrawPlan(ctx, after);
   if (to === 'confirmed') {
     if (from !== to) await countPromoUse(ctx, after);
     await scheduleReminders(ctx, after);
   }
-  if (to === 'cancelled' || to === 'expired') {
-    await giveBackPromoUses(ctx, after);
-    if (after.confirmedAt) await removeReminders(ctx, after.id);
-  }
-  if (after.confirmedAt && PAST_STATUSES.includes(to))
-    await settleNotices(ctx, { kind: 'doctor_waiting', appointmentId: after.id });
-  if (from === 'no_show')
-    await settleNotices(ctx, {
-      kind: 'patient_absent',
-      appointmentId: after.id,
-      patientId: after.patientId,
-    });
+  if (to === 'cancelled' || to === 'expired') await giveBackPromoUses(ctx, after);
+  if (from === 'no_show') await withdrawNotices(ctx, after, ['patient_absent']);
+  if (after.confirmedAt) await reviewTasks(ctx, after);
 
   const refunded = refund ? await refundAppointment(ctx, after.id, event) : false;
   if (notice) await notifyPatient(ctx, after, event, { refund: refunded });

@@ -1,6 +1,7 @@
 import { PROBLEM_KINDS, PROVIDERS, SEXES, threadState } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { APPOINTMENT, selectOwnAppointments, showToDoctor } from '../appointments/appointment.js';
+import { CONCLUSION, conclusionOf } from '../appointments/conclusion.js';
 import { findPersonSeen } from '../appointments/personSeen.js';
 import { REMINDER, remindersOf } from '../appointments/reminders.js';
 import { PAYMENT, paymentsOf, REFUND, refundsOf } from '../payments/payment.js';
@@ -41,6 +42,7 @@ export const APPOINTMENT_DETAIL = record({
   refunds: arrayOf(REFUND),
   reminders: arrayOf(REMINDER),
   problem: PROBLEM,
+  conclusion: nullable(CONCLUSION),
   person: {
     description: 'For the doctor, from confirmation until the thread closes',
     ...record({
@@ -85,21 +87,23 @@ async function personSeen(ctx, appointment) {
 export async function describeAppointment(ctx, id) {
   const [appointment] = await readAppointment(ctx, { id });
   if (!appointment) throw notFound();
-  const { hasPayments, confirmedAt } = appointment;
-  const [payments, refunds, reminders, problem] = await Promise.all([
+  const { hasPayments, confirmedAt, status } = appointment;
+  const [payments, refunds, reminders, problem, conclusion = null] = await Promise.all([
     hasPayments ? paymentsOf(ctx, id) : [],
     hasPayments ? refundsOf(ctx, id) : [],
-    confirmedAt ? remindersOf(ctx, id) : [],
+    confirmedAt ? remindersOf(ctx, appointment) : [],
     confirmedAt ? problemOf(ctx, id) : undefined,
+    confirmedAt && status !== 'confirmed' ? conclusionOf(ctx, id) : undefined,
   ]);
   if (ctx.caller.role === 'patient')
-    return { ...appointment, payments, refunds, reminders, problem };
+    return { ...appointment, payments, refunds, reminders, problem, conclusion };
 
   return {
     ...(await showToDoctor(ctx, appointment)),
     payments: payments.map(payment => ({ ...payment, checkoutUrl: null })),
     refunds,
     reminders,
+    conclusion,
     person: await personSeen(ctx, appointment),
   };
 }

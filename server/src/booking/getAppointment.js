@@ -4,7 +4,7 @@ import { APPOINTMENT_DETAIL, describeAppointment } from './appointmentDetail.js'
 export default {
   method: 'GET',
   url: '/appointments/:id',
-  summary: 'One appointment, with its payments, refunds and reminders',
+  summary: 'One appointment, with its payments, refunds, reminders and conclusion',
   access: ['patient', 'doctor'],
   params: byId,
   response: APPOINTMENT_DETAIL,

@@ -1,8 +1,10 @@
 import { joinOpensAt, joinState } from '@nogoya/rules';
+import { withdrawNotices } from '../notices/queue.js';
 import { callClosed, callNotOpen, notVideo } from './refusals.js';
 
 /** Refuses outside the join window. Inside it, notes that the patient came. */
-export async function admit({ db, now, caller }, appointment) {
+export async function admit(ctx, appointment) {
+  const { db, now, caller } = ctx;
   const state = joinState(appointment, now);
   if (state === 'none') throw notVideo();
   if (state === 'early') throw callNotOpen({ opensAt: joinOpensAt(appointment) });
@@ -14,4 +16,5 @@ export async function admit({ db, now, caller }, appointment) {
     .set({ joinAttemptedAt: now })
     .where('id', '=', appointment.id)
     .execute();
+  await withdrawNotices(ctx, appointment, ['starting']);
 }

@@ -1,7 +1,7 @@
 import { joinState } from '@nogoya/rules';
 import { lockAppointment } from '../appointments/appointment.js';
 import { notifyPatient } from '../appointments/transition.js';
-import { settleNotices } from '../notices/queue.js';
+import { findNotice, withdrawNotices } from '../notices/queue.js';
 import { text } from '../platform/input/shapes.js';
 import { doctorChannel, patientChannel } from '../platform/socket/channels.js';
 
@@ -44,10 +44,11 @@ export function announce(ctx, appointment, role, event, seat) {
 }
 
 /** Starts or ends the nudge that tells a patient that the doctor is waiting. */
-export const noteDoctorWaiting = (ctx, appointment, isWaiting) =>
-  isWaiting
-    ? notifyPatient(ctx, appointment, 'doctor_waiting')
-    : settleNotices(ctx, { kind: 'doctor_waiting', appointmentId: appointment.id });
+export async function noteDoctorWaiting(ctx, appointment, isWaiting) {
+  if (!isWaiting) await withdrawNotices(ctx, appointment, ['doctor_waiting']);
+  else if (!(await findNotice(ctx, appointment, 'doctor_waiting')))
+    await notifyPatient(ctx, appointment, 'doctor_waiting');
+}
 
 export const endSound = ({ db }, { stayId }, endedAt) =>
   db

@@ -1,10 +1,12 @@
 import listMessages from './listMessages.js';
 import listThreads from './listThreads.js';
 import markRead from './markRead.js';
+import { hurryNudges } from './nudge.js';
 import relayTyping from './relayTyping.js';
 import sendMessage from './sendMessage.js';
 
 export default {
   routes: [listThreads, listMessages],
   frames: [sendMessage, markRead, relayTyping],
+  jobs: [hurryNudges],
 };

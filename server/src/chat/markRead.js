@@ -1,5 +1,5 @@
-import { settleNotices } from '../notices/queue.js';
 import { fields, uuid, whole } from '../platform/input/shapes.js';
+import { settleNudge } from './nudge.js';
 import { OTHER_ROLE, tellThread } from './thread.js';
 
 export default {
@@ -12,13 +12,10 @@ export default {
       const { db, now: readAt, caller } = tx;
       // Locked, so that a message stored meanwhile does not have its notice settled unseen.
       const appointment = await tx.findOwn('appointments', appointmentId, { lock: true });
-      const isUnread = eb =>
-        eb.and({ appointmentId, senderRole: OTHER_ROLE[caller.role], readAt: null });
-
       const marked = await db
         .updateTable('messages')
         .set({ readAt })
-        .where(isUnread)
+        .where(eb => eb.and({ appointmentId, senderRole: OTHER_ROLE[caller.role], readAt: null }))
         .where('seq', '<=', seq)
         .returning('seq')
         .execute();
@@ -31,8 +28,6 @@ export default {
         readAt,
       });
 
-      if (caller.role !== 'patient') return;
-      const left = await db.selectFrom('messages').select('seq').where(isUnread).limit(1).execute();
-      if (left.length === 0) await settleNotices(tx, { kind: 'message', appointmentId });
+      if (caller.role === 'patient') await settleNudge(tx, appointment);
     }),
 };

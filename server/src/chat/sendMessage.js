@@ -1,11 +1,12 @@
 import { cleanText, isInStartWindow, readMessage, Refusal } from '@nogoya/rules';
 import { checkThreadIsOpen } from '../appointments/openThread.js';
-import { applyEvent, notifyPatient } from '../appointments/transition.js';
+import { applyEvent } from '../appointments/transition.js';
 import { findDocument } from '../documents/document.js';
 import { fields, nullable, text, uuid, verbatim } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
 import { inTurn } from './inTurn.js';
 import { toFrameMessage, withAttachments } from './message.js';
+import { nudge } from './nudge.js';
 import { insertMessage, tellThread } from './thread.js';
 
 /** Whether a message from the doctor, written now, starts the consultation. */
@@ -58,9 +59,8 @@ async function store(tx, frame) {
   tellThread(tx, appointment, { type: 'message', message, notToSocket: tx.socket.id });
 
   if (tx.caller.role === 'doctor') {
-    const starts = startsConsultation(appointment, tx.now);
-    const { status } = starts ? await applyEvent(tx, appointment, 'started') : appointment;
-    await notifyPatient(tx, appointment, 'message', { isPressing: status === 'in_progress' });
+    if (startsConsultation(appointment, tx.now)) await applyEvent(tx, appointment, 'started');
+    await nudge(tx, appointment, message);
   }
   return message;
 }

@@ -3,6 +3,7 @@ import { callOff } from '../appointments/callOff.js';
 import { applyEvent } from '../appointments/transition.js';
 import { changeOwnAppointment } from '../booking/action.js';
 import { APPOINTMENT_DETAIL } from '../booking/appointmentDetail.js';
+import { nudgeUnread } from '../chat/nudge.js';
 import { byId } from '../platform/input/shapes.js';
 import { outsideStartWindow } from './refusals.js';
 
@@ -17,10 +18,11 @@ const clinicAction = (name, summary, change) => ({
 });
 
 export default [
-  clinicAction('start', 'Starts the consultation', (tx, appointment) => {
+  clinicAction('start', 'Starts the consultation', async (tx, appointment) => {
     if (appointment.status === 'confirmed' && !isInStartWindow(appointment, tx.now))
       throw outsideStartWindow();
-    return applyEvent(tx, appointment, 'started');
+    await applyEvent(tx, appointment, 'started');
+    if (appointment.status === 'confirmed') await nudgeUnread(tx, appointment);
   }),
   clinicAction('complete', 'Ends the consultation', (tx, appointment) =>
     applyEvent(tx, appointment, 'completed'),

@@ -16,9 +16,10 @@ export async function gatherEvidence({ db, now }, appointment) {
     .select('id')
     .where('revokedAt', 'is', null)
     .execute();
+  const conclusions = await its('conclusions').select('version').execute();
   return {
     writers: messages.map(message => message.senderRole),
-    hasOutcome: prescriptions.length > 0,
+    hasOutcome: prescriptions.length + conclusions.length > 0,
     doctorStays: await its('callStays')
       .select(['startedAt', sql`least(ended_at, ${now})`.as('endedAt')])
       .where('role', '=', 'doctor')

@@ -1,4 +1,4 @@
-import { refusal } from '@nogoya/rules';
+import { badInput, refusal } from '@nogoya/rules';
 
 export const outsideStartWindow = refusal(409, 'outside_start_window', {
   fr: 'Une consultation commence entre 5 minutes avant et 30 minutes après l’heure prévue.',
@@ -20,4 +20,17 @@ export const attemptOutsideWindow = refusal(409, 'attempt_outside_window', {
 export const attemptTooLate = refusal(409, 'attempt_too_late', {
   fr: 'Plus de 24 heures ont passé depuis ce rendez-vous. Utilisez « Signaler un problème ».',
   en: 'This appointment was over 24 hours ago. Use "Report a problem".',
+});
+
+export const cannotConclude = refusal(409, 'cannot_conclude', {
+  fr: 'Une conclusion se rédige entre le début de la consultation et la fermeture de la conversation.',
+  en: 'A conclusion is written between the start of the consultation and the closing of its thread.',
+});
+export const followUpPast = badInput('follow_up_past', {
+  fr: 'La date de suivi (followUpOn) est déjà passée.',
+  en: 'The follow-up date (followUpOn) has already passed.',
+});
+export const followUpTooFar = badInput('follow_up_too_far', {
+  fr: ({ years }) => `La date de suivi (followUpOn) est à plus de ${years} ans.`,
+  en: ({ years }) => `The follow-up date (followUpOn) is over ${years} years away.`,
 });

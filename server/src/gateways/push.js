@@ -9,7 +9,7 @@ import { pathToFileURL } from 'node:url';
  * carries the same `notice.id`. With no module, notices reach patients by the other ways.
  */
 export async function loadPush(modulePath) {
-  if (!modulePath) return { send: async () => {} };
+  if (!modulePath) return null;
   const { default: push } = await import(pathToFileURL(modulePath));
   if (typeof push?.send !== 'function')
     throw new TypeError('PUSH_MODULE must export { send } as its default');

@@ -2,14 +2,13 @@ import { SECOND } from '@nogoya/rules';
 import nodemailer from 'nodemailer';
 import { GatewayError } from './GatewayError.js';
 
-const TIMEOUT_MS = 8 * SECOND;
+// The first ends sooner, so that silence on the socket means a session that had begun.
+const TIMEOUTS = { connectionTimeout: 7 * SECOND, socketTimeout: 8 * SECOND };
 
 export function createSmtp({ url, from }) {
   // Nodemailer reads its options from the address alone when it is given one.
   const address = new URL(url);
-  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    address.searchParams.set(option, TIMEOUT_MS);
-  }
+  for (const [option, ms] of Object.entries(TIMEOUTS)) address.searchParams.set(option, ms);
   const transport = nodemailer.createTransport(address.href);
 
   return {
@@ -19,6 +18,7 @@ export function createSmtp({ url, from }) {
       await transport.sendMail({ from, to: { address: to }, subject, text }).catch(cause => {
         throw new GatewayError(`smtp_${cause.responseCode ?? cause.code}`, {
           final: cause.responseCode >= 500,
+          mayHaveGone: cause.timeoutType === 'SOCKET_TIMEOUT',
           cause,
         });
       });

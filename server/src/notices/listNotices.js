@@ -20,6 +20,7 @@ export default {
       expiresAt: instant,
       shownAt: nullable(instant),
     }),
+    { listedAt: instant },
   ),
 
   handle: async ctx => ({
@@ -31,5 +32,6 @@ export default {
       .limit(MOST_NOTICES)
       .execute(),
     nextCursor: null,
+    listedAt: ctx.now,
   }),
 };

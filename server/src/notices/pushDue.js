@@ -9,23 +9,28 @@ import { isCurrent } from './queue.js';
 const LANES = 3;
 const PUSH_TIMEOUT_MS = 8 * SECOND;
 
-/** Those of the notices that are neither stale nor switched off, as the gateway takes them. */
+/** Those of the notices that a phone should show or take back, as the gateway takes them. */
 async function messagesOf({ db, now }, noticeIds) {
   const { rows } = await sql`
-    select notices.id, kind, patient_id, appointment_id, details, expires_at, language,
+    select notices.id, kind, patient_id, appointment_id, details, send_at, expires_at, is_withdrawn,
+      language,
       to_json(array(
         select push_token from sessions where patient_id = patients.id and push_token is not null
       )) as tokens
     from notices join patients on patients.id = patient_id
-    where notices.id = any(${noticeIds}) and deleted_at is null and ${isCurrent(now)}`.execute(db);
-  return rows.map(({ tokens, language, ...notice }) => ({
-    tokens,
-    notice: {
-      ...notice,
-      expiresAt: notice.expiresAt.toISOString(),
-      ...wordNotice(notice, language),
-    },
-  }));
+    where notices.id = any(${noticeIds}) and deleted_at is null
+      and (is_withdrawn or ${isCurrent(now)})`.execute(db);
+  return rows
+    .filter(({ isWithdrawn, tokens }) => !isWithdrawn || tokens.length > 0)
+    .map(({ tokens, language, ...notice }) => ({
+      tokens,
+      notice: {
+        ...notice,
+        sendAt: notice.sendAt.toISOString(),
+        expiresAt: notice.expiresAt.toISOString(),
+        ...(!notice.isWithdrawn && wordNotice(notice, language)),
+      },
+    }));
 }
 
 /** A batch's row stands for its notices until the gateway has accepted them. */
@@ -45,7 +50,7 @@ const announceDue = onDueRows({
 });
 
 async function handOver(ctx, [{ id, noticeIds }]) {
-  const messages = await messagesOf(ctx, noticeIds);
+  const messages = ctx.push ? await messagesOf(ctx, noticeIds) : [];
   let timer;
   const tooSlow = new Promise((resolve, reject) => {
     timer = setTimeout(() => reject(new GatewayError('push_timeout')), PUSH_TIMEOUT_MS);
@@ -58,7 +63,10 @@ async function handOver(ctx, [{ id, noticeIds }]) {
   } finally {
     clearTimeout(timer);
   }
-  await ctx.db.deleteFrom('pushBatches').where('id', '=', id).execute();
+  await sql`
+    with done as (delete from push_batches where id = ${id})
+    update notices set pushed_at = ${ctx.now}
+    where id = any(${messages.map(({ notice }) => notice.id)})`.execute(ctx.db);
 }
 
 const pushBatches = onDueRows({

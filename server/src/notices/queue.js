@@ -1,27 +1,21 @@
 import { NOTICE_KINDS, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { statement } from '../platform/database/statement.js';
-import { ruleOf } from './kinds.js';
+import { patientChannel } from '../platform/socket/channels.js';
+import { ruleOf, URGENCY } from './kinds.js';
 
 /** A notice that is neither stale nor switched off. */
-export const isCurrent = now => sql`(expires_at > ${now}
+export const isCurrent = now => sql`(not is_withdrawn and expires_at > ${now}
   and (kind <> 'message' or (select message_notices from patients where id = notices.patient_id)))`;
 
-// A thread or a call has one nudge at a time, which becomes as pressing as the latest message.
+/** Finds an appointment's notices through its patient, which spares the table one more index. */
+export const ofAppointment =
+  ({ id, patientId }) =>
+  eb =>
+    eb.and({ patientId, appointmentId: id, isWithdrawn: false });
+
 const insertNotice = statement(({ db }, notice) =>
-  db
-    .insertInto('notices')
-    .values({ ...notice, details: sql`${notice.details}::text::jsonb` })
-    .onConflict(nudge =>
-      nudge
-        .columns(['appointmentId', 'kind'])
-        .where(sql`kind in ('message', 'doctor_waiting')`)
-        .doUpdateSet({
-          fallbackAt: sql`least(notices.fallback_at, excluded.fallback_at)`,
-          fallbackWaitsForDay: sql`notices.fallback_waits_for_day and excluded.fallback_waits_for_day`,
-        })
-        .where('notices.fallbackAt', 'is not', null),
-    ),
+  db.insertInto('notices').values({ ...notice, details: sql`${notice.details}::text::jsonb` }),
 );
 
 /**
@@ -30,29 +24,61 @@ const insertNotice = statement(({ db }, notice) =>
  */
 export async function queueNotice(
   ctx,
-  { kind, patientId, appointmentId, details, to, isPressing },
+  { kind, patientId, appointmentId, details, to, isPressing, sendAt = ctx.now, expiresAt },
 ) {
   if (!NOTICE_KINDS.includes(kind)) throw new TypeError(`There is no notice of kind ${kind}`);
-  const rule = { ...ruleOf(kind), ...(isPressing && ruleOf(kind).pressing) };
+  const rule = ruleOf(kind, isPressing);
+  if (rule.replaces) await withdrawNotices(ctx, { id: appointmentId, patientId }, [kind]);
   await insertNotice(ctx, {
     kind,
     patientId,
     appointmentId,
     details: JSON.stringify({ ...details }),
-    sendAt: ctx.now,
-    expiresAt: shift(ctx.now, rule.lifeMs),
-    fallbackAt: shift(ctx.now, rule.afterMs),
-    fallbackWaitsForDay: rule.waitsForDay,
+    sendAt,
+    expiresAt: expiresAt ?? shift(sendAt, rule.lifeMs),
+    urgency: URGENCY[rule.urgency],
     fallbackTo: to,
+    ...(rule.isAlarmOnly ? { takenAt: ctx.now } : { fallbackAt: shift(sendAt, rule.afterMs) }),
   });
 }
 
-/** Ends a notice whose reason has gone. Only a nudge is found quickly without its `patientId`. */
-export async function settleNotices({ db, now }, { kind, ...whose }) {
-  const isIt = eb => eb.and(whose).and('kind', '=', sql.lit(kind));
-  if (kind === 'message') return db.deleteFrom('notices').where(isIt).execute();
+const selectStanding = statement(({ db, now }, { kind, ...appointment }) =>
+  db
+    .selectFrom('notices')
+    .select(['sendAt', 'details'])
+    .where(ofAppointment(appointment))
+    .where('kind', '=', kind)
+    .where('expiresAt', '>', now),
+);
 
-  // A call has one SMS in all, so a nudge that went out by SMS stays to block another.
-  await db.deleteFrom('notices').where(isIt).where('fallbackTries', '=', 0).execute();
-  await db.updateTable('notices').set({ expiresAt: now, fallbackAt: null }).where(isIt).execute();
+/** The appointment's notice of that kind, unless it has lapsed or been withdrawn. */
+export const findNotice = async (ctx, { id, patientId }, kind) =>
+  (await selectStanding(ctx, { id, patientId, kind }))[0];
+
+const markWithdrawn = statement(({ db, now }, { kinds, details, ...appointment }) =>
+  db
+    .updateTable('notices')
+    .set({
+      isWithdrawn: true,
+      fallbackAt: null,
+      sendAt: sql`least(send_at, ${now})`,
+      expiresAt: sql`least(expires_at, ${now})`,
+      // It falls due again, to be taken off closed phones, unless it has lapsed or never left.
+      takenAt: sql`case when expires_at <= ${now} or (taken_at is null and send_at <= ${now})
+        then ${now}::timestamptz end`,
+    })
+    .where(ofAppointment(appointment))
+    .where('kind', '=', sql`any(${kinds})`)
+    .where('details', '@>', sql`${details}::text::jsonb`)
+    .returning('id'),
+);
+
+/** Takes back an appointment's notices whose reason has gone: their SMS, alarms and notifications. */
+export async function withdrawNotices(ctx, { id, patientId }, kinds, details = {}) {
+  const rows = await markWithdrawn(ctx, { id, patientId, kinds, details: JSON.stringify(details) });
+  if (rows.length > 0)
+    ctx.publish(patientChannel(patientId), {
+      type: 'notice.withdrawn',
+      ids: rows.map(row => row.id),
+    });
 }

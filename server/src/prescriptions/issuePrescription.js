@@ -2,10 +2,10 @@ import { randomInt } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   badInput,
+  canWriteOutcome,
   dayOf,
   proseReader,
   refusal,
-  threadState,
   VERIFY_CODE_ALPHABET,
   VERIFY_CODE_LENGTH,
 } from '@nogoya/rules';
@@ -13,6 +13,8 @@ import { sql } from 'kysely';
 import { findPersonSeen } from '../appointments/personSeen.js';
 import { whenDuplicate } from '../platform/database/postgres.js';
 import { arrayOf, byId, day, fields, nullable, text, uuid } from '../platform/input/shapes.js';
+import { tasksOfPrescription } from '../tasks/schedule.js';
+import { addTasks } from '../tasks/task.js';
 import { announce, PRESCRIPTION, toPrescription } from './prescription.js';
 
 const USUAL_VALIDITY = '3 months';
@@ -130,8 +132,7 @@ export default {
       const { id } = body;
       const repeated = id && (await findRepeated(tx, { id, appointmentId: appointment.id, items }));
       if (repeated) return toPrescription(tx, repeated);
-      if (appointment.status === 'confirmed' || threadState(appointment, tx.now) !== 'open')
-        throw notNow();
+      if (!canWriteOutcome(appointment, tx.now)) throw notNow();
 
       const row = await insertWithFreeCode(tx, {
         id,
@@ -145,6 +146,7 @@ export default {
         issuedAt: tx.now,
         validUntil: body.validUntil ?? sql`${today}::date + ${USUAL_VALIDITY}::interval`,
       });
+      await addTasks(tx, appointment, tasksOfPrescription(row));
       return announce(tx, 'prescription', row);
     });
   },

@@ -1,6 +1,8 @@
 import { readVerifyCode } from '@nogoya/rules';
+import { withdrawNotices } from '../notices/queue.js';
 import { byId, fields, instant, record, text, uuid } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
+import { reviewTasks } from '../tasks/task.js';
 import { announce, PRESCRIPTION, toPrescription } from './prescription.js';
 
 async function revoke(ctx, row) {
@@ -11,6 +13,9 @@ async function revoke(ctx, row) {
     .where('id', '=', row.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  const appointment = { id: row.appointmentId, patientId: row.patientId };
+  await withdrawNotices(ctx, appointment, ['prescription'], { prescriptionId: row.id });
+  await reviewTasks(ctx, row);
   return announce(ctx, 'prescription_revoked', revoked);
 }
 

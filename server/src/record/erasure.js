@@ -10,6 +10,7 @@ import {
 import { releaseHold } from '../appointments/holds.js';
 import { applyEvent } from '../appointments/transition.js';
 import { removeDocuments } from '../documents/files.js';
+import { announceTasks } from '../tasks/task.js';
 
 const appointmentTooNear = refusal(409, 'appointment_too_near', {
   fr: ({ until }) =>
@@ -63,7 +64,10 @@ export async function eraseRecord(ctx, whose) {
   const theirRowsOf = table => db.deleteFrom(table).where('appointmentId', 'in', appointmentIds);
   await theirRowsOf('messages').execute();
   await theirRowsOf('callStays').execute();
-  await theirRowsOf('notices').where('patientId', '=', whose.patientId).execute();
+  await theirRowsOf('conclusions').execute();
+  for (const table of ['notices', 'tasks'])
+    await theirRowsOf(table).where('patientId', '=', whose.patientId).execute();
+  announceTasks(ctx, whose.patientId);
   const documents = await db.selectFrom('documents').select('id').where(isTheirs).execute();
   await removeDocuments(
     ctx,

@@ -1,4 +1,11 @@
-import { addChild, consultationIn, DRUG } from '@nogoya/dev/testing/history.js';
+import {
+  addChild,
+  ADVICE,
+  conclude,
+  consultationIn,
+  DRUG,
+  tasksOf,
+} from '@nogoya/dev/testing/history.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { sql } from 'kysely';
 import { beforeAll, expect, it, vi } from 'vitest';
@@ -61,7 +68,9 @@ beforeAll(async () => {
   const patient = await world.patient({ fullName: 'Zélie Gbagbeu', notes: 'Pénicilline' });
   const child = await addChild(patient);
   victim = await consultationIn(world, { patient });
+  await conclude(victim);
   ownedIds = {
+    tasks: (await tasksOf(patient))[0].id,
     appointments: victim.id,
     threads: victim.id,
     documents: victim.document.id,
@@ -109,6 +118,7 @@ it.each(['nobody', ...ROLES])(
         'Arachide',
         'Sérologie',
         DRUG.drugName,
+        ...Object.values(ADVICE),
         victim.reason,
         victim.message.body,
       ].join('|'),
