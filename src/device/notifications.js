@@ -1,6 +1,5 @@
 import notifee, {
   AlarmType,
-  AndroidForegroundServiceType,
   AndroidImportance,
   AndroidNotificationSetting,
   AuthorizationStatus,
@@ -96,30 +95,3 @@ export function handleNotificationEvents(handler) {
 /** The notification whose tap opened the app, once. The same tap may also come as an event. */
 export const takeLaunchNotification = async () =>
   (await notifee.getInitialNotification())?.notification;
-
-let endCallTask;
-notifee.registerForegroundService(() => new Promise(resolve => (endCallTask = resolve)));
-
-/** Keeps the microphone in the background on Android. The app must be in front, and allowed. */
-export async function startCallService({ title, body, withCamera }) {
-  if (!isAndroid) return;
-  const { FOREGROUND_SERVICE_TYPE_CAMERA: camera, FOREGROUND_SERVICE_TYPE_MICROPHONE: microphone } =
-    AndroidForegroundServiceType;
-  await showNotification({
-    id: 'call',
-    channel: 'call',
-    title,
-    body,
-    android: {
-      asForegroundService: true,
-      ongoing: true,
-      autoCancel: false,
-      foregroundServiceTypes: withCamera ? [camera, microphone] : [microphone],
-    },
-  });
-}
-
-export async function stopCallService() {
-  endCallTask?.();
-  await notifee.stopForegroundService();
-}

@@ -6,8 +6,8 @@ import {
   watchFocusLoss,
   watchHeadset,
 } from '@device/callAudio';
+import { holdService } from '@device/foregroundService';
 import { blockScreenCapture, watchAudioInterruptions } from '@device/native';
-import { startCallService, stopCallService } from '@device/notifications';
 import { i18n } from '@i18n';
 import { useCurrentCall } from '@store/call';
 
@@ -26,28 +26,23 @@ function noteHeadset(hasHeadset) {
 /** Sets the phone up for as long as a call holds `stream`. Gives the function that undoes it all. */
 export function takeOverPhone(call, stream) {
   const interrupt = interrupted => call.choose({ interrupted });
-  let service = null;
-
-  // Android takes the microphone from an app in the background unless this runs, and lets it
-  // start only while the app is in front. Without it the call still works on screen.
-  function keepMicrophone() {
-    service ??= startCallService({
-      title: i18n.t('call.service.title'),
-      body: i18n.t('call.service.body'),
-      withCamera: stream.getVideoTracks().length > 0,
-    }).catch(() => {});
-  }
 
   async function onAppState(state) {
     call.choose({ inBackground: state === 'background' });
     if (state !== 'active') return;
-    keepMicrophone();
     // An app that took the sound for good, such as a music player, never hands it back.
     if (call.store.getState().choices.interrupted && (await regainFocus())) interrupt(false);
   }
 
   useCurrentCall.setState({ isSpeakerOn: true, hasHeadset: false });
   const undoings = [
+    // Android takes the microphone from an app in the background unless this runs.
+    holdService({
+      types: stream.getVideoTracks().length > 0 ? ['camera', 'microphone'] : ['microphone'],
+      channel: 'call',
+      title: i18n.t('call.service.title'),
+      body: i18n.t('call.service.body'),
+    }),
     watchAppState(onAppState),
     watchHeadset(noteHeadset),
     watchFocusLoss(interrupt),
@@ -60,7 +55,6 @@ export function takeOverPhone(call, stream) {
   return () => {
     undoings.forEach(undo => undo());
     blockScreenCapture(false);
-    service?.then(stopCallService);
     interrupt(false);
   };
 }
