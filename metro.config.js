@@ -9,9 +9,8 @@ const RESOLVED_WITH = {
 };
 
 function resolveRequest(context, name, platform) {
-  // Expo's entry replaces fetch and URL, and expects Expo's dev server. All that our modules
-  // import from it comes from expo-modules-core.
-  const target = name === 'expo' ? 'expo-modules-core' : name;
+  // Expo's entry replaces fetch and URL, and expects Expo's dev server.
+  const target = name === 'expo' ? require.resolve('./src/device/expo') : name;
   return context.resolveRequest({ ...context, ...RESOLVED_WITH[name] }, target, platform);
 }
 

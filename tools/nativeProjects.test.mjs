@@ -183,10 +183,14 @@ describe('the iOS project', () => {
     }
   });
 
-  it('declares the fonts, background audio, the wallet’s scheme and no clear text', () => {
+  it('declares the fonts, background work, the wallet’s scheme and no clear text', () => {
     expect(info).toMatchObject({
       UIAppFonts: fonts,
-      UIBackgroundModes: ['audio'],
+      UIBackgroundModes: ['audio', 'processing'],
+      BGTaskSchedulerPermittedIdentifiers: captures(
+        textUnder('node_modules/expo-background-task/ios', /\.swift$/),
+        /"(com\.expo\.modules\.backgroundtask\.processing)"/g,
+      ),
       LSApplicationQueriesSchemes: ['wave', 'tel'],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
     });

@@ -113,7 +113,14 @@ export function headlessPhone(world, { clockSkewMs = 0, switches } = {}) {
       device.app = (await compiled)(...Object.values(run.globals));
       device.set({ ...(isFirstRun && switches), inFront: false });
       device.app.listenForNotices();
+      device.app.listenForWakes();
       isOpen = false;
+    },
+
+    /** Plays the system's periodic wake of a closed app, until the app says that it is done. */
+    async wakePeriodically() {
+      await device.wake();
+      await device.app.runBackgroundTasks();
     },
 
     async open() {

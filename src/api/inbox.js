@@ -53,5 +53,5 @@ export function createInbox(queryClient, query) {
     return amend(thread, { unreadCount: 0, readSeq: Math.max(seq, thread.readSeq) });
   }
 
-  return { findThread, refreshThreads, noteMessage, noteRead };
+  return { listThreads, findThread, refreshThreads, noteMessage, noteRead };
 }

@@ -27,6 +27,8 @@ export const phone = create(
       opened: null,
       /** The last text or file that the app offered to other apps. */
       shared: null,
+      /** The options of each task that the system runs in the background. */
+      tasks: {},
       hasFirebase: false,
       /** What Crashlytics has sent. */
       crashReports: [],

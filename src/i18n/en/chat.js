@@ -6,6 +6,7 @@ export default {
   joinCall: 'Join the video call',
   offline: 'Sending will resume by itself.',
   notice: { title: 'New message', detail: '{{doctor}} wrote to you. Tap to read.' },
+  service: { title: 'Sending', body: 'You can do something else meanwhile.' },
   damaged: {
     title_one: 'One message could not be sent',
     title_other: '{{count}} messages could not be sent',

@@ -6,6 +6,7 @@ export default {
   joinCall: 'Rejoindre l’appel vidéo',
   offline: 'L’envoi reprendra tout seul.',
   notice: { title: 'Nouveau message', detail: '{{doctor}} vous a écrit. Touchez pour lire.' },
+  service: { title: 'Envoi en cours', body: 'Vous pouvez faire autre chose en attendant.' },
   damaged: {
     title_one: 'Un message n’a pas pu être envoyé',
     title_other: '{{count}} messages n’ont pas pu être envoyés',

@@ -1,12 +1,10 @@
-import { whenSessionRefused } from '@api/tokens';
 import { closeCall } from '../call';
 import { watchConnection } from './connection';
 import { followLinks } from '../navigation/deepLinks';
-import { cutOff, resumeSession } from '../session';
+import { resumeSession } from '../session';
 
 /** Starts what runs for as long as the app is open. Gives the function that stops it. */
 export function launch() {
-  whenSessionRefused(cutOff);
   resumeSession();
   const stops = [watchConnection(), followLinks()];
   return () => {

@@ -1,5 +1,4 @@
 import { PDF } from '@nogoya/rules';
-import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { explain } from '@api/ApiError';
 import { refreshDocuments, rememberDocument } from '@api/documents';
@@ -17,8 +16,7 @@ import { discardPicked } from '../files/pick';
 import { resumeUpload } from '../files/resumeUpload';
 import { uploadPace } from '../files/uploadPace';
 import { openOutbox } from './openOutbox';
-
-const useOutbox = create(() => ({ items: [], damagedCount: 0 }));
+import { useOutbox } from './state';
 
 const calls = createUploadCalls({
   serverUrl: SERVER_URL,

@@ -1,5 +1,6 @@
 import { startCrashReports } from '../app/crashReports';
 import { startLanguageSync } from '../app/language';
+import { startWakes } from '../app/wakeSchedule';
 import { startAppointments } from '../booking';
 import { startAttempts } from '../booking/attempts';
 import { startCalls } from '../call';
@@ -8,6 +9,7 @@ import { startDrafts } from '../chat/drafts';
 import { startDownloads } from '../files/downloads';
 import { startLock } from '../lock';
 import { startOutbox } from '../outbox';
+import { startKeepSending } from '../outbox/keepSending';
 import { startOfflineCopies } from '../record/offlineCopies';
 import { startReminders } from '../reminders';
 import { startSavedCache } from './savedCache';
@@ -29,6 +31,8 @@ export const ENGINES = [
   // Threads listen first, so that an acked message is in its thread before it leaves the outbox.
   startChat,
   startOutbox,
+  startKeepSending,
+  startWakes,
   startDrafts,
   startCalls,
   startReminders,

@@ -1,7 +1,7 @@
 import { send } from '@api/http';
 import { queryClient } from '@api/queryClient';
 import { socket } from '@api/socket';
-import { getAccessToken } from '@api/tokens';
+import { getAccessToken, whenSessionRefused } from '@api/tokens';
 import { watchAppState } from '@device/appState';
 import { closeSystemSheets } from '@device/native';
 import { loadPreferences } from '@store/preferences';
@@ -13,11 +13,18 @@ import { ENGINES } from './engines';
 import { queueSignOut, sendPendingSignOuts } from './pendingSignOuts';
 
 let stops = [];
+let signal;
+let resuming = null;
 let isBeingDeleted = false;
+
+/** Resolves once every engine has tried to catch up. */
+export const catchUpSession = () => signal.catchUp();
 
 async function startEngines() {
   const { vault } = useSession.getState();
-  const { catchUp, onCatchUp, stop } = createCatchUp(socket);
+  signal = createCatchUp(socket);
+  const { catchUp, onCatchUp, stop } = signal;
+  whenSessionRefused(cutOff);
   stops.push(
     stop,
     watchAppState(state => state === 'active' && catchUp()),
@@ -47,8 +54,7 @@ async function leave({ asked }) {
   useSession.setState({ status: 'signedOut', wasCutOff: !asked });
 }
 
-/** Opens the saved session, with no network. A store that cannot be read now is no sign-out. */
-export async function resumeSession() {
+async function resume() {
   if (useSession.getState().status === 'signedIn') return;
   try {
     if (await wakeAccount()) await startEngines();
@@ -58,6 +64,9 @@ export async function resumeSession() {
     useSession.setState({ status: 'unreadable' });
   }
 }
+
+/** Opens the saved session, with no network. A store that cannot be read now is no sign-out. */
+export const resumeSession = () => (resuming ??= resume().finally(() => (resuming = null)));
 
 export async function beginSession(account) {
   await saveAccount(account);
@@ -80,7 +89,7 @@ export const signOut = () => leaveAndTell({ asked: true });
 export const lockOut = () => leaveAndTell({ asked: false });
 
 /** Ends a session that the server has refused. Unsent messages wait for that account's return. */
-export const cutOff = () => leave({ asked: isBeingDeleted });
+const cutOff = () => leave({ asked: isBeingDeleted });
 
 export async function deleteAccount() {
   const token = await getAccessToken();
