@@ -11,7 +11,10 @@ export const test = base.extend({
     const at = hour => 2 * DAY + hour * HOUR - (world.now() % DAY);
     const slots = [await bookings.slot(doctor, at(10)), await bookings.slot(doctor, at(11))];
     const app = await openApp({ patient, language: 'en' });
-    const latest = async () => (await ok(patient.get('/appointments'))).items[0];
+    const latest = async () =>
+      (await ok(patient.get('/appointments'))).items.reduce((a, b) =>
+        a.createdAt > b.createdAt ? a : b,
+      );
 
     async function openDoctor() {
       await tap(app, 'Doctors', 'tab');

@@ -6,11 +6,13 @@ import Fastify from 'fastify';
  */
 export async function serveProvider(unavailable, addRoutes) {
   const app = Fastify({ forceCloseConnections: true });
-  const standIn = { outage: null, close: () => app.close() };
+  const standIn = { outage: null, hungCalls: 0, close: () => app.close() };
 
   app.addHook('onRequest', async (request, reply) => {
     if (standIn.outage === 'refuse') return reply.code(503).send(unavailable);
-    if (standIn.outage === 'hang') reply.hijack();
+    if (standIn.outage !== 'hang') return;
+    standIn.hungCalls++;
+    reply.hijack();
   });
   app.addHook('onSend', async request => {
     if (standIn.outage !== 'lose') return;

@@ -1,6 +1,6 @@
 import { bookingsIn, IN_ENGLISH, ok } from '@nogoya/dev/testing/bookings.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
-import { DAY, HOUR, MINUTE } from '@nogoya/rules';
+import { calendarEndsAt, DAY, HOUR, MINUTE } from '@nogoya/rules';
 import { expect, it } from 'vitest';
 
 const world = serverUnderTest();
@@ -94,4 +94,15 @@ it('answers a first hold, a repeat and a read with the same fields', async () =>
   const repeat = await patient.post('/appointments', { slotId, mode: 'video' });
   expect(repeat.body).toEqual(await read());
   expect(Object.keys(first.body)).toEqual(Object.keys(repeat.body));
+});
+
+it('refuses a slot beyond the calendar, even by its id', async () => {
+  const { id } = await bookingsIn(world).slot(
+    await world.doctor(),
+    calendarEndsAt(world.now()) - world.now(),
+  );
+  const { body } = await (
+    await world.patient()
+  ).post('/appointments', { slotId: id, mode: 'video' });
+  expect(body.code).toBe('slot_too_far');
 });

@@ -1,6 +1,7 @@
 import { bookingsIn, checkoutIdOf } from '@nogoya/dev/testing/bookings.js';
+import { chooserFrom } from '@nogoya/dev/testing/chooser.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
-import { DAY, HOUR, MINUTE, PROVIDERS, SECOND } from '@nogoya/rules';
+import { DAY, HOLD_MS, HOUR, MINUTE, PROVIDERS, SECOND } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
@@ -15,16 +16,8 @@ const JUMPS = [0, 0, 0, 0, 0, 0, 31 * SECOND, 4 * MINUTE, 11 * MINUTE, 11 * MINU
 const world = serverUnderTest();
 const { slot, promo, actionsOn, settle } = bookingsIn(world);
 
-function chooserFrom(seed) {
-  let state = Math.imul(seed, 0x9e3779b1);
-  return choices => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return choices[Math.floor((state / 2 ** 32) * choices.length)];
-  };
-}
-
 /** Gives one patient's next step, which is whatever a person or a provider might do. */
-function actorOf(patient, { slots, codes, checkouts }, pick) {
+async function actorOf(patient, { slots, codes, checkouts }, pick) {
   const mine = [];
   const opened = [];
   const mostlyLast = list => pick([list.at(-1), list.at(-1), list.at(-1), pick(list)]);
@@ -51,6 +44,11 @@ function actorOf(patient, { slots, codes, checkouts }, pick) {
       endings.push({ callbacks: 0 }, { delayMs: 10.5 * MINUTE });
     await settle(id, pick(endings));
   }
+  async function payForAnother() {
+    await hold();
+    await pay();
+    for (const id of opened.slice(-2)) await settle(id);
+  }
   const callAgain = async () => ({
     status: (await world.standIns.wallets.notify(pick(opened))) || 200,
   });
@@ -58,19 +56,34 @@ function actorOf(patient, { slots, codes, checkouts }, pick) {
   const reschedule = () => act('reschedule', { slotId: pick(slots).id });
   const cancel = () => act(pick(['cancel', 'cancel', 'release']));
 
+  // Some begin with a checkout that will outlive its hold.
+  if (pick([true, false])) await hold().then(() => mine.length > 0 && pay());
+
   return () =>
     pick([
       hold,
       ...(mine.length > 0
         ? [hold, pay, pay, pay, pay, applyCode, applyCode, reschedule, cancel]
         : []),
-      ...(opened.length > 0 ? [answer, answer, answer, answer, answer, callAgain, reschedule] : []),
+      ...(opened.length > 0
+        ? [
+            answer,
+            answer,
+            answer,
+            answer,
+            answer,
+            callAgain,
+            reschedule,
+            payForAnother,
+            payForAnother,
+          ]
+        : []),
     ])();
 }
 
 async function startRun(seed, checkouts) {
   const doctor = await world.doctor({ feeXof: FEE_XOF });
-  const slots = [await slot(doctor, 25 * MINUTE), await slot(doctor, 3 * HOUR)];
+  const slots = [await slot(doctor, 35 * MINUTE), await slot(doctor, 3 * HOUR)];
   slots.push(await slot(doctor, 5 * HOUR), await slot(doctor, 6 * HOUR));
   const percent = await promo({ value: 33, maxUses: 1 });
   const codes = [percent, percent, await promo({ kind: 'fixed', value: 9_000, maxUses: 1 })];
@@ -91,6 +104,15 @@ async function expectSlotsAndCodesAgree() {
         (${live} and slot_id = slots.id) + (${spent} and slot_id = slots.id) <> (status <> 'free')::int
       union all select to_json(promo_codes) from promo_codes
       where used_count <> (${live} and confirmed_at is not null and promo_code_id = promo_codes.id)`),
+  ).toEqual([]);
+}
+
+/** A hold made while an earlier one's payment was still out is for the same need. */
+async function expectOneAppointmentForEachNeed() {
+  const standing = sql`(select * from appointments where status = 'confirmed')`;
+  expect(
+    await rowsOf(sql`select older.id from ${standing} older join ${standing} newer using (patient_id)
+      where older.created_at < newer.created_at and newer.created_at < older.confirmed_at`),
   ).toEqual([]);
 }
 
@@ -134,6 +156,7 @@ it(
         startRun(seed + index, checkouts),
       );
       const actors = (await Promise.all(runs)).flat();
+      await world.advance(HOLD_MS);
 
       for (let step = 0; step < STEPS; step++) {
         const jumpMs = pick(JUMPS);
@@ -143,6 +166,7 @@ it(
         ]);
         expect(answers.filter(answer => answer?.status >= 500)).toEqual([]);
         await expectSlotsAndCodesAgree();
+        await expectOneAppointmentForEachNeed();
       }
 
       await world.advance(HOUR + MINUTE);

@@ -48,5 +48,14 @@ export default {
     text: 'A slot is already held for you: {{doctor}} · {{when}}. It will be released if you take this one.',
     confirm: 'Take this slot',
     keep: 'Keep the other one',
+    payment:
+      'Your payment for that slot is still being checked. If you change slot, anything you paid will be refunded.',
+  },
+  stillPaying: {
+    title: 'A payment is still being checked',
+    text: 'You began to pay for {{doctor}} ({{when}}).',
+    payment: 'If it arrives, that appointment is confirmed or your money is refunded.',
+    confirm: 'Book anyway',
+    keep: 'Wait',
   },
 };

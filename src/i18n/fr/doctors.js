@@ -48,5 +48,14 @@ export default {
     text: 'Un créneau vous est déjà gardé : {{doctor}} · {{when}}. Il sera libéré si vous prenez celui-ci.',
     confirm: 'Prendre ce créneau',
     keep: 'Garder l’ancien',
+    payment:
+      'Votre paiement pour ce créneau est encore en cours de vérification. Si vous changez de créneau, ce que vous avez payé vous sera remboursé.',
+  },
+  stillPaying: {
+    title: 'Un paiement est encore en cours de vérification',
+    text: 'Vous avez commencé à payer pour {{doctor}} ({{when}}).',
+    payment: 'S’il arrive, ce rendez-vous sera confirmé ou votre argent remboursé.',
+    confirm: 'Réserver quand même',
+    keep: 'Attendre',
   },
 };

@@ -67,7 +67,12 @@ export default function Actions({ appointment, isBrief }) {
           variant={isBrief ? 'tinted' : 'main'}
           icon={mdiCalendarRefreshOutline}
           label={t('appointments.bookAgain')}
-          onPress={() => navigation.navigate('Doctor', { doctorId: appointment.doctorId })}
+          onPress={() =>
+            navigation.navigate('Doctor', {
+              doctorId: appointment.doctorId,
+              mode: appointment.mode,
+            })
+          }
         />
       )}
     </Row>

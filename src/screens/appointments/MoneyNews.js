@@ -10,7 +10,7 @@ import { formatDate } from '@i18n/format';
 import { GAPS } from '@theme';
 import { hasOpenPayment, stepOf } from '@services/booking/steps';
 
-const STRAY_PAYMENTS = ['paid_too_late', 'paid_when_closed', 'paid_twice'];
+const STRAY_PAYMENTS = ['paid_too_late', 'paid_when_closed', 'paid_when_free', 'paid_twice'];
 
 function RefundCard({
   refund: { status, cause, amountXof, provider, requestedAt, paidAt, reference },

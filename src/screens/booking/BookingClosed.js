@@ -9,7 +9,7 @@ import Summary from '../appointments/Summary';
 export default function BookingClosed({ appointment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, statusEvent, confirmedAt, doctorId } = appointment;
+  const { status, statusEvent, confirmedAt, doctorId, mode } = appointment;
   const isExpired = !confirmedAt && status !== 'cancelled';
   const title = isExpired
     ? 'status.expired'
@@ -23,7 +23,7 @@ export default function BookingClosed({ appointment }) {
       footer={
         <Button
           label={t('booking.closed.chooseAgain')}
-          onPress={() => navigation.popTo('Doctor', { doctorId })}
+          onPress={() => navigation.popTo('Doctor', { doctorId, mode })}
         />
       }
     >

@@ -27,33 +27,41 @@ import PromoField, { usePromoField } from './PromoField';
 
 const PROVIDER_OPTIONS = PROVIDERS.map(value => ({ value, label: PROVIDER_NAMES[value] }));
 
+// Null is the account holder, who is assumed only when there is nobody else.
+const personAmong = (dependants, chosenId) => (dependants?.length === 0 ? null : chosenId);
+
 export default function BookingForm({ appointment, payment }) {
   const { t } = useTranslation();
   const now = useNow();
   const isOnline = useOnline();
   const dependants = useDependants();
-  const promo = usePromoField(appointment);
   const [draft] = useState(() => draftFor(appointment));
+  const [keptCode] = useState(appointment.promoCode ? null : draft.code);
+  const promo = usePromoField(appointment, keptCode);
   const form = useReadForm({ reason: readReason }, { reason: draft.reason });
   const [chosenId, setChosenId] = useState(draft.dependantId);
   const [provider = appointment.lastProvider ?? PROVIDERS[0], setProvider] = useState();
 
-  const { id: appointmentId, totalXof } = appointment;
+  const { totalXof, promoCode } = appointment;
   const reason = form.watch('reason');
-  // Null is the account holder, who is assumed only when there is nobody else.
-  const dependantId = dependants.data?.length === 0 ? null : chosenId;
-  const isPersonMissing = form.formState.isSubmitted && dependantId === undefined;
+  const dependantId = personAmong(dependants.data, chosenId);
+  const isPersonMissing =
+    form.formState.isSubmitted && dependants.data && dependantId === undefined;
   const isBlocked = !isOnline || promo.isPending;
 
   useEffect(() => {
-    saveDraft({ appointmentId, reason, dependantId: chosenId });
-  }, [appointmentId, reason, chosenId]);
+    saveDraft({ ...draft, reason, dependantId: chosenId, code: promoCode });
+  }, [draft, reason, chosenId, promoCode]);
 
   const submitTo = start =>
-    form.submit(read => {
+    form.submit(async read => {
       // A code that was typed and not applied must not be lost to a payment at the full price.
-      if (promo.isWaiting) promo.apply();
-      else if (dependantId !== undefined) start({ ...read, provider, dependantId });
+      if (promo.isWaiting) return promo.apply();
+      const { data } = dependants.data
+        ? dependants
+        : await dependants.refetch({ cancelRefetch: false });
+      const person = personAmong(data, chosenId);
+      if (person !== undefined) start({ ...read, provider, dependantId: person });
     });
 
   const footer = (
@@ -67,14 +75,18 @@ export default function BookingForm({ appointment, payment }) {
             : t('booking.confirmFree')
         }
         disabled={isBlocked}
-        busy={payment.isPending}
+        busy={payment.isPending || form.formState.isSubmitting}
         onPress={submitTo(payment.open)}
       />
     </>
   );
 
   return (
-    <HoldFrame appointment={appointment} error={payment.error} footer={footer}>
+    <HoldFrame
+      appointment={appointment}
+      error={payment.error ?? (dependants.data ? null : dependants.error)}
+      footer={footer}
+    >
       <Card>
         <DoctorLine
           doctor={appointment.doctor}

@@ -1,15 +1,16 @@
-import { SECOND } from '@nogoya/rules';
+import { readReason, SECOND } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointment } from '@api/appointments';
 import NotLoaded from '@components/NotLoaded';
 import { Screen, TopBar } from '@components/ui';
 import { useNow } from '@hooks/useNow';
+import { draftFor } from '@services/booking/draft';
+import { hasOpenPayment, stepOf } from '@services/booking/steps';
 import BookingClosed from './BookingClosed';
 import BookingForm from './BookingForm';
 import Confirmation from './Confirmation';
 import PaymentState from './PaymentState';
-import { hasOpenPayment, stepOf } from '@services/booking/steps';
 import { usePayment } from './usePayment';
 
 const POLL_MS = { pending_payment: 3 * SECOND, expired: 15 * SECOND };
@@ -20,21 +21,37 @@ const POLLING = {
     (data && hasOpenPayment(data) && POLL_MS[data.status]) || false,
 };
 
+/** The person and the reason that she last saw, unless she left them unfinished. */
+function visitOf(appointment) {
+  const { reason, dependantId = appointment.dependantId } = draftFor(appointment);
+  try {
+    return { reason: readReason(reason), dependantId };
+  } catch {
+    return null;
+  }
+}
+
 function HeldBooking({ appointment, step }) {
-  const [isEditing, setEditing] = useState(false);
+  const visit = visitOf(appointment);
+  const [isEditing, setEditing] = useState(step !== 'form' && !visit);
   const payment = usePayment(appointment, () => setEditing(false));
-  return step === 'form' || isEditing ? (
+  return step === 'form' || isEditing || !visit ? (
     <BookingForm appointment={appointment} payment={payment} />
   ) : (
-    <PaymentState appointment={appointment} payment={payment} onEdit={() => setEditing(true)} />
+    <PaymentState
+      appointment={appointment}
+      visit={visit}
+      payment={payment}
+      onEdit={() => setEditing(true)}
+    />
   );
 }
 
 /** Shows the step that the server's copy calls for, so it resumes rightly after any interruption. */
-export default function BookingScreen({ route }) {
+function Booking({ id }) {
   const { t } = useTranslation();
   const now = useNow(2 * SECOND);
-  const query = useAppointment(route.params.appointmentId, POLLING);
+  const query = useAppointment(id, POLLING);
   const appointment = query.data;
 
   if (!appointment?.payments) {
@@ -44,8 +61,13 @@ export default function BookingScreen({ route }) {
       </Screen>
     );
   }
+  if (appointment.replacedById) return <Booking id={appointment.replacedById} />;
   const step = stepOf(appointment, now);
   if (step === 'confirmed') return <Confirmation appointment={appointment} />;
   if (step === 'closed') return <BookingClosed appointment={appointment} />;
   return <HeldBooking key={appointment.id} appointment={appointment} step={step} />;
+}
+
+export default function BookingScreen({ route }) {
+  return <Booking id={route.params.appointmentId} />;
 }

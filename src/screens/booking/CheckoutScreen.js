@@ -14,10 +14,12 @@ import {
   Screen,
   Skeleton,
   Stack,
+  Text,
   TopBar,
 } from '@components/ui';
 import { openOutside, WebPage } from '@device/webPage';
 import { useLargeText } from '@hooks/useLargeText';
+import { formatInlineMoney } from '@i18n/format';
 import { judgeLink } from '@services/booking/checkoutLinks';
 import { showFailure } from '@services/navigation/toast';
 import { COLORS, GAPS } from '@theme';
@@ -36,6 +38,22 @@ function useIsOver(appointmentId, url) {
   const [wasAwaited, setWasAwaited] = useState(false);
   if (isAwaited && !wasAwaited) setWasAwaited(true);
   return appointment?.status !== 'pending_payment' || (wasAwaited && !isAwaited);
+}
+
+function PaidFor({ appointmentId, url }) {
+  const { t } = useTranslation();
+  const { payments, personName, reason } = useAppointment(appointmentId).data ?? {};
+  const payment = payments?.find(({ checkoutUrl }) => checkoutUrl === url);
+  if (!payment) return null;
+  return (
+    <Text variant="note" color="soft" numberOfLines={2}>
+      {[
+        formatInlineMoney(payment.amountXof),
+        t('appointments.forPerson', { name: personName }),
+        reason,
+      ].join(' · ')}
+    </Text>
+  );
 }
 
 /** The provider's own page. However it ends, the booking behind it asks the server what happened. */
@@ -96,6 +114,7 @@ export default function CheckoutScreen({ route, navigation }) {
       footer={hasFooter && <Button variant="link" {...inBrowser} />}
     >
       <Stack gap="sm" style={styles.notes}>
+        <PaidFor appointmentId={appointmentId} url={url} />
         <OfflineNotice />
         <OrangeHint provider={provider} isBrief={isLarge} />
         {isWaveMissing && (

@@ -8,8 +8,9 @@ import OfflineNotice from '@components/OfflineNotice';
 import { Badge, Button, ConfirmSheet, Screen, TopBar } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatTimer } from '@i18n/format';
-import { useOnline } from '@store/connection';
+import { forgetDraft } from '@services/booking/draft';
 import { hasOpenPayment } from '@services/booking/steps';
+import { useOnline } from '@store/connection';
 
 function Countdown({ until }) {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ function ReleaseSlot({ appointment }) {
         confirmLabel={t('booking.release.confirm')}
         keepLabel={t('booking.release.keep')}
         busy={release.isPending}
-        onConfirm={() => release.mutate()}
+        onConfirm={() => release.mutateAsync().then(forgetDraft, () => {})}
         onClose={() => setAsking(false)}
       >
         <FailureNotice error={release.error} />

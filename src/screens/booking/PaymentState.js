@@ -1,12 +1,16 @@
 import { mdiAlertCircleOutline, mdiRefresh, mdiShareVariantOutline, mdiTimerSand } from '@mdi/js';
 import { PROVIDER_NAMES } from '@nogoya/rules';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppointmentAction } from '@api/appointments';
+import { useDependants } from '@api/dependants';
 import SupportLink from '@components/SupportLink';
-import { Amount, Button, Card, Fact, Outcome } from '@components/ui';
+import { Amount, Button, Divider, Fact, Outcome } from '@components/ui';
 import { formatTime } from '@i18n/format';
-import { useOnline } from '@store/connection';
-import HoldFrame from './HoldFrame';
 import { currentPayment } from '@services/booking/steps';
+import { useOnline } from '@store/connection';
+import Summary from '../appointments/Summary';
+import HoldFrame from './HoldFrame';
 
 const LOOKS = {
   pending: { icon: mdiTimerSand, tone: 'waiting' },
@@ -15,12 +19,23 @@ const LOOKS = {
 };
 
 /** A payment that the provider has not answered for yet, or has refused. */
-export default function PaymentState({ appointment, payment, onEdit }) {
+export default function PaymentState({ appointment, visit, payment, onEdit }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const { status, doubt, provider, amountXof } = currentPayment(appointment);
   const state = status === 'pending' && doubt === 'mismatch' ? doubt : status;
   const isFailed = state === 'failed';
+  const { reason, dependantId } = visit;
+  const dependant = useDependants().data?.find(({ id }) => id === dependantId);
+
+  // The checkout that is open can be paid at any moment, and must book what this screen shows.
+  const { mutate: saveVisit } = useAppointmentAction(appointment.id, 'visit');
+  const isSaved = reason === appointment.reason && dependantId === appointment.dependantId;
+  useEffect(() => {
+    if (!isSaved && isOnline) saveVisit({ reason, dependantId });
+    // Once for each showing, or two phones with different drafts would undo each other for ever.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [isOnline]);
 
   const actions = (
     <>
@@ -30,7 +45,7 @@ export default function PaymentState({ appointment, payment, onEdit }) {
         label={t(isFailed ? 'booking.retry' : 'booking.reopen')}
         disabled={!isOnline}
         busy={payment.isPending}
-        onPress={() => payment.open({ provider })}
+        onPress={() => payment.open({ ...visit, provider })}
       />
       <Button variant="link" label={t('booking.payAnotherWay')} onPress={onEdit} />
     </>
@@ -50,19 +65,27 @@ export default function PaymentState({ appointment, payment, onEdit }) {
           time: formatTime(appointment.heldUntil),
         })}
       />
-      <Card>
+      <Summary appointment={appointment}>
+        <Fact
+          label={t('appointments.person')}
+          value={
+            dependantId ? (dependant?.fullName ?? appointment.personName) : t('booking.person.me')
+          }
+        />
+        <Fact label={t('appointments.reason')} value={reason} />
+        <Divider />
         <Fact label={t('booking.price.due')}>
           <Amount xof={amountXof} variant="smallStrong" />
         </Fact>
         <Fact label={t('booking.provider')} value={PROVIDER_NAMES[provider]} />
-      </Card>
+      </Summary>
       {state !== 'mismatch' && (
         <Button
           variant="link"
           icon={mdiShareVariantOutline}
           label={t('booking.share.action')}
           disabled={!isOnline || payment.isPending}
-          onPress={() => payment.share({ provider })}
+          onPress={() => payment.share({ ...visit, provider })}
         />
       )}
     </HoldFrame>

@@ -1,6 +1,6 @@
 import { mdiCheckCircle } from '@mdi/js';
 import { readPromoCode } from '@nogoya/rules';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { explain } from '@api/ApiError';
@@ -11,25 +11,45 @@ import { useReadForm } from '@hooks/useReadForm';
 import { formatInlineMoney } from '@i18n/format';
 import { GAPS } from '@theme';
 
-export function usePromoField({ id, promoCode, discountXof }) {
+const UNANSWERED = 'unanswered';
+
+/** `keptCode` is the one that she had on an earlier hold, which is applied again. */
+export function usePromoField({ id, promoCode, discountXof }, keptCode) {
   const { mutate, isPending } = usePromo(id);
-  const form = useReadForm({ code: readPromoCode }, { code: promoCode ?? '' });
-  const { reset } = form;
+  const form = useReadForm({ code: readPromoCode }, { code: keptCode ?? '' });
+  const { reset, setError, formState } = form;
   const typed = form.watch('code').trim();
-  useEffect(() => reset({ code: promoCode ?? '' }), [reset, promoCode]);
 
-  const change = code =>
-    mutate(code, {
-      onSuccess: saved => reset({ code: saved.promoCode ?? '' }),
-      onError: error => form.setError('code', { message: explain(error) }, { shouldFocus: true }),
-    });
+  const change = useCallback(
+    code =>
+      mutate(code, {
+        onSuccess: saved => reset({ code: saved.promoCode ?? '' }),
+        onError(error) {
+          const type = error.status >= 400 && error.status < 500 ? 'refused' : UNANSWERED;
+          setError('code', { type, message: explain(error) }, { shouldFocus: true });
+        },
+      }),
+    [mutate, reset, setError],
+  );
 
+  useEffect(() => {
+    if (keptCode) change(keptCode);
+  }, [change, keptCode]);
+
+  // The server may take a code off, or have applied one whose answer was lost.
+  useEffect(() => {
+    if (!promoCode) return undefined;
+    reset({ code: promoCode });
+    return () => reset({ code: '' });
+  }, [reset, promoCode]);
+
+  const isRefused = formState.errors.code && formState.errors.code.type !== UNANSWERED;
   return {
     form,
     isPending,
     discountXof,
     isApplied: typed === promoCode,
-    isWaiting: Boolean(typed) && typed !== promoCode && !form.formState.errors.code,
+    isWaiting: Boolean(typed) && typed !== promoCode && !isRefused,
     apply: form.submit(({ code }) => change(code)),
     remove: () => change(null),
   };

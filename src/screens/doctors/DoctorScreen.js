@@ -2,7 +2,6 @@ import { mdiAccountOffOutline, mdiMessageTextOutline, mdiTimerOutline, mdiVideo 
 import { MODES } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHoldSlot } from '@api/appointments';
 import { useDoctor } from '@api/doctors';
 import FailureNotice from '@components/FailureNotice';
 import NotLoaded from '@components/NotLoaded';
@@ -10,7 +9,6 @@ import OfflineNotice from '@components/OfflineNotice';
 import {
   Amount,
   Button,
-  ConfirmSheet,
   ListRow,
   Outcome,
   Row,
@@ -20,11 +18,13 @@ import {
   Text,
   TopBar,
 } from '@components/ui';
-import { formatDoctor, formatTime, formatWhen } from '@i18n/format';
+import { formatTime, formatWhen } from '@i18n/format';
+import { useBookingDraft } from '@services/booking/draft';
 import { useOnline } from '@store/connection';
 import DoctorProfile from './DoctorProfile';
 import SlotCalendar from './SlotCalendar';
 import { useCalendar } from './useCalendar';
+import { useStartBooking } from './useStartBooking';
 
 const MODE_ICONS = { video: mdiVideo, chat: mdiMessageTextOutline };
 
@@ -48,26 +48,17 @@ function ModeChoice({ modes, value, onChange }) {
   );
 }
 
-function BookableDoctor({ doctor, navigation }) {
+function BookableDoctor({ doctor, lastMode, navigation }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const holdSlot = useHoldSlot();
   const calendar = useCalendar(doctor.id);
   const { slot, hold, now } = calendar;
   const modes = MODES.filter(one => doctor.modes.includes(one));
   const [chosenMode, setMode] = useState();
-  const mode = modes.includes(chosenMode) ? chosenMode : modes[0];
-  const [isAsking, setAsking] = useState(false);
-
-  const openBooking = ({ id }) => navigation.navigate('Booking', { appointmentId: id });
-
-  function book() {
-    setAsking(false);
-    holdSlot.mutate(
-      { slotId: slot.id, mode },
-      { onSuccess: openBooking, onError: calendar.refresh },
-    );
-  }
+  const draft = useBookingDraft();
+  const earlier = [hold, draft].find(booking => booking?.doctorId === doctor.id);
+  const mode = [chosenMode, earlier?.mode, lastMode, ...modes].find(one => modes.includes(one));
+  const { start, holdSlot, question } = useStartBooking(calendar);
 
   const footer = (
     <>
@@ -84,7 +75,7 @@ function BookableDoctor({ doctor, navigation }) {
           label={t('common.continue')}
           disabled={!slot || !isOnline}
           busy={holdSlot.isPending}
-          onPress={hold && hold.slotId !== slot?.id ? () => setAsking(true) : book}
+          onPress={() => start({ slotId: slot.id, mode })}
         />
       </Row>
     </>
@@ -101,27 +92,13 @@ function BookableDoctor({ doctor, navigation }) {
             tone="waiting"
             title={t('booking.finish')}
             detail={t('booking.heldUntil', { time: formatTime(hold.heldUntil) })}
-            onPress={() => openBooking(hold)}
+            onPress={() => navigation.navigate('Booking', { appointmentId: hold.id })}
           />
         </RowGroup>
       )}
       <ModeChoice modes={modes} value={mode} onChange={setMode} />
       <SlotCalendar calendar={calendar} onChoose={holdSlot.reset} />
-      {hold && slot && (
-        <ConfirmSheet
-          open={isAsking}
-          variant="main"
-          title={t('doctors.replace.title')}
-          text={t('doctors.replace.text', {
-            doctor: formatDoctor(hold.doctor),
-            when: formatWhen(hold.startsAt, now),
-          })}
-          confirmLabel={t('doctors.replace.confirm')}
-          keepLabel={t('doctors.replace.keep')}
-          onConfirm={book}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {question}
     </Screen>
   );
 }
@@ -131,7 +108,14 @@ export default function DoctorScreen({ route, navigation }) {
   const query = useDoctor(route.params.doctorId);
   const isGone = query.error?.status === 404;
   if (query.data && !isGone)
-    return <BookableDoctor key={query.data.id} doctor={query.data} navigation={navigation} />;
+    return (
+      <BookableDoctor
+        key={query.data.id}
+        doctor={query.data}
+        lastMode={route.params.mode}
+        navigation={navigation}
+      />
+    );
 
   return (
     <Screen head={<TopBar />}>

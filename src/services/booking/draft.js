@@ -1,21 +1,31 @@
+import { DAY, toMs } from '@nogoya/rules';
 import { savePreferences, usePreferences } from '@store/preferences';
+import { serverNow } from '@store/settings';
 
-const savedDraft = () => usePreferences.getState().bookingDraft;
+const LIFE_MS = DAY;
 
-/** What was filled in before. The reason outlives an unpaid hold, and the choice of person does not. */
-export function draftFor({ id, reason, dependantId, payments }) {
-  const draft = savedDraft();
-  if (draft?.appointmentId === id) return draft;
-  return {
-    appointmentId: id,
-    reason: reason ?? draft?.reason ?? '',
-    dependantId: payments.length > 0 ? dependantId : undefined,
-  };
+const selectDraft = ({ bookingDraft: draft }) =>
+  serverNow() - toMs(draft?.createdAt) > LIFE_MS ? null : draft;
+
+/** The booking that was last filled in and has been neither confirmed nor given up. */
+export const useBookingDraft = () => usePreferences(selectDraft);
+
+/** The reason and the code outlive a hold that expires, and the choice of person does not. */
+export function draftFor({ id, doctorId, mode, createdAt, reason, dependantId, payments }) {
+  const draft = selectDraft(usePreferences.getState());
+  const hold = { appointmentId: id, doctorId, mode, createdAt, tries: payments.length };
+  // What was sent with a later Pay, maybe on another phone, is newer than the draft.
+  if (draft?.appointmentId === id && !(draft.tries < hold.tries)) return { ...draft, ...hold };
+  if (payments.length > 0) return { ...hold, reason, dependantId };
+  return { ...hold, reason: reason ?? draft?.reason ?? '', code: draft?.code };
 }
 
 // A full phone must not stop a booking.
 export const saveDraft = bookingDraft => savePreferences({ bookingDraft }).catch(() => {});
 
-export function forgetConfirmedDraft({ id, confirmedAt }) {
-  if (confirmedAt && savedDraft()?.appointmentId === id) saveDraft(null);
+export const forgetDraft = () => saveDraft(null);
+
+export function forgetConfirmedDraft({ id, confirmedAt, replacedById }) {
+  const isDrafted = usePreferences.getState().bookingDraft?.appointmentId === id;
+  if (isDrafted && (confirmedAt || replacedById)) forgetDraft();
 }

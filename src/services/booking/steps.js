@@ -1,6 +1,10 @@
 import { isHoldLapsed } from '@nogoya/rules';
 
-export const currentPayment = ({ payments }) => payments?.find(payment => !payment.unwanted);
+/** The latest try, unless the price has changed since. */
+export function currentPayment({ payments }) {
+  const latest = payments?.at(-1);
+  return latest?.unwanted ? undefined : latest;
+}
 
 export const hasOpenPayment = ({ payments }) =>
   Boolean(payments?.some(payment => payment.status === 'pending'));
