@@ -15,19 +15,26 @@ import { usePeople } from './usePeople';
 
 export default function AddDocumentScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { file } = route.params;
+  const { file, preset } = route.params;
+  const { appointmentId, taskId } = preset;
   const people = usePeople();
+  const asksWho = people.length > 1 && !appointmentId && !preset.person;
   const form = useReadForm(
     {
       title: readDocumentTitle,
       type: readChoice,
-      person: people.length > 1 ? readChoice : () => 'self',
+      person: asksWho ? readChoice : () => preset.person ?? 'self',
     },
-    { title: file.title, type: null, person: null },
+    { title: preset.title ?? file.title, type: preset.type ?? null, person: null },
   );
   const upload = useMutation({
     mutationFn: ({ person, ...details }) =>
-      queueUpload(file, { ...details, dependantId: person === 'self' ? undefined : person }),
+      queueUpload(file, {
+        ...details,
+        appointmentId,
+        taskId,
+        dependantId: person === 'self' ? undefined : person,
+      }),
     onSuccess: () => navigation.goBack(),
   });
   useEffect(() => () => void discardPicked([file]), [file]);
@@ -40,7 +47,7 @@ export default function AddDocumentScreen({ navigation, route }) {
           <FailureNotice error={upload.error} />
           <Button
             icon={mdiTrayArrowUp}
-            label={t('record.add.submit')}
+            label={t(appointmentId ? 'chat.composer.send' : 'record.add.submit')}
             busy={upload.isPending}
             onPress={form.submit(upload.mutate)}
           />
@@ -73,7 +80,7 @@ export default function AddDocumentScreen({ navigation, route }) {
         label={t('record.add.type')}
         options={DOCUMENT_TYPES.map(value => ({ value, label: t(`record.types.${value}`) }))}
       />
-      {people.length > 1 && (
+      {asksWho && (
         <FormField
           form={form}
           name="person"

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { usePrescriptions } from '@api/prescriptions';
 import { itemsOf } from '@api/queryClient';
 import { useRecord } from '@api/record';
+import AddDocumentSheet from '@components/AddDocumentSheet';
 import Vignette from '@components/art/Vignette';
-import AttachSheet from '@components/AttachSheet';
 import PagedList from '@components/PagedList';
 import {
   Button,
@@ -100,11 +100,10 @@ export default function RecordScreen({ navigation }) {
           />
         )}
       />
-      <AttachSheet
+      <AddDocumentSheet
         open={isPicking}
         title={t('record.upload')}
         onClose={() => setPicking(false)}
-        onPicked={([file]) => navigation.navigate('AddDocument', { file })}
       />
     </Screen>
   );

@@ -66,8 +66,9 @@ export function sendFile(appointmentId, file, body) {
   return addFile(file, { appointmentId, body, details });
 }
 
-/** Adds a picked file to the record. `details` is `{ title, type, dependantId }`. */
-export const queueUpload = (file, details) => addFile(file, { appointmentId: null, details });
+/** Adds a picked file to a thread, or to the record. `details` is `{ title, type, dependantId, taskId }`. */
+export const queueUpload = (file, { appointmentId = null, ...details }) =>
+  addFile(file, { appointmentId, details });
 
 export const retryUnsent = id => outbox.retry(id);
 
