@@ -16,6 +16,11 @@ const JUMPS = [0, 0, 0, 0, 0, 0, 31 * SECOND, 4 * MINUTE, 11 * MINUTE, 11 * MINU
 const world = serverUnderTest();
 const { slot, promo, actionsOn, settle } = bookingsIn(world);
 
+const rowsOf = async query => (await query.execute(world.db)).rows;
+
+/** Pairs of ids: a hold that expired unpaid, and one that the same patient made after it. */
+const sameNeeds = [];
+
 /** Gives one patient's next step, which is whatever a person or a provider might do. */
 async function actorOf(patient, { slots, codes, checkouts }, pick) {
   const mine = [];
@@ -25,7 +30,11 @@ async function actorOf(patient, { slots, codes, checkouts }, pick) {
 
   async function hold() {
     const answer = await patient.post('/appointments', { slotId: pick(slots).id, mode: 'chat' });
-    if (answer.status === 200) mine.push(actionsOn(patient, answer.body.id));
+    if (answer.status !== 200) return answer;
+    mine.push(actionsOn(patient, answer.body.id));
+    const expired = sql`select id from appointments where patient_id = ${patient.id} and status = 'expired'`;
+    for (const { id } of await rowsOf(sql`${expired} and id <> ${answer.body.id}`))
+      sameNeeds.push([id, answer.body.id]);
     return answer;
   }
   async function pay() {
@@ -94,8 +103,6 @@ async function startRun(seed, checkouts) {
   );
 }
 
-const rowsOf = async query => (await query.execute(world.db)).rows;
-
 async function expectSlotsAndCodesAgree() {
   const live = sql`select count(*) from appointments where status not in ('cancelled', 'expired')`;
   const spent = sql`select count(*) from appointments where status_event = 'doctor_absent'`;
@@ -107,13 +114,10 @@ async function expectSlotsAndCodesAgree() {
   ).toEqual([]);
 }
 
-/** A hold made while an earlier one's payment was still out is for the same need. */
 async function expectOneAppointmentForEachNeed() {
-  const standing = sql`(select * from appointments where status = 'confirmed')`;
-  expect(
-    await rowsOf(sql`select older.id from ${standing} older join ${standing} newer using (patient_id)
-      where older.created_at < newer.created_at and newer.created_at < older.confirmed_at`),
-  ).toEqual([]);
+  const rows = await rowsOf(sql`select id from appointments where confirmed_at is not null`);
+  const confirmed = new Set(rows.map(({ id }) => id));
+  expect(sameNeeds.filter(pair => pair.every(id => confirmed.has(id)))).toEqual([]);
 }
 
 /** The providers' own books are the reference, not the server's. */
@@ -173,6 +177,7 @@ it(
       await expectEveryFrancPlaced(checkouts, seen);
       await expectSlotsAndCodesAgree();
       await rowsOf(sql`truncate hospitals, patients, promo_codes, dev.entries cascade`);
+      sameNeeds.length = 0;
       await world.advance(DAY);
     }
 

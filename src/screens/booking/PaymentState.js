@@ -4,12 +4,14 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointmentAction } from '@api/appointments';
 import { useDependants } from '@api/dependants';
+import DoctorLine from '@components/DoctorLine';
 import SupportLink from '@components/SupportLink';
-import { Amount, Button, Divider, Fact, Outcome } from '@components/ui';
-import { formatTime } from '@i18n/format';
+import { Amount, Button, Card, Divider, Fact, IconDisc, Row, Stack, Text } from '@components/ui';
+import { useLargeText } from '@hooks/useLargeText';
+import { useNow } from '@hooks/useNow';
+import { formatHour, formatWhen } from '@i18n/format';
 import { currentPayment } from '@services/booking/steps';
 import { useOnline } from '@store/connection';
-import Summary from '../appointments/Summary';
 import HoldFrame from './HoldFrame';
 
 const LOOKS = {
@@ -21,6 +23,8 @@ const LOOKS = {
 /** A payment that the provider has not answered for yet, or has refused. */
 export default function PaymentState({ appointment, visit, payment, onEdit }) {
   const { t } = useTranslation();
+  const now = useNow();
+  const isLarge = useLargeText();
   const isOnline = useOnline();
   const { status, doubt, provider, amountXof } = currentPayment(appointment);
   const state = status === 'pending' && doubt === 'mismatch' ? doubt : status;
@@ -57,15 +61,25 @@ export default function PaymentState({ appointment, visit, payment, onEdit }) {
       error={payment.error}
       footer={state === 'mismatch' ? <SupportLink /> : actions}
     >
-      <Outcome
-        {...LOOKS[state]}
-        title={t(`booking.${state}.title`)}
-        hint={t(`booking.${state}.hint`, {
+      <Row gap="md">
+        {!isLarge && <IconDisc square size={48} {...LOOKS[state]} />}
+        <Stack grow>
+          <Text variant="heading" role="heading">
+            {t(`booking.${state}.title`)}
+          </Text>
+        </Stack>
+      </Row>
+      <Text variant="small" color="soft">
+        {t(`booking.${state}.hint`, {
           provider: PROVIDER_NAMES[provider],
-          time: formatTime(appointment.heldUntil),
+          time: formatHour(appointment.heldUntil),
         })}
-      />
-      <Summary appointment={appointment}>
+      </Text>
+      <Card>
+        <DoctorLine
+          doctor={appointment.doctor}
+          detail={`${t(`common.mode.${appointment.mode}`)} · ${formatWhen(appointment.startsAt, now)}`}
+        />
         <Fact
           label={t('appointments.person')}
           value={
@@ -78,7 +92,7 @@ export default function PaymentState({ appointment, visit, payment, onEdit }) {
           <Amount xof={amountXof} variant="smallStrong" />
         </Fact>
         <Fact label={t('booking.provider')} value={PROVIDER_NAMES[provider]} />
-      </Summary>
+      </Card>
       {state !== 'mismatch' && (
         <Button
           variant="link"
