@@ -35,3 +35,6 @@ export const storedMessages = (world, { id }) =>
 
 export const storedBodies = async (world, appointment) =>
   (await storedMessages(world, appointment)).map(({ body }) => body);
+
+export const withdraw = (caller, { appointmentId, id }) =>
+  caller.post(`/appointments/${appointmentId}/messages/${id}/withdraw`);

@@ -39,7 +39,7 @@ export async function makeJpeg({ width = 600, height = 400, orientation = 1 } = 
   return sharp(stored).withMetadata({ orientation }).withExif({ IFD3: POSITION }).toBuffer();
 }
 
-const RESULTS = [
+export const RESULTS = [
   ['Hémoglobine', '11,2 g/dL'],
   ['Leucocytes', '9 800 /mm³'],
   ['Plaquettes', '212 000 /mm³'],

@@ -27,7 +27,7 @@ const fullBox = (type, ...parts) => box(type, u32(0), ...parts);
  * A HEIC as an iPhone writes it: a grid of tiles, stored sideways, with a quarter turn to apply.
  * Upright it is `width` × `height` and blue, with a red top left corner.
  */
-export function makeHeic({ width = 1024, height = 1536 } = {}) {
+export function makeHeic({ width = 1024, height = 1536, icc } = {}) {
   const [columns, rows] = [height, width].map(side => Math.ceil(side / TILE));
   const tiles = Array.from({ length: rows * columns }, (_, index) => {
     const picture = index === (rows - 1) * columns ? RED : BLUE;
@@ -46,6 +46,7 @@ export function makeHeic({ width = 1024, height = 1536 } = {}) {
     fullBox('ispe', u32(TILE, TILE)),
     fullBox('ispe', u32(height, width)),
     box('irot', u8(3)),
+    icc ? box('colr', 'prof', icc) : [],
   );
   const place = start => (item, index) => [
     u16(index + 1, 0, 1),
@@ -70,7 +71,7 @@ export function makeHeic({ width = 1024, height = 1536 } = {}) {
             'ipma',
             u32(items.length),
             u16(1),
-            u8(2, 3, 0x84),
+            icc ? u8(3, 3, 5, 0x84) : u8(2, 3, 0x84),
             tileIds.map(id => [u16(id), u8(2, 0x81, 2)]),
           ),
         ),

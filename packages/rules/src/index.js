@@ -6,6 +6,7 @@ export * from './input/contact.js';
 export * from './input/person.js';
 export * from './input/prose.js';
 export * from './input/text.js';
+export * from './messages.js';
 export * from './money.js';
 export * from './notices.js';
 export * from './prescriptions.js';

@@ -4,6 +4,12 @@ import { outOfTurn } from './refusals.js';
 /** For each socket, by thread: the message that met a fault and has to come again. */
 const awaited = new WeakMap();
 
+/** For a message that its sender has given up. */
+export function stopAwaiting({ socket }, { appointmentId, clientTempId }) {
+  const threads = awaited.get(socket);
+  if (threads?.get(appointmentId) === clientTempId) threads.delete(appointmentId);
+}
+
 /**
  * Runs `work` for a message frame. A client does not wait for one ack before sending the next
  * frame, so after a fault the thread takes nothing from that socket until the same message is back.

@@ -1,9 +1,9 @@
 import { logAccess } from '../accounts/accessLog.js';
 import { pagedList } from '../platform/database/paging.js';
-import { byId, listOf, pageQuery, record, whole } from '../platform/input/shapes.js';
+import { arrayOf, byId, listOf, pageQuery, record, whole } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { MESSAGE, withAttachments } from './message.js';
-import { readSeqOf } from './thread.js';
+import { MESSAGE, withDetails, WITHDRAWAL } from './message.js';
+import { readSeqOf, withdrawalsOf } from './thread.js';
 
 const CATCH_UP_SIZE = 200;
 
@@ -24,16 +24,19 @@ export default {
   url: '/appointments/:id/messages',
   summary: 'A thread’s messages, newest first',
   description:
-    '`before` and `after` take a message’s `seq`. With `after` the list runs oldest first, for catching up. `readUpTo` gives the number up to which each side has read.',
+    '`before` and `after` take a message’s `seq`. With `after` the list runs oldest first, for catching up. `readUpTo` gives the number up to which each side has read, and `withdrawals` those of the whole thread.',
   access: ['patient', 'doctor'],
   params: byId,
   query: pageQuery({ before: whole, after: whole }),
-  response: listOf(MESSAGE, { readUpTo: record({ patient: whole, doctor: whole }) }),
+  response: listOf(MESSAGE, {
+    readUpTo: record({ patient: whole, doctor: whole }),
+    withdrawals: arrayOf(WITHDRAWAL),
+  }),
 
   async handle(ctx, { params: { id }, query: { cursor, before, after } }) {
-    const { patientId, ...readUpTo } = await ctx
+    const { patientId, withdrawals, ...readUpTo } = await ctx
       .own('appointments')
-      .select('patientId')
+      .select(['patientId', withdrawalsOf(id).as('withdrawals')])
       .select(['patient', 'doctor'].map(role => readSeqOf(id, role).as(role)))
       .where('id', '=', id)
       .executeTakeFirstOrThrow(() => notFound());
@@ -41,6 +44,6 @@ export default {
 
     const fetchPage = after === undefined ? newestFirst : oldestFirst;
     const { items, nextCursor } = await fetchPage(ctx, { id, cursor, before, since: after });
-    return { items: await withAttachments(ctx, items), nextCursor, readUpTo };
+    return { items: await withDetails(ctx, items), nextCursor, readUpTo, withdrawals };
   },
 };

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { showToDoctor } from '../appointments/appointment.js';
 import { pagedList } from '../platform/database/paging.js';
 import {
+  arrayOf,
   instant,
   listOf,
   nullable,
@@ -13,7 +14,8 @@ import {
   uuid,
   whole,
 } from '../platform/input/shapes.js';
-import { OTHER_ROLE } from './thread.js';
+import { WITHDRAWAL } from './message.js';
+import { IS_UNREAD, OTHER_ROLE, withdrawalsOf } from './thread.js';
 
 const PREVIEW_LENGTH = 100;
 
@@ -22,6 +24,7 @@ const LAST_MESSAGE = record({
   senderRole: text,
   body: nullable(text),
   sentAt: instant,
+  withdrawnAt: nullable(instant),
   attachment: record({ mimeType: text, title: text }),
 });
 
@@ -41,6 +44,7 @@ const THREAD = record({
   unreadCount: whole,
   readSeq: whole,
   lastMessage: nullable(LAST_MESSAGE),
+  withdrawals: arrayOf(WITHDRAWAL),
 });
 
 const PERSON_NAMES = {
@@ -60,7 +64,7 @@ const threadsOf = ({ role, id }) => sql`(
   from appointments
   left join dependants on dependants.id = dependant_id
   left join lateral (
-    select seq, sender_role, sent_at, left(body, ${sql.lit(PREVIEW_LENGTH)}) as body,
+    select seq, sender_role, sent_at, withdrawn_at, left(body, ${sql.lit(PREVIEW_LENGTH)}) as body,
       (select json_build_object('mimeType', mime_type, 'title', title)
         from documents where id = attachment_id) as attachment
     from messages where appointment_id = appointments.id order by seq desc limit 1
@@ -68,7 +72,7 @@ const threadsOf = ({ role, id }) => sql`(
   cross join lateral (
     select count(*)::integer as unread_count, min(seq) as first_unread from messages
     where appointment_id = appointments.id and sender_role = ${sql.lit(OTHER_ROLE[role])}
-      and read_at is null
+      and ${IS_UNREAD}
   ) as unread
   cross join lateral (
     select max(issued_at) as prescribed_at from prescriptions where appointment_id = appointments.id
@@ -78,12 +82,22 @@ const threadsOf = ({ role, id }) => sql`(
 )`;
 
 const fetchPage = pagedList({ by: { activeAt: instant, id: uuid } }, ({ db, caller }) =>
-  db.selectFrom(threadsOf(caller).as('threads')).selectAll(),
+  db
+    .selectFrom(threadsOf(caller).as('threads'))
+    .selectAll()
+    .select(withdrawalsOf(sql.ref('threads.id')).as('withdrawals')),
 );
 
 function toThread(row) {
-  const { seq, senderRole, body, sentAt, attachment, doctorName } = row;
-  const lastMessage = seq && { seq, senderRole, body, sentAt, attachment: attachment ?? undefined };
+  const { seq, senderRole, body, sentAt, withdrawnAt, attachment, doctorName } = row;
+  const lastMessage = seq && {
+    seq,
+    senderRole,
+    body,
+    sentAt,
+    withdrawnAt,
+    attachment: attachment ?? undefined,
+  };
   return Object.assign(row, { lastMessage, doctor: { fullName: doctorName } });
 }
 

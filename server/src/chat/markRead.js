@@ -1,6 +1,6 @@
 import { fields, uuid, whole } from '../platform/input/shapes.js';
 import { settleNudge } from './nudge.js';
-import { OTHER_ROLE, tellThread } from './thread.js';
+import { IS_UNREAD, OTHER_ROLE, tellThread } from './thread.js';
 
 export default {
   type: 'read',
@@ -15,7 +15,8 @@ export default {
       const marked = await db
         .updateTable('messages')
         .set({ readAt })
-        .where(eb => eb.and({ appointmentId, senderRole: OTHER_ROLE[caller.role], readAt: null }))
+        .where(eb => eb.and({ appointmentId, senderRole: OTHER_ROLE[caller.role] }))
+        .where(IS_UNREAD)
         .where('seq', '<=', seq)
         .returning('seq')
         .execute();

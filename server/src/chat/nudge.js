@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { notifyPatient } from '../appointments/transition.js';
 import { ruleOf, URGENCY } from '../notices/kinds.js';
 import { findNotice, withdrawNotices } from '../notices/queue.js';
+import { IS_UNREAD } from './thread.js';
 
 const NUDGE_AGAIN_MS = DAY;
 
@@ -21,7 +22,8 @@ const findLastUnread = ({ db }, appointmentId) =>
   db
     .selectFrom('messages')
     .select('sentAt')
-    .where(eb => eb.and({ appointmentId, senderRole: 'doctor', readAt: null }))
+    .where(eb => eb.and({ appointmentId, senderRole: 'doctor' }))
+    .where(IS_UNREAD)
     .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();

@@ -2,12 +2,12 @@ import { cleanText, isInStartWindow, readMessage, Refusal } from '@nogoya/rules'
 import { checkThreadIsOpen } from '../appointments/openThread.js';
 import { applyEvent } from '../appointments/transition.js';
 import { findDocument } from '../documents/document.js';
-import { fields, nullable, text, uuid, verbatim } from '../platform/input/shapes.js';
+import { fields, nullable, text, uuid } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
 import { inTurn } from './inTurn.js';
-import { toFrameMessage, withAttachments } from './message.js';
+import { CLIENT_TEMP_ID, toFrameMessage } from './message.js';
 import { nudge } from './nudge.js';
-import { insertMessage, tellThread } from './thread.js';
+import { findMessage, insertMessage, tellThread } from './thread.js';
 
 /** Whether a message from the doctor, written now, starts the consultation. */
 const startsConsultation = (appointment, now) =>
@@ -16,8 +16,10 @@ const startsConsultation = (appointment, now) =>
   (appointment.mode === 'chat' || appointment.choseChatAt);
 
 /** Gives the new message, or nothing when this one is already stored. */
-async function insert(tx, appointment, { clientTempId, body, attachmentId }) {
+async function insert(tx, appointment, { clientTempId, body, attachmentId, replyToId }) {
   await checkThreadIsOpen(tx, appointment);
+  if (replyToId && !(await findMessage(tx, { id: replyToId, appointmentId: appointment.id })))
+    throw notFound();
   const attachment = attachmentId
     ? await findDocument(tx, attachmentId, { hold: true })
     : undefined;
@@ -29,18 +31,15 @@ async function insert(tx, appointment, { clientTempId, body, attachmentId }) {
     clientTempId,
     body: attachment && !cleanText(body) ? null : readMessage(body),
     attachmentId,
+    replyToId,
     sentAt: tx.clock.now(),
   });
-  return message && toFrameMessage({ ...message, attachment });
+  return message && toFrameMessage(tx, message);
 }
 
 async function findRepeat(tx, { appointmentId, clientTempId }) {
-  const repeats = await tx.db
-    .selectFrom('messages')
-    .selectAll()
-    .where(eb => eb.and({ appointmentId, senderRole: tx.caller.role, clientTempId }))
-    .execute();
-  return (await withAttachments(tx, repeats)).map(toFrameMessage)[0];
+  const repeat = await findMessage(tx, { appointmentId, senderRole: tx.caller.role, clientTempId });
+  return repeat && toFrameMessage(tx, repeat);
 }
 
 async function store(tx, frame) {
@@ -69,8 +68,8 @@ export default {
   type: 'message',
   access: ['patient', 'doctor'],
   shape: fields(
-    { appointmentId: uuid, clientTempId: { ...verbatim, maxLength: 64 } },
-    { body: nullable(text), attachmentId: nullable(uuid) },
+    { appointmentId: uuid, clientTempId: CLIENT_TEMP_ID },
+    { body: nullable(text), attachmentId: nullable(uuid), replyToId: nullable(uuid) },
   ),
 
   async handle(ctx, frame) {

@@ -10,6 +10,8 @@ export async function gatherEvidence({ db, now }, appointment) {
   const messages = await its('messages')
     .select('senderRole')
     .where('sentAt', '>=', opensAt)
+    // She was there even if she took her words back. What the doctor took back was of no use to her.
+    .where(eb => eb.or([eb('senderRole', '=', 'patient'), eb('withdrawnAt', 'is', null)]))
     .orderBy('seq')
     .execute();
   const prescriptions = await its('prescriptions')

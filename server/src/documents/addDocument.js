@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { notFound } from '../platform/refusals.js';
-import { unscheduleRemoval, storeFiles } from './files.js';
+import { closeTask } from '../tasks/task.js';
+import { storeFiles, thumbnailPathOf, unscheduleRemoval } from './files.js';
 import { prepareFile } from './intake/prepare.js';
 
 /** Holds off a deletion of the person until this transaction ends, or refuses after one. */
@@ -16,15 +17,15 @@ export const findByUploadKey = ({ db }, uploadKey) =>
   db.selectFrom('documents').selectAll().where('uploadKey', '=', uploadKey).executeTakeFirst();
 
 /**
- * The one way in for a file. Beside `bytes` it takes columns of `documents`: `patientId`, `title`,
- * `type`, `uploadedBy`, and maybe `dependantId`, `appointmentId`, `uploadKey` and `createdAt`.
+ * The one way in for a file. Beside `bytes`, or a list of them for photographed pages, it takes
+ * columns of `documents`: at least `patientId`, `title`, `type` and `uploadedBy`.
  * It writes to storage, so it is never called inside a transaction.
  */
 export async function addDocument(ctx, { bytes: sent, ...columns }) {
-  const { bytes, thumbnail, ...described } = await prepareFile(sent);
+  const { bytes, thumbnail, awaitsPreview, ...described } = await prepareFile(sent);
   const id = randomUUID();
   const storagePath = `documents/${id.slice(0, 2)}/${id}`;
-  const thumbnailPath = thumbnail && `${storagePath}.thumbnail`;
+  const thumbnailPath = thumbnail && thumbnailPathOf(storagePath);
   const files = { [storagePath]: bytes, ...(thumbnail && { [thumbnailPath]: thumbnail }) };
   await storeFiles(ctx, files);
 
@@ -39,6 +40,7 @@ export async function addDocument(ctx, { bytes: sent, ...columns }) {
         thumbnailPath,
         sizeBytes: bytes.length,
         createdAt: tx.now,
+        previewAt: awaitsPreview ? tx.now : null,
         ...described,
         ...columns,
       })
@@ -47,6 +49,8 @@ export async function addDocument(ctx, { bytes: sent, ...columns }) {
       .executeTakeFirst();
     if (!added) return findByUploadKey(tx, columns.uploadKey);
     await unscheduleRemoval(tx, Object.keys(files));
+    const { taskId, patientId } = added;
+    if (taskId) await closeTask(tx, { id: taskId, patientId, kind: 'result' }, 'done');
     return added;
   });
 }

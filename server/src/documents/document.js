@@ -26,6 +26,7 @@ export const DOCUMENT = record({
   sizeBytes: whole,
   width: nullable(whole),
   height: nullable(whole),
+  pageCount: { ...nullable(whole), description: 'Null for a PDF that is locked or not yet read' },
   uploadedBy: oneOf(['patient', 'doctor']),
   createdAt: instant,
   canChange: flag,

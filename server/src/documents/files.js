@@ -1,7 +1,10 @@
 import { HOUR, MINUTE, SECOND, shift } from '@nogoya/rules';
 import { onDueRows } from '../platform/jobs/dueRows.js';
+import { reopenTask } from '../tasks/task.js';
 
 const PURPOSE = 'document';
+
+export const thumbnailPathOf = storagePath => `${storagePath}.thumbnail`;
 
 export const readStoredFile = async ({ keys, storage }, path) =>
   keys.open(PURPOSE, await storage.get(path));
@@ -19,6 +22,7 @@ const scheduleRemoval = ({ db }, paths, removeAt) =>
   db
     .insertInto('unusedFiles')
     .values(paths.map(path => ({ path, removeAt })))
+    .onConflict(conflict => conflict.column('path').doUpdateSet({ removeAt }))
     .execute();
 
 /**
@@ -41,9 +45,11 @@ export const removeDocuments = (ctx, ids) =>
     const removed = await tx.db
       .deleteFrom('documents')
       .where('id', '=', eb => eb.fn.any(eb.val(ids)))
-      .returning(['storagePath', 'thumbnailPath'])
+      .returningAll()
       .execute();
-    const paths = removed.flatMap(Object.values).filter(Boolean);
+    for (const { taskId, patientId } of removed)
+      if (taskId) await reopenTask(tx, { id: taskId, patientId });
+    const paths = removed.flatMap(one => [one.storagePath, one.thumbnailPath]).filter(Boolean);
     if (paths.length > 0) await scheduleRemoval(tx, paths, tx.now);
   });
 

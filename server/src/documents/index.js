@@ -1,5 +1,6 @@
 import multipart from '@fastify/multipart';
 import deleteDocument from './deleteDocument.js';
+import drawPreviews from './drawPreviews.js';
 import { removeUnusedFiles } from './files.js';
 import getDocument from './getDocument.js';
 import getThumbnail from './getThumbnail.js';
@@ -24,7 +25,7 @@ export default {
     ...tusRoutes,
     finishUpload,
   ],
-  jobs: [removeUnusedFiles, forgetLapsedUploads],
+  jobs: [removeUnusedFiles, forgetLapsedUploads, drawPreviews],
 
   async plugin(app) {
     await app.register(multipart);

@@ -1,12 +1,36 @@
 import { fileNameOf, MINUTE, PDF, shift } from '@nogoya/rules';
+import parseRange from 'range-parser';
 import { byId, fields, instant, record, text } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { openDocument } from './document.js';
+import { findDocument, openDocument } from './document.js';
 import { readDocumentBytes } from './files.js';
-import { linkExpired } from './refusals.js';
+import { linkExpired, wrongRange } from './refusals.js';
 
 const PURPOSE = 'document link';
 const LINK_LIFE_MS = 5 * MINUTE;
+
+const signedPart = (id, { expires, doctor }) => [id, expires, doctor].join();
+
+/** A doctor's link ends with their access, as when the message that shared the file is withdrawn. */
+const findLinked = (ctx, id, doctor) =>
+  doctor
+    ? findDocument(ctx.with({ caller: { role: 'doctor', id: doctor } }), id)
+    : ctx.db
+        .selectFrom('documents')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(() => notFound());
+
+/** The one range of bytes that is asked for. Anything else gets the whole file, as HTTP allows. */
+function rangeOf({ range, 'if-range': version }, { sizeBytes }, reply) {
+  if (!range || (version && version !== reply.getHeader('ETag'))) return undefined;
+  const ranges = parseRange(sizeBytes, range, { combine: true });
+  if (ranges === -1) {
+    reply.header('Content-Range', `bytes */${sizeBytes}`);
+    throw wrongRange();
+  }
+  return ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
+}
 
 export const makeLink = {
   method: 'POST',
@@ -19,9 +43,10 @@ export const makeLink = {
   async handle(ctx, { params }) {
     const { id } = await openDocument(ctx, params.id);
     const expiresAt = shift(ctx.now, LINK_LIFE_MS);
-    const expires = expiresAt.getTime();
-    const signature = ctx.keys.sign(PURPOSE, `${id} ${expires}`);
-    const query = new URLSearchParams({ expires, signature });
+    const { role, id: doctor } = ctx.caller;
+    const terms = { expires: expiresAt.getTime(), ...(role === 'doctor' && { doctor }) };
+    const signature = ctx.keys.sign(PURPOSE, signedPart(id, terms));
+    const query = new URLSearchParams({ ...terms, signature });
     return { url: `${ctx.settings.publicUrl}/files/${id}?${query}`, expiresAt };
   },
 };
@@ -29,19 +54,18 @@ export const makeLink = {
 export const followLink = {
   method: 'GET',
   url: '/files/:id',
-  summary: 'The bytes behind a signed link',
+  summary: 'The bytes behind a signed link, or one `Range` of them',
   access: ['public'],
   params: byId,
-  query: fields({}, { expires: text, signature: text }),
+  query: fields({}, { expires: text, doctor: text, signature: text }),
 
-  async handle(ctx, { params: { id }, query: { expires, signature = '' } }, reply) {
-    const isSigned = ctx.keys.verify(PURPOSE, `${id} ${expires}`, signature);
-    if (!isSigned || Number(expires) <= ctx.now) throw linkExpired();
-    const document = await ctx.db
-      .selectFrom('documents')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow(() => notFound());
+  async handle(ctx, { params: { id }, query, headers }, reply) {
+    const isSigned = ctx.keys.verify(PURPOSE, signedPart(id, query), query.signature ?? '');
+    if (!isSigned || Number(query.expires) <= ctx.now) throw linkExpired();
+    const document = await findLinked(ctx, id, query.doctor);
+    // A document's bytes never change.
+    reply.headers({ 'Accept-Ranges': 'bytes', ETag: `"${document.id}"` });
+    const range = rangeOf(headers, document, reply);
     const bytes = await readDocumentBytes(ctx, document);
 
     // A PDF is kept as it came and may hold scripts, so a browser never shows it on this origin.
@@ -49,6 +73,8 @@ export const followLink = {
     reply
       .type(document.mimeType)
       .header('Content-Disposition', `${disposition}; filename="${fileNameOf(document)}"`);
-    return bytes;
+    if (!range) return bytes;
+    reply.code(206).header('Content-Range', `bytes ${range.start}-${range.end}/${bytes.length}`);
+    return bytes.subarray(range.start, range.end + 1);
   },
 };

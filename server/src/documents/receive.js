@@ -13,6 +13,7 @@ export const DETAILS = fields(
   {
     appointmentId: nullable(uuid),
     dependantId: nullable(uuid),
+    taskId: { ...nullable(uuid), description: 'The task that asked for this result' },
     clientTempId: { ...verbatim, maxLength: 64 },
   },
 );
@@ -43,6 +44,7 @@ export async function receiveDocument(ctx, details, readBytes) {
     title: readDocumentTitle(details.title),
     type: details.type,
     uploadedBy: ctx.caller.role,
+    taskId: ctx.caller.role === 'patient' ? details.taskId : null,
     uploadKey,
     ...(await findRecord(ctx, details)),
     bytes: await readBytes(),

@@ -16,6 +16,14 @@ export const linkExpired = refusal(403, 'link_expired', {
   fr: 'Ce lien a expiré ou n’est pas valide.',
   en: 'This link has expired or is not valid.',
 });
+export const wrongRange = refusal(416, 'wrong_range', {
+  fr: 'Ces octets sont au-delà de la fin du fichier (Range).',
+  en: 'These bytes are past the end of the file (Range).',
+});
+export const wrongPageSizes = badInput('wrong_page_sizes', {
+  fr: 'La somme des pages (pageSizes) n’est pas la taille de l’envoi.',
+  en: 'The pages (pageSizes) do not add up to the size of the upload.',
+});
 export const wrongOffset = refusal(409, 'wrong_offset', {
   fr: 'Cet envoi doit reprendre à un autre endroit (Upload-Offset).',
   en: 'This upload has to resume from another byte (Upload-Offset).',

@@ -101,3 +101,13 @@ export async function closeTask(ctx, which, closedAs) {
   await withdrawNoticeOf(ctx, task);
   announceTasks(ctx, task.patientId);
 }
+
+/** For a result whose document has been deleted or withdrawn. */
+export async function reopenTask(ctx, { id, patientId }) {
+  await ctx.db
+    .updateTable('tasks')
+    .set({ closedAs: null })
+    .where(eb => eb.and({ id, patientId, kind: 'result' }))
+    .execute();
+  announceTasks(ctx, patientId);
+}

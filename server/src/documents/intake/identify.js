@@ -1,11 +1,16 @@
-import { checkFileSize, fileDamaged, fileTooLarge, PDF, wrongFileType } from '@nogoya/rules';
+import {
+  checkFileSize,
+  fileDamaged,
+  fileTooLarge,
+  PDF,
+  PDF_HEADER_WITHIN,
+  wrongFileType,
+} from '@nogoya/rules';
 import { fileTypeFromBuffer } from 'file-type';
 
 /** A photo's size is judged once it is resized. This bounds what is taken in before that. */
 export const MAX_INCOMING_BYTES = 32 * 1024 * 1024;
 
-// Readers accept a PDF whose header comes anywhere in its first kilobyte.
-const PDF_HEADER_WITHIN = 1024;
 const PICTURE_KINDS = { jpg: 'jpeg', png: 'png', apng: 'png', heic: 'heic' };
 
 function hasWholeBoxes(bytes) {
@@ -21,12 +26,16 @@ function hasWholeBoxes(bytes) {
   return false;
 }
 
-const IS_WHOLE = {
-  // A PDF that was edited holds several end marks, and is whole when no object follows the last.
-  pdf: bytes => bytes.lastIndexOf('%%EOF') > bytes.lastIndexOf(' obj'),
-  png: bytes => bytes.includes('IEND'),
-  heic: hasWholeBoxes,
-};
+// A PDF that was edited has several endings, and is whole when no object follows the last.
+// Readers need no more of an ending than its start.
+const hasWholeObjects = bytes =>
+  ['%%EOF', 'startxref', '\ntrailer', '\rtrailer'].some(mark => {
+    const at = bytes.lastIndexOf(mark);
+    return at >= 0 && !/\d \d{1,5} obj/.test(bytes.toString('latin1', at));
+  });
+
+// Other pictures are judged as they are decoded.
+const IS_WHOLE = { pdf: hasWholeObjects, heic: hasWholeBoxes };
 
 async function kindOf(bytes) {
   const headerAt = bytes.subarray(0, PDF_HEADER_WITHIN).indexOf('%PDF-');

@@ -1,72 +1,88 @@
 import {
   checkFileSize,
-  checkPixelCount,
-  fileDamaged,
   MAX_FILE_BYTES,
+  MAX_PAGES,
+  PAGE_QUALITY,
+  pageAreasOf,
   PDF,
-  PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
+  SECOND,
+  tooManyPages,
+  wrongFileType,
 } from '@nogoya/rules';
-import pLimit from 'p-limit';
-import sharp from 'sharp';
-import { decodeHeic } from './heic.js';
 import { identify } from './identify.js';
+import { bindPages, previewPdf } from './pdf.js';
+import { drawThumbnail, fromPixels, redraw, toPixels } from './pictures.js';
 
-const THUMBNAIL_LONG_SIDE = 400;
-const THUMBNAIL_QUALITY = 55;
+const PREVIEW_WAIT_MS = 8 * SECOND;
 
-// No picture is seen twice, so a cache would only keep medical pixels in memory.
-sharp.cache(false);
-
-const within = side => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
-const asJpeg = (image, quality) =>
-  image.flatten({ background: 'white' }).jpeg({ quality }).toBuffer();
-
-// One picture at a time in each line bounds memory and leaves cores to the sockets. HEIC is slow,
-// so it has a line of its own and holds up no other photo.
-const inHeicLine = pLimit(1);
-const inPhotoLine = pLimit(1);
-
-async function open(bytes, kind) {
-  if (kind !== 'heic') return sharp(bytes, { failOn: 'truncated' }).autoOrient();
-  const { data, width, height } = await decodeHeic(bytes);
-  return sharp(data, { raw: { width, height, channels: 4 } });
-}
-
-/** Only pixels pass through, so no position or other tag can survive. */
-async function redraw(bytes, kind) {
-  const { data, info } = await (
-    await open(bytes, kind)
-  )
-    .resize(within(PHOTO_LONG_SIDE))
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height, channels } = info;
-  const pixels = () => sharp(data, { raw: { width, height, channels } });
-
-  const png = kind === 'png' && (await pixels().png({ adaptiveFiltering: true }).toBuffer());
+async function asPhoto(pixels, kind) {
+  const png =
+    kind === 'png' && (await fromPixels(pixels).png({ adaptiveFiltering: true }).toBuffer());
   const staysPng = png && png.length <= MAX_FILE_BYTES;
   return {
-    bytes: staysPng ? png : await asJpeg(pixels(), PHOTO_QUALITY),
+    bytes: staysPng ? png : await fromPixels(pixels).jpeg({ quality: PHOTO_QUALITY }).toBuffer(),
     mimeType: staysPng ? 'image/png' : 'image/jpeg',
-    thumbnail: await asJpeg(pixels().resize(within(THUMBNAIL_LONG_SIDE)), THUMBNAIL_QUALITY),
-    width,
-    height,
+    thumbnail: await drawThumbnail(pixels),
+    width: pixels.width,
+    height: pixels.height,
+    pageCount: 1,
   };
 }
 
-/** Turns whatever was sent into what is kept: `{ bytes, mimeType, thumbnail, width, height }`. */
-export async function prepareFile(bytes) {
-  const kind = await identify(bytes);
-  if (kind === 'pdf') return { bytes, mimeType: PDF };
+// A screenshot's text is both sharper and lighter in a PNG.
+async function asPage(pixels, kind) {
+  const jpeg = await fromPixels(pixels).jpeg({ quality: PAGE_QUALITY }).toBuffer();
+  const png =
+    kind === 'png' && (await fromPixels(pixels).png({ palette: true, effort: 1 }).toBuffer());
+  return png && png.length < jpeg.length ? png : jpeg;
+}
 
-  function refuseUnreadable() {
-    checkFileSize(bytes.length);
-    throw fileDamaged();
+/** Gathers pictures as the pages of one PDF. A long picture gives several. */
+function createBinder() {
+  const pages = [];
+  let thumbnail;
+  return {
+    async add(pixels, kind) {
+      for (const area of pageAreasOf(pixels)) {
+        if (pages.length === MAX_PAGES) throw tooManyPages();
+        const page = await toPixels(fromPixels(pixels).extract(area));
+        thumbnail ??= await drawThumbnail(page);
+        pages.push({ ...area, bytes: await asPage(page, kind) });
+      }
+    },
+    async bind() {
+      const bytes = await bindPages(pages);
+      checkFileSize(bytes.length);
+      return { bytes, mimeType: PDF, thumbnail, pageCount: pages.length };
+    },
+  };
+}
+
+async function bindPictures(files) {
+  const binder = createBinder();
+  for (const bytes of files) {
+    const kind = await identify(bytes);
+    if (kind === 'pdf') throw wrongFileType();
+    await redraw({ bytes, kind }, pixels => binder.add(pixels, kind));
   }
+  return binder.bind();
+}
 
-  const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
-  checkPixelCount(header);
-  const inLine = kind === 'heic' ? inHeicLine : inPhotoLine;
-  return inLine(() => redraw(bytes, kind)).catch(refuseUnreadable);
+/**
+ * Turns a file, or a list of photographed pages, into what is kept: `{ bytes, mimeType, thumbnail,
+ * width, height, pageCount }`. A PDF that `awaitsPreview` is left to a job.
+ */
+export async function prepareFile(bytes) {
+  if (Array.isArray(bytes)) return bindPictures(bytes);
+  const kind = await identify(bytes);
+  if (kind === 'pdf') {
+    const preview = await previewPdf(bytes, PREVIEW_WAIT_MS);
+    return { bytes, mimeType: PDF, ...preview, awaitsPreview: !preview };
+  }
+  return redraw({ bytes, kind }, pixels => {
+    if (pageAreasOf(pixels).length === 1) return asPhoto(pixels, kind);
+    const binder = createBinder();
+    return binder.add(pixels, kind).then(binder.bind);
+  });
 }

@@ -1,5 +1,5 @@
 import { request } from 'node:http';
-import { fetchBytes, makePdf } from '@nogoya/dev/testing/files.js';
+import { fetchBytes, makeJpeg, makePdf } from '@nogoya/dev/testing/files.js';
 import { TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { DAY, MAX_FILE_BYTES } from '@nogoya/rules';
@@ -118,4 +118,20 @@ test('an upload that is refused, given up or left for a week is removed', async 
   expect(await statuses()).toEqual([404, 404, 200]);
   await world.advance(7 * DAY);
   expect(await statuses()).toEqual([404, 404, 404]);
+});
+
+test('pages sent end to end become one document, if their sizes add up', async () => {
+  const pages = [await makeJpeg(), await makeJpeg({ width: 800 })];
+  const bytes = Buffer.concat(pages);
+  const address = await open(bytes);
+  await patient.patch(address, bytes, from(0));
+  const finish = async pageSizes =>
+    (await patient.post(`${address}/document`, { ...DETAILS, pageSizes })).body;
+
+  expect((await finish([pages[0].length])).code).toBe('wrong_page_sizes');
+  expect((await finish(Array(21).fill(1))).code).toBe('too_many_pages');
+  expect(await finish(pages.map(page => page.length))).toMatchObject({
+    mimeType: 'application/pdf',
+    pageCount: 2,
+  });
 });

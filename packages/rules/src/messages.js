@@ -1,0 +1,28 @@
+import { PDF } from './files.js';
+import { MINUTE, toMs } from './time.js';
+
+export const WITHDRAW_MINUTES = 15;
+const QUOTE_LENGTH = 100;
+
+export const canWithdraw = ({ readAt, sentAt }, now) =>
+  !readAt || toMs(now) <= toMs(sentAt) + WITHDRAW_MINUTES * MINUTE;
+
+/** 'text', 'photo' or 'document' */
+export function kindOfMessage({ attachment }) {
+  if (!attachment) return 'text';
+  return attachment.mimeType === PDF ? 'document' : 'photo';
+}
+
+/** What a reply carries of the message that it quotes, which a phone may not have loaded. */
+export const quoteOf = ({ id, seq, senderRole, body, attachment, withdrawnAt }) => ({
+  id,
+  seq,
+  senderRole,
+  withdrawnAt,
+  body: body && [...body].slice(0, QUOTE_LENGTH).join(''),
+  attachment: attachment && {
+    id: attachment.id,
+    title: attachment.title,
+    mimeType: attachment.mimeType,
+  },
+});
