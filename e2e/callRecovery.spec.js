@@ -2,17 +2,19 @@ import { plainCaller } from '@nogoya/dev/testing/plainCaller.js';
 import { startTurnServer } from '@nogoya/dev/testing/turnServer.js';
 import { SECOND } from '@nogoya/rules';
 import {
+  chooseData,
   expectCapturing,
   expectConnection,
   expectFlowing,
   expectReleased,
+  floatingCall,
   readConnection,
   startCall,
   test,
   watchMedia,
 } from './support/call.js';
 import { expect } from './support/fixtures.js';
-import { setSwitches, shown, tap } from './support/phone.js';
+import { pressBack, setSwitches, shown, tap } from './support/phone.js';
 
 test('a call survives a restart by the patient, by the doctor, and by both at once', async ({
   app,
@@ -40,7 +42,8 @@ test('a call survives a restart by the patient, by the doctor, and by both at on
   });
 });
 
-test('a call that stays down offers Rejoin and chat, and no rejoin undoes a mute', async ({
+test('a lost call can be rejoined with its mute and its time, until the consultation ends', async ({
+  appointment,
   app,
   desk,
 }) => {
@@ -56,7 +59,7 @@ test('a call that stays down offers Rejoin and chat, and no rejoin undoes a mute
   await app.clock.install();
   await startCall(app, desk);
   await tap(app, 'Mic', 'switch');
-  await tap(app, 'Flip');
+  await tap(app, 'Flip camera');
   await tap(app, 'Camera', 'switch');
   await app.evaluate(() => (window.seen.attached = []));
 
@@ -67,14 +70,32 @@ test('a call that stays down offers Rejoin and chat, and no rejoin undoes a mute
   await expect(shown(app, 'Switch to chat')).toBeVisible();
   await expectReleased(app);
 
-  await setSwitches(app, { online: true });
+  await setSwitches(app, { online: true, microphone: false });
   await tap(app, 'Rejoin');
+  await expect(shown(app, 'The doctor cannot hear you')).toBeVisible();
+  await expect(shown(desk, 'The patient hung up.')).toHaveCount(0);
+  await tap(app, 'Open Settings');
+  await setSwitches(app, { microphone: true, inFront: true });
   await expectStillOff();
 
+  await expect(shown(app, 'Good network')).toBeVisible();
+  await app.clock.fastForward('02:00');
+  await expect(shown(app, /^2:\d\d · /)).toBeVisible();
+  await expectFlowing([app]);
   await app.reload();
   await watchMedia(app);
   await tap(app, 'Join');
   await expectStillOff();
+  await expect(shown(app, /^2:\d\d · /)).toBeVisible();
+
+  await pressBack(app);
+  await setSwitches(app, { online: false });
+  await expect(floatingCall(app)).toHaveAccessibleName(/Reconnecting/);
+  await app.clock.fastForward(30 * SECOND);
+  await expect(floatingCall(app)).toHaveAccessibleName(/Call dropped/);
+  await appointment.doctor.post(`/clinic/appointments/${appointment.id}/complete`);
+  await setSwitches(app, { online: true });
+  await expect(floatingCall(app)).toHaveCount(0);
 });
 
 test('a call goes through coturn alone, with the credentials of the join response', async ({
@@ -105,13 +126,13 @@ test('a console with an untouched RTCPeerConnection holds a call, and obeys Soun
     appointmentId: appointment.id,
     video: true,
   });
-  await tap(app, 'Join');
+  await tap(app, 'Answer');
   await expectFlowing([app, desk]);
 
   await tap(app, 'Picture and data');
-  await app.getByRole('switch', { name: 'Sound only' }).click();
+  await chooseData(app, 'Sound only');
   await expectConnection(desk, { sendsVideo: false });
-  await app.getByRole('switch', { name: 'Sound only' }).click();
+  await chooseData(app, 'Video');
   await tap(app, 'Close');
   await expectFlowing([app, desk]);
   await expect(app.getByRole('img', { name: 'The doctor’s picture' })).toBeVisible();

@@ -70,7 +70,7 @@ test('a new patient goes from Welcome to a prescription', async ({ desk, app, do
   );
   await meetByVideo({ desk, app, doctor });
 
-  await tap(app, /^Chat/);
+  await tap(app, /^Messages/);
   await write(app, 'Mon pouls est à 96', 'Envoyer');
   await expect(doctor.getByText('Mon pouls est à 96')).toBeVisible();
   await field(doctor, 'Message').fill('Je vous envoie une ordonnance');

@@ -6,6 +6,7 @@ import { queryClient } from '@api/queryClient';
 import CrashBoundary from '@components/CrashBoundary';
 import ToastHost from '@components/ToastHost';
 import RootNavigator from '@navigation/RootNavigator';
+import CallLayer from '@screens/call/CallLayer';
 import LockGate from '@screens/profile/lock/LockGate';
 import { launch } from '@services/app/launch';
 
@@ -17,9 +18,11 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <CrashBoundary>
-            <LockGate>
-              <RootNavigator />
-            </LockGate>
+            <CallLayer>
+              <LockGate>
+                <RootNavigator />
+              </LockGate>
+            </CallLayer>
             <ToastHost />
           </CrashBoundary>
         </QueryClientProvider>

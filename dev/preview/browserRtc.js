@@ -1,4 +1,5 @@
 const FRAME_MS = 1000 / 15;
+const LARGEST_PICTURE = { width: 1280, height: 720 };
 
 /** A swaying silhouette, for a computer whose camera is missing or refused. */
 function drawnPicture({ width, height }, [ground, figure]) {
@@ -39,6 +40,19 @@ function tone() {
   return track;
 }
 
+/** A browser keeps a camera in the mode that it was opened in, where a phone changes it at will. */
+async function openDevices({ audio, video }) {
+  const stream = await navigator.mediaDevices.getUserMedia({
+    audio,
+    video: video && { ...video, ...LARGEST_PICTURE },
+  });
+  const [camera] = stream.getVideoTracks();
+  const keeper = camera?.clone();
+  await camera?.applyConstraints(video);
+  keeper?.stop();
+  return stream;
+}
+
 /** The call engine's `rtc` in a browser. `colours` are those of the drawn picture. */
 export const browserRtc = colours => ({
   createConnection: configuration => new RTCPeerConnection(configuration),
@@ -46,7 +60,7 @@ export const browserRtc = colours => ({
   streamOf: track => new MediaStream([track]),
   releaseMedia: stream => stream.getTracks().forEach(track => track.stop()),
   openMedia: ({ audio, video }) =>
-    navigator.mediaDevices
-      .getUserMedia({ audio, video })
-      .catch(() => new MediaStream(video ? [tone(), drawnPicture(video, colours)] : [tone()])),
+    openDevices({ audio, video }).catch(
+      () => new MediaStream(video ? [tone(), drawnPicture(video, colours)] : [tone()]),
+    ),
 });

@@ -94,8 +94,9 @@ export const expectReleased = app =>
         open: window.seen.connections.filter(one => one.signalingState !== 'closed').length,
         holds: [
           window.tray.getState().service,
-          window.phone.getState().audioRoute,
-          window.phone.getState().captureBlocked,
+          ...['audioRoute', 'captureBlocked', 'screenKeptOn', 'ringing'].filter(
+            name => window.phone.getState()[name],
+          ),
         ].filter(Boolean),
       })),
     )
@@ -118,6 +119,24 @@ export const test = base.extend({
     await provide(desk);
   },
 });
+
+export const floatingCall = app => app.getByRole('button', { name: /^Expand the call/ });
+
+export const chooseData = (app, name) => app.getByRole('radio', { name }).click();
+
+export async function drag(target, x, y) {
+  const { mouse } = target.page();
+  await target.hover({ position: { x: 20, y: 20 } });
+  await mouse.down();
+  await mouse.move(x, y, { steps: 8 });
+  await mouse.up();
+}
+
+export async function doctorWrites({ id, doctor }, body) {
+  const socket = await doctor.socket();
+  socket.send({ type: 'message', appointmentId: id, clientTempId: body, body });
+  await socket.next('ack');
+}
 
 export async function startCall(app, desk) {
   await tap(app, 'Join');

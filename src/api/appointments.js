@@ -22,7 +22,15 @@ export const appointmentsQuery = when => ({
 export const useAppointments = when => useInfiniteQuery(appointmentsQuery(when));
 
 // All that can change on a list's card, which shows nothing of the price or the payment.
-const ON_CARDS = ['status', 'startsAt', 'heldUntil', 'mode', 'dependantId'];
+const ON_CARDS = [
+  'status',
+  'startsAt',
+  'heldUntil',
+  'mode',
+  'dependantId',
+  'expectedAt',
+  'isDoctorWaiting',
+];
 
 const appointmentsIn = data => (data?.id ? [data] : itemsOf(data));
 

@@ -2,6 +2,7 @@ import { mdiAlertCircleOutline, mdiPhone } from '@mdi/js';
 import { EMERGENCY_NUMBER } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeepClear } from '@hooks/useKeepClear';
 import { useLargeText } from '@hooks/useLargeText';
 import { callNumber } from '@services/navigation/phoneCall';
 import { COLORS, CORNERS, GAPS } from '@theme';
@@ -14,6 +15,7 @@ export default function EmergencyBanner() {
 
   return (
     <Touchable
+      ref={useKeepClear()}
       label={t('common.emergency.call')}
       onPress={() => callNumber(EMERGENCY_NUMBER)}
       style={styles.banner}

@@ -1,41 +1,43 @@
 import { mdiVideo, mdiVideoOffOutline } from '@mdi/js';
 import { joinOpensAt, joinState, SECOND } from '@nogoya/rules';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { buzz } from '@device/haptics';
 import { useNow } from '@hooks/useNow';
 import { formatHour } from '@i18n/format';
 import { noteAttempt } from '@services/booking/attempts';
+import { joinCall } from '@services/call/current';
 import { showToast } from '@services/navigation/toast';
+import { useCurrentCall } from '@store/call';
 import { useOnline } from '@store/connection';
 import { Button } from './ui';
 
 /** Opens the appointment's call, or says why it cannot. A chat appointment gets nothing. */
 export default function JoinButton({ appointment, ...props }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useOnline();
   const window = joinState(appointment, useNow(SECOND));
+  const isJoined = useCurrentCall(
+    ({ call, isUnderWay }) => isUnderWay && call.appointmentId === appointment.id,
+  );
   if (window === 'none') return null;
-  const state = window === 'open' && !isOnline ? 'offline' : window;
+  const state = isJoined ? 'joined' : window === 'open' && !isOnline ? 'offline' : window;
 
   function join() {
     buzz.tap();
+    if (state !== 'offline') return joinCall(appointment.id);
     noteAttempt(appointment.id);
-    if (isOnline) navigation.navigate('Call', { appointmentId: appointment.id }, { pop: true });
-    else
-      showToast(t('appointments.attempt.title'), {
-        tone: 'waiting',
-        detail: t('appointments.attempt.detail'),
-      });
+    showToast(t('appointments.attempt.title'), {
+      tone: 'waiting',
+      detail: t('appointments.attempt.detail'),
+    });
   }
 
   const button = more => (
     <Button
       icon={state === 'offline' ? mdiVideoOffOutline : mdiVideo}
       label={t(`call.join.${state}`, { time: formatHour(joinOpensAt(appointment)) })}
-      disabled={state !== 'open'}
+      disabled={state !== 'open' && !isJoined}
       {...props}
       {...more}
     />

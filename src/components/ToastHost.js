@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useReducedMotion } from '@hooks/useReducedMotion';
+import { useCurrentCall } from '@store/call';
 import { useLocked } from '@store/lock';
 import { GAPS, SHADOWS, SIZES } from '@theme';
 import { Notice, Touchable } from './ui';
@@ -35,7 +36,8 @@ const LAYOUTS = {
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
   const animation = useReducedMotion() ? WITHOUT_MOTION : undefined;
-  if (useLocked()) return null;
+  const isRinging = useCurrentCall(({ ringingFor }) => Boolean(ringingFor));
+  if (useLocked() || isRinging) return null;
   return (
     <Toast
       config={LAYOUTS}

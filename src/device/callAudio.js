@@ -1,22 +1,15 @@
-import {
-  DeviceEventEmitter,
-  NativeEventEmitter,
-  NativeModules,
-  PermissionsAndroid,
-  Platform,
-} from 'react-native';
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { watchIosHeadset } from './native';
 
 const ANDROID_12 = 31;
 const FOCUS_LOSSES = ['AUDIOFOCUS_LOSS', 'AUDIOFOCUS_LOSS_TRANSIENT'];
 
+let isInCallMode = false;
+let forcedSpeaker = null;
+
 function listen(event, listener) {
-  // On iOS a module sends its events only once it has been told of a listener.
-  const events =
-    Platform.OS === 'ios'
-      ? new NativeEventEmitter(NativeModules.InCallManager)
-      : DeviceEventEmitter;
-  const subscription = events.addListener(event, listener);
+  const subscription = DeviceEventEmitter.addListener(event, listener);
   return () => subscription.remove();
 }
 
@@ -26,22 +19,39 @@ export async function askForBluetooth() {
   await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
 }
 
+async function leaveCallMode() {
+  isInCallMode = false;
+  InCallManager.stop();
+  // With no proximity sensor, `stop` ends by keeping the screen on. This answer comes after that.
+  await InCallManager.abandonAudioFocus();
+  if (!isInCallMode) InCallManager.setKeepScreenOn(false);
+}
+
 /** Keeps the screen awake and plays through a headset, or else the loudspeaker. Gives its undoing. */
 export function enterCallMode() {
+  isInCallMode = true;
+  forcedSpeaker = null;
   InCallManager.start({ media: 'video' });
-  return () => {
-    InCallManager.abandonAudioFocus();
-    InCallManager.stop();
-  };
+  return leaveCallMode;
 }
 
 /** True for the loudspeaker, false for the earpiece, null for the phone's own choice. */
-export const forceSpeaker = isOn => InCallManager.setForceSpeakerphoneOn(isOn);
+export function forceSpeaker(isOn) {
+  forcedSpeaker = isOn;
+  InCallManager.setForceSpeakerphoneOn(isOn);
+}
+
+/** Android: a ringtone ends the call mode, and starting it again forgets the chosen speaker. */
+export function restoreCallMode() {
+  if (!isInCallMode) return;
+  InCallManager.start({ media: 'video' });
+  forceSpeaker(forcedSpeaker);
+}
 
 /** Tells whether a headset is connected. Gives the function that stops. */
 export const watchHeadset = listener =>
   Platform.OS === 'ios'
-    ? listen('WiredHeadset', ({ isPlugged }) => listener(isPlugged))
+    ? watchIosHeadset(listener)
     : listen('onAudioDeviceChanged', ({ availableAudioDeviceList }) =>
         listener(/WIRED_HEADSET|BLUETOOTH/.test(availableAudioDeviceList)),
       );

@@ -10,9 +10,18 @@ export function blockScreenCapture(isBlocked) {
 /** Closes the PDF reader, a picker or a share sheet, which iOS draws above every screen of ours. */
 export const closeSystemSheets = () => iosDevice?.closeSystemSheets();
 
-/** Tells when a phone call takes the audio on iOS, and when it gives it back. Gives the stop. */
-export function watchAudioInterruptions(listener) {
+function listenOnIos(event, listener) {
   if (!iosDevice) return () => {};
-  const subscription = new NativeEventEmitter(iosDevice).addListener('audioInterruption', listener);
+  const subscription = new NativeEventEmitter(iosDevice).addListener(event, listener);
   return () => subscription.remove();
+}
+
+/** Tells when a phone call takes the audio on iOS, and when it gives it back. Gives the stop. */
+export const watchAudioInterruptions = listener => listenOnIos('audioInterruption', listener);
+
+/** InCallManager tells only of a wire, and only of one that is plugged in during the call. */
+export function watchIosHeadset(listener) {
+  const stop = listenOnIos('headset', listener);
+  iosDevice.tellHeadset();
+  return stop;
 }

@@ -16,13 +16,13 @@ export const rtc = {
   },
 };
 
-/** A stream's picture. One that lies over another has to say so, with `isOnTop`. */
-export const VideoView = ({ stream, isMirrored = false, isWhole, isOnTop, style }) => (
+/** A stream's picture. One that lies over another needs a higher `layer`, 2 at most. */
+export const VideoView = ({ stream, isMirrored = false, isWhole, layer = 0, style }) => (
   <RTCView
     streamURL={stream.toURL()}
     mirror={isMirrored}
     objectFit={isWhole ? 'contain' : 'cover'}
-    zOrder={isOnTop ? 1 : 0}
+    zOrder={layer}
     style={style}
   />
 );

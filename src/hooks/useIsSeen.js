@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { isInFront, watchAppState } from '@device/appState';
-import { useLocked } from '@store/lock';
+
+/** True under the lock, a call or its ring. */
+export const IsCovered = createContext(false);
 
 /** Whether this screen is really before the patient's eyes. */
 export function useIsSeen() {
   const isFocused = useIsFocused();
   const isAppInFront = useSyncExternalStore(watchAppState, isInFront);
-  const isLocked = useLocked();
-  return isFocused && isAppInFront && !isLocked;
+  return !use(IsCovered) && isFocused && isAppInFront;
 }

@@ -16,8 +16,7 @@ Keyboard.addListener(`keyboard${tense}Hide`, event => follow(event, 0));
 
 /**
  * The style that lifts above the keyboard a view which reaches the foot of the window and already
- * clears the home bar. KeyboardAvoidingView misses a keyboard that the last screen left open, and
- * falls short under the bar of a call.
+ * clears the home bar. KeyboardAvoidingView misses a keyboard that the last screen left open.
  */
 export function useKeyboardRoom() {
   const { bottom } = useSafeAreaInsets();

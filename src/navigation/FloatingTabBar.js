@@ -15,6 +15,7 @@ import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUnreadCount } from '@api/threads';
 import { Count, Icon, Text, Touchable } from '@components/ui';
 import { buzz } from '@device/haptics';
+import { useKeepClear } from '@hooks/useKeepClear';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { COLORS, CORNERS, GAPS, SHADOWS, SIZES } from '@theme';
 
@@ -76,7 +77,11 @@ export default function FloatingTabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { width, bottom: insets.bottom + GAPS.sm }]}>
+    <View
+      ref={useKeepClear()}
+      role="tablist"
+      style={[styles.bar, { width, bottom: insets.bottom + GAPS.sm }]}
+    >
       <Animated.View style={[styles.highlight, { width: tabWidth, transform: [{ translateX }] }]} />
       {state.routes.map((route, index) => (
         <TabButton

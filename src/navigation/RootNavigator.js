@@ -4,7 +4,6 @@ import { StatusBar } from 'react-native';
 import FatalError from '@components/FatalError';
 import { hideSplash } from '@device/splash';
 import { useReducedMotion } from '@hooks/useReducedMotion';
-import CallFrame from '@screens/call/CallFrame';
 import { navigationRef, openWaitingScreen } from '@services/navigation/navigator';
 import { resumeSession } from '@services/session';
 import { useSession } from '@store/session';
@@ -40,15 +39,14 @@ export default function RootNavigator() {
       onStateChange={openWaitingScreen}
     >
       <StatusBar barStyle="dark-content" />
-      <CallFrame>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
-        >
-          {SCREEN_GROUPS[stage].map(screen => (
-            <Stack.Screen key={screen.name} {...screen} />
-          ))}
-        </Stack.Navigator>
-      </CallFrame>
+
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
+      >
+        {SCREEN_GROUPS[stage].map(screen => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

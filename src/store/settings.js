@@ -15,6 +15,7 @@ export const useSettings = create(
       language: phoneLocale().startsWith('en') ? 'en' : 'fr',
       clockOffsetMs: 0,
       saveData: false,
+      soundOnly: false,
       hasAskedForBluetooth: false,
       service: null,
     }),

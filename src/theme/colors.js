@@ -32,6 +32,8 @@ export const COLORS = {
   stage: '#0F172A',
   stageSoft: '#CBD5E1',
   glass: 'rgba(255, 255, 255, 0.14)',
+  tray: 'rgba(15, 23, 42, 0.88)',
+  ready: '#8CE38F',
   scrim: 'rgba(15, 23, 42, 0.6)',
   clear: 'transparent',
 };

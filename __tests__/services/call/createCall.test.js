@@ -1,5 +1,6 @@
 import { SECOND } from '@nogoya/rules';
 import { createCall } from '@services/call/engine/createCall';
+import { qualityOf } from '@services/call/engine/state';
 import { fakeRtc, fakeSocket, SDP } from './fakes';
 
 const appointmentId = 'appointment';
@@ -114,12 +115,57 @@ test('after 30 seconds of Reconnecting the call is lost, and a switch to chat is
   expect(socket.sent.at(-1)).toMatchObject({ type: 'call.leave', reason: 'chat' });
 });
 
-test('a patient whose doctor vanished goes back to the waiting room', async () => {
+test('a call that is lost tells the doctor that it dropped, not that she left', async () => {
+  const { connection, socket, hear } = await liveCall();
+  connection.isReceiving = socket.isUp = false;
+  await pass(35 * SECOND);
+  socket.isUp = true;
+  await hear('ready');
+  expect(socket.sent.at(-1)).toMatchObject({ type: 'call.leave', reason: 'dropped' });
+});
+
+test.each(['elsewhere', 'inBackground', 'interrupted'])(
+  'a waiting room that is %s rings, and looking at it again is no answer',
+  async reason => {
+    const { call, meet, state, socket, rtc } = await join();
+    const isOnStandby = () => socket.sent.findLast(({ type }) => type === 'call.enter').standby;
+    call.choose({ [reason]: true });
+    await meet();
+    call.choose({ [reason]: false });
+    await pass(600 * SECOND);
+    expect([state().phase, isOnStandby(), rtc.connections]).toEqual(['ringing', true, []]);
+
+    call.answer();
+    expect([state().phase, isOnStandby()]).toEqual(['connecting', false]);
+  },
+);
+
+test('the link is called weak while the doctor’s picture is paused for it', async () => {
+  const { signal, state } = await liveCall();
+  await signal({ state: { camera: 'weak_link' } });
+  expect(qualityOf(state())).toBe('weak');
+});
+
+test('a camera that was lent for a photo turns back only once it runs again', async () => {
+  const { call, state } = await liveCall();
+  const [camera] = state().stream.getVideoTracks();
+  const choose = changes => (call.choose(changes), pass());
+  await choose({ showing: true });
+  expect(camera.constraints).toMatchObject({ facingMode: 'environment', height: 720 });
+  await choose({ cameraLent: true });
+  await choose({ showing: false });
+  await choose({ cameraLent: false });
+  expect(camera.constraints).toMatchObject({ facingMode: 'user', height: 360 });
+});
+
+test('a patient whose doctor vanished goes back to the waiting room, and knows why', async () => {
   const { connection, hear, state } = await liveCall();
   connection.isReceiving = false;
   await hear('call.peer', { event: 'dropped', peerId: null });
   await pass(35 * SECOND);
   expect([state().phase, connection.signalingState]).toEqual(['waiting', 'closed']);
+  await hear('call.peer', { event: 'absent', peerId: null });
+  expect(state().presence).toBe('dropped');
 });
 
 test('a phone that rejects every tuning still gets its call', async () => {

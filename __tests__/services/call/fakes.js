@@ -100,7 +100,14 @@ export function fakeRtc(phone = {}) {
       return rtc.connections.at(-1);
     },
     async openMedia({ video }) {
-      const tracks = ['audio', ...(video ? ['video'] : [])].map(kind => ({ kind, enabled: true }));
+      const tracks = ['audio', ...(video ? ['video'] : [])].map(kind => ({
+        kind,
+        enabled: true,
+        async applyConstraints(constraints) {
+          if (!this.enabled) throw new Error('switchCamera: camera is not running.');
+          this.constraints = constraints;
+        },
+      }));
       if (tracks.some(({ kind }) => kind === phone.broken)) throw new Error('NotReadableError');
       const stream = {
         getTracks: () => tracks,

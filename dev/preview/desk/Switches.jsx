@@ -10,6 +10,8 @@ const SWITCHES = {
   exactAlarms: ['Allow exact alarms', true, false],
   batterySaving: ['Battery saving', true, false],
   headset: ['Headset', true, false],
+  silent: ['Silent mode', true, false],
+  inFront: ['App in the background', false, true],
   onPhoneCall: ['On a phone call', true, false],
   fingerprint: ['Right fingerprint', true, false],
 };

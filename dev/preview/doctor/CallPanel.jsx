@@ -18,6 +18,8 @@ const ENDINGS = {
   replaced: 'The call moved to another window.',
 };
 const ABSENCES = {
+  ringing: 'The patient’s phone is ringing.',
+  unanswered: 'The patient did not answer.',
   left: 'The patient hung up.',
   chat: 'The patient switched to chat.',
   dropped: 'The patient lost the connection.',
@@ -67,7 +69,8 @@ export default function CallPanel({ appointment: { id }, api, socket }) {
   const tags = [
     far.interrupted ? 'Patient on a phone call' : far.muted && 'Patient muted',
     CAMERAS[far.camera],
-    !isIn && (news?.peerId ? 'The patient is waiting.' : ABSENCES[news?.event]),
+    far.showing && 'The patient is showing you something',
+    !isIn && (news?.event === 'entered' ? 'The patient is waiting.' : ABSENCES[news?.event]),
   ].filter(Boolean);
 
   return (

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import CallPanel from './CallPanel.jsx';
 import ChatPanel from './ChatPanel.jsx';
+import DelayPanel from './DelayPanel.jsx';
 import PersonPanel from './PersonPanel.jsx';
 import PrescriptionPanel from './PrescriptionPanel.jsx';
 
@@ -19,6 +20,7 @@ export default function Consultation({ appointmentId, api, socket }) {
     <div className="columns">
       <div className="stack">
         {appointment.mode === 'video' && <CallPanel {...props} />}
+        {appointment.status === 'confirmed' && <DelayPanel {...props} />}
         <PersonPanel {...props} onChange={refetch} />
       </div>
       <div className="stack">

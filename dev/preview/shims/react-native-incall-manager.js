@@ -1,9 +1,15 @@
 import { DeviceEventEmitter } from 'react-native';
 import { phone, watchSwitch } from '../phone/phone.js';
 
-// It obeys the switches `headset` and `onPhoneCall`, and shows where sound goes in `audioRoute`.
-let stops = [];
+// It obeys the switches `headset`, `onPhoneCall` and `silent`, and shows what it does in
+// `audioRoute`, `screenKeptOn` and `ringing`. It plays a phone with no proximity sensor.
+let stops = null;
 let forced = null;
+let ringTimer;
+
+// Android's main thread, which takes what it is given in order.
+const post = work => Promise.resolve().then(work);
+const keepScreenOn = screenKeptOn => void post(() => phone.setState({ screenKeptOn }));
 
 function route() {
   const { headset } = phone.getState();
@@ -22,21 +28,50 @@ const tellFocus = isLost =>
     eventCode: isLost ? -2 : 1,
   });
 
+function stopRinging() {
+  clearTimeout(ringTimer);
+  phone.setState({ ringing: false });
+}
+
+function start() {
+  if (stops) return;
+  stopRinging();
+  forced = null;
+  stops = [watchSwitch('headset', route), watchSwitch('onPhoneCall', tellFocus)];
+  keepScreenOn(true);
+  route();
+}
+
+function stop() {
+  if (!stops) return;
+  stops.forEach(undo => undo());
+  stops = null;
+  phone.setState({ audioRoute: null });
+  // The library clears the flag, then sets it again as it turns the screen on.
+  keepScreenOn(true);
+}
+
+function ring(seconds) {
+  if (phone.getState().silent) return stopRinging();
+  stop();
+  phone.setState({ ringing: true });
+  if (seconds > 0) ringTimer = setTimeout(stopRinging, seconds * 1000);
+}
+
+function force(flag) {
+  forced = { true: 'SPEAKER_PHONE', false: 'EARPIECE' }[flag];
+  if (stops) route();
+}
+
 export default {
-  start() {
-    forced = null;
-    stops = [watchSwitch('headset', route), watchSwitch('onPhoneCall', tellFocus)];
-    route();
-  },
-  stop() {
-    stops.forEach(stop => stop());
-    phone.setState({ audioRoute: null });
-  },
-  setForceSpeakerphoneOn(flag) {
-    forced = { true: 'SPEAKER_PHONE', false: 'EARPIECE' }[flag];
-    route();
-  },
+  start: () => void post(start),
+  stop: () => void post(stop),
+  startRingtone: (tone, pattern, category, seconds) => void post(() => ring(seconds)),
+  stopRingtone: () => void post(stopRinging),
+  pokeScreen() {},
+  setKeepScreenOn: keepScreenOn,
+  setForceSpeakerphoneOn: flag => void post(() => force(flag)),
   requestAudioFocus: async () =>
     phone.getState().onPhoneCall ? 'AUDIOFOCUS_REQUEST_FAILED' : 'AUDIOFOCUS_REQUEST_GRANTED',
-  abandonAudioFocus: async () => 'AUDIOFOCUS_REQUEST_GRANTED',
+  abandonAudioFocus: () => post(() => 'AUDIOFOCUS_REQUEST_GRANTED'),
 };

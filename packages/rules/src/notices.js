@@ -1,12 +1,19 @@
 import { formatMoney } from './money.js';
-import { dayFirst, HOUR, MINUTE, timeOf, toMs } from './time.js';
+import { dayFirst, HOUR, MINUTE, SECOND, timeOf, toMs } from './time.js';
 import { JOIN_EARLY_MS } from './windows.js';
 
+export const RING_MS = 45 * SECOND;
 export const REMINDER_LEADS = { h24: 24 * HOUR, min15: 15 * MINUTE };
 export const REMINDER_KINDS = Object.keys(REMINDER_LEADS);
 
 /** These speak of an appointment as planned, and are untrue once it has been moved or has ended. */
-export const PLAN_NOTICE_KINDS = [...REMINDER_KINDS, 'starting', 'doctor_waiting', 'paid_late'];
+export const PLAN_NOTICE_KINDS = [
+  ...REMINDER_KINDS,
+  'starting',
+  'doctor_late',
+  'doctor_waiting',
+  'paid_late',
+];
 
 /** Whether a notice has done its work once the patient opens what it calls her to. */
 export const isAnsweredByOpening = ({ kind, sendAt }, now) =>
@@ -58,6 +65,16 @@ const WORDING = {
       'Elle couvre jusqu’au {day}. Ouvrez l’application pour revoir le médecin.',
     ],
     en: ['Prescription to renew', 'It lasts until {day}. Open the app to see the doctor again.'],
+  },
+  doctor_late: {
+    fr: [
+      'Le médecin a du retard',
+      'Votre rendez-vous du {when} commencera vers {expected} (heure d’Abidjan).',
+    ],
+    en: [
+      'The doctor is running late',
+      'Your appointment of {when} will start at about {expected} (Abidjan time).',
+    ],
   },
   doctor_waiting: {
     fr: ['Le médecin vous attend', 'Ouvrez l’application pour rejoindre votre rendez-vous.'],
@@ -165,6 +182,7 @@ const PHRASES = {
 
 const BLANKS = {
   when: ({ startsAt }, phrases) => `${dayFirst(startsAt)} ${phrases.at} ${timeOf(startsAt)}`,
+  expected: ({ expectedAt }) => timeOf(expectedAt),
   refund: ({ refund }, phrases) => (refund ? phrases.refund : ''),
   day: ({ dueOn }) => dayFirst(dueOn),
   amount: ({ amountXof }) => formatMoney(amountXof),

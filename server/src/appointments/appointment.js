@@ -1,7 +1,16 @@
 import { MODES, STATUSES } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { logAccess } from '../accounts/accessLog.js';
-import { instant, nullable, oneOf, record, text, uuid, whole } from '../platform/input/shapes.js';
+import {
+  flag,
+  instant,
+  nullable,
+  oneOf,
+  record,
+  text,
+  uuid,
+  whole,
+} from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
 
 export const APPOINTMENT = record({
@@ -26,6 +35,16 @@ export const APPOINTMENT = record({
   createdAt: instant,
   heldUntil: instant,
   confirmedAt: nullable(instant),
+  expectedAt: {
+    ...nullable(instant),
+    description: 'When a doctor who announced a delay will come',
+  },
+  isDoctorWaiting: { ...flag, description: 'The doctor is in the call, waiting for the patient' },
+  ringsUntil: nullable(instant),
+  choseChatAt: {
+    ...nullable(instant),
+    description: 'When the patient switched from video to chat',
+  },
   startedAt: nullable(instant),
   completedAt: nullable(instant),
 });

@@ -51,6 +51,7 @@ export async function applyEvent(ctx, before, event, changes) {
       status: to,
       statusEvent: event,
       statusBy: ctx.caller?.role ?? 'server',
+      ...(to !== 'in_progress' && { isDoctorWaiting: false, ringsUntil: null }),
       ...stampsOf(transition, ctx.now),
       ...changes,
     })
@@ -65,7 +66,8 @@ export async function applyEvent(ctx, before, event, changes) {
   }
   if (from === 'pending_payment') await giveUpCheckouts(ctx, after.id);
 
-  if (before.confirmedAt && to !== 'in_progress') await withdrawPlan(ctx, after);
+  if (to === 'in_progress') await withdrawNotices(ctx, after, ['doctor_late']);
+  else if (before.confirmedAt) await withdrawPlan(ctx, after);
   if (to === 'confirmed') {
     if (from !== to) await countPromoUse(ctx, after);
     await scheduleReminders(ctx, after);

@@ -28,7 +28,12 @@ async function move(tx, appointmentId, slotId) {
   const { startsAt, durationMin } = await takeSlot(tx.db, slotId, {
     status: 'booked',
   }).executeTakeFirstOrThrow(() => slotTaken());
-  await applyEvent(tx, appointment, 'rescheduled', { slotId, startsAt, durationMin });
+  await applyEvent(tx, appointment, 'rescheduled', {
+    slotId,
+    startsAt,
+    durationMin,
+    expectedAt: null,
+  });
 }
 
 export default {

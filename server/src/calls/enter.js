@@ -7,12 +7,13 @@ import { admit } from './admission.js';
 import {
   announce,
   endSound,
-  noteDoctorWaiting,
+  isInCall,
   PEER_ID,
   presenceFrame,
   seatedSockets,
   seatsOf,
 } from './seats.js';
+import { endWaiting, startWaiting } from './waiting.js';
 
 // Far more than a failing link needs. It bounds the rows that a broken client can add.
 const STAYS = limit({ name: 'call stays', max: 200, windowMs: 10 * MINUTE });
@@ -28,12 +29,24 @@ async function startStay(ctx, appointmentId) {
   return id;
 }
 
+async function awaitPatient(tx, appointment, { mine, theirs, resume }) {
+  const isWriting = appointment.choseChatAt && !theirs;
+  if (isWriting) tx.publish(socketChannel(tx.socket.id), presenceFrame(appointment, 'chat'));
+  // A socket that comes back is no new call to a patient who has already answered the first.
+  if (resume && isWriting) return;
+  const isReturn = mine || (resume && appointment.status === 'in_progress');
+  await startWaiting(tx, appointment, { rings: !isReturn });
+}
+
 export default {
   type: 'call.enter',
   access: ['patient', 'doctor'],
-  shape: fields({ appointmentId: uuid, peerId: PEER_ID }, { adapts: flag, resume: flag }),
+  shape: fields(
+    { appointmentId: uuid, peerId: PEER_ID },
+    { adapts: flag, resume: flag, standby: flag },
+  ),
 
-  handle: (ctx, { appointmentId, peerId, adapts = false, resume }) =>
+  handle: (ctx, { appointmentId, peerId, adapts = false, resume, standby = false }) =>
     ctx.transaction(async tx => {
       const { role } = tx.caller;
       const socketId = tx.socket.id;
@@ -50,7 +63,14 @@ export default {
 
       if (mine && mine.peerId !== peerId) await endSound(tx, mine, tx.now);
       const stayId = mine?.stayId ?? (await startStay(tx, appointmentId));
-      const seat = { stayId, socketId, peerId, adapts, aliveAt: tx.now };
+      const seat = {
+        stayId,
+        socketId,
+        peerId,
+        adapts,
+        standby: standby && role === 'patient',
+        aliveAt: tx.now,
+      };
       seatedSockets(tx).add(socketId);
       await tx.db
         .insertInto('callSeats')
@@ -61,9 +81,11 @@ export default {
       const found = presenceFrame(appointment, theirs ? 'present' : 'absent', theirs);
       tx.publish(socketChannel(socketId), found);
       announce(tx, appointment, role, 'entered', seat);
-      await noteDoctorWaiting(tx, appointment, role === 'doctor' && !theirs);
-      if (theirs && appointment.status === 'confirmed') {
+      if (seat.standby) return;
+      if (role === 'doctor' && !isInCall(theirs))
+        return awaitPatient(tx, appointment, { mine, theirs, resume });
+      await endWaiting(tx, appointment);
+      if (theirs && appointment.status === 'confirmed')
         await applyEvent(tx, appointment, 'started');
-      }
     }),
 };

@@ -1,18 +1,30 @@
 import { joinState } from '@nogoya/rules';
 import { fields, oneOf, uuid } from '../platform/input/shapes.js';
+import { socketChannel } from '../platform/socket/channels.js';
 import { announce, PEER_ID, seatedSockets, seatsOf, vacate } from './seats.js';
+import { endWaiting } from './waiting.js';
 
-const noteChatChosen = ({ db, now }, { id, joinAttemptedAt }) =>
-  db
-    .updateTable('appointments')
-    .set({ choseChatAt: now, joinAttemptedAt: joinAttemptedAt ?? now })
-    .where('id', '=', id)
-    .execute();
+const noteChatChosen = (ctx, id) =>
+  ctx.transaction(async tx => {
+    const appointment = await tx.db
+      .updateTable('appointments')
+      .set(eb => ({
+        choseChatAt: tx.now,
+        joinAttemptedAt: eb.fn.coalesce('joinAttemptedAt', eb.val(tx.now)),
+      }))
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await endWaiting(tx, appointment);
+  });
 
 export default {
   type: 'call.leave',
   access: ['patient', 'doctor'],
-  shape: fields({ appointmentId: uuid }, { peerId: PEER_ID, reason: oneOf(['left', 'chat']) }),
+  shape: fields(
+    { appointmentId: uuid },
+    { peerId: PEER_ID, reason: oneOf(['left', 'chat', 'dropped']) },
+  ),
 
   async handle(ctx, { appointmentId, peerId, reason = 'left' }) {
     const { role } = ctx.caller;
@@ -20,10 +32,14 @@ export default {
     const { mine } = await seatsOf(ctx, appointmentId, role);
     const isOpen = joinState(appointment, ctx.now) === 'open';
 
-    if (isOpen && role === 'patient' && reason === 'chat') await noteChatChosen(ctx, appointment);
+    if (isOpen && role === 'patient' && reason === 'chat') await noteChatChosen(ctx, appointmentId);
     if (mine) {
       const isThisDevice = mine.socketId === ctx.socket.id || mine.peerId === peerId;
-      if (isThisDevice) await vacate(ctx, mine, reason);
+      // One phone's answer in writing also ends the ring of another's waiting room.
+      const isOverruled = !isThisDevice && mine.standby && reason === 'chat';
+      if (isOverruled)
+        ctx.publish(socketChannel(mine.socketId), { type: 'call.replaced', appointmentId });
+      if (isThisDevice || isOverruled) await vacate(ctx, mine, reason);
     } else if (isOpen) {
       // Someone whose socket dropped, or who never got in, can still say where they went.
       announce(ctx, appointment, role, reason);

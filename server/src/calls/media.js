@@ -32,7 +32,7 @@ export default {
     ctx.transaction(async tx => {
       await tx.findOwn('appointments', appointmentId, { lock: true });
       const { mine } = await seatsOf(tx, appointmentId, 'patient');
-      if (mine?.socketId !== tx.socket.id) throw notInCall();
+      if (mine?.socketId !== tx.socket.id || mine.standby) throw notInCall();
       await (flowing ? noteSound(tx, mine, forMs) : endSound(tx, mine, tx.now));
     }),
 };

@@ -1,9 +1,8 @@
 import { joinState } from '@nogoya/rules';
 import { lockAppointment } from '../appointments/appointment.js';
-import { notifyPatient } from '../appointments/transition.js';
-import { findNotice, withdrawNotices } from '../notices/queue.js';
 import { text } from '../platform/input/shapes.js';
 import { doctorChannel, patientChannel } from '../platform/socket/channels.js';
+import { endWaiting, setWaiting } from './waiting.js';
 
 export const PEER_ID = { ...text, pattern: '^[\\w.-]{1,64}$' };
 
@@ -28,11 +27,14 @@ export async function seatsOf({ db }, appointmentId, role) {
   };
 }
 
+export const isInCall = seat => Boolean(seat) && !seat.standby;
+
 export const presenceFrame = (appointment, event, seat) => ({
   type: 'call.peer',
   appointmentId: appointment.id,
   event,
-  peerId: seat?.peerId ?? null,
+  peerId: isInCall(seat) ? seat.peerId : null,
+  standby: seat?.standby,
   adapts: seat?.adapts,
 });
 
@@ -41,13 +43,6 @@ export function announce(ctx, appointment, role, event, seat) {
   const { doctorId, patientId } = appointment;
   const channel = role === 'patient' ? doctorChannel(doctorId) : patientChannel(patientId);
   ctx.publish(channel, presenceFrame(appointment, event, seat));
-}
-
-/** Starts or ends the nudge that tells a patient that the doctor is waiting. */
-export async function noteDoctorWaiting(ctx, appointment, isWaiting) {
-  if (!isWaiting) await withdrawNotices(ctx, appointment, ['doctor_waiting']);
-  else if (!(await findNotice(ctx, appointment, 'doctor_waiting')))
-    await notifyPatient(ctx, appointment, 'doctor_waiting');
 }
 
 export const endSound = ({ db }, { stayId }, endedAt) =>
@@ -73,6 +68,14 @@ export const vacate = (ctx, { appointmentId, role, socketId }, event, endedAt = 
 
     await endSound(tx, seat, endedAt);
     await endStay(tx, seat, endedAt);
-    if (role === 'doctor') await noteDoctorWaiting(tx, appointment, false);
-    if (joinState(appointment, tx.now) === 'open') announce(tx, appointment, role, event);
+    if (role === 'doctor') await endWaiting(tx, appointment);
+    if (joinState(appointment, tx.now) !== 'open') return;
+    announce(tx, appointment, role, event);
+    // When her app was killed, Home says that the doctor is still there.
+    if (
+      role === 'patient' &&
+      event === 'dropped' &&
+      (await seatsOf(tx, appointmentId, role)).theirs
+    )
+      await setWaiting(tx, appointment, { isDoctorWaiting: true });
   });

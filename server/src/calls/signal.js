@@ -1,7 +1,7 @@
 import { fields, flag, nullable, oneOf, text, uuid, whole } from '../platform/input/shapes.js';
 import { socketChannel } from '../platform/socket/channels.js';
 import { notInCall } from './refusals.js';
-import { PEER_ID, seatsOf } from './seats.js';
+import { isInCall, PEER_ID, seatsOf } from './seats.js';
 
 const upTo = maxLength => ({ ...text, maxLength });
 
@@ -16,7 +16,12 @@ const CANDIDATE = fields(
 );
 const STATE = fields(
   {},
-  { muted: flag, interrupted: flag, camera: oneOf(['on', 'off', 'away', 'weak_link']) },
+  {
+    muted: flag,
+    interrupted: flag,
+    showing: flag,
+    camera: oneOf(['on', 'off', 'away', 'weak_link']),
+  },
 );
 const PROBE = fields({}, { part: oneOf([1, 2]), padding: upTo(2000), gapMs: whole });
 
@@ -37,8 +42,8 @@ export default {
 
   async handle(ctx, { appointmentId, to, ...signal }) {
     const { mine, theirs } = await seatsOf(ctx, appointmentId, ctx.caller.role);
-    if (mine?.socketId !== ctx.socket.id) throw notInCall();
-    if (!theirs || (to && to !== theirs.peerId)) return;
+    if (mine?.socketId !== ctx.socket.id || mine.standby) throw notInCall();
+    if (!isInCall(theirs) || (to && to !== theirs.peerId)) return;
 
     ctx.publish(socketChannel(theirs.socketId), {
       type: 'call.signal',

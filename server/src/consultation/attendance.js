@@ -39,7 +39,8 @@ export const settleLeftOpen = {
         ),
       )
       .where(
-        sql`not exists(select from call_stays where appointment_id = appointments.id and ended_at is null)`,
+        sql`not exists(select from call_stays where appointment_id = appointments.id and ended_at is null
+          and id not in (select stay_id from call_seats where standby))`,
       ),
   ),
 };

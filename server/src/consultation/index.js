@@ -1,3 +1,4 @@
+import announceDelay from './announceDelay.js';
 import { settleLeftOpen, settleUnstarted } from './attendance.js';
 import clinicActions from './clinicActions.js';
 import dismissTask from './dismissTask.js';
@@ -11,6 +12,7 @@ import writeConclusion from './writeConclusion.js';
 export default {
   routes: [
     ...clinicActions,
+    announceDelay,
     ...problems,
     reportAttempt,
     writeConclusion,

@@ -34,3 +34,18 @@ export const followUpTooFar = badInput('follow_up_too_far', {
   fr: ({ years }) => `La date de suivi (followUpOn) est à plus de ${years} ans.`,
   en: ({ years }) => `The follow-up date (followUpOn) is over ${years} years away.`,
 });
+
+export const delayOutOfRange = refusal(400, 'delay_out_of_range', {
+  fr: ({ least, most }) =>
+    `Un retard va de ${least} à ${most} minutes. Au-delà, annulez le rendez-vous.`,
+  en: ({ least, most }) =>
+    `A delay is ${least} to ${most} minutes. Beyond that, cancel the appointment.`,
+});
+export const delayTooEarly = refusal(409, 'delay_too_early', {
+  fr: 'Un retard s’annonce au plus tôt 2 heures avant le rendez-vous.',
+  en: 'A delay can be announced from 2 hours before the appointment.',
+});
+export const delayAlreadyPassed = refusal(409, 'delay_already_passed', {
+  fr: 'Cette heure est déjà passée. Le retard se compte depuis l’heure du rendez-vous.',
+  en: 'That time has already passed. A delay counts from the time of the appointment.',
+});

@@ -18,6 +18,13 @@ const RULES = {
   starting: { isAlarmOnly: true, lifeMs: JOIN_LATE_MS },
   follow_up: { ...REMINDER, urgency: 'daytime' },
   renewal: { ...REMINDER, urgency: 'daytime' },
+  doctor_late: {
+    afterMs: 2 * MINUTE,
+    unlessShown: true,
+    urgency: 'near',
+    replaces: true,
+    mostSends: 1,
+  },
   doctor_waiting: { afterMs: MINUTE, lifeMs: 30 * MINUTE, urgency: 'live', mostSends: 2 },
   message: {
     afterMs: 10 * MINUTE,

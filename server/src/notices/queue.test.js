@@ -16,6 +16,7 @@ const queue = (kind, { id, patientId, startsAt }) =>
 it('words every kind in one GSM-7 part, with no link', () => {
   const details = {
     startsAt: world.now(),
+    expectedAt: world.now(),
     dueOn: '2027-03-28',
     refund: true,
     amountXof: 1_250_000,

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useKeepClear } from '@hooks/useKeepClear';
 import { COLORS, CORNERS, GAPS, SIZES, TONES } from '@theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -9,11 +10,13 @@ const LOOKS = {
   tinted: { ink: 'action', ground: COLORS.tint },
   light: { ink: 'action', ground: COLORS.card },
   link: { ink: 'action', ground: COLORS.clear },
+  answer: { ink: 'inverse', ground: COLORS.good },
   danger: { ink: 'inverse', ground: COLORS.danger },
   dangerTinted: TONES.danger,
   dangerLink: { ink: 'danger', ground: COLORS.clear },
   onDark: TONES.onDark,
 };
+const MAIN_VARIANTS = ['main', 'light', 'danger'];
 
 /** With `grow`, buttons share a wrapping Row, and stack when their labels do not fit. */
 export default function Button({
@@ -26,11 +29,13 @@ export default function Button({
   style,
   ...props
 }) {
+  const keptClear = useKeepClear();
   const isLink = LOOKS[variant].ground === COLORS.clear;
   const { ink, ground } = disabled ? TONES.neutral : LOOKS[variant];
 
   return (
     <Touchable
+      ref={MAIN_VARIANTS.includes(variant) ? keptClear : null}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[

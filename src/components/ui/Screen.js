@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeepClear } from '@hooks/useKeepClear';
 import { useKeyboardRoom } from '@hooks/useKeyboardRoom';
 import { useLargeText } from '@hooks/useLargeText';
 import { COLORS, GAPS, SIZES } from '@theme';
@@ -24,6 +25,7 @@ export default function Screen({ head, footer, scroll = true, dark, refreshContr
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
   const keyboardRoom = useKeyboardRoom();
+  const [headRef, footerRef] = [useKeepClear(), useKeepClear()];
   // With large text a fixed footer would leave no room for the page, so it scrolls with it.
   const isFooterInPage = useLargeText() && scroll;
   const hasFixedFooter = Boolean(footer) && !isFooterInPage;
@@ -31,7 +33,9 @@ export default function Screen({ head, footer, scroll = true, dark, refreshContr
   return (
     <View style={[styles.screen, dark && styles.dark, keyboardRoom]}>
       <View style={[styles.column, { paddingTop: insets.top }]}>
-        {head}
+        <View ref={headRef} collapsable={false}>
+          {head}
+        </View>
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -46,6 +50,8 @@ export default function Screen({ head, footer, scroll = true, dark, refreshContr
         )}
         {hasFixedFooter && (
           <View
+            ref={footerRef}
+            collapsable={false}
             style={[
               styles.footer,
               dark && styles.darkFooter,

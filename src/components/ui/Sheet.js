@@ -1,11 +1,11 @@
 import { mdiClose } from '@mdi/js';
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsCovered } from '@hooks/useIsSeen';
 import { useKeyboardRoom } from '@hooks/useKeyboardRoom';
 import { useReducedMotion } from '@hooks/useReducedMotion';
-import { useLocked } from '@store/lock';
 import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
 import IconButton from './IconButton';
 import { Row } from './Stack';
@@ -20,7 +20,7 @@ export default function Sheet({ open, title, onClose, children, ...props }) {
   const insets = useSafeAreaInsets();
   const keyboardRoom = useKeyboardRoom();
   const isStill = useReducedMotion();
-  const isLocked = useLocked();
+  const isCovered = use(IsCovered);
   const swipe = useMemo(
     () =>
       PanResponder.create({
@@ -32,7 +32,7 @@ export default function Sheet({ open, title, onClose, children, ...props }) {
 
   return (
     <Modal
-      visible={open && !isLocked}
+      visible={open && !isCovered}
       aria-label={title}
       transparent
       statusBarTranslucent

@@ -8,7 +8,7 @@ import { Row } from './Stack';
 import Text from './Text';
 
 /** A screen's head: Back, the `title` or other `children`, and an `end`. A tab's is `large`, with no Back. */
-export default function TopBar({ title, end, large, dark, onBack, children }) {
+export default function TopBar({ title, end, large, dark, onBack, back, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -20,6 +20,7 @@ export default function TopBar({ title, end, large, dark, onBack, children }) {
           variant={dark ? 'plainOnDark' : 'plain'}
           label={t('common.back')}
           onPress={onBack ?? (() => navigation.goBack())}
+          {...back}
         />
       )}
       {children ?? (

@@ -1,24 +1,32 @@
 import {
+  mdiCalendarRefreshOutline,
   mdiCellphoneLink,
   mdiCheck,
   mdiMicrophoneOff,
   mdiPhoneHangupOutline,
+  mdiPill,
   mdiSignalOff,
   mdiVideo,
   mdiVideoOffOutline,
 } from '@mdi/js';
 import { joinState, threadClosesAt, threadState } from '@nogoya/rules';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { explain } from '@api/ApiError';
-import DoctorLine from '@components/DoctorLine';
-import { Button, Card, Divider, Fact, Notice, Outcome } from '@components/ui';
+import { usePrescriptionsOf } from '@api/prescriptions';
+import { Badge, Button, IconDisc, Notice, Outcome, Stack } from '@components/ui';
 import { useNow } from '@hooks/useNow';
-import { formatDate, formatTimer } from '@i18n/format';
+import { formatDate, formatDecimal, formatTimer } from '@i18n/format';
+import MoneyNews from '@screens/appointments/MoneyNews';
+import Story from '@screens/appointments/Story';
+import PrescriptionCard from '@screens/prescriptions/PrescriptionCard';
+import { joinCall, leaveCallFor } from '@services/call/current';
 import { useOnline } from '@store/connection';
+import { useLocked } from '@store/lock';
 import CallPage from './CallPage';
 import SwitchToChat from './SwitchToChat';
 import { useCallState } from './useCallState';
+import { useIsCramped } from './useIsCramped';
 
 const LOOKS = {
   lost: { icon: mdiSignalOff, tone: 'waiting' },
@@ -37,61 +45,108 @@ function outcomeOf({ phase, ending }, { status }) {
   return ending === 'chat' ? 'left' : ending;
 }
 
-/** After a call, however it ended: how long it was, what it used, and what comes next. */
-export default function Aftermath({ call, appointment, onSwitchToChat }) {
+function MainAction({ appointment, canRejoin, isNotHeld, prescription }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const isOnline = useOnline();
+  const { id: appointmentId, doctorId } = appointment;
+  const leadingTo = (label, icon, ...screen) => (
+    <Button label={t(label)} icon={icon} onPress={() => leaveCallFor(...screen)} />
+  );
+
+  if (canRejoin) {
+    const rejoin = () => joinCall(appointmentId);
+    return (
+      <Button label={t('call.rejoin')} icon={mdiVideo} disabled={!isOnline} onPress={rejoin} />
+    );
+  }
+  if (isNotHeld)
+    return leadingTo('call.after.bookAgain', mdiCalendarRefreshOutline, 'Doctor', { doctorId });
+  if (!prescription)
+    return leadingTo('call.after.seeAppointment', null, 'Appointment', { appointmentId });
+  return leadingTo('call.after.seePrescription', mdiPill, 'Prescription', {
+    prescriptionId: prescription.id,
+  });
+}
+
+/** What the doctor leaves her with, as it arrives. */
+function Results({ prescriptions, isAwaited }) {
+  const { t } = useTranslation();
+  if (prescriptions.length === 0) return isAwaited && <Notice text={t('call.after.toCome')} />;
+  return prescriptions.map(one => <PrescriptionCard key={one.id} prescription={one} />);
+}
+
+/** After a call, however it ended: how long it was, what it used, and what comes next. */
+export default function Aftermath({ call, appointment }) {
+  const { t } = useTranslation();
   const now = useNow();
   const isOnline = useOnline();
+  const isLocked = useLocked();
   const state = useCallState(call, 'phase', 'ending', 'error', 'talkedMs', 'bytes');
+  const issued = usePrescriptionsOf(appointment.id).data ?? [];
+  const prescriptions = isLocked ? [] : issued.filter(({ revokedAt }) => !revokedAt);
   const outcome = outcomeOf(state, appointment);
-  const canRejoin =
-    !['completed', 'closed'].includes(outcome) && joinState(appointment, now) === 'open';
-  const [whole, tenth] = Math.max(0.1, state.bytes / 1e6)
-    .toFixed(1)
-    .split('.');
+  const isNotHeld = outcome === 'closed';
+  const canRejoin = !isNotHeld && outcome !== 'completed' && joinState(appointment, now) === 'open';
 
   const footer = (
     <>
-      {canRejoin ? (
-        <Button label={t('call.rejoin')} icon={mdiVideo} disabled={!isOnline} onPress={call.join} />
-      ) : (
+      <MainAction
+        appointment={appointment}
+        canRejoin={canRejoin}
+        isNotHeld={isNotHeld}
+        prescription={prescriptions[0]}
+      />
+      {isNotHeld ? (
         <Button
-          label={t('call.after.seeAppointment')}
-          onPress={() => navigation.popTo('Appointment', { appointmentId: appointment.id })}
+          variant="tinted"
+          label={t('call.after.otherDoctor')}
+          onPress={() => leaveCallFor('Tabs', { screen: 'Doctors' })}
         />
-      )}
-      {threadState(appointment, now) === 'open' && (
-        <SwitchToChat
-          onPress={onSwitchToChat}
-          {...(!canRejoin && { label: t('call.after.write') })}
-        />
+      ) : (
+        threadState(appointment, now) === 'open' && (
+          <SwitchToChat call={call} {...(!canRejoin && { label: t('call.write') })} />
+        )
       )}
     </>
   );
+  const totals = {
+    time: formatTimer(state.talkedMs),
+    amount: formatDecimal(Math.max(0.1, state.bytes / 1e6).toFixed(1)),
+  };
   return (
     <CallPage footer={footer}>
       <Outcome
-        {...LOOKS[outcome]}
+        picture={<IconDisc {...LOOKS[outcome]} size={useIsCramped() ? 48 : 72} />}
         title={t(`call.after.${outcome}.title`)}
         hint={t(`call.after.${outcome}.hint`, {
           reason: state.error && explain(state.error),
           date: formatDate(threadClosesAt({ completedAt: appointment.completedAt ?? now })),
         })}
+        style={styles.outcome}
       >
-        {canRejoin && !isOnline && <Notice tone="waiting" text={t('call.obstacle.offline.hint')} />}
         {state.talkedMs > 0 && (
-          <Card>
-            <DoctorLine doctor={appointment.doctor} />
-            <Divider />
-            <Fact label={t('call.after.duration')} value={formatTimer(state.talkedMs)} />
-            <Fact
-              label={t('call.after.data')}
-              value={t('call.after.megabytes', { whole, tenth })}
-            />
-          </Card>
+          <Stack center>
+            <Badge tone="neutral" label={t('call.after.totals', totals)} />
+          </Stack>
         )}
       </Outcome>
+      {canRejoin && !isOnline && <Notice tone="waiting" text={t('call.obstacle.offline.hint')} />}
+      {!isLocked && isNotHeld && (
+        <>
+          <Story appointment={appointment} />
+          <MoneyNews appointment={appointment} />
+        </>
+      )}
+      {!isLocked && (
+        <Results
+          prescriptions={prescriptions}
+          isAwaited={['left', 'completed'].includes(outcome)}
+        />
+      )}
     </CallPage>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { paddingVertical: 0 },
+});

@@ -1,12 +1,17 @@
+import { mdiClose } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen, Stack, TopBar } from '@components/ui';
+import { shrinkCall } from '@services/call/current';
+import CallStatusBar from './CallStatusBar';
 
 /** The light page that comes before a call and after it. */
-export default function CallPage({ title, footer, children }) {
+export default function CallPage({ head, footer, children }) {
   const { t } = useTranslation();
+  const close = { icon: mdiClose, label: t('common.close'), onPress: shrinkCall };
   return (
-    <Screen head={<TopBar title={title ?? t('call.title')} />} footer={footer}>
+    <Screen head={head ?? <TopBar title={t('call.title')} back={close} />} footer={footer}>
+      <CallStatusBar barStyle="dark-content" />
       <Stack gap="md" style={styles.middle}>
         {children}
       </Stack>

@@ -1,5 +1,5 @@
 import {
-  mdiCameraFlipOutline,
+  mdiMagnifyScan,
   mdiMessageText,
   mdiMicrophone,
   mdiMicrophoneOff,
@@ -7,16 +7,16 @@ import {
   mdiVideo,
   mdiVideoOff,
 } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useListedThread } from '@api/threads';
 import { Count, Icon, Text, Touchable } from '@components/ui';
 import { requestPermission } from '@device/permissions';
 import { openAppSettings } from '@device/system';
-import { makeChoice } from '@services/call';
+import { closeCall, leaveCallFor } from '@services/call/current';
 import { cameraStateOf } from '@services/call/engine/capture';
 import { showToast } from '@services/navigation/toast';
+import { useSettings } from '@store/settings';
 import { COLORS, CORNERS, GAPS, SIZES, TONES } from '@theme';
 import { useCallState } from './useCallState';
 
@@ -52,29 +52,31 @@ const Switch = ({ isOn, icons: [on, off], ...props }) => (
   />
 );
 
-export default function Controls({ call, onHangUp }) {
+export default function Controls({ call }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { appointmentId } = call;
   const { choices } = useCallState(call, 'choices');
   const unread = useListedThread(appointmentId)?.unreadCount;
   const camera = cameraStateOf(choices);
 
-  async function toggleCamera() {
-    if (camera !== 'off') return makeChoice(call, { cameraOff: true });
+  async function film(changes) {
     if (!(await requestPermission('camera'))) {
       const settings = { detail: t('common.openSettings'), onPress: openAppSettings };
       return showToast(t('call.permission.without.camera'), { tone: 'waiting', ...settings });
     }
-    makeChoice(call, { cameraOff: false, soundOnly: false, hasCamera: true });
-    if (choices.hasCamera) return;
-    // The call was set up with no camera, and has to be set up again with one.
-    call.hangUp();
-    call.join();
+    if (!choices.hasCamera) await call.addCamera();
+    if (call.store.getState().choices.hasCamera) call.choose(changes);
+    else showToast(t('call.check.failed'), { tone: 'waiting' });
   }
 
-  const flip = () =>
-    call.flip().catch(() => showToast(t('call.control.cannotFlip'), { tone: 'waiting' }));
+  function toggleCamera() {
+    if (camera !== 'off') return call.choose({ cameraOff: true });
+    useSettings.setState({ soundOnly: false });
+    film({ cameraOff: false });
+  }
+
+  // With nothing said there is nothing to sum up.
+  const leave = () => (call.store.getState().talkedMs === 0 ? closeCall() : call.hangUp());
 
   return (
     <View style={styles.controls}>
@@ -82,7 +84,7 @@ export default function Controls({ call, onHangUp }) {
         label={t('call.control.microphone')}
         icons={[mdiMicrophone, mdiMicrophoneOff]}
         isOn={!choices.muted}
-        onPress={() => makeChoice(call, { muted: !choices.muted })}
+        onPress={() => call.choose({ muted: !choices.muted })}
       />
       <Switch
         label={t('call.device.camera')}
@@ -91,22 +93,21 @@ export default function Controls({ call, onHangUp }) {
         onPress={toggleCamera}
       />
       <Control
-        label={t('call.control.flip')}
-        icon={mdiCameraFlipOutline}
-        disabled={camera !== 'on'}
-        onPress={flip}
+        label={t('call.control.show')}
+        icon={mdiMagnifyScan}
+        onPress={() => film({ showing: true })}
       />
       <Control
         label={t('call.control.chat')}
         icon={mdiMessageText}
         count={unread}
-        onPress={() => navigation.push('Thread', { appointmentId })}
+        onPress={() => leaveCallFor('Thread', { appointmentId })}
       />
       <Control
         label={t('call.control.hangUp')}
         icon={mdiPhoneHangup}
         look={DANGER}
-        onPress={onHangUp}
+        onPress={leave}
       />
     </View>
   );

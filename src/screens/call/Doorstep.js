@@ -1,13 +1,12 @@
 import { mdiClockOutline, mdiCloudOffOutline, mdiVideoOffOutline } from '@mdi/js';
 import { joinOpensAt, joinState, SECOND, threadState } from '@nogoya/rules';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Outcome } from '@components/ui';
+import { Button, Outcome, Screen } from '@components/ui';
 import { useIsSeen } from '@hooks/useIsSeen';
 import { useNow } from '@hooks/useNow';
 import { formatWhen } from '@i18n/format';
-import { requestJoin } from '@services/call';
+import { leaveCallFor, requestJoin } from '@services/call/current';
 import { useOnline } from '@store/connection';
 import CallPage from './CallPage';
 import PermissionPage from './PermissionPage';
@@ -16,55 +15,57 @@ import { useCallPermissions } from './useCallPermissions';
 
 const ICONS = { early: mdiClockOutline, offline: mdiCloudOffOutline };
 
-function Entrance({ call, onSwitchToChat }) {
+function Entrance({ call }) {
   const { t } = useTranslation();
   const permissions = useCallPermissions();
   const isSeen = useIsSeen();
-  const { hasBoth, microphone, isAsking } = permissions;
+  const { camera, microphone, isAsking } = permissions;
+  const isAllowed = microphone && (camera || call.store.getState().choices.cameraOff);
+
+  const join = useCallback(() => {
+    call.choose({ hasCamera: camera });
+    call.join();
+  }, [call, camera]);
 
   useEffect(() => {
-    if (hasBoth && !isAsking && isSeen) call.join();
-  }, [call, hasBoth, isAsking, isSeen]);
+    if (isAllowed && !isAsking && isSeen) join();
+  }, [join, isAllowed, isAsking, isSeen]);
 
   useEffect(() => {
     // A report that cannot get through takes the app offline, and is made again on its return.
-    if (!hasBoth) requestJoin(call.appointmentId).catch(() => {});
-  }, [call, hasBoth]);
+    if (!isAllowed) requestJoin(call.appointmentId).catch(() => {});
+  }, [call, isAllowed]);
 
-  function joinWithoutCamera() {
-    call.choose({ hasCamera: false });
-    call.join();
-  }
-
-  return hasBoth ? null : (
+  return isAllowed ? (
+    <Screen dark />
+  ) : (
     <PermissionPage permissions={permissions}>
-      <SwitchToChat onPress={onSwitchToChat} />
+      <SwitchToChat call={call} />
       {microphone && (
-        <Button label={t('call.permission.soundOnly')} variant="link" onPress={joinWithoutCamera} />
+        <Button label={t('call.permission.soundOnly')} variant="link" onPress={join} />
       )}
     </PermissionPage>
   );
 }
 
 /** Joins the call as soon as nothing stands in the way, and otherwise says what does. */
-export default function Doorstep({ call, appointment, onSwitchToChat }) {
+export default function Doorstep({ call, appointment }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const now = useNow(SECOND);
   const isOnline = useOnline();
   const window = joinState(appointment, now);
   const obstacle = window === 'open' ? !isOnline && 'offline' : window;
-  if (!obstacle) return <Entrance call={call} onSwitchToChat={onSwitchToChat} />;
+  if (!obstacle) return <Entrance call={call} />;
 
   const footer = threadState(appointment, now) === 'open' && (
     <>
       {obstacle === 'early' && (
         <Button
           label={t('call.check.open')}
-          onPress={() => navigation.replace('DeviceCheck', { appointmentId: appointment.id })}
+          onPress={() => leaveCallFor('DeviceCheck', { appointmentId: appointment.id })}
         />
       )}
-      <SwitchToChat onPress={onSwitchToChat} />
+      <SwitchToChat call={call} />
     </>
   );
   return (

@@ -6,7 +6,7 @@ import { VideoView } from '@device/webrtc';
 import { COLORS, CORNERS } from '@theme';
 
 /** The patient's own picture. Only the front camera's is mirrored, so that labels stay readable. */
-export default function OwnPicture({ stream, facing, style }) {
+export default function OwnPicture({ stream, facing, layer = 1, isWhole, style }) {
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t('call.ownPicture')} style={[styles.frame, style]}>
@@ -14,7 +14,8 @@ export default function OwnPicture({ stream, facing, style }) {
         <VideoView
           stream={stream}
           isMirrored={facing === 'user'}
-          isOnTop
+          layer={layer}
+          isWhole={isWhole}
           style={StyleSheet.absoluteFill}
         />
       ) : (

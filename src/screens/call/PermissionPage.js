@@ -14,13 +14,13 @@ const DEVICES = { camera: mdiVideoOutline, microphone: mdiMicrophoneOutline };
 const DENIED_ICONS = { camera: mdiVideoOffOutline, microphone: mdiMicrophoneOff };
 
 /** Why the phone is asking, then what was denied. `children` are the ways on besides Settings. */
-export default function PermissionPage({ title, permissions, children }) {
+export default function PermissionPage({ head, permissions, children }) {
   const { t } = useTranslation();
   const hint = t('call.permission.reason');
 
   if (permissions.isAsking) {
     return (
-      <CallPage title={title}>
+      <CallPage head={head}>
         {/* At the top, where the phone's own dialog does not cover it. */}
         <Stack grow>
           <Outcome picture={false} title={t('call.permission.asking')} hint={hint} />
@@ -37,7 +37,7 @@ export default function PermissionPage({ title, permissions, children }) {
     </>
   );
   return (
-    <CallPage title={title} footer={footer}>
+    <CallPage head={head} footer={footer}>
       <Outcome
         icon={DENIED_ICONS[denied]}
         tone="waiting"

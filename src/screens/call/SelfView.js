@@ -1,64 +1,49 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, PanResponder, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from '@hooks/useReducedMotion';
+import { Animated, StyleSheet, View } from 'react-native';
 import { COLORS, CORNERS } from '@theme';
+import FlipButton from './FlipButton';
 import OwnPicture from './OwnPicture';
+import { useDrag } from './useDrag';
 
-export const SELF_VIEW = { width: 96, height: 132 };
-const TAP_SLACK = 6;
-
-const placeOf = ({ isLeft, isLow }, room) => ({ x: isLeft ? -room.x : 0, y: isLow ? room.y : 0 });
+/** The frame of a small picture over a large one. */
+export const INSET = {
+  width: 84,
+  height: 112,
+  minHeight: 0,
+  overflow: 'hidden',
+  borderRadius: CORNERS.lg,
+  borderWidth: 2,
+  borderColor: COLORS.inverse,
+};
 
 // The top left corner belongs to the call's buttons.
 const cornerAt = (isLeft, isLow) => ({ isLeft, isLow: isLow || isLeft });
 const nextCorner = ({ isLeft, isLow }) => cornerAt(isLow && !isLeft, !isLeft);
 
 /** The patient's own picture, which a drag or a tap sends to another corner of its parent. */
-export default function SelfView(picture) {
+export default function SelfView({ call, ...picture }) {
   const { t } = useTranslation();
-  const isStill = useReducedMotion();
-  const [offset] = useState(() => new Animated.ValueXY());
   const [room, setRoom] = useState({ x: 0, y: 0 });
-  const [corner, setCorner] = useState(cornerAt(false, false));
-
-  useEffect(() => {
-    const toValue = placeOf(corner, room);
-    if (isStill) offset.setValue(toValue);
-    else Animated.spring(offset, { toValue, friction: 9, useNativeDriver: false }).start();
-  }, [corner, room, offset, isStill]);
-
-  const drag = useMemo(() => {
-    const { x, y } = placeOf(corner, room);
-    const drop = (event, { dx, dy }) =>
-      setCorner(
-        Math.hypot(dx, dy) < TAP_SLACK
-          ? nextCorner
-          : cornerAt(x + dx < -room.x / 2, y + dy > room.y / 2),
-      );
-    return PanResponder.create({
-      onStartShouldSetPanResponder: () => true,
-      onPanResponderMove: (event, { dx, dy }) => offset.setValue({ x: x + dx, y: y + dy }),
-      onPanResponderRelease: drop,
-      onPanResponderTerminate: drop,
-    });
-  }, [corner, room, offset]);
+  const [{ isLeft, isLow }, setCorner] = useState(cornerAt(false, false));
+  const drag = useDrag(
+    { x: isLeft ? -room.x : 0, y: isLow ? room.y : 0 },
+    {
+      onTap: () => setCorner(nextCorner),
+      onDrop: ({ x, y }) => setCorner(cornerAt(x < -room.x / 2, y > room.y / 2)),
+    },
+  );
 
   const measure = ({ nativeEvent: { layout } }) =>
-    setRoom({ x: layout.width - SELF_VIEW.width, y: layout.height - SELF_VIEW.height });
+    setRoom({ x: layout.width - INSET.width, y: layout.height - INSET.height });
 
   return (
     <View pointerEvents="box-none" style={StyleSheet.absoluteFill} onLayout={measure}>
-      <Animated.View
-        accessible
-        role="button"
-        aria-label={t('call.moveOwnPicture')}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => setCorner(nextCorner)}
-        style={[styles.place, { transform: offset.getTranslateTransform() }]}
-        {...drag.panHandlers}
-      >
-        <OwnPicture {...picture} style={styles.picture} />
+      <Animated.View style={[styles.place, drag.style]}>
+        <View aria-label={t('call.moveOwnPicture')} {...drag.handlers}>
+          <OwnPicture {...picture} style={INSET} />
+        </View>
+        <FlipButton call={call} />
       </Animated.View>
     </View>
   );
@@ -66,6 +51,5 @@ export default function SelfView(picture) {
 
 const styles = StyleSheet.create({
   // In a parent with no size of its own, Yoga grows the picture to the height of the stage.
-  place: { ...SELF_VIEW, alignSelf: 'flex-end' },
-  picture: { borderRadius: CORNERS.lg, borderWidth: 2, borderColor: COLORS.outline },
+  place: { width: INSET.width, height: INSET.height, alignSelf: 'flex-end' },
 });

@@ -4,7 +4,7 @@ import { IconButton } from '@components/ui';
 import { setSpeaker } from '@services/call/phone';
 import { useCurrentCall } from '@store/call';
 
-export default function SpeakerButton({ style }) {
+export default function SpeakerButton() {
   const { t } = useTranslation();
   const { isSpeakerOn, hasHeadset } = useCurrentCall();
   const privateIcon = hasHeadset ? mdiHeadphones : mdiPhoneInTalk;
@@ -14,8 +14,7 @@ export default function SpeakerButton({ style }) {
       aria-checked={isSpeakerOn}
       label={t('call.control.speaker')}
       icon={isSpeakerOn ? mdiVolumeHigh : privateIcon}
-      variant="onDark"
-      style={style}
+      variant="plainOnDark"
       onPress={() => setSpeaker(!isSpeakerOn)}
     />
   );

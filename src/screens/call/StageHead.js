@@ -1,66 +1,37 @@
-import {
-  mdiMicrophoneOff,
-  mdiSignalCellular1,
-  mdiSignalCellular2,
-  mdiSignalCellular3,
-  mdiVideoOff,
-} from '@mdi/js';
+import { mdiChevronDown } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-import { Badge, Row, Stack, Text } from '@components/ui';
-import { formatDoctor, formatTimer } from '@i18n/format';
-import { cameraStateOf } from '@services/call/engine/capture';
-import { COLORS, GAPS } from '@theme';
-import { useCallState } from './useCallState';
+import { Stack, Text, TopBar } from '@components/ui';
+import { shrinkCall } from '@services/call/current';
+import { useDoctorName } from './CallDoctor';
+import SpeakerButton from './SpeakerButton';
+import { useTalkTime } from './useCallState';
 
-const FIELDS = ['phase', 'quality', 'far', 'choices', 'isVideoHeld', 'hasPicture'];
-const QUALITIES = {
-  good: { icon: mdiSignalCellular3, tone: 'onDark' },
-  fair: { icon: mdiSignalCellular2, tone: 'onDark' },
-  weak: { icon: mdiSignalCellular1, tone: 'waiting' },
-};
+export const HeadWords = ({ title, detail }) => (
+  <Stack grow>
+    <Text variant="strong" color="inverse" role="heading" maxFontSizeMultiplier={1.3}>
+      {title}
+    </Text>
+    <Text variant="caption" color="stageSoft" maxFontSizeMultiplier={1.3} style={styles.detail}>
+      {detail}
+    </Text>
+  </Stack>
+);
 
-/** Who is speaking, for how long, and on how good a link. */
+/** Who is speaking, and for how long. */
 export default function StageHead({ call, doctor }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const { phase, quality, far, choices, isVideoHeld, hasPicture } = useCallState(call, ...FIELDS);
-  // On a slow uplink the patient sees the doctor, and would think that they are seen too.
-  const isUnseen = isVideoHeld && hasPicture && cameraStateOf(choices) === 'on';
-  const time = useStore(call.store, ({ talkedMs }) => formatTimer(talkedMs));
-
   return (
-    <Stack gap="xs" style={[styles.head, { paddingTop: insets.top + GAPS.sm }]}>
-      <Row spread>
-        <Text variant="strong" color="inverse" maxFontSizeMultiplier={1.4} style={styles.name}>
-          {formatDoctor(doctor)}
-        </Text>
-        {phase === 'live' && quality && (
-          <Badge label={t(`call.quality.${quality}`)} {...QUALITIES[quality]} />
-        )}
-      </Row>
-      <Text variant="note" color="inverse" maxFontSizeMultiplier={1.4} style={styles.time}>
-        {time} · {t('call.notRecorded')}
-      </Text>
-      <Row wrap gap="xs" aria-live="polite">
-        {isUnseen && <Badge label={t('call.ownPictureHeld')} icon={mdiVideoOff} tone="waiting" />}
-        {phase === 'live' && far.muted && (
-          <Badge label={t('call.farMuted')} icon={mdiMicrophoneOff} tone="waiting" />
-        )}
-      </Row>
-    </Stack>
+    <TopBar dark back={{ icon: mdiChevronDown, label: t('call.shrink'), onPress: shrinkCall }}>
+      <HeadWords
+        title={useDoctorName(doctor)}
+        detail={`${useTalkTime(call)} · ${t('call.notRecorded')}`}
+      />
+      <SpeakerButton />
+    </TopBar>
   );
 }
 
 const styles = StyleSheet.create({
-  head: {
-    marginBottom: GAPS.md,
-    paddingHorizontal: GAPS.lg,
-    paddingBottom: GAPS.sm,
-    backgroundColor: COLORS.scrim,
-  },
-  name: { maxWidth: '100%' },
-  time: { fontVariant: ['tabular-nums'] },
+  detail: { fontVariant: ['tabular-nums'] },
 });

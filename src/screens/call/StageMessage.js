@@ -1,36 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Portrait from '@components/Portrait';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Stack, Text } from '@components/ui';
-import { useLargeText } from '@hooks/useLargeText';
-import { COLORS, CORNERS, GAPS } from '@theme';
-import { SELF_VIEW } from './SelfView';
-
-const SHORT_SCREEN = 720;
-
-const Halo = ({ children }) => (
-  <View style={styles.halo}>
-    <View style={[StyleSheet.absoluteFill, styles.glow]} />
-    {children}
-  </View>
-);
+import { GAPS } from '@theme';
+import { HaloedFace } from './CallDoctor';
+import { useIsCramped } from './useIsCramped';
 
 /** What takes the place of the doctor's picture: the `reason`, and in `children` what to do. */
 export default function StageMessage({ reason, doctor, children }) {
   const { t } = useTranslation();
-  const isLarge = useLargeText();
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   return (
-    <ScrollView style={!isLarge && styles.belowSelfView} contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={styles.content}>
       <Stack center gap="sm" aria-live="polite" style={styles.message}>
-        {!isLarge && (
-          <Halo>
-            <Halo>
-              <Portrait doctor={doctor} size={isShort ? 48 : 104} />
-            </Halo>
-          </Halo>
-        )}
-        <Text variant="heading" color="inverse" center role="heading">
+        {!useIsCramped() && <HaloedFace doctor={doctor} size={88} />}
+        <Text variant="heading" color="inverse" center role="heading" maxFontSizeMultiplier={1.4}>
           {t(`call.stage.${reason}.title`)}
         </Text>
         <Text variant="small" color="stageSoft" center>
@@ -43,9 +25,6 @@ export default function StageMessage({ reason, doctor, children }) {
 }
 
 const styles = StyleSheet.create({
-  belowSelfView: { marginTop: SELF_VIEW.height + GAPS.sm },
-  content: { flexGrow: 1, gap: GAPS.md },
-  message: { flexGrow: 1 },
-  halo: { padding: GAPS.md },
-  glow: { borderRadius: CORNERS.pill, backgroundColor: COLORS.accent, opacity: 0.18 },
+  content: { flexGrow: 1, gap: GAPS.sm },
+  message: { flexGrow: 1, justifyContent: 'center' },
 });

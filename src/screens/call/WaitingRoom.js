@@ -1,87 +1,124 @@
-import { mdiLockOutline } from '@mdi/js';
-import { MINUTE, toMs } from '@nogoya/rules';
+import { mdiCameraOutline, mdiChevronDown, mdiLockOutline } from '@mdi/js';
+import { joinClosesAt, MINUTE, toMs } from '@nogoya/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Icon, Notice, Row, Screen, Stack, Text, TopBar } from '@components/ui';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Badge, Button, Screen, Stack, Text, TopBar } from '@components/ui';
 import { useNow } from '@hooks/useNow';
-import { formatDoctor, formatSpan, formatTime } from '@i18n/format';
-import { makeChoice } from '@services/call';
+import { formatHour } from '@i18n/format';
+import { leaveCallFor, shrinkCall } from '@services/call/current';
 import { cameraStateOf } from '@services/call/engine/capture';
 import { useOnline } from '@store/connection';
-import Checklist from './Checklist';
-import DataChoices from './DataChoices';
+import { GAPS } from '@theme';
+import { DoctorFace, useDoctorName } from './CallDoctor';
+import CallStatusBar from './CallStatusBar';
+import Controls from './Controls';
+import DataChoice from './DataChoice';
+import FlipButton from './FlipButton';
 import OwnPicture from './OwnPicture';
-import SpeakerButton from './SpeakerButton';
+import Readiness from './Readiness';
+import { HeadWords } from './StageHead';
 import SwitchToChat from './SwitchToChat';
 import { useCallState } from './useCallState';
+import { useIsCramped } from './useIsCramped';
 
-const LATE_AFTER_MS = 10 * MINUTE;
+const LATE_AFTER_MS = 5 * MINUTE;
 
-function newsOf({ status, totalXof }, { isOnline, presence, untilMs }) {
+function newsOf({ status, startsAt, expectedAt }, { isOnline, presence, now }) {
   if (!isOnline) return 'offline';
   if (['left', 'chat', 'dropped'].includes(presence)) return presence;
-  if (status !== 'confirmed' || -untilMs < LATE_AFTER_MS) return null;
-  return totalXof > 0 ? 'lateRefund' : 'late';
+  if (status !== 'confirmed') return 'away';
+  if (now - toMs(expectedAt ?? startsAt) > LATE_AFTER_MS) return 'late';
+  return expectedAt ? 'expected' : 'due';
 }
 
-export default function WaitingRoom({ call, appointment, controls, onBack, onSwitchToChat }) {
+function Words({ appointment, news, isCramped }) {
+  const { t } = useTranslation();
+  const { status, startsAt, expectedAt, totalXof } = appointment;
+  const details = {
+    doctor: useDoctorName(appointment.doctor),
+    time: formatHour(expectedAt ?? startsAt),
+    deadline: formatHour(joinClosesAt(appointment)),
+  };
+  // The promise is for a doctor who never came.
+  const isRefundDue = status === 'confirmed' && ['due', 'expected', 'late'].includes(news);
+  return (
+    <Stack gap="xs" aria-live="polite">
+      <Text variant={isCramped ? 'figure' : 'title'} color="inverse" center role="heading">
+        {t(`call.waiting.${news}.title`, details)}
+      </Text>
+      <Text variant={isCramped ? 'note' : 'small'} color="stageSoft" center>
+        {t(`call.waiting.${news}.hint`, details)}
+        {isRefundDue &&
+          `\n${t(totalXof > 0 ? 'call.waiting.refund' : 'call.waiting.free', details)}`}
+      </Text>
+    </Stack>
+  );
+}
+
+export default function WaitingRoom({ call, appointment }) {
   const { t } = useTranslation();
   const { stream, choices, presence } = useCallState(call, 'stream', 'choices', 'presence');
-  const isOnline = useOnline();
-  const untilMs = toMs(appointment.startsAt) - useNow();
-  const news = newsOf(appointment, { isOnline, presence, untilMs });
-  const isFilming = cameraStateOf(choices) === 'on';
-  const details = [
-    formatDoctor(appointment.doctor),
-    formatTime(appointment.startsAt),
-    untilMs > 0 && t('call.waiting.in', { span: formatSpan(untilMs) }),
-  ];
+  const isCramped = useIsCramped();
+  const [isMirrorOn, setMirrorOn] = useState(false);
+  const news = newsOf(appointment, { isOnline: useOnline(), presence, now: useNow() });
+  const isFilming = cameraStateOf(choices) !== 'off';
 
-  const footer = (
-    <>
-      <Row gap="xs" style={styles.promise}>
-        <Icon path={mdiLockOutline} size={14} color="stageSoft" />
-        <Text variant="caption" color="stageSoft" style={styles.shrink}>
-          {t('call.notRecorded')}
-        </Text>
-      </Row>
-      {controls}
-    </>
+  const head = (
+    <TopBar
+      dark
+      title={t('call.waiting.room')}
+      back={{ icon: mdiChevronDown, label: t('call.shrink'), onPress: shrinkCall }}
+      end={<Badge tone="onDark" icon={mdiLockOutline} label={t('call.notRecorded')} />}
+    >
+      {isCramped ? (
+        <HeadWords title={t('call.waiting.room')} detail={t('call.notRecorded')} />
+      ) : null}
+    </TopBar>
   );
   return (
-    <Screen
-      dark
-      head={<TopBar dark title={t('call.waiting.room')} end={<SpeakerButton />} onBack={onBack} />}
-      footer={footer}
-    >
-      <OwnPicture stream={isFilming && stream} facing={choices.facing} />
-      <Stack aria-live="polite">
-        <Text variant="heading" color="inverse" center role="heading">
-          {t('call.waiting.title')}
-        </Text>
-        <Text variant="small" color="stageSoft" center>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </Stack>
-      {news && (
-        <>
-          <Notice tone="waiting" text={t(`call.waiting.news.${news}`)} />
-          <SwitchToChat variant="onDark" onPress={onSwitchToChat} />
-        </>
-      )}
-      <Checklist stream={stream} isMuted={choices.muted} isFilming={isFilming}>
-        <DataChoices
-          dark
-          choices={choices}
-          minutes={appointment.durationMin}
-          onChange={changes => makeChoice(call, changes)}
+    <Screen dark scroll={false} head={head} footer={<Controls call={call} />}>
+      <CallStatusBar />
+      <ScrollView contentContainerStyle={[styles.page, isCramped && styles.tight]}>
+        <Stack center gap="md" style={styles.middle}>
+          {isMirrorOn && isFilming ? (
+            <View style={styles.mirror}>
+              <OwnPicture stream={stream} facing={choices.facing} />
+              <FlipButton call={call} />
+            </View>
+          ) : (
+            !isCramped && <DoctorFace doctor={appointment.doctor} size={96} />
+          )}
+          <Words appointment={appointment} news={news} isCramped={isCramped} />
+        </Stack>
+        <Readiness
+          stream={stream}
+          isMuted={choices.muted}
+          isFilming={isFilming}
+          isMirrorOn={isMirrorOn}
+          onMirror={setMirrorOn}
         />
-      </Checklist>
+        <DataChoice dark minutes={appointment.durationMin} />
+        {['due', 'expected'].includes(news) ? (
+          <Button
+            variant="onDark"
+            icon={mdiCameraOutline}
+            label={t(isCramped ? 'call.waiting.sendPhotos' : 'call.waiting.sendPhotosMeanwhile')}
+            onPress={() =>
+              leaveCallFor('Thread', { appointmentId: appointment.id, attach: 'camera' })
+            }
+          />
+        ) : (
+          <SwitchToChat call={call} variant="onDark" />
+        )}
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  promise: { justifyContent: 'center' },
-  shrink: { flexShrink: 1 },
+  page: { flexGrow: 1, gap: GAPS.md, paddingHorizontal: GAPS.lg, paddingBottom: GAPS.sm },
+  tight: { gap: GAPS.sm, paddingBottom: 0 },
+  middle: { flexGrow: 1, justifyContent: 'center' },
+  mirror: { flexGrow: 1, alignSelf: 'stretch' },
 });

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { formatTimer } from '@i18n/format';
 
 /** The named fields of a call's state. The rest changes twice a second, and draws nothing again. */
 export const useCallState = (call, ...fields) =>
@@ -7,3 +8,5 @@ export const useCallState = (call, ...fields) =>
     call.store,
     useShallow(state => Object.fromEntries(fields.map(field => [field, state[field]]))),
   );
+
+export const useTalkTime = call => useStore(call.store, ({ talkedMs }) => formatTimer(talkedMs));

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DoctorLine from '@components/DoctorLine';
+import DoctorNews from '@components/DoctorNews';
 import JoinButton from '@components/JoinButton';
 import { Badge, Button, Icon, Row, Stack, Text, Touchable } from '@components/ui';
 import { useNow } from '@hooks/useNow';
@@ -36,7 +37,7 @@ export default function NextAppointment({ appointment }) {
   const navigation = useNavigation();
   const now = useNow(SECOND);
   const { id, doctor, mode, status, startsAt, durationMin, dependantId, personName } = appointment;
-  const leftMs = toMs(startsAt) - now;
+  const leftMs = appointment.isDoctorWaiting ? 0 : toMs(appointment.expectedAt ?? startsAt) - now;
   const countdown =
     leftMs > 0 ? t('common.time.in', { span: formatSpan(leftMs) }) : t('home.next.now');
 
@@ -75,6 +76,7 @@ export default function NextAppointment({ appointment }) {
           </Stack>
         </Row>
       </Touchable>
+      <DoctorNews appointment={appointment} />
       <Action appointment={appointment} now={now} />
     </Stack>
   );

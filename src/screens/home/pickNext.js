@@ -1,8 +1,9 @@
 import { isInStartWindow, joinClosesAt } from '@nogoya/rules';
 
 /**
- * The appointment that Home puts first: the one starting now, even while an earlier one is still
- * open, or else the soonest. A saved copy may list one whose time has long gone.
+ * The appointment that Home puts first: the one whose doctor is waiting, the one starting now,
+ * even while an earlier one is still open, or else the soonest. A saved copy may list one whose
+ * time has long gone.
  */
 export function pickNext(appointments, now) {
   const live = appointments.filter(
@@ -10,5 +11,9 @@ export function pickNext(appointments, now) {
       appointment.status === 'in_progress' ||
       (appointment.status === 'confirmed' && now <= joinClosesAt(appointment)),
   );
-  return live.find(appointment => isInStartWindow(appointment, now)) ?? live[0];
+  return (
+    live.find(({ isDoctorWaiting }) => isDoctorWaiting) ??
+    live.find(appointment => isInStartWindow(appointment, now)) ??
+    live[0]
+  );
 }

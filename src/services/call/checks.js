@@ -8,10 +8,11 @@ const PINGS_KEPT = 3;
 const ignore = () => {};
 
 /**
- * Tells the microphone's level, from 0 to 1. A phone measures it only on a track that is being
- * sent, so it is sent to a second connection on the same phone. Gives the function that stops.
+ * Tells `{ level }`, the microphone's from 0 to 1, and `{ frames }`, the camera's count. A phone
+ * measures only tracks that are being sent, so they are sent to a second connection on the same
+ * phone. Gives the function that stops.
  */
-export function watchMicrophone(rtc, stream, onLevel) {
+export function watchTracks(rtc, tracks, onFigures = ignore) {
   const ends = [rtc.createConnection({}), rtc.createConnection({})];
   const [near, far] = ends;
 
@@ -21,7 +22,7 @@ export function watchMicrophone(rtc, stream, onLevel) {
   }
 
   async function connect() {
-    near.addTrack(stream.getAudioTracks()[0]);
+    tracks.forEach(track => near.addTrack(track));
     await describe(near, far);
     await describe(far, near);
   }
@@ -36,7 +37,10 @@ export function watchMicrophone(rtc, stream, onLevel) {
   );
 
   const tell = report =>
-    report.forEach(entry => entry.type === 'media-source' && onLevel(entry.audioLevel ?? 0));
+    report.forEach(
+      ({ type, audioLevel, frames }) =>
+        type === 'media-source' && onFigures({ level: audioLevel, frames }),
+    );
   const timer = setInterval(() => near.getStats().then(tell, ignore), LEVEL_EVERY_MS);
 
   return () => {

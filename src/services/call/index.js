@@ -1,58 +1,59 @@
-import { api } from '@api/client';
-import { socket } from '@api/socket';
-import { rtc } from '@device/webrtc';
-import { useCurrentCall } from '@store/call';
-import { savePreferences, usePreferences } from '@store/preferences';
+import { mdiCheck, mdiVideoOffOutline } from '@mdi/js';
+import { watchAppointments } from '@api/appointments';
+import { useIsCameraInUse } from '@device/camera';
+import { i18n } from '@i18n';
+import { isCallShown, useCurrentCall } from '@store/call';
+import { useLocked } from '@store/lock';
 import { useSettings } from '@store/settings';
-import { createCall } from './engine/createCall';
-import { isUnderWay } from './engine/phases';
-import { takeOverPhone } from './phone';
+import { navigationRef, openScreen } from '../navigation/navigator';
+import { showToast } from '../navigation/toast';
+import { closeCall, shrinkCall } from './current';
+import { isAnswered } from './engine/phases';
+import { startRings } from './ring';
 
-/** The server notes each of these as an attempt to join, so the patient is never a no-show. */
-export const requestJoin = appointmentId => api.post(`/appointments/${appointmentId}/join`);
+export { closeCall };
 
-/** Ends the current call, if there is one, and forgets it. */
-export function closeCall() {
-  useCurrentCall.getState().call?.hangUp();
-  useCurrentCall.setState({ call: null });
-}
+const { getState: get, setState: set } = useCurrentCall;
 
-/** Makes an appointment's call the current one, without joining it. */
-export function openCall(appointmentId) {
-  const current = useCurrentCall.getState().call;
-  if (current?.appointmentId === appointmentId) return current;
-  closeCall();
-
-  const { lastCall } = usePreferences.getState();
-  const call = createCall({
-    appointmentId,
-    role: 'patient',
-    rtc,
-    socket,
-    requestJoin: () => requestJoin(appointmentId),
-    choices: {
-      ...(lastCall?.appointmentId === appointmentId && lastCall.choices),
-      saveData: useSettings.getState().saveData,
-    },
+/** Tells the call what the rest of the app is doing. */
+function describeSurroundings() {
+  const isShown = isCallShown(get(), useLocked.getState());
+  const { saveData, soundOnly } = useSettings.getState();
+  get().call?.choose({
+    elsewhere: !isShown || Boolean(get().ringingFor),
+    behindLock: useLocked.getState() && !isShown,
+    cameraLent: useIsCameraInUse.getState(),
+    saveData,
+    soundOnly,
   });
+}
 
-  let giveBackPhone;
-  call.store.subscribe(({ phase, stream }, before) => {
-    if (phase !== before.phase) useCurrentCall.setState({ isUnderWay: isUnderWay(phase) });
-    if (stream && !before.stream) giveBackPhone = takeOverPhone(call, stream);
-    if (!stream && before.stream) giveBackPhone();
+/** The lock closes the app under a consultation that fills the screen, and covers any other call. */
+const followLock = isLocked => set({ isOverLock: isLocked && isAnswered(get().phase) });
+
+/** A call that ends by itself while it floats takes its window with it, and says why. */
+function tellOfEnd({ call, phase, isFull }, before) {
+  if (phase !== 'ended' || phase === before.phase || isFull) return;
+  const { appointmentId } = call;
+  const { ending } = call.store.getState();
+  if (['left', 'chat'].includes(ending)) return;
+  showToast(i18n.t(`call.after.${ending}.title`), {
+    tone: 'info',
+    icon: ending === 'completed' ? mdiCheck : mdiVideoOffOutline,
+    detail: i18n.t('call.after.seeNext'),
+    onPress: () => openScreen('Appointment', { appointmentId }),
   });
-  useCurrentCall.setState({ call });
-  return call;
 }
 
-/** Applies a choice of the patient's, and keeps it for a rejoin after the app was killed. */
-export function makeChoice(call, changes) {
-  call.choose(changes);
-  const { muted, cameraOff, soundOnly, saveData } = call.store.getState().choices;
-  const choices = { muted, cameraOff, soundOnly };
-  useSettings.setState({ saveData });
-  savePreferences({ lastCall: { appointmentId: call.appointmentId, choices } });
-}
-
-export const startCalls = () => [closeCall];
+export const startCalls = () => [
+  useLocked.subscribe(followLock),
+  ...[useCurrentCall, useIsCameraInUse, useSettings].map(store =>
+    store.subscribe(describeSurroundings),
+  ),
+  useCurrentCall.subscribe(tellOfEnd),
+  // A notification or a link has opened a screen, which must not stay hidden.
+  navigationRef.addListener('state', () => get().isFull && shrinkCall()),
+  watchAppointments(latest => latest.id === get().call?.appointmentId && get().call.follow(latest)),
+  ...startRings(),
+  closeCall,
+];

@@ -8,8 +8,12 @@ import {
 } from '@device/callAudio';
 import { holdService } from '@device/foregroundService';
 import { blockScreenCapture, watchAudioInterruptions } from '@device/native';
+import { isAndroid } from '@device/notifications';
+import { rtc } from '@device/webrtc';
 import { i18n } from '@i18n';
 import { useCurrentCall } from '@store/call';
+import { watchTracks } from './checks';
+import { isAnswered } from './engine/phases';
 
 export function setSpeaker(isSpeakerOn) {
   const isPhonesOwnChoice = isSpeakerOn !== useCurrentCall.getState().hasHeadset;
@@ -21,6 +25,18 @@ function noteHeadset(hasHeadset) {
   if (hasHeadset === useCurrentCall.getState().hasHeadset) return;
   useCurrentCall.setState({ hasHeadset });
   setSpeaker(!hasHeadset);
+}
+
+/** iOS suspends an app in the background unless sound is running, and it could then not ring. */
+function keepSoundRunning(call, stream) {
+  let stop = null;
+  function follow({ phase }) {
+    if (!isAnswered(phase)) return (stop ??= watchTracks(rtc, stream.getAudioTracks()));
+    stop?.();
+    stop = null;
+  }
+  const unsubscribe = call.store.subscribe(follow);
+  return () => (unsubscribe(), stop?.());
 }
 
 /** Sets the phone up for as long as a call holds `stream`. Gives the function that undoes it all. */
@@ -48,6 +64,7 @@ export function takeOverPhone(call, stream) {
     watchFocusLoss(interrupt),
     watchAudioInterruptions(interrupt),
     enterCallMode(),
+    ...(isAndroid ? [] : [keepSoundRunning(call, stream)]),
   ];
   blockScreenCapture(true);
   onAppState(isInFront() ? 'active' : 'background');

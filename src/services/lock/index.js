@@ -1,7 +1,6 @@
 import { MINUTE } from '@nogoya/rules';
 import { watchAppState } from '@device/appState';
 import { closeSystemSheets } from '@device/native';
-import { useCurrentCall } from '@store/call';
 import { useLocked } from '@store/lock';
 import { updateAccount, useSession } from '@store/session';
 import { currentScreen, navigationRef, openWaitingScreen } from '../navigation/navigator';
@@ -14,9 +13,9 @@ let isDue = false;
 
 const currentLock = () => useSession.getState().account?.lock;
 
-/** A lock that falls due in a call or a checkout waits for it to end. */
+/** A lock that falls due in a checkout waits for it to end. A call goes on over the lock. */
 function applyLock() {
-  const isBusy = useCurrentCall.getState().isUnderWay || currentScreen()?.name === 'Checkout';
+  const isBusy = currentScreen()?.name === 'Checkout';
   useLocked.setState(isDue && (useLocked.getState() || !isBusy), true);
 }
 
@@ -45,7 +44,6 @@ export function startLock() {
 
   return [
     navigationRef.addListener('state', applyLock),
-    useCurrentCall.subscribe(applyLock),
     useLocked.subscribe(isLocked => isLocked && closeSystemSheets()),
     watchAppState(state => {
       if (state === 'background') leftAt ??= Date.now();

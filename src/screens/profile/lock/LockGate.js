@@ -1,12 +1,14 @@
 import { mdiFingerprint } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+import { BackHandler, StatusBar, StyleSheet } from 'react-native';
 import Mark from '@components/art/Mark';
+import Cover from '@components/Cover';
 import EmergencyBanner from '@components/EmergencyBanner';
 import { Button, IconButton, Screen, Stack, Text } from '@components/ui';
 import { askFingerprint } from '@device/fingerprint';
 import { buzz } from '@device/haptics';
+import { useBackButton } from '@hooks/useBackButton';
 import { useLargeText } from '@hooks/useLargeText';
 import { tryPin, unlock } from '@services/lock';
 import { lockOut } from '@services/session';
@@ -14,20 +16,14 @@ import { useLocked } from '@store/lock';
 import { useSession } from '@store/session';
 import PinPad from './PinPad';
 
+const leaveApp = () => BackHandler.exitApp();
+
 function LockScreen() {
   const { t } = useTranslation();
   const acceptsFingerprint = useSession(session => session.account?.lock?.acceptsFingerprint);
   const isLarge = useLargeText();
   const [triesLeft, setTriesLeft] = useState(null);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackButton(leaveApp);
 
   async function onComplete(pin) {
     const left = await tryPin(pin);
@@ -71,29 +67,14 @@ function LockScreen() {
   );
 }
 
-/** Covers the app while it is locked. The screens stay mounted, so nothing typed is lost. */
 export default function LockGate({ children }) {
-  const isLocked = useLocked();
   return (
-    <>
-      <View
-        aria-hidden={isLocked}
-        collapsable={false}
-        style={[styles.app, isLocked && styles.covered]}
-      >
-        {children}
-      </View>
-      {isLocked && (
-        <View role="dialog" aria-modal aria-label="Nogoya" style={StyleSheet.absoluteFill}>
-          <LockScreen />
-        </View>
-      )}
-    </>
+    <Cover label="Nogoya" by={useLocked() && <LockScreen />}>
+      {children}
+    </Cover>
   );
 }
 
 const styles = StyleSheet.create({
-  app: { flex: 1 },
-  covered: { opacity: 0 },
   head: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,24 +1,38 @@
 import { SECOND, UPCOMING_STATUSES } from '@nogoya/rules';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { applyChoices, cameraStateOf, openCapture, pictureFrom } from './capture';
+import { openCapture, steerCapture } from './capture';
 import { openLink } from './link';
-import { isTrying, phaseAfter } from './phases';
+import { isAnswered, isTrying, phaseAfter } from './phases';
 import { sayGoodbye, takeSeat } from './room';
-import { FIRST_CHOICES, FIRST_STATE, NO_LINK } from './state';
+import {
+  FIRST_CHOICES,
+  FIRST_STATE,
+  isUnattended,
+  NO_LINK,
+  presenceAfter,
+  stateToTell,
+} from './state';
 
 const GIVE_UP_MS = 30 * SECOND;
 const START_OVER_MS = SECOND;
 
 /**
  * One person's side of an appointment's call. `rtc` is the platform's WebRTC, `socket` a
- * signed-in socket, and `requestJoin` gives the server's `{ iceServers }`.
+ * signed-in socket, and `requestJoin` gives the server's `{ iceServers }`. `totals` are the
+ * `{ talkedMs, bytes }` to count on from.
  */
-export function createCall({ appointmentId, role, rtc, socket, requestJoin, choices }) {
-  const store = createStore(() => ({ ...FIRST_STATE, choices: { ...FIRST_CHOICES, ...choices } }));
+export function createCall({ appointmentId, role, rtc, socket, requestJoin, choices, totals }) {
+  const store = createStore(() => ({
+    ...FIRST_STATE,
+    ...totals,
+    choices: { ...FIRST_CHOICES, ...choices },
+  }));
   const { getState: get, setState: set } = store;
   let attempt = null;
+  let capture = null;
   let seat = null;
+  let caller = null;
   let link = null;
   let farId = null;
   let toldState = null;
@@ -35,14 +49,11 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     return true;
   }
 
+  const isOnStandby = ({ phase, choices: chosen } = get()) =>
+    phase === 'ringing' || (!isAnswered(phase) && isUnattended(chosen));
+
   function tellState() {
-    const { choices: chosen, isVideoHeld } = get();
-    const camera = cameraStateOf(chosen);
-    const state = {
-      muted: chosen.muted || chosen.interrupted,
-      interrupted: chosen.interrupted,
-      camera: camera === 'on' && isVideoHeld ? 'weak_link' : camera,
-    };
+    const state = stateToTell(get());
     if (link && !shallow(state, toldState) && seat.signal({ to: farId, state })) toldState = state;
   }
 
@@ -62,6 +73,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
   function connectTo({ peerId, adapts }) {
     closeLink();
     raise('peerCame');
+    choose();
     farId = peerId;
     let counted = { bytes: 0, at: performance.now() };
 
@@ -85,7 +97,6 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
       stream: get().stream,
       leads: role === 'patient',
       getChoices: () => get().choices,
-      isFilming: () => cameraStateOf(get().choices) === 'on',
       signalling: {
         send: fields => seat.signal({ to: peerId, ...fields }),
         socketAgeMs: seat.socketAgeMs,
@@ -107,18 +118,26 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     });
   }
 
+  function goOnAlone() {
+    closeLink();
+    raise('peerLeft');
+    choose();
+  }
+
   function onPresence(frame) {
-    const { event, peerId } = frame;
-    set({ presence: event });
-    if (peerId) {
+    const { event, peerId, standby } = frame;
+    set({ presence: presenceAfter(get().presence, event) });
+    caller = frame;
+    if (peerId && isOnStandby()) {
+      raise('rang');
+    } else if (peerId) {
       if (peerId !== farId) connectTo(frame);
       else if (event === 'entered') link.repeat();
       toldState = null;
       tellState();
-    } else if (!link || event === 'left' || event === 'chat') {
+    } else if (!link || standby || event === 'left' || event === 'chat') {
       // A socket that merely dropped ends nothing: sound and picture do not go through it.
-      closeLink();
-      raise('peerLeft');
+      goOnAlone();
     }
   }
 
@@ -129,8 +148,8 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     if (seat || reason === 'chat') {
       sayGoodbye(socket, { appointmentId, peerId: seat?.release(), reason });
     }
-    attempt = seat = null;
-    set({ stream: null, presence: null });
+    attempt = capture = seat = null;
+    set({ stream: null, presence: null, choices: { ...get().choices, showing: false } });
     if (stream) rtc.releaseMedia(stream);
   }
 
@@ -143,20 +162,21 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     const isFarEndGone = socket.isReady() && ['dropped', 'absent'].includes(get().presence);
     // A doctor stays for the patient to come back. So does a patient whose own network is fine.
     if (isFarEndGone || role === 'doctor') {
-      raise('peerLeft');
       startOver();
+      goOnAlone();
     } else {
-      release('left');
+      release('dropped');
       raise('gaveUp');
     }
   }
 
   function choose(changes) {
-    const { stream, farAudio, choices: before } = get();
+    const { farAudio, choices: before } = get();
     const chosen = { ...before, ...changes };
-    if (stream) applyChoices(stream, chosen);
-    if (farAudio) farAudio.enabled = !chosen.interrupted;
     if (!shallow(chosen, before)) set({ choices: chosen });
+    if (farAudio) farAudio.enabled = !chosen.interrupted;
+    capture?.apply(get().choices, { isOnStandby: isOnStandby() });
+    seat?.standBy(isOnStandby());
     link?.adjust();
     tellState();
   }
@@ -178,30 +198,32 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     },
   };
 
+  function follow({ status }) {
+    if (!UPCOMING_STATUSES.includes(status)) end(status === 'completed' ? 'completed' : 'closed');
+  }
+
   async function join() {
     if (!raise('join', { ending: null, error: null })) return;
     const mine = (attempt = {
-      stop: socket.on('status', frame => {
-        if (frame.appointmentId !== appointmentId || UPCOMING_STATUSES.includes(frame.status))
-          return;
-        end(frame.status === 'completed' ? 'completed' : 'closed');
-      }),
+      stop: socket.on('status', frame => frame.appointmentId === appointmentId && follow(frame)),
     });
+    const opened = get().choices;
     const failAs = ending => error => attempt === mine && end(ending, error);
 
     function keep(stream) {
       if (attempt !== mine) return rtc.releaseMedia(stream);
+      capture = steerCapture(stream, opened);
       set({ stream });
       choose({ hasCamera: stream.getVideoTracks().length > 0 });
     }
 
     const [joined] = await Promise.all([
       requestJoin().catch(failAs('refused')),
-      openCapture(rtc, get().choices).then(keep, failAs('no_microphone')),
+      openCapture(rtc, opened).then(keep, failAs('no_microphone')),
     ]);
     if (attempt !== mine) return;
     mine.iceServers = joined.iceServers;
-    seat = takeSeat({ socket, appointmentId, on: seatEvents });
+    seat = takeSeat({ socket, appointmentId, standby: isOnStandby(), on: seatEvents });
     raise('opened');
   }
 
@@ -210,14 +232,25 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     store,
     join,
     choose,
+    /** Ends the call if its appointment, `{ status }`, is over. */
+    follow,
+    answer: () => get().phase === 'ringing' && connectTo(caller),
     hangUp: () => end('left'),
     switchToChat: () => end('chat'),
     restart: () => link?.restart(),
 
+    /** Sets the call up again, this time with a camera. */
+    addCamera() {
+      choose({ hasCamera: true });
+      release('dropped');
+      raise('end');
+      return join();
+    },
+
     /** Rejects, and changes nothing, on a phone with one camera. */
     async flip() {
       const facing = get().choices.facing === 'user' ? 'environment' : 'user';
-      await get().stream?.getVideoTracks()[0]?.applyConstraints(pictureFrom(facing));
+      await capture?.turn({ facing });
       choose({ facing });
     },
   };

@@ -1,5 +1,6 @@
 import { SECOND } from '@nogoya/rules';
-import { decide, FIRST_POLICY, gradeLink, RUNGS, VOICE } from './linkPolicy';
+import { cameraStateOf } from './capture';
+import { decide, FIRST_POLICY, gradeLink, RUNGS, SHARP, VOICE } from './linkPolicy';
 import { FIRST_READING, read } from './linkReading';
 import { readSample } from './linkSample';
 import { createPeer } from './peer';
@@ -21,7 +22,7 @@ const FROZEN_MS = 3 * SECOND;
  * The connection to one far end, kept in the best state that the network allows. It reads the
  * statistics, applies the policy, and repairs the path when packets stop coming.
  */
-export function openLink({ adapts, getChoices, isFilming, signalling, on, ...peerOptions }) {
+export function openLink({ adapts, getChoices, signalling, on, ...peerOptions }) {
   const openedAt = performance.now();
   let reading = FIRST_READING;
   let policy = FIRST_POLICY;
@@ -31,14 +32,18 @@ export function openLink({ adapts, getChoices, isFilming, signalling, on, ...pee
   let timer;
 
   const settingsWithin = limitKbps => ({
-    plan: planFor(policy, limitKbps),
+    plan: planFor(policy, limitKbps, getChoices()),
     wishes: wishesFor(policy, ceilingOf(getChoices()), adapts),
   });
   const peer = createPeer({ ...peerOptions, ...settingsWithin(0), send: signalling.send, on });
   const probe = createProbe(signalling.send);
 
-  const videoLimit = () =>
-    isFilming() ? Math.min(RUNGS[ceilingOf(getChoices())].videoKbps, peer.videoLimit()) : 0;
+  function videoLimit() {
+    const choices = getChoices();
+    if (cameraStateOf(choices) !== 'on') return 0;
+    const ceiling = choices.showing ? SHARP : ceilingOf(choices);
+    return Math.min(RUNGS[ceiling].videoKbps, peer.videoLimit());
+  }
   const adjust = () => peer.adjust(settingsWithin(videoLimit()));
 
   function patienceMs() {
@@ -61,7 +66,7 @@ export function openLink({ adapts, getChoices, isFilming, signalling, on, ...pee
     const before = policy;
     reading = read(reading, sample);
     // An estimate at its top, or with the camera off, says nothing of where the link's limit is.
-    const { session, video } = planFor(policy, videoLimit());
+    const { session, video } = settingsWithin(videoLimit()).plan;
     const isTested = video.active && reading.estimateKbps < session.mostKbps;
     const estimateKbps = isTested ? reading.estimateKbps : undefined;
     policy = decide(policy, { ...reading, estimateKbps, room: probe.room() });

@@ -2,7 +2,8 @@
 const PHASES = {
   idle: { join: 'opening', end: 'ended' },
   opening: { opened: 'waiting', end: 'ended' },
-  waiting: { peerCame: 'connecting', end: 'ended' },
+  waiting: { peerCame: 'connecting', rang: 'ringing', end: 'ended' },
+  ringing: { peerCame: 'connecting', peerLeft: 'waiting', end: 'ended' },
   connecting: { heard: 'live', peerLeft: 'waiting', gaveUp: 'lost', end: 'ended' },
   live: { silence: 'reconnecting', peerCame: 'connecting', peerLeft: 'waiting', end: 'ended' },
   reconnecting: {
@@ -23,3 +24,6 @@ export const isUnderWay = phase => !PHASES[phase].join;
 
 /** Whether the call is trying to get through, which it does for a limited time. */
 export const isTrying = phase => Boolean(PHASES[phase].gaveUp);
+
+/** Whether the two are together, or getting through to each other. */
+export const isAnswered = phase => phase === 'live' || isTrying(phase);

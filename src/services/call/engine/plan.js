@@ -5,6 +5,7 @@ const VIDEO_OVERHEAD = 1.15;
 const VOICE_OVERHEAD = 2;
 const HEADROOM_KBPS = 60;
 const STEP_KBPS = 10;
+const FRAME_RATES = { face: 30, detail: 5 };
 
 /** The highest rung that a person's own choices allow, in both directions. */
 export const ceilingOf = ({ soundOnly, saveData }) =>
@@ -17,6 +18,7 @@ export const ceilingOf = ({ soundOnly, saveData }) =>
 export function planFor(
   { rung, isCut, isRedundant, isQuiet, startKbps, estimateKbps = Infinity },
   limitKbps,
+  { showing } = {},
 ) {
   const fitting = [SHARP, CLEAR].find(other => RUNGS[other].videoKbps <= limitKbps) ?? LIGHT;
   const sent = limitKbps > 0 ? Math.min(rung, fitting) : VOICE;
@@ -39,7 +41,8 @@ export function planFor(
     video: {
       active: !isCut,
       maxBitrate: Math.min(roomKbps, Math.ceil(leftKbps / STEP_KBPS) * STEP_KBPS) * 1000,
-      scaleResolutionDownBy: shrink,
+      maxFramerate: showing ? FRAME_RATES.detail : FRAME_RATES.face,
+      scaleResolutionDownBy: showing ? 1 : shrink,
     },
   };
 }

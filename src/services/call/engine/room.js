@@ -6,16 +6,17 @@ const newPeerId = () => Math.random().toString(36).slice(2, 12);
 
 /**
  * This device's seat in an appointment's call, kept across reconnections of the socket. A peer id
- * names one attempt: when either side's changes, both start a new connection.
+ * names one attempt: when either side's changes, both start a new connection. A seat on `standby`
+ * is only a place in the waiting room, and starts nothing.
  */
-export function takeSeat({ socket, appointmentId, on }) {
+export function takeSeat({ socket, appointmentId, standby, on }) {
   let peerId;
   let isConfirmed;
   let soundToldAt = null;
   let connectedAt = -Infinity;
 
   const send = (type, fields) => socket.send({ type, appointmentId, ...fields });
-  const enter = () => send('call.enter', { peerId, adapts: true, resume: isConfirmed });
+  const enter = () => send('call.enter', { peerId, standby, adapts: true, resume: isConfirmed });
   const listen = (type, listener) =>
     socket.on(type, frame => frame.appointmentId === appointmentId && listener(frame));
 
@@ -46,6 +47,12 @@ export function takeSeat({ socket, appointmentId, on }) {
     startOver,
     signal: fields => send('call.signal', fields),
     socketAgeMs: () => performance.now() - connectedAt,
+
+    standBy(isOnStandby) {
+      if (isOnStandby === standby) return;
+      standby = isOnStandby;
+      enter();
+    },
 
     /** The server keeps the fee of a call left open only if sound reached the patient. */
     reportSound(flowing) {
