@@ -1,4 +1,6 @@
+import { PLAN_NOTICE_KINDS } from '@nogoya/rules';
 import { create } from 'zustand';
+import { useLocked } from './lock';
 
 /** The call that is open on this phone, if any, how it shows, and where its sound goes. */
 export const useCurrentCall = create(() => ({
@@ -21,3 +23,13 @@ export const useCurrentCall = create(() => ({
 /** Whether the call covers the app's screens. */
 export const isCallShown = ({ call, isFull, isOverLock }, isLocked) =>
   Boolean(call) && isFull && (!isLocked || isOverLock);
+
+/** Whether an open app already shows what a notice says, in the ring or on the call's own page. */
+export function isToldByCall({ kind, appointmentId }) {
+  const current = useCurrentCall.getState();
+  if (current.ringingFor === appointmentId) return kind === 'doctor_waiting';
+  if (current.call?.appointmentId !== appointmentId || !current.isFull || useLocked.getState())
+    return false;
+  if (current.phase === 'ended') return kind !== 'prescription_revoked';
+  return PLAN_NOTICE_KINDS.includes(kind);
+}
