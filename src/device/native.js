@@ -7,6 +7,10 @@ export function blockScreenCapture(isBlocked) {
   if (Platform.OS === 'android') NativeModules.NogoyaDevice.blockScreenCapture(isBlocked);
 }
 
+/** Whether Android's encrypted storage has silently written this entry unencrypted. */
+export const isSecretInClear = async name =>
+  Platform.OS === 'android' && NativeModules.NogoyaDevice.isSecretInClear(name);
+
 /** Closes the PDF reader, a picker or a share sheet, which iOS draws above every screen of ours. */
 export const closeSystemSheets = () => iosDevice?.closeSystemSheets();
 

@@ -1,13 +1,40 @@
+import { Platform } from 'react-native';
 import EncryptedStorage from 'react-native-encrypted-storage';
 import { watchAppState } from './appState';
+import { isSecretInClear } from './native';
 
 const KEYCHAIN_LOCKED = '-25308';
+const PROBE = 'probe';
 
-// What changed while an iPhone was locked, as the tokens do during a call.
+// What changed while an iPhone was locked, as the tokens do during a call, or what Android cannot encrypt.
 const unwritten = new Map();
+let probing = null;
+
+async function probe() {
+  if (Platform.OS !== 'android') return true;
+  // A write that fails on a full phone still shows in the store's memory.
+  await EncryptedStorage.setItem(PROBE, 'yes').catch(() => {});
+  const isInClear = await isSecretInClear(PROBE);
+  await EncryptedStorage.removeItem(PROBE).catch(() => {});
+  return !isInClear;
+}
+
+/** False when the library has fallen back to clear text, as it does when the Keystore fails. */
+export const canKeepSecrets = () => (probing ??= probe());
+
+async function read(name) {
+  if (unwritten.has(name)) return unwritten.get(name);
+  const text = await EncryptedStorage.getItem(name);
+  if (text && !(await canKeepSecrets())) {
+    unwritten.set(name, text);
+    await EncryptedStorage.removeItem(name);
+  }
+  return text;
+}
 
 async function write(name, text) {
   unwritten.set(name, text);
+  if (!(await canKeepSecrets())) return;
   try {
     // A write first deletes the old value, which is all that a locked Keychain lets it do.
     await EncryptedStorage.getItem(name);
@@ -29,8 +56,7 @@ function writeOnReturn(name) {
 
 /** JSON values in the Keystore or the Keychain. */
 export const secrets = {
-  get: async name =>
-    JSON.parse(unwritten.get(name) ?? (await EncryptedStorage.getItem(name)) ?? 'null'),
+  get: async name => JSON.parse((await read(name)) ?? 'null'),
   set: (name, value) => write(name, JSON.stringify(value)),
   async remove(name) {
     unwritten.delete(name);

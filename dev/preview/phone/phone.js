@@ -19,6 +19,7 @@ export const phone = create(
       batterySaving: false,
       killsAlarms: false,
       captureBlocked: false,
+      keystore: true,
       fingerprint: true,
       fontScale: 1,
       /** The permissions that the app has asked for so far. */

@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 import * as Web from 'react-native-web';
 import { create } from 'zustand';
+import { flash } from './flash.js';
 import { phone, watchSwitch } from './phone.js';
 
 export * from 'react-native-web';
@@ -41,7 +42,10 @@ export const Share = {
 };
 
 export const NativeModules = {
-  NogoyaDevice: { blockScreenCapture: captureBlocked => phone.setState({ captureBlocked }) },
+  NogoyaDevice: {
+    isSecretInClear: async name => flash('clear-text').getItem(name) !== null,
+    blockScreenCapture: captureBlocked => phone.setState({ captureBlocked }),
+  },
 };
 
 export const TurboModuleRegistry = { get: () => ({}) };

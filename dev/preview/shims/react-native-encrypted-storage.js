@@ -1,6 +1,8 @@
 import { flash } from '../phone/flash.js';
+import { phone } from '../phone/phone.js';
 
-const keystore = flash('keystore');
+// On Android the library chooses once, as it starts, and says nothing.
+const keystore = flash(phone.getState().keystore ? 'keystore' : 'clear-text');
 
 export default {
   getItem: async key => keystore.getItem(key),

@@ -1,4 +1,6 @@
 export default {
+  unsafePhone:
+    'This phone cannot protect your data. You will have to sign in each time you open Nogoya.',
   welcome: {
     promise: 'A licensed doctor, wherever you are in Côte\u00a0d’Ivoire',
     consult: 'Video that is never recorded, or chat',

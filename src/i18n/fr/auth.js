@@ -1,4 +1,6 @@
 export default {
+  unsafePhone:
+    'Ce téléphone ne peut pas protéger vos données. Il faudra vous reconnecter à chaque ouverture de Nogoya.',
   welcome: {
     promise: 'Un médecin agréé, où que vous soyez en Côte\u00a0d’Ivoire',
     consult: 'Vidéo jamais enregistrée, ou messages',

@@ -9,6 +9,7 @@ import PageIntro from '@components/PageIntro';
 import PhoneField from '@components/PhoneField';
 import { Button, Field, FormField, Screen, TopBar } from '@components/ui';
 import { useReadForm } from '@hooks/useReadForm';
+import UnsafePhoneNotice from './UnsafePhoneNotice';
 
 function EmailField(props) {
   const { t } = useTranslation();
@@ -66,6 +67,7 @@ export default function SignInScreen({ navigation, route }) {
         onPress={() => navigation.replace('SignIn', { channel: other })}
         style={styles.link}
       />
+      <UnsafePhoneNotice />
     </Screen>
   );
 }
