@@ -1,3 +1,4 @@
+export * from './display.js';
 export * from './files.js';
 export * from './html.js';
 export * from './input/birthDate.js';
@@ -6,6 +7,7 @@ export * from './input/contact.js';
 export * from './input/person.js';
 export * from './input/prose.js';
 export * from './input/text.js';
+export * from './links.js';
 export * from './messages.js';
 export * from './money.js';
 export * from './notices.js';

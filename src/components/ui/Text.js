@@ -1,3 +1,4 @@
+import { forDisplay } from '@nogoya/rules';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { COLORS, TYPE } from '@theme';
 
@@ -5,7 +6,15 @@ import { COLORS, TYPE } from '@theme';
 const LARGEST_SIZE = 34;
 
 /** `variant` is a key of TYPE and `color` a key of COLORS. */
-export default function Text({ variant = 'body', color = 'text', center, grow, style, ...props }) {
+export default function Text({
+  variant = 'body',
+  color = 'text',
+  center,
+  grow,
+  style,
+  children,
+  ...props
+}) {
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / TYPE[variant].fontSize)}
@@ -17,7 +26,9 @@ export default function Text({ variant = 'body', color = 'text', center, grow, s
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? forDisplay(children) : children}
+    </NativeText>
   );
 }
 

@@ -7,6 +7,7 @@ import Portrait from '@components/Portrait';
 import { IconButton, Row, Text, TopBar, Touchable } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { formatDoctor } from '@i18n/format';
+import { joinCall } from '@services/call/current';
 import { callNumber } from '@services/navigation/phoneCall';
 import { useOnline } from '@store/connection';
 import { GAPS, SIZES } from '@theme';
@@ -61,7 +62,7 @@ export default function ThreadHead({ appointment, now }) {
           variant="tinted"
           label={t('chat.joinCall')}
           disabled={!isOnline}
-          onPress={open('Call')}
+          onPress={() => joinCall(appointmentId)}
         />
       )}
     </TopBar>
