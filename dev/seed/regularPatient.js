@@ -1,4 +1,5 @@
 import { DAY, dayOf, HOUR, MINUTE, shift, startOfDay } from '@nogoya/rules';
+import { saveConclusion } from '@nogoya/server/consultation/writeConclusion.js';
 import { addDocument } from '@nogoya/server/documents/addDocument.js';
 import issuePrescription from '@nogoya/server/prescriptions/issuePrescription.js';
 import { makeLabSheet } from '../testing/files.js';
@@ -71,21 +72,29 @@ const PAST_VISITS = [
         instructions: 'Réduire le sel et les cubes de bouillon.',
       },
     ],
+    conclusion: {
+      advice: 'Prenez le comprimé chaque matin, même si tout va bien. Marchez 30 minutes par jour.',
+      warningSigns:
+        'Appelez le 185 en cas de douleur dans la poitrine, de trouble de la vue ou de faiblesse d’un côté.',
+      tests: ['Électrocardiogramme'],
+      followUpDays: 14,
+    },
   },
 ];
 
 async function addPastVisit(
   ctx,
   { patient, child },
-  { daysAgo, isForChild, said, items, ...fields },
+  { daysAgo, isForChild, said, items, conclusion, ...fields },
 ) {
   const startsAt = shift(startOfDay(ctx.now), 10 * HOUR - daysAgo * DAY);
-  const { id, doctorId, completedAt } = await addPaidAppointment(ctx, {
+  const appointment = await addPaidAppointment(ctx, {
     ...fields,
     startsAt,
     patientId: patient.id,
     dependantId: isForChild ? child.id : null,
   });
+  const { id, doctorId, completedAt } = appointment;
 
   for (const [index, [senderRole, body, isUnread]] of said.entries()) {
     const sentAt = shift(startsAt, (index + 1) * 4 * MINUTE);
@@ -99,10 +108,11 @@ async function addPastVisit(
       readAt: isUnread ? null : sentAt,
     });
   }
-  await issuePrescription.handle(
-    ctx.with({ now: completedAt, caller: { role: 'doctor', id: doctorId } }),
-    { params: { id }, body: { items } },
-  );
+  const asDoctor = ctx.with({ now: completedAt, caller: { role: 'doctor', id: doctorId } });
+  await issuePrescription.handle(asDoctor, { params: { id }, body: { items } });
+  if (!conclusion) return;
+  const followUpOn = dayOf(shift(startsAt, conclusion.followUpDays * DAY));
+  await saveConclusion(asDoctor, appointment, { ...conclusion, followUpOn });
 }
 
 /** The long-standing test patient, with a child, past consultations and a document. */
@@ -130,7 +140,11 @@ export async function seedRegularPatient(ctx) {
   });
 
   for (const visit of PAST_VISITS) await addPastVisit(ctx, { patient, child }, visit);
-  await ctx.db.deleteFrom('notices').where('patientId', '=', patient.id).execute();
+  await ctx.db
+    .deleteFrom('notices')
+    .where('patientId', '=', patient.id)
+    .where('sendAt', '<=', ctx.now)
+    .execute();
   await addDocument(ctx, {
     patientId: patient.id,
     uploadedBy: 'patient',

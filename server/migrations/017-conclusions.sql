@@ -3,6 +3,9 @@ create table conclusions (
   appointment_id uuid not null references appointments,
   version integer not null,
   patient_id uuid not null references patients,
+  -- The person seen and the doctor, as they were then.
+  person jsonb not null,
+  doctor jsonb not null,
   advice text not null,
   warning_signs text,
   tests jsonb not null,

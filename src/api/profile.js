@@ -1,4 +1,4 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { updateAccount } from '@store/session';
 import { api } from './client';
 import { queryClient } from './queryClient';
@@ -25,8 +25,20 @@ export async function saveChoices(choices) {
   queryClient.setQueryData(profileQuery.queryKey, await api.patch('/me', choices));
 }
 
+const CHOICES = { mutationKey: ['choices'] };
+
 export const useSaveChoices = () =>
-  useMutation({ mutationFn: saveChoices, scope: { id: 'choices' } });
+  useMutation({ ...CHOICES, mutationFn: saveChoices, scope: { id: 'choices' } });
+
+/** The choices that the server has not answered for yet. The latest of each wins. */
+export const useChoicesBeingSaved = () =>
+  Object.assign(
+    {},
+    ...useMutationState({
+      filters: { ...CHOICES, status: 'pending' },
+      select: ({ state }) => state.variables,
+    }),
+  );
 
 /** Leaves Profile Setup when another phone, or a save whose answer was lost, has made the profile. */
 export const useProfileMadeElsewhere = () =>

@@ -20,7 +20,7 @@ const CHANNELS = {
 };
 const EVENTS = { [EventType.PRESS]: 'tapped', [EventType.DELIVERED]: 'delivered' };
 
-async function toNotifee({ channel, android, ...notification }) {
+async function toNotifee({ channel, lifeMs, android, ...notification }) {
   // Creating it again only renames it, which is how it follows the language.
   await notifee.createChannel({
     id: channel,
@@ -36,12 +36,16 @@ async function toNotifee({ channel, android, ...notification }) {
       color: COLORS.action,
       onlyAlertOnce: true,
       pressAction: { id: 'default' },
+      timeoutAfter: lifeMs,
       ...android,
     },
   };
 }
 
-/** A notification is `{ id, channel, title, body, data }`. One with the same id is replaced. */
+/**
+ * A notification is `{ id, channel, title, body, data, lifeMs }`. One with the same id is replaced,
+ * and Android takes it away by itself `lifeMs` after showing it.
+ */
 export const showNotification = async notification =>
   notifee.displayNotification(await toNotifee(notification));
 

@@ -36,6 +36,24 @@ export const formatDate = instant => inAbidjan(instant).format(i18n.t('common.ti
 export const formatShortDate = (instant, now) =>
   inAbidjan(instant).format(isThisYear(instant, now) ? 'D MMM' : 'D MMM YYYY');
 
+/** "7 janvier", with the year when it is not this one. */
+export const formatLongDate = (instant, now) =>
+  isThisYear(instant, now) ? formatDate(instant).replace(/ \d{4}$/, '') : formatDate(instant);
+
+/** "Jeudi 7 janvier" */
+export const formatLongDay = (instant, now) =>
+  capitalised(`${inAbidjan(instant).format('dddd')} ${formatLongDate(instant, now)}`);
+
+/** A day to come, in a sentence: "demain", "lundi" or "le 18 janvier". */
+export function formatComingDay(instant, now) {
+  const days = (startOfDay(instant) - startOfDay(now)) / DAY;
+  if (NEAR_DAYS[days]) return formatDay(instant, now).toLowerCase();
+  return i18n.t(days < 7 ? 'common.time.onWeekday' : 'common.time.onDate', {
+    weekday: inAbidjan(instant).format('dddd'),
+    date: formatLongDate(instant, now),
+  });
+}
+
 /** "Janvier 2027" */
 export const formatMonth = instant => capitalised(inAbidjan(instant).format('MMMM YYYY'));
 
@@ -52,14 +70,15 @@ export function formatDay(instant, now) {
 
 export const isPhoneInAnotherZone = () => new Date().getTimezoneOffset() !== 0;
 
-/** "Ven. 8 janv. à 10:00", labelled as Abidjan time on a phone that is set to another zone. */
-export function formatWhen(instant, now) {
-  const when = i18n.t('common.time.dayAt', {
-    day: formatDay(instant, now),
-    time: formatTime(instant),
-  });
-  return isPhoneInAnotherZone() ? i18n.t('common.time.inAbidjan', { when }) : when;
-}
+/** Labels a time as Abidjan's on a phone that is set to another zone. */
+export const withZone = when =>
+  isPhoneInAnotherZone() ? i18n.t('common.time.inAbidjan', { when }) : when;
+
+/** "Ven. 8 janv. à 10:00" */
+export const formatWhen = (instant, now) =>
+  withZone(
+    i18n.t('common.time.dayAt', { day: formatDay(instant, now), time: formatTime(instant) }),
+  );
 
 /** "4 min", "3 h" or "2 jours" */
 export function formatSpan(ms) {

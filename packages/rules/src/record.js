@@ -2,8 +2,9 @@ import { readSearchTerms, searchKey } from './search.js';
 
 export const RECORD_KINDS = ['prescription', 'document', 'consultation'];
 
-const textsOf = ({ title, drugNames = [], doctor, personName }) => [
+const textsOf = ({ title, advice, drugNames = [], doctor, personName }) => [
   title,
+  advice,
   ...drugNames,
   doctor?.fullName,
   doctor?.specialty,

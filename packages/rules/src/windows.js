@@ -65,10 +65,6 @@ export function threadState(appointment, now) {
   return inFollowUp ? 'open' : 'read_only';
 }
 
-/** Whether the doctor may issue a prescription or write the conclusion. */
-export const canWriteOutcome = (appointment, now) =>
-  appointment.status !== 'confirmed' && threadState(appointment, now) === 'open';
-
 export function canReportProblem(appointment, now) {
   if (!['completed', 'no_show'].includes(appointment.status)) return false;
   const endedAt = appointment.completedAt ?? joinClosesAt(appointment);

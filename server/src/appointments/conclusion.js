@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { arrayOf, day, instant, nullable, record, text, whole } from '../platform/input/shapes.js';
+import { PARTIES } from './parties.js';
 
 export const CONCLUSION = record({
   advice: text,
@@ -9,6 +10,7 @@ export const CONCLUSION = record({
   followUpOn: nullable(day),
   version: { ...whole, description: 'Above 1 when the doctor has updated it' },
   writtenAt: instant,
+  ...PARTIES,
 });
 
 export const conclusionOf = ({ db }, appointmentId) =>

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { canWriteOutcome, DAY, dayOf, proseReader, shift } from '@nogoya/rules';
+import { DAY, dayOf, proseReader, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { conclusionOf } from '../appointments/conclusion.js';
-import { findPersonSeen } from '../appointments/personSeen.js';
+import { findParties } from '../appointments/parties.js';
 import { announceChange, notifyPatient } from '../appointments/transition.js';
 import { changeOwnAppointment } from '../booking/action.js';
 import { APPOINTMENT_DETAIL } from '../booking/appointmentDetail.js';
@@ -64,10 +64,12 @@ async function replaceTasks(tx, appointment, conclusion) {
   announceTasks(tx, appointment.patientId);
 }
 
-async function write(tx, appointment, conclusion) {
+/** The caller has locked the appointment. */
+export async function saveConclusion(tx, appointment, typed) {
+  const conclusion = readConclusion(typed);
   const { id: appointmentId, patientId } = appointment;
-  if (!canWriteOutcome(appointment, tx.now) || !(await findPersonSeen(tx, appointment)))
-    throw cannotConclude();
+  const parties = await findParties(tx, appointment);
+  if (!parties) throw cannotConclude();
   const last = await conclusionOf(tx, appointmentId);
   // A request that is repeated after a timeout is no update.
   if (last && isDeepStrictEqual({ ...last }, { ...last, ...conclusion })) return;
@@ -78,7 +80,15 @@ async function write(tx, appointment, conclusion) {
   const tests = sql`${JSON.stringify(conclusion.tests)}::text::jsonb`;
   await tx.db
     .insertInto('conclusions')
-    .values({ ...conclusion, tests, appointmentId, patientId, version, writtenAt: tx.now })
+    .values({
+      ...conclusion,
+      ...parties,
+      tests,
+      appointmentId,
+      patientId,
+      version,
+      writtenAt: tx.now,
+    })
     .execute();
   await replaceTasks(tx, appointment, conclusion);
   await notifyPatient(tx, appointment, 'conclusion', { version });
@@ -105,6 +115,6 @@ export default {
 
   handle: (ctx, { params, body }) =>
     changeOwnAppointment(ctx, params.id, (tx, appointment) =>
-      write(tx, appointment, readConclusion(body)),
+      saveConclusion(tx, appointment, body),
     ),
 };

@@ -2,7 +2,6 @@ import { randomInt } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   badInput,
-  canWriteOutcome,
   dayOf,
   proseReader,
   refusal,
@@ -10,7 +9,7 @@ import {
   VERIFY_CODE_LENGTH,
 } from '@nogoya/rules';
 import { sql } from 'kysely';
-import { findPersonSeen } from '../appointments/personSeen.js';
+import { findParties } from '../appointments/parties.js';
 import { whenDuplicate } from '../platform/database/postgres.js';
 import { arrayOf, byId, day, fields, nullable, text, uuid } from '../platform/input/shapes.js';
 import { tasksOfPrescription } from '../tasks/schedule.js';
@@ -67,27 +66,6 @@ const newVerifyCode = () =>
     () => VERIFY_CODE_ALPHABET[randomInt(VERIFY_CODE_ALPHABET.length)],
   ).join('');
 
-async function personSeen(ctx, appointment) {
-  const person = await findPersonSeen(ctx, appointment);
-  if (!person) throw notNow();
-  const { fullName, birthDate, sex, weightKg } = person;
-  return { fullName, birthDate, sex, weightKg };
-}
-
-const prescriber = ({ db, caller }) =>
-  db
-    .selectFrom('doctors')
-    .innerJoin('hospitals', 'hospitals.id', 'doctors.hospitalId')
-    .select([
-      'fullName',
-      'specialty',
-      'licenceNo',
-      'hospitals.name as hospitalName',
-      'hospitals.city',
-    ])
-    .where('doctors.id', '=', caller.id)
-    .executeTakeFirstOrThrow();
-
 async function findRepeated({ db }, { id, appointmentId, items }) {
   const row = await db
     .selectFrom('prescriptions')
@@ -132,7 +110,8 @@ export default {
       const { id } = body;
       const repeated = id && (await findRepeated(tx, { id, appointmentId: appointment.id, items }));
       if (repeated) return toPrescription(tx, repeated);
-      if (!canWriteOutcome(appointment, tx.now)) throw notNow();
+      const parties = await findParties(tx, appointment);
+      if (!parties) throw notNow();
 
       const row = await insertWithFreeCode(tx, {
         id,
@@ -140,8 +119,7 @@ export default {
         patientId: appointment.patientId,
         dependantId: appointment.dependantId,
         doctorId: appointment.doctorId,
-        person: await personSeen(tx, appointment),
-        doctor: await prescriber(tx),
+        ...parties,
         items: sql`${JSON.stringify(items)}::text::jsonb`,
         issuedAt: tx.now,
         validUntil: body.validUntil ?? sql`${today}::date + ${USUAL_VALIDITY}::interval`,

@@ -1,12 +1,10 @@
-import { SEXES } from '@nogoya/rules';
+import { PARTIES } from '../appointments/parties.js';
 import { queueNotice } from '../notices/queue.js';
 import {
   arrayOf,
   day,
   instant,
   nullable,
-  number,
-  oneOf,
   record,
   text,
   uuid,
@@ -27,14 +25,7 @@ export const PRESCRIPTION = record({
   revokedAt: nullable(instant),
   verifyCode: text,
   verifyUrl: text,
-  person: record({ fullName: text, birthDate: day, sex: oneOf(SEXES), weightKg: nullable(number) }),
-  doctor: record({
-    fullName: text,
-    specialty: text,
-    licenceNo: text,
-    hospitalName: text,
-    city: text,
-  }),
+  ...PARTIES,
   items: arrayOf(
     record({
       drugName: text,

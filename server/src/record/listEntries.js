@@ -37,8 +37,13 @@ const SOURCES = {
   consultation: {
     table: 'appointments',
     counts: sql`status in ('in_progress', 'completed')`,
-    fields: { mode: text },
-    columns: sql`starts_at as at, ${DOCTOR_NOW} as doctor, json_build_object('mode', mode) as own`,
+    fields: {
+      mode: text,
+      advice: { ...nullable(text), description: 'The start of its conclusion' },
+    },
+    columns: sql`starts_at as at, ${DOCTOR_NOW} as doctor, json_build_object('mode', mode, 'advice', (
+      select left(advice, 160) from conclusions where appointment_id = entry.id order by version desc limit 1
+    )) as own`,
   },
   prescription: {
     table: 'prescriptions',

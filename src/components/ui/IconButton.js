@@ -5,6 +5,7 @@ import Touchable from './Touchable';
 
 const LOOKS = {
   plain: { ink: 'text', ground: COLORS.clear },
+  soft: { ink: 'soft', ground: COLORS.clear },
   plainOnDark: { ink: 'inverse', ground: COLORS.clear },
   main: { ink: 'inverse', ground: COLORS.action },
   tinted: TONES.info,

@@ -8,15 +8,25 @@ import { Stack } from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** An icon, a title and a detail. One that can be tapped ends in a chevron, unless given an `end`. */
-export default function ListRow({ icon, tone, title, detail, end, ...props }) {
+/** An icon, a title and a detail. One that can be tapped ends in a chevron, unless given an `end` or null. */
+export default function ListRow({
+  icon,
+  tone,
+  square,
+  compact,
+  title,
+  detail,
+  end,
+  children,
+  ...props
+}) {
   const Surface = props.onPress ? Touchable : View;
   const isLarge = useLargeText();
   const isDark = tone === 'onDark';
 
   return (
-    <Surface style={styles.row} {...props}>
-      {icon && !isLarge && <IconDisc icon={icon} tone={tone} />}
+    <Surface style={[styles.row, compact && styles.compact]} {...props}>
+      {icon && !isLarge && <IconDisc icon={icon} tone={tone} square={square} />}
       <Stack grow style={styles.words}>
         <Text variant="smallStrong" color={isDark ? 'inverse' : 'text'}>
           {title}
@@ -26,9 +36,11 @@ export default function ListRow({ icon, tone, title, detail, end, ...props }) {
             {detail}
           </Text>
         ) : null}
+        {children}
         {isLarge && end && <View style={styles.below}>{end}</View>}
       </Stack>
-      {end ? !isLarge && end : props.onPress && <Icon path={mdiChevronRight} color="soft" />}
+      {!isLarge && end}
+      {props.onPress && !end && end !== null && <Icon path={mdiChevronRight} color="soft" />}
     </Surface>
   );
 }
@@ -41,6 +53,7 @@ const styles = StyleSheet.create({
     gap: GAPS.md,
     paddingVertical: GAPS.md,
   },
+  compact: { minHeight: 0, paddingVertical: GAPS.sm },
   words: { gap: 1 },
   below: { alignItems: 'flex-start', marginTop: GAPS.xs },
 });

@@ -3,14 +3,20 @@ import { StyleSheet } from 'react-native';
 import { GAPS } from '@theme';
 import Card from './Card';
 import Divider from './Divider';
+import Text from './Text';
 
 /** A card of ListRows with a line between them. */
-export default function RowGroup({ children }) {
+export default function RowGroup({ title, divided = true, children }) {
   return (
     <Card style={styles.group}>
+      {title ? (
+        <Text variant="strong" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider />}
+          {divided && index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}
@@ -20,4 +26,5 @@ export default function RowGroup({ children }) {
 
 const styles = StyleSheet.create({
   group: { gap: 0, paddingVertical: GAPS.xs },
+  title: { marginTop: GAPS.md },
 });

@@ -58,6 +58,8 @@ export default {
     today: 'Today',
     tomorrow: 'Tomorrow',
     dayAt: '{{day}} at {{time}}',
+    onWeekday: 'on {{weekday}}',
+    onDate: 'on {{date}}',
     abidjan: 'Abidjan time',
     inAbidjan: '{{when}} (Abidjan time)',
     minutes: '{{minutes}}\u00a0min',

@@ -30,7 +30,7 @@ export default {
   reference: 'Référence',
   chat: 'Chat',
   openChat: 'Ouvrir le chat',
-  bookAgain: 'Reprendre RDV',
+  bookAgain: 'Revoir ce médecin',
   prescription: 'Ordonnance',
   deviceCheck: 'Tester ma caméra et mon micro',
   ifPaid: 'Si vous avez payé, le rendez-vous sera confirmé ou remboursé',

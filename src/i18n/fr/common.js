@@ -58,6 +58,8 @@ export default {
     today: 'Aujourd’hui',
     tomorrow: 'Demain',
     dayAt: '{{day}} à {{time}}',
+    onWeekday: '{{weekday}}',
+    onDate: 'le {{date}}',
     abidjan: 'Heure d’Abidjan',
     inAbidjan: '{{when}} (heure d’Abidjan)',
     minutes: '{{minutes}}\u00a0min',

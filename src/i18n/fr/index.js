@@ -4,6 +4,7 @@ export { default as booking } from './booking';
 export { default as call } from './call';
 export { default as chat } from './chat';
 export { default as common } from './common';
+export { default as conclusion } from './conclusion';
 export { default as doctors } from './doctors';
 export { default as documents } from './documents';
 export { default as home } from './home';

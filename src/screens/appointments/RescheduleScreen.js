@@ -1,9 +1,13 @@
+import { canChange } from '@nogoya/rules';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointment, useAppointmentAction } from '@api/appointments';
 import DoctorLine from '@components/DoctorLine';
 import FailureNotice from '@components/FailureNotice';
 import OfflineNotice from '@components/OfflineNotice';
 import { Button, Card, Divider, Fact, Screen, TopBar } from '@components/ui';
+import { useNow } from '@hooks/useNow';
 import { formatWhen } from '@i18n/format';
 import { useOnline } from '@store/connection';
 import SlotCalendar from '../doctors/SlotCalendar';
@@ -48,7 +52,17 @@ function Reschedule({ appointment, onMoved }) {
 
 export default function RescheduleScreen({ route, navigation }) {
   const appointment = useAppointment(route.params.appointmentId).data;
+  const now = useNow();
+  const isFocused = useIsFocused();
+  const [isMoved, setMoved] = useState(false);
+  const isOver = isMoved || (appointment && !canChange(appointment, now));
+  // The appointment's own screen says what has happened.
+  useEffect(
+    () => void (isOver && isFocused && navigation.goBack()),
+    [isOver, isFocused, navigation],
+  );
+
   return appointment ? (
-    <Reschedule appointment={appointment} onMoved={() => navigation.goBack()} />
+    <Reschedule appointment={appointment} onMoved={() => setMoved(true)} />
   ) : null;
 }

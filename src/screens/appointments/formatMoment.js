@@ -1,8 +1,6 @@
 import { i18n } from '@i18n';
-import { formatDate, formatTime, isPhoneInAnotherZone } from '@i18n/format';
+import { formatDate, formatTime, withZone } from '@i18n/format';
 
 /** "8 janvier 2027 à 10:00", for a sentence or a document, where "Demain" would not do. */
-export function formatMoment(instant) {
-  const when = i18n.t('common.time.dayAt', { day: formatDate(instant), time: formatTime(instant) });
-  return isPhoneInAnotherZone() ? i18n.t('common.time.inAbidjan', { when }) : when;
-}
+export const formatMoment = instant =>
+  withZone(i18n.t('common.time.dayAt', { day: formatDate(instant), time: formatTime(instant) }));

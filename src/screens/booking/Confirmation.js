@@ -1,18 +1,20 @@
-import { mdiCheck, mdiClose } from '@mdi/js';
+import { mdiCameraOutline, mdiCheck, mdiClose } from '@mdi/js';
 import { PROVIDER_NAMES } from '@nogoya/rules';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
-import { Button, IconButton, IconDisc, Outcome, Screen } from '@components/ui';
+import DoctorLine from '@components/DoctorLine';
+import { Button, Card, IconButton, IconDisc, Screen, Stack, Text } from '@components/ui';
 import { buzz } from '@device/haptics';
+import { useNow } from '@hooks/useNow';
 import { useReducedMotion } from '@hooks/useReducedMotion';
-import { formatInlineMoney } from '@i18n/format';
+import { formatHour, formatInlineMoney, formatLongDay, withZone } from '@i18n/format';
 import { GAPS } from '@theme';
 import MoneyNews from '../appointments/MoneyNews';
-import Summary from '../appointments/Summary';
 import CalendarButton from '../reminders/CalendarButton';
 import ReminderSetup from '../reminders/ReminderSetup';
+import WhatNext from '../reminders/WhatNext';
 
 function SuccessMark() {
   const isStill = useReducedMotion();
@@ -24,7 +26,7 @@ function SuccessMark() {
 
   return (
     <Animated.View style={!isStill && { transform: [{ scale }] }}>
-      <IconDisc icon={mdiCheck} tone="good" size={96} />
+      <IconDisc icon={mdiCheck} tone="good" size={64} />
     </Animated.View>
   );
 }
@@ -50,6 +52,11 @@ export default function Confirmation({ appointment }) {
   const navigation = useNavigation();
   // Back must not lead to the calendar, as if there were still something to book.
   useEffect(() => navigation.dispatch(withoutCalendar), [navigation]);
+  const { id, doctor, startsAt, mode, dependantId, personName } = appointment;
+  const how = [
+    t(`reminders.next.mode.${mode}`),
+    dependantId && t('appointments.forPerson', { name: personName }),
+  ];
 
   return (
     <Screen
@@ -62,29 +69,41 @@ export default function Confirmation({ appointment }) {
         />
       }
       footer={
-        <>
-          <Button
-            label={t('booking.confirmed.open')}
-            onPress={() => navigation.popTo('Appointment', { appointmentId: appointment.id })}
-          />
-          <CalendarButton appointment={appointment} />
-        </>
+        <Button
+          label={t('booking.confirmed.open')}
+          onPress={() => navigation.popTo('Appointment', { appointmentId: id })}
+        />
       }
     >
-      <Outcome
-        picture={<SuccessMark />}
-        title={t('booking.confirmed.title')}
-        hint={useReceiptLine(appointment)}
-        style={styles.outcome}
-      />
-      <ReminderSetup appointment={appointment} />
-      <Summary appointment={appointment} />
+      <Stack center gap="xs">
+        <SuccessMark />
+        <Text variant="strong" color="good" role="heading" center>
+          {t('booking.confirmed.title')}
+        </Text>
+        <Text variant="title" center>
+          {withZone(`${formatLongDay(startsAt, useNow())}, ${formatHour(startsAt)}`)}
+        </Text>
+        <Text variant="small" color="soft" center>
+          {useReceiptLine(appointment)}
+        </Text>
+      </Stack>
       <MoneyNews appointment={appointment} />
+      <ReminderSetup />
+      <Card>
+        <DoctorLine doctor={doctor} detail={how.filter(Boolean).join(', ')} />
+      </Card>
+      <WhatNext appointment={appointment} />
+      <Button
+        variant="tinted"
+        icon={mdiCameraOutline}
+        label={t('reminders.next.sendPhotos')}
+        onPress={() => navigation.navigate('Thread', { appointmentId: id })}
+      />
+      <CalendarButton appointment={appointment} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   close: { alignSelf: 'flex-end', marginRight: GAPS.xs },
-  outcome: { paddingTop: 0, paddingBottom: GAPS.sm },
 });

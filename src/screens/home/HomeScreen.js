@@ -10,13 +10,14 @@ import PullToRefresh from '@components/PullToRefresh';
 import { Button, Screen } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import Greeting from './Greeting';
+import LatestPrescription from './LatestPrescription';
 import LockOffer from './LockOffer';
-import News from './News';
 import NextAppointment from './NextAppointment';
 import NoAppointment from './NoAppointment';
 import { pickNext } from './pickNext';
 import ReminderBanner from './ReminderBanner';
 import Specialties from './Specialties';
+import ToDo from './ToDo';
 import UnfinishedBooking from './UnfinishedBooking';
 
 const refresh = () => queryClient.refetchQueries({ type: 'active' });
@@ -48,8 +49,9 @@ export default function HomeScreen({ navigation }) {
       {hold && <UnfinishedBooking appointment={hold} />}
       {next && <ReminderBanner appointment={next} />}
       {next && <NextAppointment appointment={next} />}
+      <ToDo />
+      <LatestPrescription />
       {upcoming.data && !next && <NoAppointment>{findDoctor}</NoAppointment>}
-      <News />
       {next ? findDoctor : <Specialties />}
       <LockOffer />
     </Screen>

@@ -49,7 +49,7 @@ const KINDS = {
 function RecordEntry({ entry, opensMonth, closesMonth }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { at, doctor, personName } = entry;
+  const { at, doctor, personName, advice } = entry;
   const { opens, more, ...row } = KINDS[entry.kind](entry, t);
   const details = [
     formatShortDate(at, at),
@@ -70,7 +70,13 @@ function RecordEntry({ entry, opensMonth, closesMonth }) {
           {...row}
           detail={details.filter(Boolean).join(' · ')}
           onPress={() => navigation.navigate(...opens)}
-        />
+        >
+          {advice ? (
+            <Text variant="note" numberOfLines={2}>
+              {advice}
+            </Text>
+          ) : null}
+        </ListRow>
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { mdiBellRingOutline, mdiMessageProcessingOutline, mdiMessageTextOutline } from '@mdi/js';
 import { SECOND } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
-import { useProfile, useSaveChoices } from '@api/profile';
+import { useChoicesBeingSaved, useProfile, useSaveChoices } from '@api/profile';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
 import { Button, RowGroup, Screen, Text, ToggleRow, TopBar } from '@components/ui';
@@ -14,11 +14,12 @@ function Switches({ profile }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const save = useSaveChoices();
+  const choices = { ...profile, ...useChoicesBeingSaved() };
   const channel = profile.phoneProven ? 'sms' : 'email';
   const switchOf = name => ({
-    value: (save.isPending ? save.variables[name] : null) ?? profile[name],
+    value: choices[name],
     disabled: !isOnline,
-    onChange: value => save.mutate({ [name]: value }, { onError: showFailure }),
+    onChange: value => save.mutateAsync({ [name]: value }).catch(showFailure),
   });
 
   return (
@@ -42,15 +43,20 @@ function Switches({ profile }) {
 export default function NotificationsScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
-  const { notifications } = useReadiness();
+  const { notifications, alarms } = useReadiness();
 
   const test = () =>
     testReminder().then(
       () =>
-        showToast(t('reminders.test.set', { seconds: TEST_DELAY_MS / SECOND }), {
-          tone: 'info',
-          detail: t('reminders.test.hint'),
-        }),
+        showToast(
+          t(alarms ? 'reminders.test.set' : 'reminders.test.setLate', {
+            seconds: TEST_DELAY_MS / SECOND,
+          }),
+          {
+            tone: 'info',
+            detail: t(alarms ? 'reminders.test.hint' : 'reminders.test.hintLate'),
+          },
+        ),
       showFailure,
     );
 
@@ -67,7 +73,7 @@ export default function NotificationsScreen() {
         onPress={test}
       />
       <Text variant="note" color="soft" center>
-        {t('reminders.discreet')}
+        {`${t('reminders.always')} ${t('reminders.discreet')}`}
       </Text>
     </Screen>
   );

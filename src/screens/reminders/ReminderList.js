@@ -2,13 +2,11 @@ import { mdiBellCheckOutline, mdiBellOffOutline, mdiBellRingOutline } from '@mdi
 import { toMs } from '@nogoya/rules';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Badge, Card, ListRow, Text } from '@components/ui';
+import { Badge, ListRow, RowGroup } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatWhen } from '@i18n/format';
 import { useReadiness } from '@services/reminders/readiness';
 import { syncNotices } from '@services/reminders/sync';
-import { GAPS } from '@theme';
 import { useFallback } from './useFallback';
 
 const DONE = { icon: mdiBellCheckOutline, tone: 'good' };
@@ -37,10 +35,7 @@ export default function ReminderList({ appointment: { status, startsAt, reminder
   if (!isListed) return null;
 
   return (
-    <Card style={styles.card}>
-      <Text variant="strong" role="heading">
-        {t('reminders.list.title')}
-      </Text>
+    <RowGroup title={t('reminders.list.title')}>
       {reminders.map(reminder => {
         const { icon, tone, key } = stateOf(reminder, phone);
         return (
@@ -53,10 +48,6 @@ export default function ReminderList({ appointment: { status, startsAt, reminder
           />
         );
       })}
-    </Card>
+    </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: GAPS.xs },
-});

@@ -1,12 +1,11 @@
-import { mdiBatteryAlertVariantOutline, mdiBellOffOutline, mdiBellRingOutline } from '@mdi/js';
+import { mdiBatteryAlertVariantOutline, mdiBellRingOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListRow, Notice, RowGroup, Text } from '@components/ui';
+import { Button, Card, ListRow, RowGroup, Text } from '@components/ui';
 import { allowNotifications, useReadiness } from '@services/reminders/readiness';
 import { syncNotices } from '@services/reminders/sync';
 import { savePreferences, usePreferences } from '@store/preferences';
-import { useFallback } from './useFallback';
 
 function BatteryTip() {
   const { t } = useTranslation();
@@ -28,13 +27,11 @@ function BatteryTip() {
   );
 }
 
-/** After a confirmation: asks for notifications with the reason, then says how reminders will come. */
-export default function ReminderSetup({ appointment }) {
+/** After a confirmation: asks for notifications with the reason, and warns once of what may silence them. */
+export default function ReminderSetup() {
   const { t } = useTranslation();
   const { notifications, alarms, battery } = useReadiness();
   const hasAsked = usePreferences(preferences => preferences.hasAskedNotifications);
-  const fallback = useFallback();
-  const count = appointment.reminders?.length ?? 0;
   // The socket may be down, and the alarms must be set before the app is closed.
   useEffect(() => void syncNotices(), []);
 
@@ -54,19 +51,5 @@ export default function ReminderSetup({ appointment }) {
       </Card>
     );
   }
-  if (count === 0) return null;
-  if (!notifications)
-    return (
-      <Notice
-        tone="waiting"
-        icon={mdiBellOffOutline}
-        text={t(`reminders.setup.denied.${fallback}`)}
-      />
-    );
-  return (
-    <>
-      <Notice icon={mdiBellRingOutline} text={t('reminders.setup.ready', { count })} />
-      {!(alarms && battery) && <BatteryTip />}
-    </>
-  );
+  return notifications && !(alarms && battery) && <BatteryTip />;
 }

@@ -1,7 +1,11 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { create } from 'zustand';
 import { useLocked } from '@store/lock';
 
 export const navigationRef = createNavigationContainerRef();
+
+/** Counts the screens opened from outside. Whatever lies over the screens gives way to each. */
+export const openings = create(() => 0);
 
 let waiting = null;
 
@@ -11,6 +15,7 @@ export function openWaitingScreen() {
   if (!navigationRef.getRootState()?.routeNames.includes(waiting.name)) return;
   const { name, params } = waiting;
   waiting = null;
+  openings.setState(count => count + 1, true);
   navigationRef.navigate(name, params, { pop: true });
 }
 

@@ -1,7 +1,32 @@
 import { dayFirst, formatVerifyCode, html } from '@nogoya/rules';
+import { doctorsPage } from '../files/doctorsPage';
 import { drawQr } from './qr';
 
-const SEXES = { F: 'Féminin', M: 'Masculin', other: 'Autre' };
+const STYLE = html`<style>
+  .advice {
+    font-style: italic;
+    white-space: pre-line;
+  }
+  .proof {
+    align-items: center;
+    padding-top: 8mm;
+  }
+  .proof svg {
+    flex: none;
+    width: 38mm;
+    height: 38mm;
+    margin-right: 3mm;
+  }
+  .proof div {
+    flex: 1;
+    font-size: 10pt;
+  }
+  .code {
+    font:
+      bold 18pt 'Courier New',
+      monospace;
+  }
+</style>`;
 
 const drugLine = ({ drugName, dosage, frequency, durationDays, instructions }) =>
   html`<li>
@@ -10,187 +35,31 @@ const drugLine = ({ drugName, dosage, frequency, durationDays, instructions }) =
     ${instructions && html`<p class="advice">${instructions}</p>`}
   </li>`;
 
-/** The A4 page for the pharmacist: black on white, and in French whatever the app's language. */
-export function prescriptionPrintout({
-  person,
-  doctor,
-  items,
-  issuedAt,
-  validUntil,
-  verifyCode,
-  verifyUrl,
-}) {
+/** The page for the pharmacist. */
+export function prescriptionPrintout(prescription) {
+  const { items, issuedAt, validUntil, verifyCode, verifyUrl } = prescription;
   const qr = drawQr(verifyUrl);
   const code = formatVerifyCode(verifyCode);
 
-  // A table's head and foot repeat on every page, so no sheet can be taken for another's.
-  return html`<!doctype html>
-    <html lang="fr">
-      <meta charset="utf-8" />
-      <title>Ordonnance ${code}</title>
-      <style>
-        @page {
-          size: A4;
-          margin: 16mm;
-        }
-        * {
-          margin: 0;
-          padding: 0;
-          box-sizing: border-box;
-        }
-        body {
-          color: #000;
-          font:
-            11pt/1.4 Helvetica,
-            Arial,
-            sans-serif;
-          overflow-wrap: anywhere;
-        }
-        table {
-          width: 100%;
-          table-layout: fixed;
-          border-collapse: collapse;
-        }
-        header,
-        .ends {
-          display: flex;
-          justify-content: space-between;
-        }
-        header {
-          margin-bottom: 6mm;
-          padding-bottom: 4mm;
-          border-bottom: 1.5pt solid;
-        }
-        header b {
-          font-size: 13pt;
-        }
-        .right {
-          padding-left: 8mm;
-          text-align: right;
-        }
-        h1 {
-          margin: 2mm 0 1mm;
-          font-size: 19pt;
-          letter-spacing: 2pt;
-          text-align: center;
-        }
-        .dates {
-          text-align: center;
-        }
-        .person {
-          margin: 6mm 0;
-          padding: 4mm;
-          border: 0.75pt solid;
-        }
-        .person b,
-        li b {
-          font-size: 12pt;
-        }
-        ol {
-          padding-left: 9mm;
-        }
-        li {
-          padding: 2.5mm 0 2.5mm 1mm;
-          border-bottom: 0.5pt dotted;
-        }
-        li,
-        .proof {
-          break-inside: avoid;
-          page-break-inside: avoid;
-        }
-        .advice {
-          font-style: italic;
-          white-space: pre-line;
-        }
-        .proof {
-          align-items: center;
-          padding-top: 8mm;
-        }
-        .proof svg {
-          flex: none;
-          width: 38mm;
-          height: 38mm;
-          margin-right: 3mm;
-        }
-        .proof div {
-          flex: 1;
-          font-size: 10pt;
-        }
-        .code {
-          font:
-            bold 18pt 'Courier New',
-            monospace;
-        }
-        footer {
-          margin-top: 6mm;
-          padding-top: 2mm;
-          border-top: 0.5pt solid;
-          font-size: 8.5pt;
-        }
-      </style>
-      <table>
-        <thead>
-          <tr>
-            <td>
-              <header>
-                <div>
-                  <b>${doctor.hospitalName}</b>
-                  <p>${doctor.city}, Côte d’Ivoire</p>
-                  <p>Téléconsultation Nogoya</p>
-                </div>
-                <div class="right">
-                  <b>Dr ${doctor.fullName}</b>
-                  <p>${doctor.specialty}</p>
-                  <p>Ordre des médecins n° ${doctor.licenceNo}</p>
-                </div>
-              </header>
-            </td>
-          </tr>
-        </thead>
-        <tbody>
-          <tr>
-            <td>
-              <h1>ORDONNANCE MÉDICALE</h1>
-              <p class="dates">
-                Rédigée le ${dayFirst(issuedAt)}, valable jusqu’au ${dayFirst(validUntil)}
-              </p>
-              <div class="person">
-                <b>${person.fullName}</b>
-                <p>
-                  Date de naissance : ${dayFirst(person.birthDate)} · Sexe : ${SEXES[person.sex]}
-                  ${person.weightKg && `· Poids : ${String(person.weightKg).replace('.', ',')} kg`}
-                </p>
-              </div>
-              <ol>
-                ${items.map(drugLine)}
-              </ol>
-              <div class="proof ends">
-                <svg viewBox="${qr.viewBox}" shape-rendering="crispEdges">
-                  <path d="${qr.path}" />
-                </svg>
-                <div>
-                  <p>Code de vérification</p>
-                  <p class="code">${code}</p>
-                  <p>Avant de délivrer, scannez le code QR ou ouvrez cette adresse :</p>
-                  <p><b>${verifyUrl}</b></p>
-                </div>
-              </div>
-            </td>
-          </tr>
-        </tbody>
-        <tfoot>
-          <tr>
-            <td>
-              <footer class="ends">
-                <span>${person.fullName}</span>
-                <span class="right"
-                  >Ordonnance ${code} · ${items.length} ${items.length > 1 ? 'lignes' : 'ligne'} en
-                  tout</span
-                >
-              </footer>
-            </td>
-          </tr>
-        </tfoot>
-      </table>
-    </html>`;
+  return doctorsPage(prescription, {
+    title: `Ordonnance ${code}`,
+    heading: 'ORDONNANCE MÉDICALE',
+    dates: `Rédigée le ${dayFirst(issuedAt)}, valable jusqu’au ${dayFirst(validUntil)}`,
+    foot: `${items.length} ${items.length > 1 ? 'lignes' : 'ligne'} en tout`,
+    style: STYLE,
+    body: html`<ol>
+        ${items.map(drugLine)}
+      </ol>
+      <div class="proof ends">
+        <svg viewBox="${qr.viewBox}" shape-rendering="crispEdges">
+          <path d="${qr.path}" />
+        </svg>
+        <div>
+          <p>Code de vérification</p>
+          <p class="code">${code}</p>
+          <p>Avant de délivrer, scannez le code QR ou ouvrez cette adresse :</p>
+          <p><b>${verifyUrl}</b></p>
+        </div>
+      </div>`,
+  });
 }

@@ -1,28 +1,36 @@
 import pushGateway from '@push-gateway';
 import { handleNotificationEvents } from '@device/notifications';
-import { serverNow } from '@store/settings';
+import { navigationRef } from '../navigation/navigator';
 import { wakeAccount } from '../session/account';
+import { adoptPush } from './news';
 import { noteRung } from './reconcile';
-import { updateNotices } from './sync';
+import { followScreen, syncNotices, updateNotices, withdrawNotices } from './sync';
 import { openTapped } from './taps';
 
 async function onNotificationEvent(event, notification) {
   if (!notification.data?.notice || !(await wakeAccount())) return;
   if (event === 'tapped') openTapped(notification);
-  await updateNotices(ledger => ledger[notification.id] && noteRung(ledger[notification.id]));
+  let wasAlarm;
+  await updateNotices(ledger => {
+    const entry = ledger[notification.id];
+    wasAlarm = entry?.hasAlarm;
+    return wasAlarm && noteRung(entry);
+  });
+  // It was set long ago, perhaps for an appointment that has changed since.
+  if (wasAlarm) await syncNotices();
 }
 
-async function onPush({ id, kind, patientId, appointmentId, details, expiresAt }) {
+/** A push may come late, twice or out of order, so the server is asked first. */
+async function onPush(notice) {
   // The phone may have changed hands since the server last heard of it.
-  if ((await wakeAccount())?.patientId !== patientId) return;
-  await updateNotices(ledger => {
-    const notice = { id, kind, appointmentId, details, expiresAt, sendAt: serverNow() };
-    ledger[id] = { ...ledger[id], notice };
-  });
+  if ((await wakeAccount())?.patientId !== notice.patientId) return;
+  if (notice.isWithdrawn) await withdrawNotices([notice.id]);
+  if (!(await syncNotices())) await updateNotices(ledger => adoptPush(ledger, notice));
 }
 
 /** Runs before any screen, because alarms and pushes also wake the app when it is closed. */
 export function listenForNotices() {
   handleNotificationEvents(onNotificationEvent);
   pushGateway.onMessage(onPush);
+  navigationRef.addListener('state', followScreen);
 }

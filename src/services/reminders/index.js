@@ -1,4 +1,5 @@
 import pushGateway from '@push-gateway';
+import { watchAppointments } from '@api/appointments';
 import { api } from '@api/client';
 import { socket } from '@api/socket';
 import { takeLaunchNotification, withdrawAllNotifications } from '@device/notifications';
@@ -8,7 +9,7 @@ import { savePreferences, usePreferences } from '@store/preferences';
 import { useSettings } from '@store/settings';
 import { whenLedgerIdle } from './ledger';
 import { checkReadiness } from './readiness';
-import { syncNotices, updateNotices } from './sync';
+import { followAppointment, stopTurns, syncNotices, updateNotices, withdrawNotices } from './sync';
 import { openTapped } from './taps';
 
 async function registerPush() {
@@ -27,11 +28,15 @@ export function startReminders({ onCatchUp }) {
   takeLaunchNotification().then(openTapped);
 
   onCatchUp(checkReadiness);
-  onCatchUp(syncNotices);
+  const sync = onCatchUp(async () => {
+    if (!(await syncNotices())) throw new Error('The notices were not fetched');
+  });
   onCatchUp(() => isRegistered || registerPush().then(() => (isRegistered = true)));
 
   return [
-    ...['status', 'notice'].map(type => socket.on(type, syncNotices)),
+    ...['status', 'notice'].map(type => socket.on(type, sync)),
+    socket.on('notice.withdrawn', ({ ids }) => withdrawNotices(ids)),
+    watchAppointments(followAppointment),
     useLocked.subscribe(isLocked => isLocked || updateNotices()),
     useSettings.subscribe((now, before) => {
       if (now.language !== before.language || now.clockOffsetMs !== before.clockOffsetMs)
@@ -39,6 +44,6 @@ export function startReminders({ onCatchUp }) {
     }),
     withdrawAllNotifications,
     // A turn that was under way may still set an alarm.
-    () => void whenLedgerIdle().then(withdrawAllNotifications),
+    () => void whenLedgerIdle().then(stopTurns).then(withdrawAllNotifications),
   ];
 }

@@ -1,5 +1,5 @@
 import { mdiBellRingOutline } from '@mdi/js';
-import { REMINDER_KINDS, SECOND, toMs, wordNotice } from '@nogoya/rules';
+import { isAnsweredByOpening, REMINDER_KINDS, SECOND, toMs, wordNotice } from '@nogoya/rules';
 import { isInFront } from '@device/appState';
 import {
   cancelAlarm,
@@ -13,42 +13,44 @@ import { i18n } from '@i18n';
 import { useLocked } from '@store/lock';
 import { useSession } from '@store/session';
 import { serverNow } from '@store/settings';
-import { currentScreen } from '../navigation/navigator';
 import { showToast } from '../navigation/toast';
-import { openNotice } from './openNotice';
+import { isOnItsScreen, isInItsThread, openNotice } from './openNotice';
 
 // Android keeps 50 alarms for an app, and iOS 64.
 const MOST_ALARMS = 40;
 // The phone knows the server's time to within a few seconds.
 const DUE_MARGIN_MS = 5 * SECOND;
+const ALARM_KINDS = [...REMINDER_KINDS, 'starting', 'follow_up', 'renewal'];
+
+const isAppSeen = () => isInFront() && !useLocked.getState();
 
 /** An open app tells of a message itself, and so does a thread of its prescription. */
-function isToldByChat({ kind, appointmentId }) {
-  const { name, params } = currentScreen() ?? {};
-  const isInThread = name === 'Thread' && params.appointmentId === appointmentId;
-  return kind === 'message' || (kind === 'prescription' && isInThread);
-}
+const isToldByChat = notice =>
+  notice.kind === 'message' || (notice.kind === 'prescription' && isInItsThread(notice));
+
+export const isBeingOpened = ({ notice, isOpened }) =>
+  !isOpened && isAppSeen() && isAnsweredByOpening(notice, serverNow()) && isOnItsScreen(notice);
 
 const toNotification = notice => ({
   id: notice.id,
-  channel: REMINDER_KINDS.includes(notice.kind) ? 'reminders' : 'messages',
+  channel: ALARM_KINDS.includes(notice.kind) ? 'reminders' : 'messages',
   ...wordNotice(notice, i18n.language),
   data: {
     notice: JSON.stringify({ ...notice, patientId: useSession.getState().account?.patientId }),
   },
+  lifeMs: Math.max(SECOND, toMs(notice.expiresAt) - Math.max(toMs(notice.sendAt), serverNow())),
 });
 
 /** Gives true when the patient could see it. */
 async function present(notice) {
   const notification = toNotification(notice);
   await cancelAlarm(notice.id);
-  const isAppSeen = isInFront() && !useLocked.getState();
-  if (isAppSeen && isToldByChat(notice)) return true;
+  if (isAppSeen() && isToldByChat(notice)) return true;
   if (await canNotify(notification.channel)) {
     await showNotification(notification);
     return true;
   }
-  if (!isAppSeen) return false;
+  if (!isAppSeen()) return false;
   showToast(notification.title, {
     tone: 'info',
     icon: mdiBellRingOutline,
@@ -64,49 +66,42 @@ export async function noteRung(entry) {
   entry.isShown ||= await canNotify(toNotification(entry.notice).channel);
 }
 
-/** Brings the phone in line with the ledger: shows what is due, and sets alarms for the rest. */
+/**
+ * Brings the phone in line with the ledger: shows what is due, sets alarms for the rest, and takes
+ * away what is over. Gives the time until the next notice falls due.
+ */
 export async function reconcile(ledger) {
   const unrung = await unrungAlarmIds();
   const bySendTime = Object.values(ledger).sort(
     (a, b) => toMs(a.notice.sendAt) - toMs(b.notice.sendAt),
   );
-  let alarmCount = 0;
+  const waits = [];
 
   for (const entry of bySendTime) {
     const { notice } = entry;
-    const dueInMs = toMs(notice.sendAt) - serverNow();
-    if (toMs(notice.expiresAt) <= serverNow()) {
-      await cancelAlarm(notice.id);
+    if (isBeingOpened(entry)) entry.isOpened = true;
+    if (entry.isWithdrawn || entry.isOpened || toMs(notice.expiresAt) <= serverNow()) {
+      entry.hasAlarm = false;
+      await withdrawNotification(notice.id);
       continue;
     }
+
+    const dueInMs = toMs(notice.sendAt) - serverNow();
     // iOS does not wake a closed app when its alarm rings, but no longer lists that alarm.
     if (entry.hasAlarm && !unrung.includes(notice.id) && dueInMs <= DUE_MARGIN_MS)
       await noteRung(entry);
 
-    if (entry.isShown) continue;
-    if (dueInMs <= DUE_MARGIN_MS) {
+    if (entry.isShown) {
+      // Another phone was first.
+      if (entry.hasAlarm) await cancelAlarm(notice.id);
+      entry.hasAlarm = false;
+    } else if (dueInMs <= DUE_MARGIN_MS) {
       entry.hasAlarm = false;
       entry.isShown = await present(notice);
-    } else if (++alarmCount <= MOST_ALARMS) {
+    } else if (waits.push(dueInMs - DUE_MARGIN_MS) <= MOST_ALARMS) {
       await setAlarm(toNotification(notice), Date.now() + dueInMs);
       entry.hasAlarm = true;
     }
   }
-}
-
-/** Makes the ledger hold exactly the server's `notices`. */
-export async function adoptList(ledger, notices) {
-  for (const id of Object.keys(ledger).filter(
-    known => !notices.some(notice => notice.id === known),
-  )) {
-    await withdrawNotification(id);
-    delete ledger[id];
-  }
-  for (const { shownAt, ...notice } of notices) {
-    ledger[notice.id] = {
-      ...ledger[notice.id],
-      notice,
-      ...(shownAt && { isShown: true, isReported: true }),
-    };
-  }
+  return Math.min(...waits);
 }

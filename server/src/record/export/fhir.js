@@ -108,6 +108,44 @@ const medicationRequests = (prescription, { now, settings }) =>
     dispenseRequest: { validityPeriod: { end: prescription.validUntil } },
   }));
 
+/** A conclusion is a plan, whose tests, referral and follow-up are each a request. */
+function conclusionResources(conclusion, appointment) {
+  const { advice, warningSigns, tests, referral, followUpOn, writtenAt } = conclusion;
+  const common = {
+    status: 'active',
+    subject: subjectOf(appointment),
+    encounter: to(appointment.id),
+  };
+  const request = (category, text, occurrenceDateTime) => ({
+    resourceType: 'ServiceRequest',
+    id: randomUUID(),
+    ...common,
+    intent: 'order',
+    category: [{ text: category }],
+    code: { text },
+    occurrenceDateTime,
+    authoredOn: writtenAt,
+    requester: to(appointment.doctorId),
+  });
+  const requests = [
+    ...tests.map(test => request('Examen', test)),
+    referral && request('Orientation', referral),
+    followUpOn && request('Suivi', 'Consultation de suivi', followUpOn),
+  ].filter(Boolean);
+  const plan = {
+    resourceType: 'CarePlan',
+    ...common,
+    intent: 'plan',
+    title: 'Conclusion du médecin',
+    description: advice,
+    created: writtenAt,
+    author: to(appointment.doctorId),
+    activity: requests.length > 0 ? requests.map(({ id }) => ({ reference: to(id) })) : null,
+    note: warningSigns && [{ text: `Signes d’alerte : ${warningSigns}` }],
+  };
+  return [plan, ...requests];
+}
+
 const documentReference = document => ({
   resourceType: 'DocumentReference',
   id: document.id,
@@ -129,12 +167,19 @@ const documentReference = document => ({
 });
 
 /** The record as the JSON of a FHIR R4 collection. An attachment's address is its path in the zip. */
-export function toFhirBundle(ctx, { patient, dependants, appointments, prescriptions, documents }) {
+export function toFhirBundle(ctx, record) {
+  const { patient, dependants, appointments, conclusions, prescriptions, documents } = record;
   const doctors = new Map(appointments.map(({ doctor }) => [doctor.id, doctor]));
   const resources = [
     ...[patient, ...dependants].flatMap(person => [...personResources(person)]),
     ...[...doctors.values()].map(practitioner),
     ...appointments.map(encounter),
+    ...conclusions.flatMap(conclusion =>
+      conclusionResources(
+        conclusion,
+        appointments.find(({ id }) => id === conclusion.appointmentId),
+      ),
+    ),
     ...prescriptions.flatMap(prescription => medicationRequests(prescription, ctx)),
     ...documents.map(documentReference),
   ];

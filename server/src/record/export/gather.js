@@ -1,6 +1,7 @@
 import { ofPresentPeople, ownDependants } from '../../accounts/dependant.js';
 import { lockOwnProfile } from '../../accounts/patient.js';
 import { selectOwnAppointments } from '../../appointments/appointment.js';
+import { selectOwnConclusions } from '../../appointments/conclusion.js';
 
 /** All that the caller's record holds, but for the bytes of its documents. */
 export const gatherRecord = ctx =>
@@ -34,6 +35,7 @@ export const gatherRecord = ctx =>
         .where('body', 'is not', null)
         .orderBy('seq')
         .execute(),
+      conclusions: await selectOwnConclusions(tx).selectAll().execute(),
       prescriptions: await tx
         .own('prescriptions')
         .selectAll()

@@ -13,6 +13,11 @@ const WORDS = {
     title: 'Dossier Nogoya',
     consultations: 'Rendez-vous',
     documents: 'Documents',
+    conclusion: 'Conclusion du médecin',
+    warningSigns: 'Signes d’alerte :',
+    tests: 'Examens à faire :',
+    referral: 'À voir en personne :',
+    followUpOn: 'Suivi vers le',
     prescription: 'Ordonnance',
     revoked: 'Révoquée, ne pas utiliser',
     validUntil: 'valable jusqu’au',
@@ -30,6 +35,11 @@ const WORDS = {
     title: 'Nogoya record',
     consultations: 'Appointments',
     documents: 'Documents',
+    conclusion: 'Doctor’s conclusion',
+    warningSigns: 'Warning signs:',
+    tests: 'Tests to have done:',
+    referral: 'To be seen in person:',
+    followUpOn: 'Follow-up around',
     prescription: 'Prescription',
     revoked: 'Revoked, do not use',
     validUntil: 'valid until',
@@ -63,6 +73,20 @@ const prescriptionPart = (words, { verifyCode, revokedAt, validUntil, items }) =
   ),
 ];
 
+function conclusionPart(words, { advice, warningSigns, tests, referral, followUpOn }) {
+  const more = {
+    warningSigns,
+    tests: tests.join(' · '),
+    referral,
+    followUpOn: followUpOn && dayFirst(followUpOn),
+  };
+  return [
+    html`<h4>${words.conclusion}</h4>`,
+    line(advice),
+    Object.entries(more).map(([name, text]) => text && html`<p><b>${words[name]}</b> ${text}</p>`),
+  ];
+}
+
 function appointmentPart(words, record, appointment) {
   const { id, startsAt, personName, doctor, reason, receiptNo, priceXof, discountXof, totalXof } =
     appointment;
@@ -74,6 +98,7 @@ function appointmentPart(words, record, appointment) {
     its(record.messages).map(
       ({ senderRole, body }) => html`<p><b>${words[senderRole]}</b> ${body}</p>`,
     ),
+    its(record.conclusions).map(conclusion => conclusionPart(words, conclusion)),
     its(record.prescriptions).map(prescription => prescriptionPart(words, prescription)),
     html`<h4>${words.receipt} ${receiptNo}</h4>`,
     line(

@@ -1,0 +1,21 @@
+export default {
+  consultation: 'Consultation',
+  completed: 'Completed',
+  advice: 'The doctor’s advice',
+  updated: 'Updated {{date}} at {{time}}',
+  notYet: 'If the doctor leaves you advice, it will show here.',
+  warningSigns: 'Warning signs',
+  toDo: 'To do',
+  referral: 'To be seen in person',
+  result: { detail: 'Test to have done', action: 'Send', sending: 'Queued', done: 'Sent' },
+  follow_up: {
+    title: 'Follow-up visit',
+    around: 'Around {{date}}',
+    action: 'Book',
+    done: 'Booked',
+  },
+  share: 'Share as PDF',
+  seePrescription: 'See my prescription',
+  thread: 'Messages and documents',
+  threadClosed: 'Closed, but still readable',
+};

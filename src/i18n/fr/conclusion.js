@@ -1,0 +1,21 @@
+export default {
+  consultation: 'Consultation',
+  completed: 'Terminée',
+  advice: 'Ses conseils',
+  updated: 'Modifiés le {{date}} à {{time}}',
+  notYet: 'Si le médecin vous laisse des conseils, ils s’afficheront ici.',
+  warningSigns: 'Signes d’alerte',
+  toDo: 'À faire',
+  referral: 'À voir en personne',
+  result: { detail: 'Examen à faire', action: 'Envoyer', sending: 'En attente', done: 'Envoyé' },
+  follow_up: {
+    title: 'Visite de suivi',
+    around: 'Vers le {{date}}',
+    action: 'Réserver',
+    done: 'Réservée',
+  },
+  share: 'Partager en PDF',
+  seePrescription: 'Voir mon ordonnance',
+  thread: 'Messages et documents',
+  threadClosed: 'Fermés, mais toujours lisibles',
+};

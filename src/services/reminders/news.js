@@ -1,0 +1,49 @@
+import { NOTICE_KINDS, PAST_STATUSES, PLAN_NOTICE_KINDS, toMs } from '@nogoya/rules';
+import { savePreferences, usePreferences } from '@store/preferences';
+import { serverNow } from '@store/settings';
+
+// A newer server may have more kinds. Their SMS tells of them.
+const isWorded = ({ kind }) => NOTICE_KINDS.includes(kind);
+
+/** The server's list is the truth: what it leaves out is withdrawn, and forgotten at the next. */
+export async function adoptList(ledger, { items, listedAt }) {
+  for (const [id, entry] of Object.entries(ledger)) {
+    const isListed = items.some(notice => notice.id === id);
+    if (entry.isWithdrawn && !isListed) delete ledger[id];
+    entry.isWithdrawn = !isListed;
+  }
+  for (const { shownAt, ...notice } of items.filter(isWorded)) {
+    ledger[notice.id] = {
+      ...ledger[notice.id],
+      notice,
+      ...(shownAt && { isShown: true, isReported: true }),
+    };
+  }
+  await savePreferences({ noticesListedAt: listedAt }).catch(() => {});
+}
+
+/** A push stands in for a list that cannot be fetched, unless the last list already knew better. */
+export function adoptPush(ledger, { id, kind, appointmentId, details, sendAt, expiresAt }) {
+  const isNews = toMs(sendAt) > toMs(usePreferences.getState().noticesListedAt ?? 0);
+  if (!isNews || !isWorded({ kind })) return;
+  // It is due, whatever this phone believes the time to be.
+  const notice = { id, kind, appointmentId, details, expiresAt, sendAt: serverNow() };
+  ledger[id] = { ...ledger[id], notice };
+}
+
+/** A withdrawal is kept even for a notice not met yet, whose push may still be on its way. */
+export function adoptWithdrawal(ledger, ids) {
+  for (const id of ids)
+    ledger[id] = { notice: { id, sendAt: 0 }, ...ledger[id], isWithdrawn: true };
+}
+
+/** The notices that an appointment's latest state makes untrue. */
+export const idsOutdatedBy = (ledger, { id, status, startsAt }) =>
+  Object.values(ledger)
+    .filter(({ isWithdrawn }) => !isWithdrawn)
+    .map(({ notice }) => notice)
+    .filter(({ appointmentId, kind }) => appointmentId === id && PLAN_NOTICE_KINDS.includes(kind))
+    .filter(
+      ({ details }) => PAST_STATUSES.includes(status) || toMs(details.startsAt) !== toMs(startsAt),
+    )
+    .map(notice => notice.id);
