@@ -19,9 +19,9 @@ export default {
     battery: { name: 'Battery saving', met: 'Off', risk: 'May block your reminders' },
   },
   fallback: {
-    sms: 'Reminders by SMS',
-    email: 'Reminders by e-mail',
-    when: 'If no phone could show them',
+    sms: 'Backup SMS',
+    email: 'Backup e-mail',
+    when: 'For a reminder that could not ring',
   },
   messages: 'Doctor’s messages',
   messagesHidden: 'Notification and SMS, without the text',

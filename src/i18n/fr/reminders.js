@@ -27,9 +27,9 @@ export default {
     battery: { name: 'Économie de batterie', met: 'Désactivée', risk: 'Peut bloquer vos rappels' },
   },
   fallback: {
-    sms: 'Rappels par SMS',
-    email: 'Rappels par e-mail',
-    when: 'Si aucun téléphone n’a pu les afficher',
+    sms: 'SMS de secours',
+    email: 'E-mail de secours',
+    when: 'Pour un rappel qui n’a pas pu sonner',
   },
   messages: 'Messages du médecin',
   messagesHidden: 'Notification et SMS, sans le texte',
