@@ -43,7 +43,10 @@ scene('After a consultation', async ({ world, openApp, shoot, t }) => {
   await shown(app, t('appointments.reason'), { exact: true }).scrollIntoViewIfNeeded();
   await shoot(app, 'conclusion-foot');
 
-  await conclude(visit, { ...conclusion, tests: ['Goutte épaisse', 'Numération formule sanguine'] });
+  await conclude(visit, {
+    ...conclusion,
+    tests: ['Goutte épaisse', 'Numération formule sanguine'],
+  });
   await shown(app, t('conclusion.referral')).scrollIntoViewIfNeeded();
   await shoot(app, 'conclusion-tasks');
   await pressBack(app);

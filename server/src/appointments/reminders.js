@@ -13,11 +13,14 @@ export const REMINDER = record({
   fallbackSentBy: nullable(oneOf(['sms', 'email'])),
 });
 
+const IS_SENT = sql`num_nonnulls(shown_at, fallback_sent_by) > 0
+  or exists (select from push_batches where id = push_batch_id and accepted_at < expires_at)`;
+
 export const remindersOf = ({ db }, appointment) =>
   db
     .selectFrom('notices')
     .select(['id', 'appointmentId', 'kind', 'sendAt', 'shownAt', 'fallbackSentBy'])
-    .select(sql`num_nonnulls(pushed_at, shown_at, fallback_sent_by) > 0`.as('sent'))
+    .select(IS_SENT.as('sent'))
     .where(ofAppointment(appointment))
     .where('kind', 'in', REMINDER_KINDS)
     .orderBy('sendAt')

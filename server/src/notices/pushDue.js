@@ -37,20 +37,24 @@ async function messagesOf({ db, now }, noticeIds) {
 const announceDue = onDueRows({
   table: 'notices',
   batchSize: 1000,
-  select: ['id', 'kind', 'patientId', isCurrent(sql.ref('takenAt')).as('isCurrent')],
+  select: ['id', 'kind', 'patientId', 'pushBatchId', isCurrent(sql.ref('takenAt')).as('isCurrent')],
   due: (notices, now) =>
     notices.where('takenAt', 'is', null).where('sendAt', '<=', now).orderBy('sendAt'),
-  claim: now => ({ takenAt: now }),
+  claim: now => ({ takenAt: now, pushBatchId: sql`(select nextval('push_batches_id_seq'))` }),
   settle(tx, notices) {
     for (const { id, kind, patientId } of notices.filter(notice => notice.isCurrent))
       tx.publish(patientChannel(patientId), { type: 'notice', id, kind });
-    const batch = { noticeIds: notices.map(({ id }) => id), retryAt: tx.now };
-    return tx.db.insertInto('pushBatches').values(batch).execute();
+    const batch = {
+      id: notices[0].pushBatchId,
+      noticeIds: notices.map(({ id }) => id),
+      retryAt: tx.now,
+    };
+    return tx.push && tx.db.insertInto('pushBatches').values(batch).execute();
   },
 });
 
 async function handOver(ctx, [{ id, noticeIds }]) {
-  const messages = ctx.push ? await messagesOf(ctx, noticeIds) : [];
+  const messages = await messagesOf(ctx, noticeIds);
   let timer;
   const tooSlow = new Promise((resolve, reject) => {
     timer = setTimeout(() => reject(new GatewayError('push_timeout')), PUSH_TIMEOUT_MS);
@@ -63,15 +67,21 @@ async function handOver(ctx, [{ id, noticeIds }]) {
   } finally {
     clearTimeout(timer);
   }
-  await sql`
-    with done as (delete from push_batches where id = ${id})
-    update notices set pushed_at = ${ctx.now}
-    where id = any(${messages.map(({ notice }) => notice.id)})`.execute(ctx.db);
+  await ctx.db
+    .updateTable('pushBatches')
+    .set({ acceptedAt: ctx.now })
+    .where('id', '=', id)
+    .execute();
 }
 
 const pushBatches = onDueRows({
   table: 'pushBatches',
-  due: (batches, now) => batches.where('retryAt', '<=', now).orderBy('tries').orderBy('id'),
+  due: (batches, now) =>
+    batches
+      .where('acceptedAt', 'is', null)
+      .where('retryAt', '<=', now)
+      .orderBy('tries')
+      .orderBy('id'),
   claim: now => ({ tries: sql`tries + 1`, retryAt: nextTryByCount(now, 'tries') }),
   deliver: handOver,
 });
@@ -81,5 +91,9 @@ export const pushDue = {
   name: 'push due notices',
   everyMs: SECOND,
   run: ctx =>
-    Promise.all(Array.from({ length: LANES }, () => announceDue(ctx).then(() => pushBatches(ctx)))),
+    Promise.all(
+      Array.from({ length: LANES }, () =>
+        announceDue(ctx).then(() => ctx.push && pushBatches(ctx)),
+      ),
+    ),
 };

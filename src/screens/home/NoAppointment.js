@@ -12,7 +12,7 @@ export default function NoAppointment({ children }) {
   return (
     <Card>
       <Stack gap="sm" center>
-        <Vignette of="calendar" />
+        {isNew && <Vignette of="calendar" />}
         <Text variant="heading" role="heading" center>
           {t(isNew ? 'home.empty.first' : 'home.empty.again')}
         </Text>
