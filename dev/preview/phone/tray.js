@@ -43,7 +43,8 @@ export function post(notification) {
 export async function ringDueAlarms() {
   if (phone.getState().killsAlarms) return;
   for (const { notification, ringsAt } of Object.values(tray.getState().alarms)) {
-    if (ringsAt === null || ringsAt > Date.now()) continue;
+    const isStillSet = notification.id in tray.getState().alarms;
+    if (!isStillSet || ringsAt === null || ringsAt > Date.now()) continue;
     takeOut('alarms', notification.id);
     await post(notification);
   }

@@ -98,6 +98,6 @@ const fallbackJob = (channel, batchSize) => ({
   }),
 });
 
-// 60 a second from a gateway that takes 5 seconds.
+// Enough for 50 a second from a gateway that takes 5 seconds.
 export const smsFallback = fallbackJob('sms', 300);
 export const emailFallback = fallbackJob('email', 50);

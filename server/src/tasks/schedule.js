@@ -15,7 +15,7 @@ const dueOnDay = dueOn => ({ dueOn, lapsesAt: shift(dueOn, OVERDUE_DAYS * DAY) }
 /** What a conclusion leaves to do. A follow-up comes to Home once the calendar reaches its date. */
 export function tasksOfConclusion({ tests, followUpOn }, now) {
   const lapsesAt = shift(now, RESULT_DAYS * DAY);
-  const results = tests.map(test => ({ kind: 'result', test, showsAt: now, lapsesAt }));
+  const results = tests.map(test => ({ kind: 'result', test, showsAt: startOfDay(now), lapsesAt }));
   if (!followUpOn) return results;
   const showsAt = shift(followUpOn, (1 - CALENDAR_DAYS) * DAY);
   return [...results, { kind: 'follow_up', showsAt, ...dueOnDay(followUpOn) }];

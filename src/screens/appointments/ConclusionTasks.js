@@ -23,41 +23,44 @@ function TaskRow({ kind, task, title, detail, onStart }) {
 export default function ConclusionTasks({ appointment: { id, conclusion } }) {
   const { t } = useTranslation();
   const now = useNow();
-  const { tasks, start } = useTasks();
+  const { tasks, start, sheet } = useTasks();
   const { tests, referral, followUpOn } = conclusion;
   if (tests.length === 0 && !referral && !followUpOn) return null;
 
   const own = tasks.filter(task => task.appointmentId === id);
   return (
-    <RowGroup title={t('conclusion.toDo')}>
-      {referral && (
-        <ListRow
-          square
-          icon={mdiHospitalBuilding}
-          tone="sun"
-          title={referral}
-          detail={t('conclusion.referral')}
-        />
-      )}
-      {tests.map(test => (
-        <TaskRow
-          key={test}
-          kind="result"
-          task={own.find(task => task.test === test)}
-          title={test}
-          detail={t('conclusion.result.detail')}
-          onStart={start}
-        />
-      ))}
-      {followUpOn && (
-        <TaskRow
-          kind="follow_up"
-          task={own.find(task => task.kind === 'follow_up')}
-          title={t('conclusion.follow_up.title')}
-          detail={t('conclusion.follow_up.around', { date: formatLongDate(followUpOn, now) })}
-          onStart={start}
-        />
-      )}
-    </RowGroup>
+    <>
+      <RowGroup title={t('conclusion.toDo')}>
+        {referral && (
+          <ListRow
+            square
+            icon={mdiHospitalBuilding}
+            tone="sun"
+            title={referral}
+            detail={t('conclusion.referral')}
+          />
+        )}
+        {tests.map(test => (
+          <TaskRow
+            key={test}
+            kind="result"
+            task={own.find(task => task.test === test)}
+            title={test}
+            detail={t('conclusion.result.detail')}
+            onStart={start}
+          />
+        ))}
+        {followUpOn && (
+          <TaskRow
+            kind="follow_up"
+            task={own.find(task => task.kind === 'follow_up')}
+            title={t('conclusion.follow_up.title')}
+            detail={t('conclusion.follow_up.around', { date: formatLongDate(followUpOn, now) })}
+            onStart={start}
+          />
+        )}
+      </RowGroup>
+      {sheet}
+    </>
   );
 }

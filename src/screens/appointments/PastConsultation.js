@@ -6,7 +6,6 @@ import DoctorLine from '@components/DoctorLine';
 import { Badge, Button, Card, Fact, ListRow, Notice, Screen, TopBar } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatDate, formatLongDay, formatSpecialty } from '@i18n/format';
-import { slotsFor } from '@services/reminders/openNotice';
 import Conclusion from './Conclusion';
 import Extras from './Extras';
 import { formatMoment } from './formatMoment';
@@ -23,7 +22,7 @@ export default function PastConsultation({ appointment, prescriptions, children,
   const [latest] = prescriptions;
   const seeAgain = {
     icon: mdiCalendarRefreshOutline,
-    onPress: () => navigation.navigate(...slotsFor(appointment)),
+    onPress: () => navigation.navigate('Doctor', { doctorId: doctor.id, mode }),
   };
 
   const footer = latest ? (

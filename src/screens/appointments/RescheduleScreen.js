@@ -18,7 +18,7 @@ function Reschedule({ appointment, onMoved }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const move = useAppointmentAction(appointment.id, 'reschedule');
-  const calendar = useCalendar(appointment.doctorId, appointment.id);
+  const calendar = useCalendar(appointment.doctorId, { movingId: appointment.id });
   const { slot, now } = calendar;
 
   const footer = (

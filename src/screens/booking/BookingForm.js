@@ -7,6 +7,7 @@ import {
   readReason,
   REASON_LENGTH,
 } from '@nogoya/rules';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependants } from '@api/dependants';
@@ -39,7 +40,8 @@ export default function BookingForm({ appointment, payment }) {
   const [keptCode] = useState(appointment.promoCode ? null : draft.code);
   const promo = usePromoField(appointment, keptCode);
   const form = useReadForm({ reason: readReason }, { reason: draft.reason });
-  const [chosenId, setChosenId] = useState(draft.dependantId);
+  const { params } = useRoute();
+  const [chosenId = params.dependantId, setChosenId] = useState(draft.dependantId);
   const [provider = appointment.lastProvider ?? PROVIDERS[0], setProvider] = useState();
 
   const { totalXof, promoCode } = appointment;

@@ -1,7 +1,14 @@
-import { mdiAccountOffOutline, mdiMessageTextOutline, mdiTimerOutline, mdiVideo } from '@mdi/js';
+import {
+  mdiAccountOffOutline,
+  mdiAccountOutline,
+  mdiMessageTextOutline,
+  mdiTimerOutline,
+  mdiVideo,
+} from '@mdi/js';
 import { MODES } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDependants } from '@api/dependants';
 import { useDoctor } from '@api/doctors';
 import FailureNotice from '@components/FailureNotice';
 import NotLoaded from '@components/NotLoaded';
@@ -10,6 +17,7 @@ import {
   Amount,
   Button,
   ListRow,
+  Notice,
   Outcome,
   Row,
   RowGroup,
@@ -48,17 +56,23 @@ function ModeChoice({ modes, value, onChange }) {
   );
 }
 
-function BookableDoctor({ doctor, lastMode, navigation }) {
+function ForDependant({ id }) {
+  const { t } = useTranslation();
+  const name = useDependants().data?.find(person => person.id === id)?.fullName;
+  return name ? <Notice icon={mdiAccountOutline} title={t('home.next.for', { name })} /> : null;
+}
+
+function BookableDoctor({ doctor, wanted: { mode: lastMode, day, dependantId }, navigation }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const calendar = useCalendar(doctor.id);
+  const calendar = useCalendar(doctor.id, { aroundDay: day });
   const { slot, hold, now } = calendar;
   const modes = MODES.filter(one => doctor.modes.includes(one));
   const [chosenMode, setMode] = useState();
   const draft = useBookingDraft();
   const earlier = [hold, draft].find(booking => booking?.doctorId === doctor.id);
   const mode = [chosenMode, earlier?.mode, lastMode, ...modes].find(one => modes.includes(one));
-  const { start, holdSlot, question } = useStartBooking(calendar);
+  const { start, holdSlot, question } = useStartBooking(calendar, dependantId);
 
   const footer = (
     <>
@@ -96,6 +110,7 @@ function BookableDoctor({ doctor, lastMode, navigation }) {
           />
         </RowGroup>
       )}
+      {dependantId && <ForDependant id={dependantId} />}
       <ModeChoice modes={modes} value={mode} onChange={setMode} />
       <SlotCalendar calendar={calendar} onChoose={holdSlot.reset} />
       {question}
@@ -112,7 +127,7 @@ export default function DoctorScreen({ route, navigation }) {
       <BookableDoctor
         key={query.data.id}
         doctor={query.data}
-        lastMode={route.params.mode}
+        wanted={route.params}
         navigation={navigation}
       />
     );

@@ -6,8 +6,11 @@ import { useFreeSlots } from '@api/doctors';
 import { itemsOf } from '@api/queryClient';
 import { useNow } from '@hooks/useNow';
 
-/** A doctor's slots as this account may choose them. `movingId` is an appointment being moved. */
-export function useCalendar(doctorId, movingId) {
+/**
+ * A doctor's slots as this account may choose them. `movingId` is an appointment being moved. It
+ * opens on the free day that is nearest to `aroundDay`.
+ */
+export function useCalendar(doctorId, { movingId, aroundDay } = {}) {
   const now = useNow();
   // Read again each time that the screen comes to the front, and never behind another.
   const query = useFreeSlots(doctorId, { enabled: useIsFocused() });
@@ -26,13 +29,16 @@ export function useCalendar(doctorId, movingId) {
       isBusy: booked.some(other => isOverlapping(other, slot)),
     }));
 
-  const firstFree = slots.find(slot => !slot.isBusy) ?? slots[0];
+  const distanceOf = ({ day }) => Math.abs(toMs(day) - toMs(aroundDay ?? dayOf(now)));
+  const [nearest = slots[0]] = slots
+    .filter(slot => !slot.isBusy)
+    .sort((a, b) => distanceOf(a) - distanceOf(b));
   return {
     query,
     now,
     hold,
     slots,
-    day: slots.some(slot => slot.day === choice.day) ? choice.day : firstFree?.day,
+    day: slots.some(slot => slot.day === choice.day) ? choice.day : nearest?.day,
     slot: slots.find(slot => slot.id === choice.id && !slot.isBusy),
     choose: setChoice,
     refresh: () => void query.refetch(),

@@ -9,9 +9,10 @@ import { hasOpenPayment } from '@services/booking/steps';
 
 /**
  * Holds a slot of a `calendar` and opens its booking. `question` is the sheet that first asks
- * about the account's other hold, or about a payment that is still being checked.
+ * about the account's other hold, or about a payment that is still being checked. `dependantId`
+ * is given when the person is already known, null being the account holder.
  */
-export function useStartBooking({ hold, now, refresh }) {
+export function useStartBooking({ hold, now, refresh }, dependantId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const holdSlot = useHoldSlot();
@@ -26,7 +27,7 @@ export function useStartBooking({ hold, now, refresh }) {
       onError: refresh,
       onSuccess({ id, doctorId }) {
         if (hold && hold.doctorId !== doctorId) forgetDraft();
-        navigation.navigate('Booking', { appointmentId: id });
+        navigation.navigate('Booking', { appointmentId: id, dependantId });
       },
     });
   }

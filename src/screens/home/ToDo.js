@@ -84,7 +84,7 @@ export default function ToDo() {
   const { t } = useTranslation();
   const now = useNow();
   const unreadCount = useUnreadCount();
-  const { tasks, start } = useTasks();
+  const { tasks, start, sheet } = useTasks();
   const [asked, setAsked] = useState({ open: false });
   const shown = pickShown(tasks, now);
   if (shown.length + unreadCount === 0) return null;
@@ -127,6 +127,7 @@ export default function ToDo() {
         })}
         {unreadCount > 0 && <UnreadMessages count={unreadCount} now={now} />}
       </RowGroup>
+      {sheet}
       <ConfirmSheet
         open={asked.open}
         variant="main"

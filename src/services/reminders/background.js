@@ -2,20 +2,19 @@ import pushGateway from '@push-gateway';
 import { handleNotificationEvents } from '@device/notifications';
 import { navigationRef } from '../navigation/navigator';
 import { wakeAccount } from '../session/account';
-import { adoptPush } from './news';
+import { withLedger } from './ledger';
+import { adoptPush, adoptWithdrawal } from './news';
 import { noteRung } from './reconcile';
-import { followScreen, syncNotices, updateNotices, withdrawNotices } from './sync';
+import { followScreen, syncNotices, updateNotices } from './sync';
 import { openTapped } from './taps';
 
 async function onNotificationEvent(event, notification) {
   if (!notification.data?.notice || !(await wakeAccount())) return;
   if (event === 'tapped') openTapped(notification);
-  let wasAlarm;
-  await updateNotices(ledger => {
+  const wasAlarm = await withLedger(ledger => {
     const entry = ledger[notification.id];
-    wasAlarm = entry?.hasAlarm;
-    return wasAlarm && noteRung(entry);
-  });
+    return entry?.hasAlarm && noteRung(entry).then(() => true);
+  }).catch(() => false);
   // It was set long ago, perhaps for an appointment that has changed since.
   if (wasAlarm) await syncNotices();
 }
@@ -24,7 +23,8 @@ async function onNotificationEvent(event, notification) {
 async function onPush(notice) {
   // The phone may have changed hands since the server last heard of it.
   if ((await wakeAccount())?.patientId !== notice.patientId) return;
-  if (notice.isWithdrawn) await withdrawNotices([notice.id]);
+  if (notice.isWithdrawn)
+    await withLedger(ledger => adoptWithdrawal(ledger, [notice.id])).catch(() => {});
   if (!(await syncNotices())) await updateNotices(ledger => adoptPush(ledger, notice));
 }
 

@@ -24,7 +24,7 @@ async function registerPush() {
 export function startReminders({ onCatchUp }) {
   let isRegistered = false;
   checkReadiness();
-  updateNotices();
+  syncNotices();
   takeLaunchNotification().then(openTapped);
 
   onCatchUp(checkReadiness);

@@ -1,7 +1,6 @@
 import { DAY, SECOND } from '@nogoya/rules';
 import { refreshAppointments } from '@api/appointments';
 import { api } from '@api/client';
-import { useConnection } from '@store/connection';
 import { readLedger, withLedger } from './ledger';
 import { adoptList, adoptWithdrawal, idsOutdatedBy } from './news';
 import { isBeingOpened, reconcile } from './reconcile';
@@ -53,7 +52,7 @@ export function syncNotices() {
   let list;
   waitingSync ??= updateNotices(async ledger => {
     waitingSync = null;
-    list = useConnection.getState().network && (await api.get('/notices').catch(ignore));
+    list = await api.get('/notices').catch(ignore);
     if (list) await adoptList(ledger, list);
   }).then(() => {
     waitingSync = null;

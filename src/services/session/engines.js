@@ -12,6 +12,7 @@ import { startOutbox } from '../outbox';
 import { startKeepSending } from '../outbox/keepSending';
 import { startOfflineCopies } from '../record/offlineCopies';
 import { startReminders } from '../reminders';
+import { startTasks } from '../reminders/tasks';
 import { startSavedCache } from './savedCache';
 
 /**
@@ -36,4 +37,5 @@ export const ENGINES = [
   startDrafts,
   startCalls,
   startReminders,
+  startTasks,
 ];
