@@ -62,7 +62,7 @@ test('a new patient goes from Welcome to a prescription', async ({ desk, app, do
   await tap(app, 'Payer 12 000 FCFA');
   await tap(app.frameLocator('iframe'), 'Pay', 'link');
   await tap(app, 'Activer les rappels');
-  await expect(shown(app, /^Rappels? réglés? /)).toBeVisible();
+  await expect(shown(app, /le téléphone sonne/)).toBeVisible();
   await tap(app, 'Voir le rendez-vous');
 
   await expect(doctor.getByRole('region', { name: 'Person seen' })).toContainText(

@@ -2,7 +2,7 @@ import { DAY, dayOf, HOUR, MINUTE, shift } from '@nogoya/rules';
 import { lockAppointment } from '@nogoya/server/appointments/appointment.js';
 import { scheduleReminders } from '@nogoya/server/appointments/reminders.js';
 import { applyEvent, notifyPatient } from '@nogoya/server/appointments/transition.js';
-import { noteDoctorWaiting } from '@nogoya/server/calls/seats.js';
+import { endWaiting, startWaiting } from '@nogoya/server/calls/waiting.js';
 import { ok } from '../testing/bookings.js';
 import { say } from '../testing/chat.js';
 import { conclude, DRUG, prescribe } from '../testing/history.js';
@@ -22,7 +22,9 @@ export function noticeCauses(world, dueAt) {
       world.newContext().transaction(async tx => work(tx, await lockAppointment(tx, id)));
   const event = name => onServer((tx, visit) => applyEvent(tx, visit, name));
   const news = (kind, details) => onServer((tx, visit) => notifyPatient(tx, visit, kind, details));
-  const waiting = isWaiting => onServer((tx, visit) => noteDoctorWaiting(tx, visit, isWaiting));
+  const arrive = onServer((tx, visit) => startWaiting(tx, visit, { rings: true }));
+  const delay = ({ id, doctor }) =>
+    ok(doctor.post(`/clinic/appointments/${id}/delay`, { minutes: 20 }));
   const always = (cause, more) => ({ cause, sms: 'always', ...more });
 
   const reminder = { plan: onServer(scheduleReminders), end: event('patient_cancelled') };
@@ -63,7 +65,8 @@ export function noticeCauses(world, dueAt) {
       end: visit => conclude(visit),
     },
     renewal: { ...underWay, inMs: -PLANNED_AHEAD_MS, plan: issue(28), end: revoke },
-    doctor_waiting: always(waiting(true), { inMs: 0, end: waiting(false) }),
+    doctor_late: { cause: delay, inMs: 0, end: arrive },
+    doctor_waiting: always(arrive, { inMs: 0, end: onServer(endWaiting) }),
     message: always(async visit => say(await visit.doctor.socket(), visit, 'Je suis là'), {
       inMs: 0,
       end: read,

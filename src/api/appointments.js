@@ -37,12 +37,19 @@ const appointmentsIn = data => (data?.id ? [data] : itemsOf(data));
 const fieldsOf = (copy, latest) =>
   Object.fromEntries(Object.entries(latest).filter(([field]) => field in copy));
 
-/** Tells of each appointment that a list or a detail has just read. Gives the function that stops. */
-export const watchAppointments = listener =>
-  queryClient.getQueryCache().subscribe(({ query, action }) => {
-    if (action?.type === 'success' && !action.manual && query.queryKey[0] === ALL[0])
-      appointmentsIn(action.data).forEach(appointment => listener(appointment));
-  });
+const watchers = new Set();
+const tellWatchers = appointment => watchers.forEach(watcher => watcher(appointment));
+
+queryClient.getQueryCache().subscribe(({ query, action }) => {
+  if (action?.type === 'success' && !action.manual && query.queryKey[0] === ALL[0])
+    appointmentsIn(action.data).forEach(tellWatchers);
+});
+
+/** Tells of each appointment that the server has just given. Gives the function that stops. */
+export function watchAppointments(watcher) {
+  watchers.add(watcher);
+  return () => void watchers.delete(watcher);
+}
 
 /** Every answer about an appointment comes through here, so that all that shows it agrees. */
 export function noteAppointment(latest) {
@@ -66,11 +73,33 @@ export function noteAppointment(latest) {
 export const findAppointment = id =>
   queryClient.getQueryData(keyOf(id)) ?? findInLists(LISTS, id) ?? inbox.findThread(id);
 
+const detailQuery = id => ({ queryKey: keyOf(id), queryFn: () => api.get(`/appointments/${id}`) });
+
+/**
+ * A conclusion may be needed with no network, so the phone holds each appointment that has one.
+ * Gives true when there was a new one.
+ */
+export async function fetchConclusions(cursor) {
+  const { items, nextCursor } = await api.get('/conclusions', { cursor });
+  const missing = items.filter(
+    ({ appointmentId, version }) =>
+      queryClient.getQueryData(keyOf(appointmentId))?.conclusion?.version !== version,
+  );
+  // The oldest come first, so that holding one means holding all before it.
+  if (nextCursor && missing.length > 0) await fetchConclusions(nextCursor);
+  for (const { appointmentId } of missing.reverse())
+    await queryClient.fetchQuery({
+      ...detailQuery(appointmentId),
+      staleTime: 0,
+      meta: { saved: 'whole' },
+    });
+  return missing.length > 0;
+}
+
 /** Until it has loaded once, `data` is a list's copy, which has no payments, refunds or reminders. */
 export function useAppointment(id, options) {
   const query = useQuery({
-    queryKey: keyOf(id),
-    queryFn: () => api.get(`/appointments/${id}`),
+    ...detailQuery(id),
     enabled: Boolean(id),
     ...options,
   });
@@ -84,7 +113,7 @@ function keepAnswer(appointment) {
   const isListedRightly = findInLists(LISTS, appointment.id)?.status === appointment.status;
   queryClient.setQueryData(queryKey, known => ({ ...known, ...appointment }));
   if (isReading) refresh(queryKey);
-  noteAppointment(appointment);
+  tellWatchers(appointment);
   if (!isListedRightly) refresh(LISTS);
 }
 

@@ -68,7 +68,7 @@ export function formatDay(instant, now) {
     : capitalised(`${inAbidjan(instant).format('ddd')} ${formatShortDate(instant, now)}`);
 }
 
-export const isPhoneInAnotherZone = () => new Date().getTimezoneOffset() !== 0;
+const isPhoneInAnotherZone = () => new Date().getTimezoneOffset() !== 0;
 
 /** Labels a time as Abidjan's on a phone that is set to another zone. */
 export const withZone = when =>

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import CallPanel from './CallPanel.jsx';
 import ChatPanel from './ChatPanel.jsx';
+import ConclusionPanel from './ConclusionPanel.jsx';
 import DelayPanel from './DelayPanel.jsx';
 import PersonPanel from './PersonPanel.jsx';
 import PrescriptionPanel from './PrescriptionPanel.jsx';
@@ -22,6 +23,7 @@ export default function Consultation({ appointmentId, api, socket }) {
         {appointment.mode === 'video' && <CallPanel {...props} />}
         {appointment.status === 'confirmed' && <DelayPanel {...props} />}
         <PersonPanel {...props} onChange={refetch} />
+        <ConclusionPanel {...props} onChange={refetch} />
       </div>
       <div className="stack">
         <ChatPanel {...props} />

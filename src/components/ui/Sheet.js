@@ -1,11 +1,12 @@
 import { mdiClose } from '@mdi/js';
-import { use, useMemo } from 'react';
+import { use, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsCovered } from '@hooks/useIsSeen';
 import { useKeyboardRoom } from '@hooks/useKeyboardRoom';
 import { useReducedMotion } from '@hooks/useReducedMotion';
+import { openings } from '@services/navigation/navigator';
 import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
 import IconButton from './IconButton';
 import { Row } from './Stack';
@@ -14,13 +15,14 @@ import Text from './Text';
 const SWIPE_START = 8;
 const SWIPE_TO_CLOSE = 48;
 
-/** A panel over the foot of the screen. Back, the scrim and a swipe down all close it. */
+/** A panel over the foot of the screen. Back, the scrim, a swipe down and a tapped notice close it. */
 export default function Sheet({ open, title, onClose, children, ...props }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardRoom = useKeyboardRoom();
   const isStill = useReducedMotion();
   const isCovered = use(IsCovered);
+  useEffect(() => (open ? openings.subscribe(() => onClose()) : undefined), [open, onClose]);
   const swipe = useMemo(
     () =>
       PanResponder.create({

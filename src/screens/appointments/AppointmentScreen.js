@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppointment } from '@api/appointments';
 import { usePrescriptionsOf } from '@api/prescriptions';
+import DoctorNews from '@components/DoctorNews';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
 import PullToRefresh from '@components/PullToRefresh';
@@ -58,6 +59,7 @@ export default function AppointmentScreen({ route }) {
       refreshControl={refreshControl}
     >
       <OfflineNotice query={query} />
+      <DoctorNews appointment={appointment} />
       <Story appointment={appointment} />
       <Conclusion appointment={appointment} />
       <Summary appointment={appointment}>

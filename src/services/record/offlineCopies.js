@@ -1,5 +1,5 @@
 import { DAY } from '@nogoya/rules';
-import { appointmentsQuery } from '@api/appointments';
+import { appointmentsQuery, fetchConclusions } from '@api/appointments';
 import { refreshDocuments } from '@api/documents';
 import { refreshPrescriptions } from '@api/prescriptions';
 import { queryClient } from '@api/queryClient';
@@ -19,11 +19,17 @@ async function keepCopies(maxAgeMs) {
 const refreshAll = maxAgeMs =>
   Promise.all([refreshPrescriptions(), refreshDocuments(), keepCopies(maxAgeMs)]);
 
-/** Keeps the prescriptions, the record and past appointments on the phone, ready for no network. */
+/** Keeps prescriptions, conclusions, the record and past appointments on the phone, ready for no network. */
 export function startOfflineCopies({ onCatchUp }) {
   onCatchUp(() => refreshAll(DAY));
+  const keepConclusions = onCatchUp(async () => {
+    await whenCacheRestored();
+    // The lists lead to them.
+    if (await fetchConclusions()) await keepCopies(0);
+  });
   return [
     socket.on('status', ({ status }) => status === 'completed' && refreshAll(0)),
+    socket.on('notice', ({ kind }) => kind === 'conclusion' && keepConclusions()),
     socket.on('prescription', () => refreshAll(0)),
   ];
 }
