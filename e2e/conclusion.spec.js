@@ -1,9 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { bookingsIn, ok, REASON } from '@nogoya/dev/testing/bookings.js';
 import { makeJpeg } from '@nogoya/dev/testing/files.js';
 import { addChild, conclude, DRUG, prescribe } from '@nogoya/dev/testing/history.js';
 import { DAY, dayOf, HOUR, shift } from '@nogoya/rules';
-import { choose } from './support/files.js';
+import { choose, run } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 import { readSwitches, restartOffline, setSwitches, shown, tap } from './support/phone.js';
 
@@ -46,7 +45,7 @@ test('a conclusion that she never opened is read offline, and shared as a PDF', 
   const path = testInfo.outputPath('conclusion.pdf');
   await doctor.setContent((await readSwitches(app)).printed.html);
   await doctor.pdf({ path, preferCSSPageSize: true });
-  const page = execFileSync('pdftotext', [path, '-'], { encoding: 'utf8' });
+  const page = run('pdftotext', path, '-');
   for (const text of [
     ...Object.values(written),
     'Issa Traoré',

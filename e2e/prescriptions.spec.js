@@ -1,10 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { consultationIn, DRUG, prescribe } from '@nogoya/dev/testing/history.js';
 import { formatVerifyCode } from '@nogoya/rules';
+import { run } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 import { readSwitches, setSwitches, shown, tap } from './support/phone.js';
-
-const run = (program, ...args) => execFileSync(program, args, { encoding: 'utf8', stdio: 'pipe' });
 
 async function exportPdf(app) {
   await tap(app, 'Share as PDF');

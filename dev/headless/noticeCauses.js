@@ -65,7 +65,7 @@ export function noticeCauses(world, dueAt) {
       end: visit => conclude(visit),
     },
     renewal: { ...underWay, inMs: -PLANNED_AHEAD_MS, plan: issue(28), end: revoke },
-    doctor_late: { cause: delay, inMs: 0, end: arrive },
+    doctor_late: { cause: delay, inMs: 0, end: event('started') },
     doctor_waiting: always(arrive, { inMs: 0, end: onServer(endWaiting) }),
     message: always(async visit => say(await visit.doctor.socket(), visit, 'Je suis là'), {
       inMs: 0,

@@ -1,4 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { tap } from './phone.js';
+
+export const run = (program, ...args) =>
+  execFileSync(program, args, { encoding: 'utf8', stdio: 'pipe' });
 
 /** Taps a button that opens the system's picker, and picks `{ name: bytes }` there. */
 export async function choose(page, buttonName, files) {

@@ -10,6 +10,7 @@ import {
   withdrawNotification,
 } from '@device/notifications';
 import { i18n } from '@i18n';
+import { isToldByCall } from '@store/call';
 import { useLocked } from '@store/lock';
 import { useSession } from '@store/session';
 import { serverNow } from '@store/settings';
@@ -45,7 +46,7 @@ const toNotification = notice => ({
 async function present(notice) {
   const notification = toNotification(notice);
   await cancelAlarm(notice.id);
-  if (isAppSeen() && isToldByChat(notice)) return true;
+  if ((isAppSeen() && isToldByChat(notice)) || (isInFront() && isToldByCall(notice))) return true;
   if (await canNotify(notification.channel)) {
     await showNotification(notification);
     return true;
