@@ -12,6 +12,7 @@ export * from './messages.js';
 export * from './money.js';
 export * from './notices.js';
 export * from './prescriptions.js';
+export * from './privacy.js';
 export * from './record.js';
 export * from './refusal.js';
 export * from './search.js';

@@ -4,6 +4,7 @@ import forgetLapsed from './forgetLapsed.js';
 import getProfile from './getProfile.js';
 import listAccesses from './listAccesses.js';
 import listDependants from './listDependants.js';
+import publicPages from './publicPages.js';
 import { recoveryRoutes } from './recovery.js';
 import refreshSession from './refreshSession.js';
 import requestCode from './requestCode.js';
@@ -30,6 +31,7 @@ export default {
     signOutOthers,
     listAccesses,
     ...recoveryRoutes,
+    ...publicPages,
   ],
   jobs: [forgetLapsed],
 };

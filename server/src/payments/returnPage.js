@@ -1,4 +1,5 @@
 import { CHECKOUT_RETURN_PATH, html } from '@nogoya/rules';
+import { textPage } from '../platform/http/textPage.js';
 import { fields, text } from '../platform/input/shapes.js';
 
 const WORDING = {
@@ -33,20 +34,6 @@ export default {
 
   handle({ language }, { query }, reply) {
     const [title, text] = WORDING[language][query.outcome === 'failed' ? 'failed' : 'unknown'];
-    reply.type('text/html; charset=utf-8');
-    return String(
-      html`<!doctype html>
-        <html lang="${language}">
-          <meta name="viewport" content="width=device-width, initial-scale=1" />
-          <title>Nogoya</title>
-          <body
-            style="font: 16px/1.5 system-ui; color: #1a2b32; max-width: 26em; margin: 20vh auto; padding: 0 24px"
-          >
-            <strong style="color: #0b7285">Nogoya</strong>
-            <h1 style="font-size: 24px">${title}</h1>
-            <p>${text}</p>
-          </body>
-        </html>`,
-    );
+    return textPage(reply, { language, title }, html`<p>${text}</p>`);
   },
 };

@@ -1,3 +1,5 @@
+import { PRIVACY } from '@nogoya/rules';
+
 export default {
   title: 'Profile',
   language: 'Language',
@@ -91,33 +93,7 @@ export default {
     done: 'Other devices are signed out',
   },
   crashReports: { title: 'Crash reports', summary: 'Sent to Google, with no name or medical data' },
-  notice: {
-    title: 'Your data',
-    remoteCare: {
-      title: 'Remote care',
-      text: 'From a distance, the doctor cannot examine you, and may ask you to go to a health centre. In an emergency, call 185.',
-    },
-    kept: {
-      title: 'What Nogoya keeps',
-      text: 'Your profile, dependants, appointments, payments, messages, documents and prescriptions. They are used for your care, on behalf of the Ministry of Health.',
-    },
-    seenBy: {
-      title: 'Who sees it',
-      text: 'The doctor you book sees the identity, allergies and prescriptions of the person seen, until the conversation closes. They see only the documents that you send them. Support sees nothing medical, and neither do Wave and Orange Money.',
-    },
-    calls: {
-      title: 'Calls',
-      text: 'They are encrypted and never recorded. Only their start and end times are kept.',
-    },
-    phone: {
-      title: 'On this phone',
-      text: 'A copy of your record stays readable offline, inside Nogoya only. It is erased when you sign out.',
-    },
-    rights: {
-      title: 'Your rights',
-      text: 'From your profile you can see who opened your record, correct it, export it or delete your account. The hospital keeps prescriptions, as the law requires.',
-    },
-  },
+  notice: PRIVACY.en.notice,
   help: {
     title: 'Help',
     summary: 'Common questions, support',
@@ -143,19 +119,7 @@ export default {
     },
   },
   deletion: {
-    title: 'Delete my account',
-    removed: {
-      title: 'What is erased',
-      text: 'Your profile, dependants, documents, messages and the reasons for your visits.',
-    },
-    cancelled: {
-      title: 'Your upcoming appointments',
-      text: 'They are cancelled and refunded. One that is in progress or under 2 hours away must end first.',
-    },
-    kept: {
-      title: 'What is kept',
-      text: 'Your prescriptions are kept by the hospital, as the law requires. Appointment dates, payments and the access log stay too, without your contact details.',
-    },
+    ...PRIVACY.en.deletion,
     sure: 'Delete your account?',
     final: 'Deletion is immediate. Nobody will be able to restore your record.',
     confirm: 'Delete for good',

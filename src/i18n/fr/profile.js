@@ -1,3 +1,5 @@
+import { PRIVACY } from '@nogoya/rules';
+
 export default {
   title: 'Profil',
   language: 'Langue',
@@ -94,33 +96,7 @@ export default {
     title: 'Rapports de panne',
     summary: 'Envoyés à Google, sans nom ni donnée médicale',
   },
-  notice: {
-    title: 'Vos données',
-    remoteCare: {
-      title: 'Les soins à distance',
-      text: 'À distance, le médecin ne peut pas vous examiner. Il peut vous demander de vous rendre dans un centre de santé. En cas d’urgence, appelez le 185.',
-    },
-    kept: {
-      title: 'Ce que Nogoya conserve',
-      text: 'Votre profil, vos proches, vos rendez-vous, paiements, messages, documents et ordonnances. Ces données servent à vos soins, pour le compte du ministère de la Santé.',
-    },
-    seenBy: {
-      title: 'Qui les voit',
-      text: 'Le médecin que vous réservez voit l’identité, les allergies et les ordonnances de la personne qui consulte, jusqu’à la fermeture de la conversation. Il ne voit que les documents que vous lui envoyez. L’assistance ne voit aucune donnée médicale, Wave et Orange Money non plus.',
-    },
-    calls: {
-      title: 'Les appels',
-      text: 'Ils sont chiffrés et ne sont jamais enregistrés. Seules les heures de début et de fin sont conservées.',
-    },
-    phone: {
-      title: 'Sur ce téléphone',
-      text: 'Une copie de votre dossier reste lisible sans réseau, dans Nogoya seulement. Elle est effacée quand vous vous déconnectez.',
-    },
-    rights: {
-      title: 'Vos droits',
-      text: 'Depuis votre profil, vous pouvez voir qui a ouvert votre dossier, le corriger, l’exporter ou supprimer votre compte. L’hôpital conserve les ordonnances, comme la loi l’exige.',
-    },
-  },
+  notice: PRIVACY.fr.notice,
   help: {
     title: 'Aide',
     summary: 'Questions fréquentes, assistance',
@@ -146,19 +122,7 @@ export default {
     },
   },
   deletion: {
-    title: 'Supprimer mon compte',
-    removed: {
-      title: 'Ce qui est effacé',
-      text: 'Votre profil, vos proches, vos documents, vos messages et les motifs de vos consultations.',
-    },
-    cancelled: {
-      title: 'Vos rendez-vous à venir',
-      text: 'Ils sont annulés et remboursés. Un rendez-vous en cours ou dans moins de 2 heures doit d’abord se terminer.',
-    },
-    kept: {
-      title: 'Ce qui est conservé',
-      text: 'L’hôpital conserve vos ordonnances, comme la loi l’exige. Les dates de rendez-vous, les paiements et la liste des accès restent aussi, sans vos coordonnées.',
-    },
+    ...PRIVACY.fr.deletion,
     sure: 'Supprimer votre compte ?',
     final: 'La suppression est immédiate. Personne ne pourra rétablir votre dossier.',
     confirm: 'Supprimer définitivement',
