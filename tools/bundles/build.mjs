@@ -6,16 +6,25 @@ import { promisify } from 'node:util';
 export const ROOT = join(import.meta.dirname, '../..');
 export const RELEASE_URL = 'https://api.nogoya.example';
 
-const HERMESC_FOLDER = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
+export const HERMESC_FOLDER = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
   process.platform
 ];
 const HERMESC = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC_FOLDER, 'hermesc');
 
+const PATIENCE_MS = 600_000;
+
 export const run = (program, args, env) =>
-  promisify(execFile)(program, args, { cwd: ROOT, env: { ...process.env, ...env } });
+  promisify(execFile)(program, args, {
+    cwd: ROOT,
+    timeout: PATIENCE_MS,
+    env: { ...process.env, ...env },
+  });
 
 /** Bundles the app into build/bundles with the command that Gradle and Xcode run. */
-export async function buildRelease(platform, { apiUrl = RELEASE_URL, name = platform } = {}) {
+export async function buildBundle(
+  platform,
+  { apiUrl = RELEASE_URL, name = platform, dev = false } = {},
+) {
   const folder = join(ROOT, 'build/bundles', name);
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
@@ -23,7 +32,7 @@ export async function buildRelease(platform, { apiUrl = RELEASE_URL, name = plat
   const assets = join(folder, 'assets');
   const options = {
     platform,
-    dev: false,
+    dev,
     minify: false,
     'entry-file': 'index.js',
     'bundle-output': file,
@@ -43,18 +52,11 @@ export async function buildRelease(platform, { apiUrl = RELEASE_URL, name = plat
   };
 }
 
-/** Gives the path of the bytecode. */
-export async function compile({ file }, ...flags) {
+/** Compiles with the flags that Gradle gives, and gives the path of the bytecode. */
+export async function compile({ file }, hermesc = HERMESC) {
+  const gradle = await readFile(join(ROOT, 'android/app/build.gradle'), 'utf8');
+  const flags = JSON.parse(gradle.match(/hermesFlags = (.*)/)[1]);
   const bytecode = `${file}.hbc`;
-  await run(HERMESC, [
-    '-w',
-    '-emit-binary',
-    '-O',
-    '-output-source-map',
-    ...flags,
-    '-out',
-    bytecode,
-    file,
-  ]);
+  await run(hermesc, ['-w', '-emit-binary', ...flags, '-out', bytecode, file]);
   return bytecode;
 }

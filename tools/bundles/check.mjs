@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { boot } from './boot.mjs';
-import { buildRelease, compile, ROOT, run } from './build.mjs';
+import { bootOnHermes } from './bootOnHermes.mjs';
+import { buildBundle, compile, ROOT, run } from './build.mjs';
 import { findUnsupported } from './hermes.mjs';
 
 const NOT_SHIPPED = /^(dev|server|tools|e2e|bench)\/|\.test\.js$/;
@@ -68,13 +69,20 @@ const underWay = [
   check('codegen resolves', generateCode),
   check('a release without an https API_URL does not build', async () => {
     for (const apiUrl of ['', 'http://api.nogoya.example']) {
-      await assert.rejects(buildRelease('android', { apiUrl, name: 'refused' }), /needs API_URL/);
+      await assert.rejects(buildBundle('android', { apiUrl, name: 'refused' }), /needs API_URL/);
     }
   }),
 ];
 for (const platform of ['android', 'ios']) {
-  const bundle = await buildRelease(platform);
+  const bundle = await buildBundle(platform);
   underWay.push(check(`${platform}: compiles with hermesc`, () => compile(bundle)));
+  if (platform === 'android')
+    underWay.push(
+      check('android: starts on Hermes, and its stacks can be read', () => bootOnHermes(bundle)),
+    );
   await checkBundle(bundle);
 }
+await check('the debug bundle builds', () =>
+  buildBundle('android', { apiUrl: '', name: 'debug', dev: true }),
+);
 await Promise.all(underWay);

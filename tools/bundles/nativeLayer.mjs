@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 const SCREEN = { width: 360, height: 760, scale: 2, fontScale: 1 };
 const INSETS = { top: 24, right: 0, bottom: 0, left: 0 };
 const ERROR_LEVEL = 3;
@@ -49,7 +47,10 @@ export function createNativeLayer({ platform, hasFirebase }) {
       initialWindowMetrics: { insets: INSETS, frame: { x: 0, y: 0, ...SCREEN } },
     }),
     RNCNetInfo: { getCurrentState: async () => ({ type: 'none', isConnected: false }) },
-    RNGetRandomValues: { getRandomBase64: length => randomBytes(length).toString('base64') },
+    RNGetRandomValues: {
+      getRandomBase64: length =>
+        'B'.repeat(Math.ceil((length * 4) / 3)) + '=='.slice(0, (length * 2) % 3),
+    },
     PlatformLocalStorage: null,
     RNC_AsyncSQLiteDBStorage: null,
     RNCAsyncStorage: {
@@ -60,6 +61,7 @@ export function createNativeLayer({ platform, hasFirebase }) {
         ),
       multiSet: (pairs, done) => done(pairs.forEach(pair => disk.set(...pair))),
     },
+    NogoyaDevice: { isSecretInClear: async () => false },
     NativeRNFBTurboApp: withConstants({
       NATIVE_FIREBASE_APPS: hasFirebase ? [{ appConfig: { name: '[DEFAULT]' }, options: {} }] : [],
     }),
