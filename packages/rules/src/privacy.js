@@ -9,7 +9,7 @@ export const PRIVACY = {
       },
       kept: {
         title: 'Ce que Nogoya conserve',
-        text: 'Votre profil, vos proches, vos rendez-vous, paiements, messages, documents et ordonnances. Ces données servent à vos soins, pour le compte du ministère de la Santé.',
+        text: 'Votre profil, vos proches, vos rendez-vous, paiements, messages, documents, conseils des médecins et ordonnances. Ces données servent à vos soins, pour le compte du ministère de la Santé.',
       },
       seenBy: {
         title: 'Qui les voit',
@@ -32,7 +32,7 @@ export const PRIVACY = {
       title: 'Supprimer mon compte',
       removed: {
         title: 'Ce qui est effacé',
-        text: 'Votre profil, vos proches, vos documents, vos messages et les motifs de vos consultations.',
+        text: 'Votre profil, vos proches, vos documents, vos messages, les conseils des médecins et les motifs de vos consultations.',
       },
       cancelled: {
         title: 'Vos rendez-vous à venir',
@@ -53,7 +53,7 @@ export const PRIVACY = {
       },
       kept: {
         title: 'What Nogoya keeps',
-        text: 'Your profile, dependants, appointments, payments, messages, documents and prescriptions. They are used for your care, on behalf of the Ministry of Health.',
+        text: 'Your profile, dependants, appointments, payments, messages, documents, doctors’ advice and prescriptions. They are used for your care, on behalf of the Ministry of Health.',
       },
       seenBy: {
         title: 'Who sees it',
@@ -76,7 +76,7 @@ export const PRIVACY = {
       title: 'Delete my account',
       removed: {
         title: 'What is erased',
-        text: 'Your profile, dependants, documents, messages and the reasons for your visits.',
+        text: 'Your profile, dependants, documents, messages, the doctors’ advice and the reasons for your visits.',
       },
       cancelled: {
         title: 'Your upcoming appointments',

@@ -30,7 +30,7 @@ export default {
     emptyHint: 'Add a child or a parent: their prescriptions will carry their own name.',
     remove: 'Remove this dependant',
     removalWarning:
-      'The documents and messages of {{name}} will be erased, and their upcoming appointments cancelled. The hospital keeps their prescriptions, as the law requires.',
+      'The documents, messages and medical advice of {{name}} will be erased, and their upcoming appointments cancelled. The hospital keeps their prescriptions, as the law requires.',
     confirmRemoval: 'Remove for good',
   },
   lock: {

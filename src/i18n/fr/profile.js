@@ -30,7 +30,7 @@ export default {
     emptyHint: 'Ajoutez un enfant ou un parent : ses ordonnances seront à son nom.',
     remove: 'Retirer ce proche',
     removalWarning:
-      'Les documents et les messages de {{name}} seront effacés, et ses rendez-vous à venir annulés. L’hôpital conserve ses ordonnances, comme la loi l’exige.',
+      'Les documents, messages et conseils médicaux de {{name}} seront effacés, et ses rendez-vous à venir annulés. L’hôpital conserve ses ordonnances, comme la loi l’exige.',
     confirmRemoval: 'Retirer définitivement',
   },
   lock: {
