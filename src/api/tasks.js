@@ -24,7 +24,11 @@ export async function refreshTasks() {
   await queryClient.fetchQuery({ ...TASKS, staleTime: 0 });
 }
 
-export const sendDismissal = id =>
-  api.post(`/tasks/${id}/dismiss`).catch(error => {
+export async function sendDismissal(id) {
+  await api.post(`/tasks/${id}/dismiss`).catch(error => {
     if (error.status !== 404) throw error;
   });
+  queryClient.setQueryData(TASKS.queryKey, tasks =>
+    tasks?.map(task => (task.id === id ? { ...task, state: 'dismissed' } : task)),
+  );
+}

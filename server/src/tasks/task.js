@@ -94,7 +94,7 @@ export async function closeTask(ctx, which, closedAs) {
     .updateTable('tasks')
     .set({ closedAs })
     .where(eb => eb.and(which))
-    .where('closedAs', 'is distinct from', 'done')
+    .where(sql`coalesce(closed_as, 'open')`, 'not in', ['done', closedAs])
     .returningAll()
     .executeTakeFirst();
   if (!task) return;

@@ -71,8 +71,12 @@ describe('a follow-up', () => {
   it('leaves every phone, with its notice, when she dismisses it', async () => {
     await followUp(10);
     const otherPhone = await patient.socket();
-    await ok(patient.post(`/tasks/${(await tasksOf(patient))[0].id}/dismiss`));
-    await Promise.all(['tasks', 'notice.withdrawn'].map(otherPhone.next));
+    const [{ id }] = await tasksOf(patient);
+    for (let tries = 0; tries < 2; tries++) await ok(patient.post(`/tasks/${id}/dismiss`));
+    expect((await otherPhone.settled()).map(({ type }) => type)).toEqual([
+      'notice.withdrawn',
+      'tasks',
+    ]);
     expect(await tasksOf(patient)).toMatchObject([{ state: 'dismissed' }]);
     expect(await noticeDays('follow_up')).toEqual([]);
   });

@@ -34,7 +34,7 @@ export function startReminders({ onCatchUp }) {
   onCatchUp(() => isRegistered || registerPush().then(() => (isRegistered = true)));
 
   return [
-    ...['status', 'notice'].map(type => socket.on(type, sync)),
+    ...['status', 'notice', 'tasks'].map(type => socket.on(type, sync)),
     socket.on('notice.withdrawn', ({ ids }) => withdrawNotices(ids)),
     watchAppointments(followAppointment),
     useLocked.subscribe(isLocked => isLocked || updateNotices()),

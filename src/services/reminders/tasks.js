@@ -4,21 +4,24 @@ import { savePreferences, usePreferences } from '@store/preferences';
 
 const NONE = [];
 
-/** The tasks that she has dismissed on this phone, until the server's list says so too. */
+/** The tasks that she has dismissed on this phone, until the server has been told. */
 export const selectDismissed = preferences => preferences.dismissedTaskIds ?? NONE;
 
 const dismissed = () => selectDismissed(usePreferences.getState());
 
-export const dismissTask = id => savePreferences({ dismissedTaskIds: [...dismissed(), id] });
+// A full phone can still tell the server from memory.
+const save = dismissedTaskIds => savePreferences({ dismissedTaskIds }).catch(() => {});
+
+export const dismissTask = id => save([...dismissed(), id]);
 
 /** Keeps what is left to do the same on every phone of the account. */
 export function startTasks({ onCatchUp }) {
   const sync = onCatchUp(async () => {
-    const ids = dismissed();
-    await Promise.all(ids.map(sendDismissal));
+    for (const id of dismissed()) {
+      await sendDismissal(id);
+      await save(dismissed().filter(other => other !== id));
+    }
     await refreshTasks();
-    if (ids.length > 0)
-      await savePreferences({ dismissedTaskIds: dismissed().filter(id => !ids.includes(id)) });
   });
   return [
     socket.on('tasks', sync),
