@@ -1,6 +1,7 @@
 import { SECOND, wordNotice } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { GatewayError } from '../gateways/GatewayError.js';
+import { isoText } from '../platform/database/postgres.js';
 import { onDueRows } from '../platform/jobs/dueRows.js';
 import { nextTryByCount } from '../platform/jobs/nextTry.js';
 import { patientChannel } from '../platform/socket/channels.js';
@@ -12,8 +13,8 @@ const PUSH_TIMEOUT_MS = 8 * SECOND;
 /** Those of the notices that a phone should show or take back, as the gateway takes them. */
 async function messagesOf({ db, now }, noticeIds) {
   const { rows } = await sql`
-    select notices.id, kind, patient_id, appointment_id, details, send_at, expires_at, is_withdrawn,
-      language,
+    select notices.id, kind, patient_id, appointment_id, details, is_withdrawn, language,
+      ${isoText('sendAt')} as send_at, ${isoText('expiresAt')} as expires_at,
       to_json(array(
         select push_token from sessions where patient_id = patients.id and push_token is not null
       )) as tokens
@@ -24,12 +25,7 @@ async function messagesOf({ db, now }, noticeIds) {
     .filter(({ isWithdrawn, tokens }) => !isWithdrawn || tokens.length > 0)
     .map(({ tokens, language, ...notice }) => ({
       tokens,
-      notice: {
-        ...notice,
-        sendAt: notice.sendAt.toISOString(),
-        expiresAt: notice.expiresAt.toISOString(),
-        ...(!notice.isWithdrawn && wordNotice(notice, language)),
-      },
+      notice: notice.isWithdrawn ? notice : Object.assign(notice, wordNotice(notice, language)),
     }));
 }
 
