@@ -2,7 +2,14 @@ import { fillThread, say, storedBodies, storedMessages } from '@nogoya/dev/testi
 import { DAY, HOUR } from '@nogoya/rules';
 import { expect, test } from './support/fixtures.js';
 import { pressBack, readSwitches, setSwitches, shown, tap } from './support/phone.js';
-import { bubbles, composer, countRedrawnBubbles, openThread, write } from './support/thread.js';
+import {
+  bubbles,
+  composer,
+  countRedrawnBubbles,
+  hold,
+  openThread,
+  write,
+} from './support/thread.js';
 
 const inEnglish = ({ patient }) => ({ patient, language: 'en' });
 
@@ -31,8 +38,7 @@ test('patient and doctor write, and see each other type and read', async ({
   await tap(chat, 'Send');
   await expect(chat.getByRole('listitem')).toHaveText([/500 mg.*Read/, /Bonjour/]);
 
-  await app.getByLabel('The doctor, Paracétamol').hover();
-  await app.mouse.down();
+  await hold(app, app.getByLabel('The doctor, Paracétamol'), 'Copy text');
   await expect(shown(app, 'Text copied')).toBeVisible();
   expect((await readSwitches(app)).copied).toBe('Paracétamol 500 mg');
 });
@@ -97,7 +103,7 @@ test('a message elsewhere in the app shows a notice that opens its thread at the
   await expect(composer(app)).toHaveValue('Une autre question');
 });
 
-test('a queued message that arrives after the thread has closed keeps its text', async ({
+test('a queued message and a draft keep their text when the thread closes', async ({
   world,
   openApp,
 }) => {
@@ -110,13 +116,20 @@ test('a queued message that arrives after the thread has closed keeps its text',
 
   await setSwitches(app, { online: false });
   await write(app, 'Trop tard');
+  await composer(app).fill('Et aussi');
   await appointment.doctor.post(`/clinic/appointments/${appointment.id}/cancel`);
   await setSwitches(app, { online: true });
-  await expect(bubbles(app)).toHaveText([/Trop tard.*Not sent.*This chat is closed/]);
+  await expect(bubbles(app)).toHaveText([
+    /Draft, not sent.*Et aussi/,
+    /Trop tard.*Not sent.*This chat is closed/,
+  ]);
   await expect(shown(app, 'The appointment was cancelled.')).toBeVisible();
   await expect(composer(app)).toBeHidden();
 
-  await tap(app, 'Retry');
+  await expect(shown(app, 'Retry')).toHaveCount(0);
+  await tap(app, 'Copy text');
+  expect((await readSwitches(app)).copied).toBe('Et aussi');
+  await tap(bubbles(app).first(), 'Delete');
   await tap(app, 'Delete');
   await expect(bubbles(app)).toHaveCount(0);
 });

@@ -71,7 +71,7 @@ test('a result goes to the open thread, then to the record, and each task leaves
     await tap(app, button);
   }
 
-  await send('NFS', 'Envoyer');
+  await send('NFS', 'Envoyer au médecin');
   await expect(tasksOn(other)).toHaveCount(2);
   await jump(8 * DAY);
   await send('CRP', 'Ajouter au dossier');

@@ -44,3 +44,9 @@ test('what cannot be worked out on the phone is left to the server', () => {
   ]).toEqual([false, false, false]);
   expect(counts()).toEqual([2, 'a 2', 'b 0']);
 });
+
+test('reading part of a thread with no network takes that part off the counts', () => {
+  const held = [4, 3, 2, 1].map(seq => ({ seq, senderRole: seq > 2 ? 'doctor' : 'patient' }));
+  expect([noteRead('a', 3, held), noteRead('a', 3, held)]).toEqual([true, true]);
+  expect(counts()).toEqual([1, 'a 1', 'b 0']);
+});

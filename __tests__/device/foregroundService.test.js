@@ -4,12 +4,10 @@ import { tray } from '../../dev/preview/phone/tray';
 
 Platform.OS = 'android';
 jest.useFakeTimers();
-const { holdService } = require('@device/foregroundService');
+const { holdForSending, holdService } = require('@device/foregroundService');
 
 const holdForCall = () =>
   holdService({ types: ['camera', 'microphone'], channel: 'call', title: 'Call' });
-const holdForSending = () =>
-  holdService({ types: ['dataSync'], channel: 'sending', title: 'Sending' });
 
 async function serviceAfter(ms) {
   await jest.advanceTimersByTimeAsync(ms);
@@ -26,7 +24,7 @@ function moveApp(state) {
 beforeEach(() => moveApp('active'));
 
 it('runs with the types of a call and of an upload, until both have ended', async () => {
-  const endSending = holdForSending();
+  const endSending = holdForSending({ title: 'Sending' });
   expect(await serviceAfter(0)).toEqual(['Sending', 1]);
   const endCall = holdForCall();
   expect(await serviceAfter(0)).toEqual(['Call', 64, 128, 1]);

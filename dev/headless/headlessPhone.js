@@ -66,7 +66,7 @@ function createProcess({ world, flashValues, clockSkewMs, isOnline }) {
       run.underWay++;
       try {
         const response = await fetch(request);
-        return new Response((await response.text()) || null, response);
+        return new Response(response.body && (await response.arrayBuffer()), response);
       } finally {
         run.underWay--;
       }

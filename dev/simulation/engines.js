@@ -1,10 +1,12 @@
 export { createInbox } from '@api/inbox';
 export { createSocket } from '@api/socket/createSocket';
 export { createUploadCalls } from '@api/uploads';
+export { listFolder, removeFile } from '@device/files';
 export { followThreads } from '@services/chat/followThreads';
 export { openOutbox } from '@services/outbox/openOutbox';
+export { resumeDownload } from '@services/files/resumeDownload';
 export { resumeUpload } from '@services/files/resumeUpload';
 export { createUploadPace } from '@services/files/uploadPace';
 export { createCatchUp } from '@services/session/catchUp';
 export { openVault } from '@store/vault';
-export { pathOfUri, saveInCache } from '../preview/phone/fileSystem.js';
+export { fileSystem, pathOfUri, saveInCache } from '../preview/phone/fileSystem.js';

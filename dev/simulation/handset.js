@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { PDF } from '@nogoya/rules';
 import { QueryClient } from '@tanstack/react-query';
 import axios from 'axios';
+import pLimit from 'p-limit';
 import { runnerImport } from 'vite';
 import WebSocket from 'ws';
 import previewConfig from '../preview/vite.config.js';
@@ -28,6 +29,7 @@ export async function openHandset({
   token,
   threadIds,
   diskDelayMs,
+  retry,
   aroundFetch = fetchPage => fetchPage(),
 }) {
   const vault = await app.openVault(randomUUID());
@@ -44,19 +46,44 @@ export async function openHandset({
     return app.resumeUpload({ calls, pace }, { file, details, checkpoint }, listeners);
   };
 
+  const folder = `/files/${randomUUID()}`;
+  const inTurn = pLimit(1);
+
   const handset = {
     pace,
     held: new Map(),
     unsent: [],
     /** The bodies in a thread, oldest first. */
     bodies: id => (handset.held.get(id) ?? []).map(({ body }) => body).reverse(),
-    write: (appointmentId, body) => handset.outbox.add({ appointmentId, body }),
+    refusals: [],
+    write: (appointmentId, body, replyToId) =>
+      handset.outbox.add({ appointmentId, body, replyToId }),
+    withdraw: ({ appointmentId, clientTempId }) =>
+      handset.outbox.add({ appointmentId, withdraws: clientTempId }),
 
-    async attach(appointmentId, bytes, body) {
+    /** Sends a file, or a list of photographed pages. */
+    async attach(appointmentId, content, body) {
+      const bytes = Buffer.concat([content].flat());
+      const pages = Array.isArray(content)
+        ? content.map(page => ({ sizeBytes: page.length }))
+        : undefined;
       const path = app.pathOfUri(await app.saveInCache('file', bytes));
-      const file = { path, sizeBytes: bytes.length, mimeType: PDF };
+      const file = { path, pages, sizeBytes: bytes.length, mimeType: PDF };
       await handset.outbox.add({ appointmentId, body, file });
     },
+
+    /** One try at a document's bytes, from where the last one stopped. */
+    download: ({ id }) =>
+      inTurn(async () => {
+        const { pathname, search } = new URL(
+          (await http.post(`/documents/${id}/link`, {})).data.url,
+        );
+        const path = `${folder}/${id}/file`;
+        await app.resumeDownload({ url: link.url + pathname + search, path });
+        return Buffer.from(await app.fileSystem.read(path));
+      }),
+    /** The ids of the documents of which it holds any part. */
+    downloadedIds: () => inTurn(() => app.listFolder(folder)),
 
     async launch() {
       let isKilled = false;
@@ -85,6 +112,7 @@ export async function openHandset({
         socket,
         onCatchUp: catchUp.onCatchUp,
         now: Date.now,
+        onFileDeleted: id => inTurn(() => app.removeFile(`${folder}/${id}`)),
         inbox,
         cache: {
           get: id => held.get(id),
@@ -100,7 +128,9 @@ export async function openHandset({
         socket,
         upload,
         vault: disk,
-        explain: error => error.wording,
+        retry,
+        onRefused: (item, refusal) => handset.refusals.push(refusal.code),
+        onUnwanted: ({ id }) => http.delete(`/documents/${id}`),
         onChange: items => (handset.unsent = items),
         onUploaded: (item, document, markUploaded) => markUploaded(),
       });
@@ -111,6 +141,19 @@ export async function openHandset({
       }
       socket.start();
       return Object.assign(handset, { socket, inbox, threads, outbox, kill });
+    },
+
+    whenSent: () => until(() => handset.unsent.length === 0),
+
+    goOffline() {
+      link.isDown = true;
+      link.cut();
+      return until(() => !handset.socket.isReady());
+    },
+
+    comeBack() {
+      link.isDown = false;
+      handset.socket.reconnect();
     },
 
     restart() {

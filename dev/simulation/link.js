@@ -6,9 +6,9 @@ const PACKET_BYTES = 8 * 1024;
 
 /**
  * A phone's link to the server: a TCP proxy on this machine that can be slow, cut, down or deaf.
- * `pickUrl()` names the process that gets each connection. `bytesPerSecond` limits the uplink.
+ * `pickUrl()` names the process that gets each connection. `bytesPerSecond` limits the `slowWay`.
  */
-export async function openLink(pickUrl, { roundTripMs = 0, bytesPerSecond } = {}) {
+export async function openLink(pickUrl, { roundTripMs = 0, bytesPerSecond, slowWay = 'up' } = {}) {
   const sockets = new Set();
   const link = {
     /** What has entered the link in each direction, whether or not it came out. */
@@ -17,7 +17,7 @@ export async function openLink(pickUrl, { roundTripMs = 0, bytesPerSecond } = {}
     isDown: false,
     /** What the phone sends arrives, and every answer is lost. */
     isDeaf: false,
-    /** The link is cut once, when `bytes.up` reaches this. */
+    /** The link is cut once, when the bytes in the `slowWay` reach this. */
     cutAtByte: Infinity,
     cut() {
       sockets.forEach(socket => socket.destroy());
@@ -28,13 +28,13 @@ export async function openLink(pickUrl, { roundTripMs = 0, bytesPerSecond } = {}
   const afterDelay = act => (roundTripMs ? setTimeout(act, roundTripMs / 2) : act());
 
   async function carry(from, to, direction) {
-    const isPaced = direction === 'up' && bytesPerSecond;
+    const isPaced = direction === slowWay && bytesPerSecond;
     for await (const chunk of from) {
       for (let at = 0; at < chunk.length && !to.destroyed; at += PACKET_BYTES) {
         const packet = chunk.subarray(at, at + PACKET_BYTES);
         link.bytes[direction] += packet.length;
         if (direction === 'up' || !link.isDeaf) afterDelay(() => to.write(packet));
-        if (link.bytes.up >= link.cutAtByte) link.cut();
+        if (link.bytes[slowWay] >= link.cutAtByte) link.cut();
         if (isPaced) await sleep((1000 * packet.length) / bytesPerSecond);
       }
     }

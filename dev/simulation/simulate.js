@@ -1,17 +1,14 @@
 import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@nogoya/rules';
-import { createClient } from '../testing/client.js';
-import { makePdf } from '../testing/files.js';
 import { startCluster } from './cluster.js';
 import { openHandset } from './handset.js';
+import { judge } from './judge.js';
 import { openLink } from './link.js';
+import { createTally, play, retryStalled, shareLatestFiles } from './play.js';
 import { until } from './until.js';
 
 const PATIENTS = 4;
-const MOST_UNSENT = 25;
-/** The chance of each, at each message. */
-const CHANCES = { file: 0.02, cut: 0.02, lostAcks: 0.02, appRestart: 0.02 };
 
 function seededRandom(seed) {
   let draws = 0;
@@ -32,103 +29,12 @@ async function castPeople(world) {
   return Promise.all(
     [...patients, ...doctors].map(async ({ id, token }) => ({
       token: await token(),
+      role: doctors.some(doctor => doctor.id === id) ? 'doctor' : 'patient',
       threadIds: threads
         .filter(one => [one.patientId, one.doctorId].includes(id))
         .map(one => one.id),
     })),
   );
-}
-
-/** Writes "<writer> <number>" while things go wrong, until all writers together reach `count`. */
-async function play({ writer, handset, link, threadIds, random }, count, tally) {
-  for (let number = 0; tally.shown.length < count; number++) {
-    await until(() => handset.unsent.length < MOST_UNSENT, 2 * MINUTE);
-    const threadId = threadIds[Math.floor(random() * threadIds.length)];
-    const body = `${writer} ${number}`;
-    const happens = name => random() < CHANCES[name] && ++tally[name];
-    const noteShown = () => tally.shown.push(body);
-    // A text is not waited for, so that faults also meet writes that are under way.
-    if (happens('file')) await handset.attach(threadId, makePdf(80_000), body).then(noteShown);
-    else handset.write(threadId, body).then(noteShown);
-    await sleep(random() * 20);
-
-    if (happens('cut')) link.cut();
-    if (happens('appRestart')) await handset.restart();
-    if (happens('lostAcks')) {
-      link.isDeaf = true;
-      setTimeout(link.cut, 50 + random() * 200);
-    }
-  }
-}
-
-async function readThread(client, id, cursor = '') {
-  const { body } = await client.get(`/appointments/${id}/messages?after=0&cursor=${cursor}`);
-  const bodies = body.items.map(message => message.body);
-  return body.nextCursor ? [...bodies, ...(await readThread(client, id, body.nextCursor))] : bodies;
-}
-
-function countReordered(bodies) {
-  const lastOf = {};
-  return bodies.filter(body => {
-    const [writer, number] = body.split(' ').map(Number);
-    const isLate = number < lastOf[writer];
-    lastOf[writer] = number;
-    return isLate;
-  }).length;
-}
-
-async function judge(players, url, shown) {
-  const stored = new Map();
-  for (const { token, threadIds } of players.slice(0, PATIENTS)) {
-    for (const id of threadIds)
-      stored.set(
-        id,
-        await readThread(
-          createClient(url, () => token),
-          id,
-        ),
-      );
-  }
-  const countStale = () =>
-    players.flatMap(({ handset, threadIds }) =>
-      threadIds.filter(id => handset.bodies(id).join() !== stored.get(id).join()),
-    ).length;
-  // Each scrolls up to its threads' start. Whatever it missed after that, it has to find by itself.
-  for (const { handset, threadIds } of players) {
-    for (const id of threadIds) {
-      await until(
-        () =>
-          !(handset.held.get(id)?.at(-1)?.seq > 1) ||
-          handset.threads.loadOlder(id).then(
-            () => false,
-            () => false,
-          ),
-      );
-    }
-  }
-  const listed = await Promise.all(
-    players.slice(0, PATIENTS).map(({ token }) => createClient(url, () => token).get('/threads')),
-  );
-  const cardOf = thread => `${thread?.unreadCount} ${thread?.lastMessage?.body}`;
-  const countStaleCards = () =>
-    listed.flatMap(({ body }, index) =>
-      body.items.filter(
-        one => cardOf(one) !== cardOf(players[index].handset.inbox.findThread(one.id)),
-      ),
-    ).length;
-  await until(() => countStale() + countStaleCards() === 0).catch(() => {});
-
-  const all = [...stored.values()].flat();
-  const distinct = new Set(all);
-  return {
-    stored: all.length,
-    faults: {
-      lost: shown.filter(body => !distinct.has(body)).length,
-      doubled: all.length - distinct.size,
-      reordered: [...stored.values()].reduce((sum, bodies) => sum + countReordered(bodies), 0),
-      staleScreens: countStale() + countStaleCards(),
-    },
-  };
 }
 
 /**
@@ -139,7 +45,7 @@ export async function simulate({ seed, messages, serverRestarts }) {
   const cluster = await startCluster(castPeople);
   const balance = seededRandom(seed);
   const anyServer = () => cluster.servers[Math.floor(balance() * cluster.servers.length)];
-  const tally = { shown: [], file: 0, cut: 0, lostAcks: 0, appRestart: 0 };
+  const tally = createTally();
 
   const players = await Promise.all(
     cluster.prepared.map(async (person, writer) => {
@@ -167,7 +73,7 @@ export async function simulate({ seed, messages, serverRestarts }) {
   async function writeLast(number) {
     for (const { writer, handset, threadIds } of players)
       await handset.write(threadIds[0], `${writer} ${number}`);
-    await until(() => players.every(({ handset }) => handset.unsent.length === 0), 2 * MINUTE);
+    await until(() => players.every(({ handset }) => retryStalled(handset) === 0), 2 * MINUTE);
   }
 
   try {
@@ -178,9 +84,10 @@ export async function simulate({ seed, messages, serverRestarts }) {
     await until(() =>
       players.every(({ handset, link }) => handset.socket.isReady() && !link.isDeaf),
     );
-    await cluster.withFramesLost(() => writeLast(2e9));
-    const { shown, ...events } = tally;
-    return { ...(await judge(players, anyServer().url, shown)), events, on: cluster.description };
+    const withdrawFiles = await shareLatestFiles(players);
+    await cluster.withFramesLost(() => withdrawFiles(tally).then(() => writeLast(2e9)));
+    const { events } = tally;
+    return { ...(await judge(players, anyServer().url, tally)), events, on: cluster.description };
   } finally {
     for (const { handset, link } of players) {
       handset.kill();

@@ -27,10 +27,10 @@ scene('Record and prescriptions', async ({ world, openApp, shoot, t }) => {
   await choose(app, startsWith(t('documents.attach.pdf')), {
     'Radio du thorax.pdf': makePdf(240_000),
   });
-  await shoot(app, 'record-add', t('record.add.private'));
+  await shoot(app, 'record-add', t('documents.add.record.hint'));
   await tap(app, t('record.types.imaging'), 'radio');
   await tap(app, t('record.me'), 'radio');
-  await tap(app, t('record.add.submit'));
+  await tap(app, t('documents.add.record.submit'));
   await shoot(app, 'record-offline', t('record.myPrescriptions'));
 
   await world.db.updateTable('prescriptions').set({ revokedAt: world.now() }).execute();

@@ -1,6 +1,8 @@
 import { Refusal } from '@nogoya/rules';
 import { i18n } from '@i18n';
 
+const TOO_LARGE = 413;
+
 /** A call that failed. `code` is the server's, or 'unreachable' when no answer came from it. */
 export class ApiError extends Error {
   constructor(status, { code = 'unreachable', message, ...details } = {}) {
@@ -25,7 +27,11 @@ export const serverTimeOf = answer => answer?.headers['nogoya-time'];
 
 /** Gives back an answer, `{ status, headers, data }`, that is Nogoya's own and no refusal. */
 export function checkAnswer(answer) {
-  if (!serverTimeOf(answer)) throw new ApiError(0);
+  if (!serverTimeOf(answer)) {
+    // A proxy that finds a request too large will do so every time.
+    if (answer?.status !== TOO_LARGE) throw new ApiError(0);
+    throw new ApiError(TOO_LARGE, { code: 'blocked', message: i18n.t('chat.upload.blocked') });
+  }
   if (answer.status >= 400) throw new ApiError(answer.status, answer.data);
   return answer;
 }

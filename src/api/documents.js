@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { pagesOf, queryClient, refresh } from './queryClient';
-import { refreshRecord } from './record';
+import { itemsOf, pagesOf, queryClient, refresh } from './queryClient';
+import { RECORD, refreshRecord } from './record';
 
 const LIST = ['documents', 'list'];
 const keyOf = id => ['documents', 'one', id];
@@ -35,6 +35,24 @@ export async function deleteDocument(id) {
   refreshDocuments();
 }
 
-export const forgetDocument = id => queryClient.removeQueries({ queryKey: keyOf(id) });
+/** Takes a deleted document out of every saved list. A viewer that is open on it finds `isDeleted`. */
+export function forgetDocument(id) {
+  queryClient.setQueryData(keyOf(id), known => known && { id, isDeleted: true });
+  const isOther = item => item.id !== id;
+  const without = page => ({ ...page, items: page.items.filter(isOther) });
+  for (const queryKey of [LIST, RECORD]) {
+    queryClient.setQueriesData({ queryKey }, data =>
+      itemsOf(data).every(isOther) ? undefined : { ...data, pages: data.pages.map(without) },
+    );
+  }
+}
+
+/** The query of a file of the phone, which `fetchPath` downloads if it is not there. */
+export const fileQuery = (id, kind, fetchPath) => ({
+  queryKey: ['file', id, kind],
+  queryFn: fetchPath,
+  staleTime: Infinity,
+  meta: { saved: false },
+});
 
 export const fetchLink = async id => (await api.post(`/documents/${id}/link`)).url;

@@ -35,23 +35,35 @@ export function createInbox(queryClient, query) {
   }
 
   /** Shows a new message in the inbox. False when the inbox has to be read again. */
-  function noteMessage({ appointmentId, seq, senderRole, body, attachment, sentAt }) {
+  function noteMessage({ appointmentId, seq, senderRole, body, attachment, sentAt, withdrawnAt }) {
     const thread = findThread(appointmentId);
     const lastSeq = thread?.lastMessage?.seq ?? 0;
     if (!thread || seq !== lastSeq + 1) return seq <= lastSeq;
     return amend(thread, {
       activeAt: sentAt,
-      lastMessage: { seq, senderRole, body, attachment, sentAt },
+      lastMessage: { seq, senderRole, body, attachment, sentAt, withdrawnAt },
       unreadCount: thread.unreadCount + (senderRole === 'doctor' ? 1 : 0),
     });
   }
 
-  /** Likewise, for the patient having read a thread up to `seq`. */
-  function noteRead(appointmentId, seq) {
+  /** Likewise, for the patient having read a thread up to `seq`. `held` are its messages on the phone. */
+  function noteRead(appointmentId, seq, held = []) {
     const thread = findThread(appointmentId);
-    if (!thread || (thread.unreadCount > 0 && seq < thread.lastMessage.seq)) return false;
-    return amend(thread, { unreadCount: 0, readSeq: Math.max(seq, thread.readSeq) });
+    if (!thread || seq <= thread.readSeq) return Boolean(thread) && !isFetching();
+    const passed = held.filter(one => one.seq > thread.readSeq && one.seq <= seq);
+    const read = passed.filter(one => one.senderRole === 'doctor' && !one.withdrawnAt);
+    const isAllRead = seq >= (thread.lastMessage?.seq ?? 0);
+    const unreadCount = isAllRead ? 0 : Math.max(0, thread.unreadCount - read.length);
+    const isSure = isAllRead || passed.length === seq - thread.readSeq;
+    return amend(thread, { unreadCount, readSeq: seq }) && isSure;
   }
 
-  return { listThreads, findThread, refreshThreads, noteMessage, noteRead };
+  /** Takes a withdrawn message out of its thread's preview. The counts wait for a refresh. */
+  function noteWithdrawal({ appointmentId, seq, senderRole, sentAt, withdrawnAt }) {
+    const thread = findThread(appointmentId);
+    if (thread?.lastMessage?.seq === seq)
+      amend(thread, { lastMessage: { seq, senderRole, body: null, sentAt, withdrawnAt } });
+  }
+
+  return { listThreads, findThread, refreshThreads, noteMessage, noteRead, noteWithdrawal };
 }

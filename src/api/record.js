@@ -9,7 +9,9 @@ export const recordQuery = {
   meta: { saved: 'whole' },
 };
 
-export const refreshRecord = () => refresh(['record']);
+export const RECORD = ['record'];
+
+export const refreshRecord = () => refresh(RECORD);
 
 const passes =
   ({ kind, person, q }) =>

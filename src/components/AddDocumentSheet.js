@@ -10,7 +10,8 @@ export default function AddDocumentSheet({ preset = {}, ...sheet }) {
   return (
     <AttachSheet
       {...sheet}
-      onPicked={([file]) => navigation.navigate('AddDocument', { file, preset })}
+      preset={preset}
+      onPicked={([file], source) => navigation.navigate('AddDocument', { file, source, preset })}
     />
   );
 }

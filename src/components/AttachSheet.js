@@ -1,18 +1,45 @@
-import { mdiCameraOutline, mdiFilePdfBox, mdiFolderHeartOutline, mdiImageOutline } from '@mdi/js';
+import {
+  mdiCameraOutline,
+  mdiFilePdfBox,
+  mdiFolderHeartOutline,
+  mdiImageOutline,
+  mdiLineScan,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { pickPdf, pickPhotos, takePhoto } from '@services/files/pick';
+import { usePages } from '@services/files/scans';
 import { COLORS } from '@theme';
 import FailureNotice from './FailureNotice';
 import { ListRow, Sheet } from './ui';
 
+const LOOKS = {
+  scan: { icon: mdiLineScan, tone: 'teal' },
+  camera: { icon: mdiCameraOutline, tone: 'sun' },
+  library: { icon: mdiImageOutline, tone: 'plum' },
+  pdf: { icon: mdiFilePdfBox, tone: 'rose' },
+  record: { icon: mdiFolderHeartOutline, tone: 'leaf' },
+};
+
 /**
- * Offers the camera, the library and PDFs. `onPicked(files, source)` gets up to `limit` files that
- * are ready to send. With `onFromRecord` it offers the record too.
+ * Offers the camera, the library and PDFs: `onPicked(files, source)` gets up to `limit` files that
+ * are ready to send. A document on paper goes by its own screens to where `preset` says. With
+ * `onFromRecord` it offers the record too.
  */
-export default function AttachSheet({ open, title, limit = 1, onClose, onPicked, onFromRecord }) {
+export default function AttachSheet({
+  open,
+  title,
+  preset,
+  limit = 1,
+  onClose,
+  onPicked,
+  onFromRecord,
+}) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const pageCount = usePages(preset).length;
 
   function close() {
     picking.reset();
@@ -30,28 +57,26 @@ export default function AttachSheet({ open, title, limit = 1, onClose, onPicked,
   });
 
   async function openCamera() {
-    close();
     const photos = await takePhoto();
     if (photos.length > 0) onPicked(photos, 'camera');
   }
 
-  function openRecord() {
-    close();
-    onFromRecord();
-  }
-
-  const row = (source, icon, onPress = () => picking.mutate(source)) => {
+  const row = (source, openScreen, detail) => {
     const isBusy = picking.isPending && picking.variables === source;
     return (
       <ListRow
-        icon={icon}
+        {...LOOKS[source]}
         label={t(`documents.attach.${source}`)}
         title={t(`documents.attach.${source}`)}
-        detail={t(`documents.attach.${source}Hint`, { count: limit })}
+        detail={detail || t(`documents.attach.${source}Hint`, { count: limit })}
         end={isBusy ? <ActivityIndicator color={COLORS.action} /> : undefined}
         disabled={picking.isPending}
         aria-busy={isBusy}
-        onPress={onPress}
+        onPress={() => {
+          if (!openScreen) return picking.mutate(source);
+          close();
+          openScreen();
+        }}
       />
     );
   };
@@ -60,10 +85,15 @@ export default function AttachSheet({ open, title, limit = 1, onClose, onPicked,
     <Sheet open={open} title={title ?? t('documents.attach.title')} onClose={close}>
       <FailureNotice error={picking.error} />
       <View>
-        {row('camera', mdiCameraOutline, openCamera)}
-        {row('library', mdiImageOutline)}
-        {row('pdf', mdiFilePdfBox)}
-        {onFromRecord && row('record', mdiFolderHeartOutline, openRecord)}
+        {row(
+          'scan',
+          () => navigation.navigate('Scan', { preset }),
+          pageCount > 0 && t('documents.attach.resume', { count: pageCount }),
+        )}
+        {row('camera', openCamera)}
+        {row('library')}
+        {row('pdf')}
+        {onFromRecord && row('record', onFromRecord)}
       </View>
     </Sheet>
   );

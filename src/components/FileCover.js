@@ -1,20 +1,15 @@
-import { mdiFilePdfBox, mdiImageOutline } from '@mdi/js';
-import { PDF } from '@nogoya/rules';
 import { ScrollView, StyleSheet } from 'react-native';
 import { formatFile } from '@i18n/formatFile';
 import { GAPS } from '@theme';
-import { IconDisc, Stack, Text } from './ui';
+import FilePicture from './FilePicture';
+import { Stack, Text } from './ui';
 
-/** Stands on the dark stage for a file that has no picture to show. */
-export default function FileCover({ file, children }) {
+/** Stands on the dark stage for a file that is no photo to zoom into. */
+export default function FileCover({ file }) {
   return (
     <ScrollView contentContainerStyle={styles.cover}>
       <Stack gap="sm" center>
-        <IconDisc
-          icon={file.mimeType === PDF ? mdiFilePdfBox : mdiImageOutline}
-          tone="onDark"
-          size={104}
-        />
+        <FilePicture large file={file} style={styles.picture} />
         <Text variant="figure" color="inverse" center style={styles.title}>
           {file.title}
         </Text>
@@ -22,12 +17,12 @@ export default function FileCover({ file, children }) {
           {formatFile(file)}
         </Text>
       </Stack>
-      {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { flexGrow: 1, justifyContent: 'center', gap: GAPS.xxl, padding: GAPS.lg },
+  cover: { flexGrow: 1, justifyContent: 'center', padding: GAPS.lg },
+  picture: { width: 126, height: 176 },
   title: { maxWidth: '100%', marginTop: GAPS.sm },
 });

@@ -6,22 +6,28 @@ import { useThumbnail } from '@hooks/useThumbnail';
 import { COLORS, CORNERS } from '@theme';
 import { Icon } from './ui';
 
-/** A picked file or a document: its picture, or an icon for its kind. `children` lie over it. */
-export default function FilePicture({ file, size = 48, resizeMode = 'cover', style, children }) {
-  const path = useThumbnail(file);
+/** What is transparent in a picture is laid on white. */
+export const groundOf = ({ mimeType }) => mimeType === 'image/png' && styles.paper;
+
+/**
+ * A picked file or a document: its picture or first page, or an icon for its kind. `children` lie
+ * over it. While it `waits`, it uses no data.
+ */
+export default function FilePicture({ file, size = 48, large, waits, style, children }) {
+  const path = useThumbnail(file, large ? 'large' : 'small', { waits });
+  const isPdf = file.mimeType === PDF;
   return (
-    <View style={[styles.frame, { width: size, height: size }, style]}>
+    <View style={[styles.frame, { width: size, height: size }, isPdf && styles.page, style]}>
       {path ? (
         <Image
           aria-hidden
           source={{ uri: toUri(path) }}
-          resizeMode={resizeMode}
           resizeMethod="resize"
           fadeDuration={0}
-          style={StyleSheet.absoluteFill}
+          style={[styles.picture, groundOf(file), isPdf && styles.fromTop]}
         />
       ) : (
-        <Icon path={file.mimeType === PDF ? mdiFilePdfBox : mdiImageOutline} size={28} />
+        <Icon path={isPdf ? mdiFilePdfBox : mdiImageOutline} size={28} />
       )}
       {children}
     </View>
@@ -36,4 +42,14 @@ const styles = StyleSheet.create({
     borderRadius: CORNERS.md,
     backgroundColor: COLORS.tint,
   },
+  page: { borderWidth: 1, borderRadius: CORNERS.sm, borderColor: COLORS.edge },
+  picture: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: '100%',
+  },
+  paper: { backgroundColor: COLORS.card },
+  // A page's heading says more than its middle.
+  fromTop: { height: 'auto', aspectRatio: 0.7 },
 });

@@ -1,20 +1,23 @@
-import { mdiMagnifyMinusOutline, mdiMagnifyPlusOutline } from '@mdi/js';
+import { isLongPicture } from '@nogoya/rules';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Image, StyleSheet, View } from 'react-native';
 import { toUri } from '@device/files';
-import { COLORS, GAPS } from '@theme';
-import { IconButton, Row } from './ui';
-import { gripOf, moveView, WHOLE_PHOTO } from './zoom';
+import { groundOf } from './FilePicture';
+import { fitInto, gripOf, moveView, WHOLE_PHOTO } from './zoom';
+import ZoomButtons from './ZoomButtons';
 
 const DOUBLE_TAP_MS = 300;
 const TAP_SLOP = 24;
 const DOUBLE_TAP_ZOOM = 3;
+const SWIPE = 56;
 const CENTRE = { x: 0, y: 0, spread: 1 };
 
-/** Fills its parent with the photo at `path`. It zooms by pinch, by double tap and by buttons. */
-export default function ZoomablePhoto({ photo, path }) {
-  const { t } = useTranslation();
+/**
+ * Fills its parent with the photo at `path`. It zooms by pinch, by double tap and by buttons. Unless
+ * it is zoomed, a sideways drag calls `onSwipe` with 1 for the next photo or -1 for the one before.
+ */
+export default function ZoomablePhoto({ photo, path, onSwipe }) {
+  const [size, setSize] = useState(null);
   const surface = useRef(null);
   const [shown] = useState(() => ({ shift: new Animated.ValueXY(), scale: new Animated.Value(1) }));
   const { current: live } = useRef({ view: WHOLE_PHOTO, frame: null, grip: null, lastTap: null });
@@ -30,6 +33,7 @@ export default function ZoomablePhoto({ photo, path }) {
   function grab({ nativeEvent: { touches, timestamp } }) {
     const grip = (live.grip = gripOf(touches, live.frame));
     const { lastTap } = live;
+    live.swipeFrom = onSwipe && grip;
     const isSecondTap =
       timestamp - lastTap?.timestamp < DOUBLE_TAP_MS &&
       Math.hypot(grip.x - lastTap.x, grip.y - lastTap.y) < TAP_SLOP;
@@ -42,11 +46,20 @@ export default function ZoomablePhoto({ photo, path }) {
     // A finger that lands or lifts moves the middle, and must not move the photo.
     if (grip.fingers === live.grip.fingers) move(live.grip, grip);
     live.grip = grip;
+    if (grip.fingers > 1 || live.view.scale > 1) live.swipeFrom = null;
+    if (live.swipeFrom) shown.shift.setValue({ x: grip.x - live.swipeFrom.x, y: 0 });
+  }
+
+  function letGo() {
+    const pulled = live.swipeFrom ? live.swipeFrom.x - live.grip.x : 0;
+    zoomBy(1);
+    if (Math.abs(pulled) > SWIPE) onSwipe(Math.sign(pulled));
   }
 
   const measure = () =>
     surface.current?.measure((x, y, width, height, left, top) => {
       live.frame = { width, height, left, top };
+      setSize({ width, height });
     });
   const transform = [...shown.shift.getTranslateTransform(), { scale: shown.scale }];
 
@@ -62,6 +75,7 @@ export default function ZoomablePhoto({ photo, path }) {
         onResponderGrant={grab}
         onResponderStart={drag}
         onResponderMove={drag}
+        onResponderRelease={letGo}
         style={styles.frame}
       >
         <Animated.View aria-hidden style={[styles.photo, { transform }]}>
@@ -69,35 +83,18 @@ export default function ZoomablePhoto({ photo, path }) {
           <Image
             source={{ uri: toUri(path) }}
             resizeMode="contain"
-            resizeMethod="none"
+            resizeMethod={isLongPicture(photo) ? 'resize' : 'none'}
             fadeDuration={0}
-            style={styles.photo}
+            style={[groundOf(photo), size && fitInto(size, photo)]}
           />
         </Animated.View>
       </View>
-      <Row gap="sm" style={styles.buttons}>
-        <IconButton
-          icon={mdiMagnifyMinusOutline}
-          variant="onDark"
-          label={t('documents.viewer.zoomOut')}
-          onPress={() => zoomBy(1 / 2)}
-          style={styles.button}
-        />
-        <IconButton
-          icon={mdiMagnifyPlusOutline}
-          variant="onDark"
-          label={t('documents.viewer.zoomIn')}
-          onPress={() => zoomBy(2)}
-          style={styles.button}
-        />
-      </Row>
+      <ZoomButtons zoomBy={zoomBy} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  photo: { flex: 1, pointerEvents: 'none' },
-  buttons: { position: 'absolute', right: GAPS.lg, bottom: GAPS.sm },
-  button: { borderWidth: 1, borderColor: COLORS.glass, backgroundColor: COLORS.scrim },
+  photo: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

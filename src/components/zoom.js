@@ -14,12 +14,20 @@ export function gripOf(touches, frame) {
   };
 }
 
+/** The largest size of the `picture`'s shape that the `frame` holds. */
+export function fitInto(frame, { width, height }) {
+  const scale = Math.min(frame.width / width, frame.height / height);
+  return { width: width * scale, height: height * scale };
+}
+
 /** The view in which what was under grip `from` is under grip `to`, the photo staying in its frame. */
 export function moveView(view, { from, to }, { photo, frame }) {
-  const scale = within((view.scale * to.spread) / from.spread, 1, MAX_ZOOM);
-  const fit = Math.min(frame.width / photo.width, frame.height / photo.height);
+  const fitted = fitInto(frame, photo);
+  // A long picture needs more to fill the frame.
+  const most = Math.max(MAX_ZOOM, frame.width / fitted.width, frame.height / fitted.height);
+  const scale = within((view.scale * to.spread) / from.spread, 1, most);
   const along = (axis, side) => {
-    const slack = Math.max(0, (photo[side] * fit * scale - frame[side]) / 2);
+    const slack = Math.max(0, (fitted[side] * scale - frame[side]) / 2);
     return within(to[axis] - ((from[axis] - view[axis]) * scale) / view.scale, -slack, slack);
   };
   return { scale, x: along('x', 'width'), y: along('y', 'height') };

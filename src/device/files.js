@@ -1,4 +1,5 @@
 import { SECOND } from '@nogoya/rules';
+import { Buffer } from 'buffer';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -21,6 +22,7 @@ export const fileExists = path => fs.exists(path);
 export const fileSize = async path => (await fs.stat(path)).size;
 export const writeText = (path, text) => fs.writeFile(path, text, 'utf8');
 export const sliceFile = (from, to, start, end) => fs.slice(from, to, start, end);
+export const appendFile = (from, to) => fs.appendFile(to, from, 'uri');
 export const listFolder = async path => ((await fs.exists(path)) ? fs.ls(path) : []);
 
 /** Removes a file or a whole folder, if it is there. */
@@ -30,9 +32,21 @@ export async function removeFile(path) {
   });
 }
 
-export async function emptyCacheFolder() {
-  const names = await listFolder(fs.dirs.CacheDir);
-  await Promise.allSettled(names.map(name => removeFile(cachePath(name))));
+/** Removes from a folder, by default the cache, as much as it can of what `isUnwanted(path)` picks. */
+export async function sweep(isUnwanted, folder = fs.dirs.CacheDir) {
+  const paths = (await listFolder(folder)).map(name => `${folder}/${name}`);
+  await Promise.allSettled(paths.filter(isUnwanted).map(removeFile));
+}
+
+/** The first bytes of a file, one character for each. */
+export async function readStart(path, count) {
+  const start = `${path}.start`;
+  try {
+    await sliceFile(path, start, 0, count);
+    return Buffer.from(await fs.readFile(start, 'base64'), 'base64').toString('latin1');
+  } finally {
+    await removeFile(start);
+  }
 }
 
 async function makeRoomFor(path) {
@@ -55,13 +69,20 @@ export async function copyFile(from, to) {
   await fs.cp(from, to);
 }
 
-/** Shows a file in the phone's own reader. Rejects with the code ENOAPP when there is none. */
+/** Shows a file in the app that the phone has for it. Rejects with the code ENOAPP when it has none. */
 export const openInReader = (path, mimeType) =>
   Platform.OS === 'ios'
     ? BlobUtil.ios.presentPreview(path)
     : BlobUtil.android.actionViewIntent(path, mimeType);
 
-async function transfer({ method, url, headers = {}, body, savedTo, onProgress, signal }) {
+const headOf = ({ status, headers = {} }) => ({
+  status,
+  headers: Object.fromEntries(
+    Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]),
+  ),
+});
+
+async function transfer({ method, url, headers = {}, body, savedTo, onHead, onProgress, signal }) {
   if (signal?.aborted) throw new Error('canceled');
   const options = { timeout: SILENCE_LIMIT_MS, ...(savedTo && { path: savedTo }) };
   const task = BlobUtil.config(options).fetch(method, url, headers, body);
@@ -74,6 +95,7 @@ async function transfer({ method, url, headers = {}, body, savedTo, onProgress, 
     watchdog = setTimeout(cancel, SILENCE_LIMIT_MS);
     onProgress?.(bytes);
   });
+  task.stateChange(state => onHead?.(headOf(state)));
   signal?.addEventListener('abort', cancel);
   try {
     return await task;
@@ -84,10 +106,7 @@ async function transfer({ method, url, headers = {}, body, savedTo, onProgress, 
 }
 
 async function describe(response) {
-  const { status, headers: sent } = response.info();
-  const headers = Object.fromEntries(
-    Object.entries(sent).map(([name, value]) => [name.toLowerCase(), value]),
-  );
+  const { status, headers } = headOf(response.info());
   // The answer to a HEAD has the type and no body. Of a saved answer, only `json` reads UTF-8.
   const hasJson =
     headers['content-type']?.startsWith('application/json') && (await response.text());
@@ -95,28 +114,21 @@ async function describe(response) {
 }
 
 /**
- * Fetches `url` into `path` and gives `{ status, headers, data }`. Only a whole answer of status 200
- * leaves a file. It rejects when the link fails, when `signal` aborts, or after a silent minute.
+ * Saves the body of `url` at `path`, whatever its status, and gives `{ status, headers, data }`. It
+ * rejects when the link fails, when `signal` aborts, or after a silent minute, and leaves what came.
  */
 export async function downloadFile({ path, onProgress, ...request }) {
-  const draft = `${path}.part`;
   // Of an answer with no stated length, a phone reports 0 bytes until the end.
   const tell = bytes =>
-    bytes > 0 ? onProgress?.(bytes) : fileSize(draft).then(onProgress, () => {});
-  await makeRoomFor(draft);
-  try {
-    const answer = await describe(
-      await transfer({ ...request, method: 'GET', savedTo: draft, onProgress: tell }),
-    );
-    if (answer.status !== 200) return answer;
-    if ((await fileSize(draft)) < Number(answer.headers['content-length'])) {
-      throw new Error('Download interrupted.');
-    }
-    await moveFile(draft, path);
-    return answer;
-  } finally {
-    await removeFile(draft);
+    bytes > 0 ? onProgress?.(bytes) : fileSize(path).then(onProgress, () => {});
+  await makeRoomFor(path);
+  const answer = await describe(
+    await transfer({ ...request, method: 'GET', savedTo: path, onProgress: tell }),
+  );
+  if ((await fileSize(path)) < Number(answer.headers['content-length'])) {
+    throw new Error('Download interrupted.');
   }
+  return answer;
 }
 
 /** Sends `text`, the file at `path` or no body at all, and gives `{ status, headers, data }`. */

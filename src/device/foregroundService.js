@@ -2,6 +2,7 @@ import { SECOND } from '@nogoya/rules';
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import pLimit from 'p-limit';
 import { isInFront, watchAppState } from './appState';
+import { holdIosTime } from './native';
 import { isAndroid, showNotification } from './notifications';
 
 const TYPES = {
@@ -75,3 +76,7 @@ export function holdService(hold) {
     follow();
   };
 }
+
+/** The same on either system, for sending. Android shows the `{ title, body }`. */
+export const holdForSending = words =>
+  isAndroid ? holdService({ ...words, types: ['dataSync'], channel: 'sending' }) : holdIosTime();

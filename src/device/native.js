@@ -11,8 +11,14 @@ export function blockScreenCapture(isBlocked) {
 export const isSecretInClear = async name =>
   Platform.OS === 'android' && NativeModules.NogoyaDevice.isSecretInClear(name);
 
-/** Closes the PDF reader, a picker or a share sheet, which iOS draws above every screen of ours. */
+/** Closes a file's preview, a picker or a share sheet, which iOS draws above every screen of ours. */
 export const closeSystemSheets = () => iosDevice?.closeSystemSheets();
+
+/** Asks iOS for about half a minute more once the app is left. Gives the function that lets go. */
+export function holdIosTime() {
+  iosDevice.beginBackgroundTask();
+  return () => iosDevice.endBackgroundTask();
+}
 
 function listenOnIos(event, listener) {
   if (!iosDevice) return () => {};

@@ -4,7 +4,7 @@ import { COLORS, GAPS } from '@theme';
 import { toUri } from './files';
 
 const FIT_WIDTH = 0;
-const MOST_PDF_ZOOM = 4;
+export const MOST_PDF_ZOOM = 4;
 
 const nothing = () => null;
 

@@ -4,17 +4,15 @@ import { toPath } from './files';
 
 const IOS_CLOSING_MS = 600;
 
-/** Gives copies of the chosen photos, `{ path, type }`, or none when the picker is closed. */
-export async function chooseFromLibrary({ limit, longSide }) {
+/** Gives copies of the chosen photos, `{ path, width, height }`, or none when the picker is closed. */
+export async function chooseFromLibrary(limit) {
+  // Asked to resize, the picker would turn a transparent page black and a long one unreadable.
   const { assets = [], errorCode } = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit: limit,
-    maxWidth: longSide,
-    maxHeight: longSide,
-    quality: 0.9,
   });
   // iOS answers while its picker still slides away, and cannot close our sheet until it has gone.
   if (Platform.OS === 'ios') await new Promise(resolve => setTimeout(resolve, IOS_CLOSING_MS));
   if (errorCode) throw new Error(`The photo library failed: ${errorCode}`);
-  return assets.map(({ uri, type }) => ({ path: toPath(uri), type }));
+  return assets.map(({ uri, width, height }) => ({ path: toPath(uri), width, height }));
 }

@@ -1,15 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import { fileQuery } from '@api/documents';
 import { fetchThumbnail } from '@services/files/downloads';
 
-/** The path of a picture of a picked file or a document. A PDF has none. */
-export function useThumbnail(file) {
-  const isDrawable = ['image/jpeg', 'image/png'].includes(file.mimeType);
+/** The path of a 'small' or 'large' picture of a document, or of a picked file that has one. */
+export function useThumbnail(file, size, { waits } = {}) {
   const { data } = useQuery({
-    queryKey: ['thumbnail', file.id],
-    queryFn: () => fetchThumbnail(file),
-    enabled: Boolean(file.id) && isDrawable,
-    staleTime: Infinity,
-    meta: { saved: false },
+    ...fileQuery(file.id, size, () => fetchThumbnail(file, size)),
+    enabled: Boolean(file.id) && !waits,
   });
-  return isDrawable ? (file.path ?? data) : undefined;
+  // Photographed pages lie end to end in their file, which therefore shows as the first.
+  return file.id ? data : (file.width || file.pages) && file.path;
 }

@@ -13,6 +13,8 @@ export function formatSize(bytes) {
   return i18n.t('documents.megabytes', { whole, tenths });
 }
 
-/** "PDF · 240 Ko" */
-export const formatFile = ({ mimeType, sizeBytes }) =>
-  `${mimeType === PDF ? 'PDF' : i18n.t('documents.photo')} · ${formatSize(sizeBytes)}`;
+const formatPdf = count => (count ? i18n.t('documents.pages', { count }) : 'PDF');
+
+/** "3 pages · 460 Ko", "PDF · 240 Ko" when its pages are not counted, or "Photo · 240 Ko" */
+export const formatFile = ({ mimeType, pageCount, sizeBytes }) =>
+  `${mimeType === PDF ? formatPdf(pageCount) : i18n.t('documents.photo')} · ${formatSize(sizeBytes)}`;

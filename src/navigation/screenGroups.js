@@ -7,7 +7,6 @@ import doctors from '@screens/doctors';
 import documents from '@screens/documents';
 import prescriptions from '@screens/prescriptions';
 import profile, { settingUp } from '@screens/profile';
-import record from '@screens/record';
 import reminders from '@screens/reminders';
 import Tabs from './Tabs';
 
@@ -24,7 +23,6 @@ export const SCREEN_GROUPS = {
     ...chat,
     ...documents,
     ...prescriptions,
-    ...record,
     ...reminders,
     ...profile,
   ],

@@ -42,5 +42,38 @@ test('a stored message whose ack was lost is one bubble, and no longer queued', 
     unsent: [{ id: 'm1', queuedAt: 0 }],
     prescriptions: [],
   });
-  expect(rows.filter(row => !row.day)).toEqual([{ key: 'patient m1', message: stored }]);
+  expect(rows.flatMap(row => row.entries ?? [])).toEqual([
+    { key: 'patient m1', at: MONDAY, message: stored },
+  ]);
+});
+
+test('a refused item stays at its time, and later messages come below it', () => {
+  const unsent = [{ id: 'refused', queuedAt: Date.parse(MONDAY) + 1, refusal: {} }];
+  const keys = keysOf({ messages: [message(2, TUESDAY), message(1, MONDAY)], unsent });
+  expect(keys.slice(1)).toEqual(['patient m1', 'patient refused', '2027-03-02', 'patient m2']);
+});
+
+test('photos sent together are one album, which a caption, a pause or a withdrawal cuts', () => {
+  const attachment = { mimeType: 'image/jpeg' };
+  const photo = (seq, minute, body) => ({
+    ...message(seq, `2027-03-01T09:${minute}:00.000Z`),
+    attachment,
+    body,
+  });
+  const messages = [
+    photo(1, 10, 'Bras'),
+    photo(2, 11),
+    photo(3, 11, 'Dos'),
+    photo(4, 30),
+    photo(5, 30),
+    photo(6, 30),
+  ];
+  const queuedAt = Date.parse(messages[5].sentAt);
+  const unsent = [
+    { id: 'm7', file: attachment, queuedAt },
+    { id: 'w', withdraws: 'm5', queuedAt },
+  ];
+
+  const rows = toRows({ messages: messages.reverse(), unsent, prescriptions: [] });
+  expect(rows.flatMap(row => row.entries?.length ?? []).reverse()).toEqual([2, 1, 1, 1, 2]);
 });

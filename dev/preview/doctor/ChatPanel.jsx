@@ -1,21 +1,33 @@
-import { PDF } from '@nogoya/rules';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { followsInAlbum, PDF } from '@nogoya/rules';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useIsTyping } from '@hooks/useIsTyping';
+import ChatBubble, { Quote } from './ChatBubble.jsx';
+import FileViewer from './FileViewer.jsx';
 import './chat.css';
 
-function Attachment({ document, api }) {
-  const link = async () => (await api.post(`/documents/${document.id}/link`)).url;
-  const { data: picture } = useQuery({
-    queryKey: ['link', document.id],
-    queryFn: link,
-    enabled: document.mimeType !== PDF,
+/** Newest first, each a list of one message or of an album's. */
+function toBubbles(messages) {
+  const bubbles = [];
+  for (const message of messages.toReversed()) {
+    if (followsInAlbum(bubbles[0]?.at(-1), message)) bubbles[0].push(message);
+    else bubbles.unshift([message]);
+  }
+  return bubbles;
+}
+
+async function uploadPages(api, files, details) {
+  const pages = new Blob(files);
+  const address = await api.post('/uploads', pages, {
+    headers: {
+      'Tus-Resumable': '1.0.0',
+      'Upload-Length': pages.size,
+      'Upload-Metadata': `filetype ${btoa('image/jpeg')}`,
+      'Content-Type': 'application/offset+octet-stream',
+    },
+    transformResponse: (body, headers) => headers.location ?? JSON.parse(body),
   });
-  return (
-    <button onClick={async () => open(await link())}>
-      {picture ? <img src={picture} alt={document.title} /> : `${document.title} (PDF)`}
-    </button>
-  );
+  return api.post(`${address}/document`, { ...details, pageSizes: files.map(file => file.size) });
 }
 
 /** Keeps each frame until it is answered, and sends it again on a new connection. */
@@ -38,11 +50,18 @@ function useSender(socket, appointmentId, onProblem) {
   };
 }
 
-export default function ChatPanel({ appointment: { id: appointmentId }, api, socket }) {
+export default function ChatPanel({
+  appointment: { id: appointmentId, dependantId },
+  api,
+  socket,
+}) {
   const [body, setBody] = useState('');
   const [problem, setProblem] = useState(null);
+  const [replyToId, setReplyToId] = useState(null);
+  const [openedId, setOpenedId] = useState(null);
+  const [asPages, setAsPages] = useState(false);
   const isTyping = useIsTyping(socket, appointmentId);
-  const send = useSender(socket, appointmentId, setProblem);
+  const sendFrame = useSender(socket, appointmentId, setProblem);
   const { data, dataUpdatedAt, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['messages', appointmentId],
     queryFn: ({ pageParam: cursor }) =>
@@ -53,34 +72,54 @@ export default function ChatPanel({ appointment: { id: appointmentId }, api, soc
     getNextPageParam: page => page.nextCursor,
   });
   const messages = data.pages.flatMap(page => page.items);
+  const bubbles = toBubbles(messages);
+  const quoted = messages.find(({ id }) => id === replyToId);
+  const opened = bubbles.find(group => group.some(one => one.id === openedId && one.attachment));
+
+  function send(content) {
+    sendFrame(content);
+    setReplyToId(null);
+  }
 
   useEffect(() => {
-    const stops = ['ready', 'resync', 'message', 'ack', 'read'].map(type =>
+    const stops = ['ready', 'resync', 'message', 'ack', 'read', 'withdrawn'].map(type =>
       socket.on(type, () => refetch()),
     );
     return () => stops.forEach(stop => stop());
   }, [socket, refetch]);
 
-  const seq = messages.find(({ senderRole, readAt }) => senderRole === 'patient' && !readAt)?.seq;
+  const seq = messages.find(
+    one => one.senderRole === 'patient' && !one.readAt && !one.withdrawnAt,
+  )?.seq;
   useEffect(() => {
     if (seq) socket.send({ type: 'read', appointmentId, seq });
   }, [socket, appointmentId, seq, dataUpdatedAt]);
 
   const upload = useMutation({
-    mutationFn: file =>
-      api.postForm('/documents', {
-        appointmentId,
-        title: file.name.replace(/\.\w+$/, ''),
-        type: file.type === PDF ? 'report' : 'photo',
-        file,
-      }),
-    onSuccess: ({ id }) => send({ attachmentId: id }),
+    async mutationFn(files) {
+      for (const [index, file] of (asPages ? files.slice(0, 1) : files).entries()) {
+        const type = asPages || file.type === PDF ? 'report' : 'photo';
+        const details = { appointmentId, type, title: file.name.replace(/\.\w+$/, '') };
+        const { id } = await (asPages
+          ? uploadPages(api, files, details)
+          : api.postForm('/documents', { ...details, file }));
+        send({ attachmentId: id, replyToId: index === 0 ? replyToId : null });
+      }
+    },
     onError: setProblem,
+  });
+
+  const withdrawing = useMutation({
+    mutationFn: group =>
+      Promise.all(
+        group.map(({ id }) => api.post(`/appointments/${appointmentId}/messages/${id}/withdraw`)),
+      ),
+    onSettled: (markers, error) => setProblem(error),
   });
 
   function submit(event) {
     event.preventDefault();
-    send({ body });
+    send({ body, replyToId });
     setBody('');
   }
 
@@ -90,7 +129,7 @@ export default function ChatPanel({ appointment: { id: appointmentId }, api, soc
   }
 
   function choose({ target }) {
-    if (target.files[0]) upload.mutate(target.files[0]);
+    upload.mutate([...target.files]);
     target.value = '';
   }
 
@@ -98,15 +137,15 @@ export default function ChatPanel({ appointment: { id: appointmentId }, api, soc
     <section className="panel" aria-label="Chat">
       <h2>Chat {isTyping && <span className="soft">The patient is typing…</span>}</h2>
       <ul className="thread">
-        {messages.map(({ id, senderRole, attachment, sentAt, readAt, ...message }) => (
-          <li key={id} className={senderRole}>
-            {attachment && <Attachment document={attachment} api={api} />}
-            {message.body && <p>{message.body}</p>}
-            <small>
-              {sentAt.slice(11, 16)}
-              {senderRole === 'doctor' && (readAt ? ' · Read' : ' · Sent')}
-            </small>
-          </li>
+        {bubbles.map(group => (
+          <ChatBubble
+            key={group[0].id}
+            messages={group}
+            {...{ api, dependantId }}
+            onReply={setReplyToId}
+            onWithdraw={withdrawing.mutate}
+            onOpen={setOpenedId}
+          />
         ))}
         {hasNextPage && <button onClick={() => fetchNextPage()}>Earlier messages</button>}
       </ul>
@@ -114,6 +153,12 @@ export default function ChatPanel({ appointment: { id: appointmentId }, api, soc
         <p role="alert" className="problem">
           {problem.message}
         </p>
+      )}
+      {quoted && (
+        <div className="row">
+          <Quote quoted={quoted} />
+          <button onClick={() => setReplyToId(null)}>Stop replying</button>
+        </div>
       )}
       <form className="row" onSubmit={submit}>
         <input
@@ -129,8 +174,21 @@ export default function ChatPanel({ appointment: { id: appointmentId }, api, soc
       </form>
       <label className="row soft">
         Attach a file
-        <input className="grow" type="file" disabled={upload.isPending} onChange={choose} />
+        <input
+          className="grow"
+          type="file"
+          multiple
+          disabled={upload.isPending}
+          onChange={choose}
+        />
       </label>
+      <label className="row soft">
+        <input type="checkbox" checked={asPages} onChange={() => setAsPages(!asPages)} />
+        Photos are the pages of one document
+      </label>
+      {opened && (
+        <FileViewer messages={opened} openedId={openedId} api={api} onOpen={setOpenedId} />
+      )}
     </section>
   );
 }

@@ -6,6 +6,7 @@ import { flash } from './flash.js';
 import { phone, watchSwitch } from './phone.js';
 
 export * from 'react-native-web';
+export { FlatList } from './FlatList.jsx';
 export { Image } from './Image.jsx';
 
 export const Platform = {

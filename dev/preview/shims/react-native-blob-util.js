@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { Buffer } from 'buffer';
 import { CACHE_FOLDER, FILES_FOLDER, fileSystem } from '../phone/fileSystem.js';
-import { phone } from '../phone/phone.js';
+import { phone, watchSwitch } from '../phone/phone.js';
 
 const WRAPPED = 'ReactNativeBlobUtil-file://';
 
@@ -34,6 +34,11 @@ const fs = {
   stat: async path => ({ path, type: 'file', size: (await read(path)).length }),
   writeFile: (path, data, encoding) =>
     fileSystem.write(path, new Uint8Array(Buffer.from(data, encoding))),
+  readFile: async (path, encoding) => Buffer.from(await read(path)).toString(encoding),
+  async appendFile(path, from) {
+    const parts = [(await fileSystem.read(path)) ?? new Uint8Array(), await read(from)];
+    await fileSystem.write(path, new Uint8Array(Buffer.concat(parts)));
+  },
   async slice(from, to, start, end) {
     await fileSystem.write(to, (await read(from)).slice(start, end));
     return to;
@@ -58,59 +63,80 @@ const fs = {
   },
 };
 
-async function exchange({ path }, { body, ...request }) {
+async function sendBody({ body, ...request }, listeners) {
   // A file that is missing goes out as zero bytes, with no error.
   const file =
     body?.startsWith(WRAPPED) && ((await fileSystem.read(body.slice(WRAPPED.length))) ?? []);
-  const { status, headers, data } = await axios
-    .request({
+  const send = () =>
+    axios.request({
       ...request,
       data: file ? new Uint8Array(file).buffer : body,
+      onUploadProgress: ({ loaded, total }) => listeners.uploadProgress?.(loaded, total ?? -1),
       responseType: 'arraybuffer',
       validateStatus: null,
       maxRedirects: 0,
-    })
-    .catch(error => {
-      throw axios.isCancel(error)
-        ? Object.assign(new Error('canceled'), { name: 'ReactNativeBlobUtilCanceledFetch' })
-        : new Error('Software caused connection abort');
     });
-  // Whatever the status, the body is what gets saved.
-  if (path) await fileSystem.write(path, new Uint8Array(data));
+  // On Android, a request whose connection fails is sent a second time, whole.
+  const { status, headers, data } = await send().catch(send);
+  return { status, headers: { ...headers }, bytes: Buffer.from(data) };
+}
+
+/** Whatever the status, the body is what gets saved, and a cut leaves as much of it as came. */
+async function saveBody(path, { url, signal, ...request }, listeners) {
+  const radio = new AbortController();
+  const stopWatching = watchSwitch('online', () => radio.abort());
+  if (!phone.getState().online) radio.abort();
+  const chunks = [];
+  try {
+    const options = { ...request, signal: AbortSignal.any([signal, radio.signal]) };
+    const response = await fetch(new Request(url, options));
+    const head = { status: response.status, headers: Object.fromEntries(response.headers) };
+    listeners.stateChange?.(head);
+    let received = 0;
+    for await (const chunk of response.body) {
+      chunks.push(chunk);
+      listeners.progress?.((received += chunk.length), head.headers['content-length'] ?? -1);
+    }
+    return { ...head, bytes: Buffer.concat(chunks) };
+  } finally {
+    stopWatching();
+    if (chunks.length > 0) await fileSystem.write(path, new Uint8Array(Buffer.concat(chunks)));
+  }
+}
+
+async function exchange({ path }, request, listeners) {
+  const exchanging = path ? saveBody(path, request, listeners) : sendBody(request, listeners);
+  const { bytes, ...head } = await exchanging.catch(() => {
+    throw request.signal.aborted
+      ? Object.assign(new Error('canceled'), { name: 'ReactNativeBlobUtilCanceledFetch' })
+      : new Error('Software caused connection abort');
+  });
   return {
-    info: () => ({ status, headers: { ...headers } }),
-    text: () => Buffer.from(data).toString(path ? 'latin1' : 'utf8'),
-    json: () => JSON.parse(Buffer.from(data).toString()),
-    path: () => path,
+    info: () => head,
+    text: () => bytes.toString(path ? 'latin1' : 'utf8'),
+    json: () => JSON.parse(bytes.toString()),
   };
 }
 
 const config = options => ({
-  fetch(method, url, headers, body) {
+  fetch(method, url, given, body) {
     const cancelling = new AbortController();
     const listeners = {};
-    const task = exchange(options, {
-      method,
-      url,
-      body,
-      headers: Object.fromEntries(
-        Object.entries(headers ?? {}).map(([name, value]) => [name, value || '']),
-      ),
-      signal: cancelling.signal,
-      onUploadProgress: ({ loaded, total }) => listeners.up?.(loaded, total ?? -1),
-      onDownloadProgress: ({ loaded, total }) => listeners.down?.(loaded, total ?? -1),
-    });
-    const listen =
-      direction =>
-      (...given) => {
-        listeners[direction] = given.at(-1);
+    const headers = Object.fromEntries(
+      Object.entries(given ?? {}).map(([name, value]) => [name, value || '']),
+    );
+    const task = exchange(
+      options,
+      { method, url, body, headers, signal: cancelling.signal },
+      listeners,
+    );
+    for (const event of ['uploadProgress', 'progress', 'stateChange']) {
+      task[event] = listener => {
+        listeners[event] = listener;
         return task;
       };
-    return Object.assign(task, {
-      uploadProgress: listen('up'),
-      progress: listen('down'),
-      cancel: () => cancelling.abort(),
-    });
+    }
+    return Object.assign(task, { cancel: () => cancelling.abort() });
   },
 });
 

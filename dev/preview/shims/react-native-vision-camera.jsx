@@ -1,10 +1,14 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { pathOfUri, saveInCache } from '../phone/fileSystem.js';
-import { askPermission, isGranted } from '../phone/phone.js';
+import { askPermission, isGranted, watchSwitch } from '../phone/phone.js';
 
+const formats = [8000, 4000, 2560, 1280].map(side => ({
+  photoWidth: side,
+  photoHeight: 0.75 * side,
+}));
 const DEVICES = {
-  back: { id: '0', position: 'back', hasFlash: true, supportsFocus: true },
-  front: { id: '1', position: 'front', hasFlash: false, supportsFocus: false },
+  back: { id: '0', position: 'back', hasFlash: true, supportsFocus: true, formats },
+  front: { id: '1', position: 'front', hasFlash: false, supportsFocus: false, formats },
 };
 const FILL = { position: 'absolute', width: '100%', height: '100%' };
 
@@ -12,20 +16,56 @@ const failure = code => Object.assign(new Error(code), { code });
 
 export const useCameraDevice = position => DEVICES[position];
 
+export function useCameraFormat(device, filters) {
+  const { width, height } = Object.assign({}, ...filters).photoResolution;
+  const gapOf = format => Math.abs(format.photoWidth * format.photoHeight - width * height);
+  return device?.formats.reduce((best, format) => (gapOf(format) < gapOf(best) ? format : best));
+}
+
+/** A test holds a picture up to the lens by giving its address in `window.beforeLens`. */
+async function openLens() {
+  if (!window.beforeLens)
+    return navigator.mediaDevices.getUserMedia({ video: { width: 1920, height: 1080 } });
+  const picture = await createImageBitmap(await (await fetch(window.beforeLens)).blob());
+  const { width, height } = picture;
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  canvas.getContext('2d').drawImage(picture, 0, 0);
+  return canvas.captureStream();
+}
+
 /** Shows the computer's camera, and takes its photos from the picture. */
-export function Camera({ ref, device, isActive, photo, resizeMode, onInitialized, onError }) {
+export function Camera({
+  ref,
+  device,
+  isActive,
+  photo,
+  resizeMode,
+  onInitialized,
+  onStarted,
+  onError,
+}) {
   const video = useRef(null);
+  const fail = useEffectEvent(code => void onError(failure(code)));
 
   useEffect(() => {
     if (!isActive || !video.current?.play) return undefined;
-    if (!isGranted('camera')) return void onError?.(failure('permission/camera-permission-denied'));
+    if (!isGranted('camera')) return fail('permission/camera-permission-denied');
     const element = video.current;
-    const opening = navigator.mediaDevices
-      .getUserMedia({ video: { width: 1920, height: 1080 } })
+    const opening = openLens()
       .then(stream => (element.srcObject = stream))
-      .catch(() => void onError?.(failure('device/no-device')));
+      .catch(() => fail('device/no-device'));
     return () => opening.then(stream => stream?.getTracks().forEach(track => track.stop()));
-  }, [isActive, onError]);
+  }, [isActive]);
+
+  // As on Android, an error that the camera recovers from is reported like any other.
+  useEffect(
+    () =>
+      watchSwitch('cameraError', code => {
+        onError(failure(code));
+        if (code === 'session/recoverable-error') onStarted();
+      }),
+    [onError, onStarted],
+  );
 
   useImperativeHandle(ref, () => ({
     async focus() {

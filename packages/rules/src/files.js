@@ -5,7 +5,7 @@ export const PHOTO_LONG_SIDE = 2000;
 /** The same on phone and server, since a JPEG saved again at its own quality loses least. */
 export const PHOTO_QUALITY = 80;
 /** Print stays readable at a lower quality than skin needs. */
-export const PAGE_QUALITY = 50;
+export const PAGE_QUALITY = 40;
 export const MAX_PAGES = 20;
 export const DOCUMENT_TYPES = ['lab', 'imaging', 'report', 'photo', 'other'];
 export const PDF = 'application/pdf';
@@ -54,12 +54,15 @@ export function isLongPicture({ width, height }) {
   return long > PHOTO_LONG_SIDE && long > LONG_PICTURE_RATIO * Math.min(width, height);
 }
 
-/** A picture is never enlarged. A long one has only its short side brought within the limit. */
-export function keptSize({ width, height }) {
-  const limited = (isLongPicture({ width, height }) ? Math.min : Math.max)(width, height);
-  const scaled = side => Math.max(1, Math.round(side * Math.min(1, PHOTO_LONG_SIDE / limited)));
+/** Brings the side that `choose` picks within `most` pixels. A picture is never enlarged. */
+export function sizeWithin({ width, height }, most, choose = Math.max) {
+  const scale = Math.min(1, most / choose(width, height));
+  const scaled = side => Math.max(1, Math.round(side * scale));
   return { width: scaled(width), height: scaled(height) };
 }
+
+export const keptSize = size =>
+  sizeWithin(size, PHOTO_LONG_SIDE, isLongPicture(size) ? Math.min : Math.max);
 
 const countPages = ({ width, height }) =>
   Math.ceil(

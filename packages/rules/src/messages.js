@@ -3,6 +3,7 @@ import { MINUTE, toMs } from './time.js';
 
 export const WITHDRAW_MINUTES = 15;
 const QUOTE_LENGTH = 100;
+const ALBUM_GAP_MS = 10 * MINUTE;
 
 export const canWithdraw = ({ readAt, sentAt }, now) =>
   !readAt || toMs(now) <= toMs(sentAt) + WITHDRAW_MINUTES * MINUTE;
@@ -26,3 +27,11 @@ export const quoteOf = ({ id, seq, senderRole, body, attachment, withdrawnAt }) 
     mimeType: attachment.mimeType,
   },
 });
+
+/** Photos sent one after the other form an album, which shows the caption and quote of its first. */
+export const followsInAlbum = (last, message) =>
+  [last, message].every(one => one && kindOfMessage(one) === 'photo') &&
+  last.senderRole === message.senderRole &&
+  toMs(message.sentAt) - toMs(last.sentAt) < ALBUM_GAP_MS &&
+  !message.body &&
+  !message.replyToId;

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { fileTooLarge } from '@nogoya/rules';
 import { compileShape, shapeRefusal } from '../platform/input/validation.js';
 import { unreadable, wrongContentType } from '../platform/refusals.js';
@@ -11,11 +12,19 @@ const FORM_REFUSALS = { FST_REQ_FILE_TOO_LARGE: fileTooLarge, FST_FILES_LIMIT: f
 
 const checkDetails = compileShape(DETAILS);
 
+// Read at full speed, a fast sender would get megabytes into each turn of the event loop.
+async function readInTurns(stream) {
+  const chunks = [];
+  for await (const chunk of stream) chunks.push(await nextTurn(chunk));
+  return Buffer.concat(chunks);
+}
+
 async function readForm(request) {
   const details = {};
   let file;
   for await (const part of request.parts({ limits: LIMITS })) {
-    if (part.type === 'file') file = { bytes: await part.toBuffer(), isCut: part.file.truncated };
+    if (part.type === 'file')
+      file = { bytes: await readInTurns(part.file), isCut: part.file.truncated };
     else if (part.value !== '') details[part.fieldname] = part.value;
   }
   return { details, file };

@@ -56,10 +56,17 @@ const SOURCES = {
   document: {
     table: 'documents',
     counts: sql`true`,
-    fields: { title: text, type: text, mimeType: text, sizeBytes: whole },
+    fields: {
+      title: text,
+      type: text,
+      mimeType: text,
+      sizeBytes: whole,
+      pageCount: nullable(whole),
+    },
     columns: sql`entry.created_at as at,
       (select ${DOCTOR_NOW} from appointments where id = appointment_id and uploaded_by = 'doctor') as doctor,
-      json_build_object('title', title, 'type', type, 'mimeType', mime_type, 'sizeBytes', size_bytes) as own`,
+      json_build_object('title', title, 'type', type, 'mimeType', mime_type, 'sizeBytes', size_bytes,
+        'pageCount', page_count) as own`,
   },
 };
 

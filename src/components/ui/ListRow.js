@@ -1,16 +1,17 @@
 import { mdiChevronRight } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText } from '@hooks/useLargeText';
-import { GAPS } from '@theme';
+import { GAPS, SIZES } from '@theme';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 import { Stack } from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** An icon, a title and a detail. One that can be tapped ends in a chevron, unless given an `end` or null. */
+/** An icon or a `picture`, a title and a detail. One that can be tapped ends in a chevron, unless given an `end` or null. */
 export default function ListRow({
   icon,
+  picture,
   tone,
   square,
   compact,
@@ -27,6 +28,7 @@ export default function ListRow({
   return (
     <Surface style={[styles.row, compact && styles.compact]} {...props}>
       {icon && !isLarge && <IconDisc icon={icon} tone={tone} square={square} />}
+      {!isLarge && picture}
       <Stack grow style={styles.words}>
         <Text variant="smallStrong" color={isDark ? 'inverse' : 'text'}>
           {title}
@@ -53,7 +55,7 @@ const styles = StyleSheet.create({
     gap: GAPS.md,
     paddingVertical: GAPS.md,
   },
-  compact: { minHeight: 0, paddingVertical: GAPS.sm },
+  compact: { minHeight: SIZES.target, paddingVertical: GAPS.sm },
   words: { gap: 1 },
   below: { alignItems: 'flex-start', marginTop: GAPS.xs },
 });

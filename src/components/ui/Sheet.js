@@ -9,14 +9,14 @@ import { useReducedMotion } from '@hooks/useReducedMotion';
 import { openings } from '@services/navigation/navigator';
 import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
 import IconButton from './IconButton';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import Text from './Text';
 
 const SWIPE_START = 8;
 const SWIPE_TO_CLOSE = 48;
 
 /** A panel over the foot of the screen. Back, the scrim, a swipe down and a tapped notice close it. */
-export default function Sheet({ open, title, onClose, children, ...props }) {
+export default function Sheet({ open, title, detail, picture, onClose, children, ...props }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardRoom = useKeyboardRoom();
@@ -54,9 +54,17 @@ export default function Sheet({ open, title, onClose, children, ...props }) {
           <View {...swipe.panHandlers}>
             <View style={styles.handle} />
             <Row style={styles.head}>
-              <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} grow>
-                {title}
-              </Text>
+              {picture}
+              <Stack grow>
+                <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+                  {title}
+                </Text>
+                {detail ? (
+                  <Text variant="note" color="soft" maxFontSizeMultiplier={1.4}>
+                    {detail}
+                  </Text>
+                ) : null}
+              </Stack>
               <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />
             </Row>
           </View>

@@ -30,15 +30,6 @@ export default {
     'Your consultations and prescriptions will be filed here. Add your lab results and X-rays too.',
   nothingFound: 'Nothing found',
   showAll: 'Show everything',
-  add: {
-    title: 'Title',
-    example: 'For example: blood test',
-    type: 'Type',
-    person: 'Who is this for?',
-    private: 'A doctor sees it only if you send it to them.',
-    later: 'The document will leave as soon as the network is back.',
-    submit: 'Add to my record',
-  },
   pending: {
     sending: 'Uploading · {{percent}}%',
     queued: 'Waiting for the network · {{percent}}%',

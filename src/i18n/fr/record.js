@@ -30,15 +30,6 @@ export default {
     'Vos consultations et ordonnances s’y rangeront. Ajoutez-y aussi vos analyses et vos radios.',
   nothingFound: 'Aucun résultat',
   showAll: 'Tout afficher',
-  add: {
-    title: 'Titre',
-    example: 'Par exemple : analyse de sang',
-    type: 'Type',
-    person: 'Pour qui ?',
-    private: 'Un médecin ne le voit que si vous le lui envoyez.',
-    later: 'Le document partira dès le retour du réseau.',
-    submit: 'Ajouter au dossier',
-  },
   pending: {
     sending: 'Envoi en cours · {{percent}}\u00a0%',
     queued: 'En attente du réseau · {{percent}}\u00a0%',

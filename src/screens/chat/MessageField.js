@@ -2,7 +2,6 @@ import { mdiSend } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton, Row, Text } from '@components/ui';
-import { useLargeText } from '@hooks/useLargeText';
 import { COLORS, CORNERS, GAPS, SIZES, TYPE } from '@theme';
 
 // Enough to fill the tallest field, so that a long paste is not laid out twice.
@@ -12,16 +11,16 @@ const LARGEST_SCALE = 1.6;
 /** A field that grows with its text, and its Send button. `before` and `inside` are other buttons. */
 export default function MessageField({
   label,
-  shortLabel,
+  placeholder,
   value,
   onChange,
   canSend,
   onSend,
   before,
   inside,
+  ref,
 }) {
   const { t } = useTranslation();
-  const isLarge = useLargeText();
   return (
     <Row gap="sm" style={styles.row}>
       {before}
@@ -37,9 +36,10 @@ export default function MessageField({
             {`${value.slice(0, MEASURED_CHARACTERS)}\u200b`}
           </Text>
           <TextInput
+            ref={ref}
             multiline
             aria-label={label}
-            placeholder={isLarge ? shortLabel : label}
+            placeholder={placeholder}
             placeholderTextColor={COLORS.soft}
             cursorColor={COLORS.action}
             maxFontSizeMultiplier={LARGEST_SCALE}

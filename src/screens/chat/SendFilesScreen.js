@@ -1,24 +1,24 @@
 import { mdiCameraRetakeOutline, mdiDeleteOutline } from '@mdi/js';
 import { cleanText, readMessage } from '@nogoya/rules';
-import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar } from 'react-native';
 import FailureNotice from '@components/FailureNotice';
 import FileCover from '@components/FileCover';
-import FilePicture from '@components/FilePicture';
-import { Button, ConfirmSheet, IconButton, Row, Screen, TopBar, Touchable } from '@components/ui';
+import PictureStrip from '@components/PictureStrip';
+import { Button, IconButton, Screen, TopBar } from '@components/ui';
 import ZoomablePhoto from '@components/ZoomablePhoto';
 import { useThumbnail } from '@hooks/useThumbnail';
+import LeaveSheet from '@screens/documents/LeaveSheet';
 import { sendFile } from '@services/outbox';
 import { discardPicked, takePhoto } from '@services/files/pick';
-import { COLORS, CORNERS } from '@theme';
 import MessageField from './MessageField';
 
-function Preview({ file }) {
-  const path = useThumbnail(file);
-  return path ? <ZoomablePhoto key={path} photo={file} path={path} /> : <FileCover file={file} />;
+function Preview({ file, onSwipe }) {
+  const path = useThumbnail(file, 'large');
+  if (!path || !file.width) return <FileCover file={file} />;
+  return <ZoomablePhoto key={path} photo={file} path={path} onSwipe={onSwipe} />;
 }
 
 /** Shows what was picked, each file with its own caption, before anything is sent. */
@@ -27,13 +27,12 @@ export default function SendFilesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [picks, setPicks] = useState(() => files.map(file => ({ file, caption: '' })));
   const [position, setPosition] = useState(0);
-  const [leaving, setLeaving] = useState(null);
-  const shown = picks[position] ?? picks.at(-1) ?? { file: files[0], caption: '' };
+  const chosen = Math.min(position, picks.length - 1);
+  const shown = picks[chosen] ?? { file: files[0], caption: '' };
   const change = changes =>
     setPicks(all => all.map(pick => (pick.file === shown.file ? { ...pick, ...changes } : pick)));
   const drop = ({ file }) => setPicks(all => all.filter(pick => pick.file !== file));
-  const positionOf = pick =>
-    t('chat.preview.position', { number: picks.indexOf(pick) + 1, total: picks.length });
+  const labelOf = index => t('chat.preview.position', { number: index + 1, total: picks.length });
 
   const sending = useMutation({
     async mutationFn() {
@@ -51,8 +50,8 @@ export default function SendFilesScreen({ navigation, route }) {
     return () => void discardPicked(picked);
   }, []);
 
-  const hasCaption = picks.some(({ caption }) => caption.trim());
-  usePreventRemove(hasCaption, ({ data }) => setLeaving(data.action));
+  // A photo from the camera is in no gallery, so this is its only copy.
+  const loss = source === 'camera' ? 'photo' : picks.some(pick => pick.caption.trim()) && 'caption';
 
   const isDone = picks.length === 0;
   useEffect(() => {
@@ -90,30 +89,22 @@ export default function SendFilesScreen({ navigation, route }) {
       dark
       scroll={false}
       head={
-        <TopBar dark title={isSeveral ? positionOf(shown) : t('chat.preview.title')} end={action} />
+        <TopBar dark title={isSeveral ? labelOf(chosen) : t('chat.preview.title')} end={action} />
       }
       footer={
         <>
           {isSeveral && (
-            <Row role="tablist" gap="xs" wrap style={styles.strip}>
-              {picks.map((pick, index) => (
-                <Touchable
-                  key={pick.file.path}
-                  role="tab"
-                  label={positionOf(pick)}
-                  aria-selected={pick === shown}
-                  onPress={() => setPosition(index)}
-                  style={[styles.choice, pick === shown && styles.chosen]}
-                >
-                  <FilePicture file={pick.file} size={44} />
-                </Touchable>
-              ))}
-            </Row>
+            <PictureStrip
+              files={picks.map(pick => pick.file)}
+              chosen={chosen}
+              labelOf={labelOf}
+              onChoose={setPosition}
+            />
           )}
           <FailureNotice error={sending.error} />
           <MessageField
             label={t('chat.preview.caption')}
-            shortLabel={t('chat.preview.captionShort')}
+            placeholder={t('chat.preview.captionShort')}
             value={shown.caption}
             onChange={caption => change({ caption })}
             canSend={!sending.isPending && !isDone}
@@ -123,22 +114,13 @@ export default function SendFilesScreen({ navigation, route }) {
       }
     >
       <StatusBar barStyle="light-content" />
-      {!isDone && <Preview file={shown.file} />}
-      <ConfirmSheet
-        open={Boolean(leaving)}
-        title={t('chat.preview.leave')}
-        text={t('chat.preview.leaveText')}
-        confirmLabel={t('chat.preview.leaveConfirm')}
-        keepLabel={t('common.continue')}
-        onConfirm={() => navigation.dispatch(leaving)}
-        onClose={() => setLeaving(null)}
-      />
+      {!isDone && (
+        <Preview
+          file={shown.file}
+          onSwipe={isSeveral && (step => setPosition(Math.max(0, chosen + step)))}
+        />
+      )}
+      <LeaveSheet loss={!isDone && loss && t(`documents.leave.${loss}`)} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { justifyContent: 'center' },
-  choice: { padding: 1, borderRadius: CORNERS.lg, borderWidth: 2, borderColor: COLORS.clear },
-  chosen: { borderColor: COLORS.accent },
-});

@@ -1,5 +1,5 @@
 import { mdiLockOutline } from '@mdi/js';
-import { dayOf, MINUTE, PDF, threadState } from '@nogoya/rules';
+import { dayOf, MINUTE, threadState } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Portrait from '@components/Portrait';
@@ -9,6 +9,7 @@ import { useNow } from '@hooks/useNow';
 import { formatDoctor, formatShortDate, formatTime } from '@i18n/format';
 import { useDraft } from '@services/chat/drafts';
 import { useUnsent } from '@services/outbox';
+import { gistOf } from './gist';
 
 /** The line under the name, and its colour. What the patient has left to do comes first. */
 function usePreview({ id, lastMessage, activeAt, prescribedAt, unreadCount }, isOpen) {
@@ -16,15 +17,10 @@ function usePreview({ id, lastMessage, activeAt, prescribedAt, unreadCount }, is
   const unsent = useUnsent(id);
   const draft = useDraft(id).trim();
   const refused = unsent.find(item => item.refusal);
-  const gistOf = ({ body, file, attachment = file }) => {
-    if (body) return body;
-    if (!attachment) return t('chat.fileRemoved');
-    return attachment.mimeType === PDF ? attachment.title : t('documents.photo');
-  };
 
   if (refused) return [t('chat.inbox.refused', { text: gistOf(refused) }), 'danger'];
   if (unreadCount > 0 && lastMessage.senderRole === 'doctor') return [gistOf(lastMessage), 'text'];
-  if (draft && isOpen) return [t('chat.inbox.draft', { text: draft }), 'waiting'];
+  if (draft) return [t('chat.inbox.draft', { text: draft }), 'waiting'];
   if (unsent[0]) return [t('chat.inbox.waiting', { text: gistOf(unsent.at(-1)) }), 'waiting'];
   if (prescribedAt === activeAt) return [t('chat.inbox.prescribed')];
   if (!lastMessage) return [t(isOpen ? 'chat.empty' : 'chat.inbox.closed')];

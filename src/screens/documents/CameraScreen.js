@@ -9,7 +9,7 @@ import { handOverPhotos } from '@services/files/pick';
 import Viewfinder from './Viewfinder';
 
 /** Opened by `takePhoto`, which it answers with one photo or with none. */
-export default function CameraScreen({ navigation }) {
+export default function CameraScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [isAllowed, setAllowed] = useState(null);
   const [failure, setFailure] = useState(null);
@@ -26,7 +26,8 @@ export default function CameraScreen({ navigation }) {
   }
 
   if (isAllowed === null) return <Screen dark head={<TopBar dark />} />;
-  if (isAllowed && !failure) return <Viewfinder onPhoto={finish} onFailure={setFailure} />;
+  if (isAllowed && !failure)
+    return <Viewfinder {...route.params} onPhoto={finish} onFailure={setFailure} />;
 
   const cause = isAllowed ? 'unavailable' : 'denied';
   return (

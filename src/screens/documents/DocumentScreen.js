@@ -1,16 +1,39 @@
+import { mdiCancel } from '@mdi/js';
+import { PDF } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import { useDocument } from '@api/documents';
 import NotLoaded from '@components/NotLoaded';
-import { Screen, TopBar } from '@components/ui';
-import Viewer from './Viewer';
+import { Outcome, Screen, TopBar } from '@components/ui';
+import { formatDate } from '@i18n/format';
+import OwnerActions from './OwnerActions';
+import PdfReader from './PdfReader';
+import PhotoViewer from './PhotoViewer';
 
 export default function DocumentScreen({ route }) {
   const { t } = useTranslation();
   const query = useDocument(route.params.documentId);
-  if (query.data && query.error?.status !== 404) return <Viewer document={query.data} />;
+  const { data: document, error } = query;
+  const isGone = document?.isDeleted || error?.status === 404;
+
+  if (isGone || !document) {
+    return (
+      <Screen head={<TopBar title={t('documents.title')} />}>
+        {isGone ? (
+          <Outcome icon={mdiCancel} tone="neutral" title={t('documents.gone')} />
+        ) : (
+          <NotLoaded query={query} cards={1} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { mimeType, uploadedBy, createdAt, canChange } = document;
+  const Viewer = mimeType === PDF ? PdfReader : PhotoViewer;
   return (
-    <Screen head={<TopBar title={t('documents.title')} />}>
-      <NotLoaded query={query} cards={1} />
-    </Screen>
+    <Viewer
+      file={document}
+      detail={t(`documents.viewer.by.${uploadedBy}`, { date: formatDate(createdAt) })}
+      actions={canChange && <OwnerActions document={document} dark={mimeType !== PDF} />}
+    />
   );
 }

@@ -4,19 +4,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteDocument, forgetDocument, useRenameDocument } from '@api/documents';
+import { deleteDocument, useRenameDocument } from '@api/documents';
 import FailureNotice from '@components/FailureNotice';
-import { Button, ConfirmSheet, FormField, IconButton, Row, Sheet } from '@components/ui';
+import { Button, ConfirmSheet, FormField, IconButton, Sheet } from '@components/ui';
 import { useReadForm } from '@hooks/useReadForm';
-import { removeDownload } from '@services/files/downloads';
+import { eraseDocument } from '@services/files/downloads';
 import { showToast } from '@services/navigation/toast';
 
 /** Rename and Delete, for an upload of the patient's that no doctor has been sent. */
-export default function OwnerActions({ document }) {
+export default function OwnerActions({ document, dark }) {
   const { id, title } = document;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
+  const variant = dark ? 'plainOnDark' : 'plain';
   const close = () => setSheet(null);
 
   const form = useReadForm({ title: readDocumentTitle }, { title });
@@ -24,26 +25,26 @@ export default function OwnerActions({ document }) {
   const rename = form.submit(changes => renaming.mutate(changes, { onSuccess: close }));
 
   const removing = useMutation({
-    mutationFn: () => deleteDocument(id).then(() => removeDownload(document)),
+    mutationFn: () => deleteDocument(id),
     onSuccess() {
       close();
       if (navigation.isFocused()) navigation.goBack();
-      forgetDocument(id);
       showToast(t('documents.remove.done'));
+      return eraseDocument(id);
     },
   });
 
   return (
-    <Row gap="sm">
+    <>
       <IconButton
         icon={mdiPencilOutline}
-        variant="onDark"
+        variant={variant}
         label={t('documents.rename.action')}
         onPress={() => setSheet('rename')}
       />
       <IconButton
         icon={mdiDeleteOutline}
-        variant="onDark"
+        variant={variant}
         label={t('documents.remove.action')}
         onPress={() => setSheet('remove')}
       />
@@ -69,6 +70,6 @@ export default function OwnerActions({ document }) {
       >
         <FailureNotice error={removing.error} />
       </ConfirmSheet>
-    </Row>
+    </>
   );
 }

@@ -7,10 +7,11 @@ import { IconButton, Notice, Row, Screen, Text, TopBar, Touchable } from '@compo
 import { Camera, useCameraDevice } from '@device/camera';
 import { toPath } from '@device/files';
 import { useIsSeen } from '@hooks/useIsSeen';
+import { prepareShot } from '@services/files/pages';
 import { preparePhoto } from '@services/files/pick';
 import { COLORS, CORNERS, GAPS } from '@theme';
 
-export default function Viewfinder({ onPhoto, onFailure }) {
+export default function Viewfinder({ pageNumber, onPhoto, onFailure }) {
   const { t } = useTranslation();
   const camera = useRef(null);
   const isSeen = useIsSeen();
@@ -28,7 +29,7 @@ export default function Viewfinder({ onPhoto, onFailure }) {
   const shooting = useMutation({
     async mutationFn() {
       const { path } = await camera.current.takePhoto({ flash: usesFlash ? 'on' : 'off' });
-      return preparePhoto({ path: toPath(path) });
+      return (pageNumber ? prepareShot : preparePhoto)({ path: toPath(path) });
     },
   });
 
@@ -42,7 +43,7 @@ export default function Viewfinder({ onPhoto, onFailure }) {
         <Notice tone="danger" role="alert" text={t('documents.camera.failed')} />
       ) : (
         <Text variant="note" color="stageSoft" center>
-          {t('documents.camera.hint')}
+          {t(pageNumber ? 'documents.camera.pageHint' : 'documents.camera.hint')}
         </Text>
       )}
       <Row style={styles.controls}>
@@ -80,7 +81,14 @@ export default function Viewfinder({ onPhoto, onFailure }) {
     <Screen
       dark
       scroll={false}
-      head={<TopBar dark title={t('documents.camera.title')} />}
+      head={
+        <TopBar
+          dark
+          title={
+            pageNumber ? t('documents.page', { number: pageNumber }) : t('documents.camera.title')
+          }
+        />
+      }
       footer={controls}
     >
       <StatusBar barStyle="light-content" />

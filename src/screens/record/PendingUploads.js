@@ -1,38 +1,43 @@
 import { mdiAlertCircleOutline, mdiClose, mdiRefresh, mdiTrayArrowUp } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListRow, Row, RowGroup } from '@components/ui';
+import { IconButton, ListRow, Row, RowGroup, Stack } from '@components/ui';
 import { discardUnsent, retryUnsent, usePendingUploads } from '@services/outbox';
+import { canRetry } from '@services/outbox/failures';
 import { useOnline } from '@store/connection';
 
 function PendingUpload({ upload: { id, details, file, sentBytes, refusal } }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const percent = Math.floor((100 * sentBytes) / file.sizeBytes);
   const progress = t(useOnline() ? 'record.pending.sending' : 'record.pending.queued', { percent });
 
   return (
-    <ListRow
-      icon={refusal ? mdiAlertCircleOutline : mdiTrayArrowUp}
-      tone={refusal ? 'danger' : 'waiting'}
-      title={details.title}
-      detail={refusal?.message ?? progress}
-      end={
-        <Row gap="xs">
-          {refusal && (
-            <IconButton
-              variant="tinted"
-              icon={mdiRefresh}
-              label={t('common.retry')}
-              onPress={() => retryUnsent(id)}
-            />
-          )}
-          <IconButton
-            icon={mdiClose}
-            label={t('record.pending.cancel')}
-            onPress={() => discardUnsent(id)}
-          />
-        </Row>
-      }
-    />
+    <Row gap="xs">
+      <Stack grow>
+        <ListRow
+          icon={refusal ? mdiAlertCircleOutline : mdiTrayArrowUp}
+          tone={refusal ? 'danger' : 'waiting'}
+          title={details.title}
+          detail={refusal?.message ?? progress}
+          onPress={() => navigation.navigate('UnsentFile', { itemId: id })}
+          end={null}
+        />
+      </Stack>
+      {refusal && canRetry(refusal) && (
+        <IconButton
+          variant="tinted"
+          icon={mdiRefresh}
+          label={t('common.retry')}
+          onPress={() => retryUnsent(id)}
+        />
+      )}
+      <IconButton
+        icon={mdiClose}
+        label={t('record.pending.cancel')}
+        onPress={() => discardUnsent(id)}
+      />
+    </Row>
   );
 }
 

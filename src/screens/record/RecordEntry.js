@@ -1,29 +1,13 @@
-import {
-  mdiFileDocumentOutline,
-  mdiFileOutline,
-  mdiFlaskOutline,
-  mdiImageOutline,
-  mdiMessageTextOutline,
-  mdiPill,
-  mdiRadiologyBoxOutline,
-  mdiVideoOutline,
-} from '@mdi/js';
+import { mdiMessageTextOutline, mdiPill, mdiVideoOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import FilePicture from '@components/FilePicture';
 import { Divider, ListRow, Text } from '@components/ui';
 import { formatDoctor, formatMonth, formatShortDate } from '@i18n/format';
 import { formatFile } from '@i18n/formatFile';
 import { COLORS, CORNERS, GAPS } from '@theme';
-
-const DOCUMENT_ICONS = {
-  lab: mdiFlaskOutline,
-  imaging: mdiRadiologyBoxOutline,
-  report: mdiFileDocumentOutline,
-  photo: mdiImageOutline,
-  other: mdiFileOutline,
-};
 
 const KINDS = {
   consultation: ({ id, mode }, t) => ({
@@ -37,10 +21,15 @@ const KINDS = {
     title: revokedAt ? t('record.revoked') : t('record.prescription', { count: drugNames.length }),
     opens: ['Prescription', { prescriptionId: id }],
   }),
-  document: entry => ({
-    icon: DOCUMENT_ICONS[entry.type],
+  document: (entry, t) => ({
+    picture: <FilePicture file={entry} size={40} />,
     title: entry.title,
-    more: formatFile(entry),
+    more: [
+      entry.type !== 'photo' && entry.type !== 'other' && t(`record.types.${entry.type}`),
+      formatFile(entry),
+    ]
+      .filter(Boolean)
+      .join(' · '),
     opens: ['Document', { documentId: entry.id }],
   }),
 };

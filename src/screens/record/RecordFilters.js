@@ -3,7 +3,7 @@ import { RECORD_KINDS } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipStrip, Choices, Row, SearchField, Sheet, Stack } from '@components/ui';
-import { usePeople } from './usePeople';
+import { usePeople } from '@hooks/usePeople';
 
 export default function RecordFilters({ filters, onChange }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export default function RecordFilters({ filters, onChange }) {
             onPress={() => setChoosingPerson(true)}
           />
         )}
-        <Row gap="sm" role="radiogroup" aria-label={t('record.add.type')}>
+        <Row gap="sm" role="radiogroup" aria-label={t('documents.add.type')}>
           {[undefined, ...RECORD_KINDS].map(kind => (
             <Chip
               key={kind ?? 'all'}
@@ -42,7 +42,7 @@ export default function RecordFilters({ filters, onChange }) {
       </ChipStrip>
       <Sheet
         open={isChoosingPerson}
-        title={t('record.add.person')}
+        title={t('documents.add.person')}
         onClose={() => setChoosingPerson(false)}
       >
         <Choices stacked options={people} value={person.value} onChange={choosePerson} />

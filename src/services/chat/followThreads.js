@@ -7,14 +7,23 @@ const RECENT_THREADS = 5;
  * Keeps the `inbox` and the threads in `cache` equal to the server's. Frames are applied as they
  * come, and whenever one may have been missed the rest is fetched.
  */
-export function followThreads({ socket, onCatchUp, cache, inbox, fetchMessages, now }) {
+export function followThreads({
+  socket,
+  onCatchUp,
+  cache,
+  inbox,
+  fetchMessages,
+  onFileDeleted,
+  now,
+}) {
   const timelines = createTimelines({
     cache,
     fetchMessages,
+    onFileDeleted,
     now,
     sendRead(appointmentId, seq) {
       socket.send({ type: 'read', appointmentId, seq });
-      inbox.noteRead(appointmentId, seq);
+      inbox.noteRead(appointmentId, seq, cache.get(appointmentId));
     },
   });
 
@@ -31,6 +40,7 @@ export function followThreads({ socket, onCatchUp, cache, inbox, fetchMessages, 
 
   async function catchUpOthers(mountedIds) {
     const threads = await inbox.refreshThreads();
+    threads.forEach(timelines.receiveWithdrawals);
     const behind = threads.filter(isBehind).filter(({ id }) => !mountedIds.includes(id));
     await Promise.all(behind.map(({ id }) => timelines.catchUp(id)));
   }
@@ -46,14 +56,22 @@ export function followThreads({ socket, onCatchUp, cache, inbox, fetchMessages, 
   }
 
   function receiveRead(mark) {
+    const { appointmentId: id, readerRole, seq } = mark;
     timelines.receiveRead(mark);
-    if (mark.readerRole === 'patient' && !inbox.noteRead(mark.appointmentId, mark.seq)) catchUp();
+    if (readerRole === 'patient' && !inbox.noteRead(id, seq, cache.get(id))) catchUp();
+  }
+
+  function receiveWithdrawn({ message }) {
+    timelines.receive(message);
+    inbox.noteWithdrawal(message);
+    catchUp();
   }
 
   const stops = [
     socket.on('ack', receive),
     socket.on('message', receive),
     socket.on('read', receiveRead),
+    socket.on('withdrawn', receiveWithdrawn),
     socket.on('status', catchUp),
     socket.on('prescription', catchUp),
   ];

@@ -3,6 +3,7 @@ import { fetchMessages, messageCache } from '@api/messages';
 import { socket } from '@api/socket';
 import { inbox } from '@api/threads';
 import { serverNow } from '@store/settings';
+import { eraseDocument } from '../files/downloads';
 import { whenCacheRestored } from '../session/savedCache';
 import { announce } from './announce';
 import { followThreads } from './followThreads';
@@ -23,6 +24,11 @@ export function startChat({ onCatchUp }) {
     cache: messageCache,
     // Until the saved threads are back in memory, each would look as if it had to be fetched.
     inbox: { ...inbox, refreshThreads: () => inbox.refreshThreads().finally(whenCacheRestored) },
+    // A copy that cannot be removed now is met again at the next launch.
+    onFileDeleted: id =>
+      whenCacheRestored()
+        .then(() => eraseDocument(id))
+        .catch(() => {}),
     now: serverNow,
   });
   return [

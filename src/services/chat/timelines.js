@@ -16,12 +16,27 @@ export const hasOlder = messages => messages.at(-1)?.seq > 1;
 export const lacksFirstPage = messages =>
   !messages || (messages.length < PAGE_SIZE && hasOlder(messages));
 
+const EMPTIED = { body: null, attachment: undefined };
+
+/** A message, and its quote, without what the `withdrawals` of its thread have taken back. */
+function afterWithdrawals(message, withdrawals) {
+  const { seq, withdrawnAt, replyTo } = message;
+  if (!withdrawnAt && withdrawals.has(seq)) {
+    const unlinked = { attachmentId: null, replyToId: null, replyTo: undefined };
+    return { ...message, ...EMPTIED, ...unlinked, ...withdrawals.get(seq) };
+  }
+  const ofQuote = replyTo && !replyTo.withdrawnAt && withdrawals.get(replyTo.seq);
+  if (!ofQuote) return message;
+  return { ...message, replyTo: { ...replyTo, ...EMPTIED, withdrawnAt: ofQuote.withdrawnAt } };
+}
+
 /**
  * Keeps each thread's messages in `cache`, newest first. They may come twice and in any order,
  * by socket or by `fetchMessages`: the server's numbers place them and show what is missing.
  */
-export function createTimelines({ cache, fetchMessages, sendRead, now }) {
+export function createTimelines({ cache, fetchMessages, sendRead, onFileDeleted, now }) {
   const readMarks = new Map();
+  const withdrawn = new Map();
   const catchUps = new Map();
 
   const held = id => cache.get(id) ?? [];
@@ -34,20 +49,40 @@ export function createTimelines({ cache, fetchMessages, sendRead, now }) {
     return marks;
   }
 
+  // So may a withdrawal, and a page that was read before it may come after it.
+  function noteWithdrawals(id, withdrawals) {
+    const known = withdrawn.get(id) ?? new Map();
+    withdrawn.set(id, known);
+    for (const withdrawal of withdrawals.filter(({ seq }) => !known.has(seq))) {
+      known.set(withdrawal.seq, withdrawal);
+      if (withdrawal.deletedDocumentId) onFileDeleted(withdrawal.deletedDocumentId);
+    }
+    return known;
+  }
+
   function merge(id, arrivals, readUpTo = {}) {
     const marks = raiseMarks(id, readUpTo);
+    const withdrawals = noteWithdrawals(
+      id,
+      arrivals.filter(message => message.withdrawnAt),
+    );
     const readAt = new Date(now()).toISOString();
     const withMark = message =>
-      !message.readAt && message.seq <= marks[READER_OF[message.senderRole]]
+      !message.readAt && !message.withdrawnAt && message.seq <= marks[READER_OF[message.senderRole]]
         ? { ...message, readAt }
         : message;
     const bySeq = new Map(held(id).map(message => [message.seq, message]));
     for (const message of arrivals) if (!bySeq.has(message.seq)) bySeq.set(message.seq, message);
-    cache.set(id, [...bySeq.values()].sort((a, b) => b.seq - a.seq).map(withMark));
+    const sorted = [...bySeq.values()].sort((a, b) => b.seq - a.seq);
+    cache.set(
+      id,
+      sorted.map(message => withMark(afterWithdrawals(message, withdrawals))),
+    );
   }
 
   async function fetchRange(id, range) {
     const page = await fetchMessages(id, range);
+    noteWithdrawals(id, page.withdrawals);
     merge(id, page.items, page.readUpTo);
     return page;
   }
@@ -74,6 +109,12 @@ export function createTimelines({ cache, fetchMessages, sendRead, now }) {
     receiveRead({ appointmentId, readerRole, seq }) {
       raiseMarks(appointmentId, { [readerRole]: seq });
       if (cache.get(appointmentId)) merge(appointmentId, []);
+    },
+
+    receiveWithdrawals({ id, withdrawals }) {
+      const known = noteWithdrawals(id, withdrawals);
+      const isStale = message => afterWithdrawals(message, known) !== message;
+      if (known.size > 0 && held(id).some(isStale)) merge(id, []);
     },
 
     markRead(id, seq) {

@@ -1,42 +1,38 @@
-import { fileNameOf } from '@nogoya/rules';
-import { checkAnswer } from '@api/ApiError';
-import { fetchLink } from '@api/documents';
+import { fileNameOf, PDF } from '@nogoya/rules';
+import pLimit from 'p-limit';
+import { fetchLink, forgetDocument } from '@api/documents';
 import { headersFor } from '@api/http';
 import { withAccessToken } from '@api/tokens';
 import { SERVER_URL } from '@config';
-import {
-  cachePath,
-  copyFile,
-  downloadFile,
-  emptyCacheFolder,
-  fileExists,
-  privatePath,
-  removeFile,
-} from '@device/files';
+import { cachePath, copyFile, fileExists, privatePath, removeFile, sweep } from '@device/files';
 import { shareFile } from '@device/share';
+import { resumeDownload } from './resumeDownload';
 
 const FOLDER = 'documents';
 const LINK_REFUSED = 403;
 
 const documentPath = document => privatePath(`${FOLDER}/${fileNameOf(document)}`);
-const thumbnailPath = ({ id }) => privatePath(`${FOLDER}/thumbnail-${id}.jpg`);
+const THUMBNAIL_NAMES = { large: 'thumbnail', small: 'small' };
+const thumbnailPath = ({ id }, size) => privatePath(`${FOLDER}/${THUMBNAIL_NAMES[size]}-${id}.jpg`);
 
 const underWay = new Set();
+const turns = new Map();
 
-async function download({ signal, ...request }) {
+function download({ signal, ...request }) {
   const stopper = new AbortController();
   if (signal?.aborted) stopper.abort();
   signal?.addEventListener('abort', () => stopper.abort());
-  underWay.add(stopper);
-  const answer = await downloadFile({ ...request, signal: stopper.signal }).catch(() => null);
-  underWay.delete(stopper);
+  const done = resumeDownload({ ...request, signal: stopper.signal });
+  const entry = { path: request.path, stopper, done };
+  underWay.add(entry);
+  return done.finally(() => underWay.delete(entry));
+}
 
-  try {
-    checkAnswer(stopper.signal.aborted ? null : answer);
-  } catch (error) {
-    await removeFile(request.path);
-    throw error;
-  }
+/** Stops the downloads whose path holds `name`, and resolves when they can write no more. */
+function stopDownloads(name = '') {
+  const stopped = [...underWay].filter(({ path }) => path.includes(name));
+  stopped.forEach(({ stopper }) => stopper.abort());
+  return Promise.allSettled(stopped.map(({ done }) => done));
 }
 
 /** Saves the answer of one of the server's routes at `request.path`. */
@@ -45,41 +41,73 @@ export const downloadAsPatient = (route, request) =>
     download({ ...request, url: SERVER_URL + route, headers: headersFor(token) }),
   );
 
-/** Gives the path of a document's file, fetched first unless the phone has it. */
-export async function fetchDocumentFile(document, options) {
-  const path = documentPath(document);
-  const attempt = async () => download({ ...options, url: await fetchLink(document.id), path });
-  if (!(await fileExists(path))) {
-    await attempt().catch(error => {
-      if (error.status !== LINK_REFUSED) throw error;
-      return attempt();
+/** Goes on by itself after a cut, for as long as each try brings more. A link is renewed once. */
+async function downloadDocument(document, { signal, onProgress } = {}, last = { bytes: 0 }) {
+  let { bytes } = last;
+  try {
+    await download({
+      signal,
+      url: await fetchLink(document.id),
+      path: documentPath(document),
+      onProgress(received) {
+        bytes = received;
+        onProgress?.(bytes);
+      },
     });
+  } catch (error) {
+    const isLinkRefused = error.status === LINK_REFUSED;
+    const goesOn = error.status === 0 ? bytes > last.bytes : isLinkRefused && !last.isLinkRefused;
+    if (!goesOn || signal?.aborted) throw error;
+    await downloadDocument(document, { signal, onProgress }, { bytes, isLinkRefused });
   }
-  return path;
 }
 
-/** Gives the path of a small picture of a photo, or of the photo itself if the phone has it. */
-export async function fetchThumbnail(document) {
-  const path = thumbnailPath(document);
-  for (const held of [path, documentPath(document)]) if (await fileExists(held)) return held;
-  await downloadAsPatient(`/documents/${document.id}/thumbnail`, { path });
-  return path;
+/** Gives the path of a document's file, fetched first unless the phone has it. */
+export function fetchDocumentFile(document, options) {
+  const path = documentPath(document);
+  if (!turns.has(path)) turns.set(path, pLimit(1));
+  return turns.get(path)(async () => {
+    if (!(await fileExists(path))) await downloadDocument(document, options);
+    return path;
+  });
+}
+
+/** Gives the path of a 'small' or 'large' picture of a document, or of a better one that is here. */
+export async function fetchThumbnail(document, size) {
+  const path = thumbnailPath(document, size);
+  const photo = document.mimeType === PDF ? [] : [documentPath(document)];
+  for (const held of [thumbnailPath(document, 'large'), ...photo, path])
+    if (await fileExists(held)) return held;
+  try {
+    await downloadAsPatient(`/documents/${document.id}/thumbnail?size=${size}`, { path });
+    return path;
+  } catch (error) {
+    // A locked PDF has none.
+    if (error.status === 404) return null;
+    throw error;
+  }
 }
 
 /** Keeps a file that was just sent, so that it is never paid for a second time. */
 export const keepAsDownloaded = (path, document) => copyFile(path, documentPath(document));
 
 export async function shareDocument(document) {
-  const path = cachePath(fileNameOf(document));
+  const path = cachePath(`${FOLDER}/${fileNameOf(document)}`);
   await copyFile(await fetchDocumentFile(document), path);
   await shareFile({ path, type: document.mimeType });
 }
 
-export const removeDownload = document =>
-  Promise.all([documentPath(document), thumbnailPath(document)].map(removeFile));
+/** Leaves nothing on the phone of a document that the server has deleted. */
+export async function eraseDocument(id) {
+  forgetDocument(id);
+  await stopDownloads(id);
+  for (const folder of [privatePath(FOLDER), cachePath(FOLDER)])
+    await sweep(path => path.includes(id), folder);
+}
 
 export const startDownloads = () => [
-  () => underWay.forEach(stopper => stopper.abort()),
-  () => removeFile(privatePath(FOLDER)),
-  emptyCacheFolder,
+  async () => {
+    await stopDownloads();
+    await Promise.all([removeFile(privatePath(FOLDER)), sweep(() => true)]);
+  },
 ];

@@ -1,5 +1,6 @@
 import { refusal } from '@nogoya/rules';
 import { fileSize, removeFile, sliceFile } from '@device/files';
+import { workPath } from './workFiles';
 
 const fileGone = refusal(410, 'file_gone', {
   fr: 'Ce fichier n’est plus sur le téléphone. Choisissez-le de nouveau.',
@@ -7,7 +8,7 @@ const fileGone = refusal(410, 'file_gone', {
 });
 
 async function sendSlice(calls, { path, address, offset, end }, { signal, onProgress }) {
-  const slice = `${path}.slice`;
+  const slice = workPath();
   try {
     await sliceFile(path, slice, offset, end);
     return await calls.send(address, offset, {
@@ -42,7 +43,8 @@ export async function resumeUpload({ calls, pace }, { file, details, checkpoint 
       });
       await onCheckpoint({ address, offset });
     }
-    return await calls.finish(address, details, { signal });
+    const pageSizes = file.pages?.map(page => page.sizeBytes);
+    return await calls.finish(address, { ...details, pageSizes }, { signal });
   } catch (error) {
     const hasLapsed = error.status === 404 && checkpoint;
     if (!hasLapsed) throw error;

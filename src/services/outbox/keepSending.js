@@ -1,6 +1,6 @@
 import { MINUTE } from '@nogoya/rules';
 import { isInFront, watchAppState } from '@device/appState';
-import { holdService } from '@device/foregroundService';
+import { holdForSending } from '@device/foregroundService';
 import { i18n } from '@i18n';
 import { hasItemsToSend, itemsToSend, useOutbox } from './state';
 
@@ -29,9 +29,7 @@ export function sendWhatIsLeft() {
   effort.timer = setTimeout(rest, PATIENCE_MS);
   // A text has mostly gone before she leaves, and would only make a notification flicker.
   if (!isInFront() || itemsToSend().some(item => item.file)) {
-    effort.letGo ??= holdService({
-      types: ['dataSync'],
-      channel: 'sending',
+    effort.letGo ??= holdForSending({
       title: i18n.t('chat.service.title'),
       body: i18n.t('chat.service.body'),
     });

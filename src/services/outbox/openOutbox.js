@@ -1,31 +1,36 @@
 import { SECOND } from '@nogoya/rules';
 import { backoffMs } from '@api/backoff';
+import { isBusy, isPassing, refusalOf, stalled } from './failures';
 import { openQueue } from './queue';
 
 const RETRY = { firstMs: SECOND, mostMs: 30 * SECOND };
 const ACK_PATIENCE_MS = 5 * SECOND;
-const RETRYABLE_CODES = [
-  'unreachable',
-  'server_fault',
-  'signed_out',
-  'too_many_requests',
-  'wrong_offset',
-];
+// Between them they outlast the time that a socket takes to find its link dead.
+const MOST_VAIN_TRIES = 6;
 
-/** Anything else may already be with the doctor, so taking it off the screen would be a lie. */
-export const canDiscard = ({ refusal, file, checkpoint }) =>
-  Boolean(refusal || (file && checkpoint?.offset !== file.sizeBytes));
+const isUploading = ({ file, attachment }) => file && !attachment;
+
+function frameOf({ id, appointmentId, body, attachment, replyToId, withdraws }) {
+  const about = { appointmentId, attachmentId: attachment?.id };
+  return withdraws
+    ? { type: 'withdraw', ...about, clientTempId: withdraws }
+    : { type: 'message', ...about, clientTempId: id, body, replyToId };
+}
 
 /**
  * Delivers a queue: each thread in order, and no thread waiting for another. An item has an
  * `appointmentId`, a `body` and an `attachment`, or a `file` that `upload` turns into one.
- * An item with no appointment is for the record, and is done once uploaded.
+ * An item with no appointment is for the record, and is done once uploaded. One that `withdraws`
+ * names the `clientTempId` of a message.
  */
-export async function openOutbox({ vault, socket, upload, explain, onChange, onUploaded }) {
+export async function openOutbox({ vault, socket, upload, retry = RETRY, ...listeners }) {
+  const { onChange, onUploaded, onUnwanted, onRefused } = listeners;
   let isStopped = false;
   const queue = await openQueue(vault, items => isStopped || onChange(items));
   const awaitingAck = new Set();
+  const mayBeStored = new Set(queue.items().flatMap(item => (isUploading(item) ? [] : item.id)));
   const uploads = new Map();
+  const vainTries = new Map();
   const pauses = new Map();
   const failures = new Map();
   let ackTimer = null;
@@ -33,19 +38,20 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
   function advance() {
     if (isStopped) return;
     const held = new Set(pauses.keys());
-    for (const item of queue.items()) {
+    // A withdrawal has a deadline, so it waits for no upload.
+    for (const item of [...queue.items().filter(one => one.withdraws), ...queue.items()]) {
       if (item.refusal || held.has(item.appointmentId)) continue;
-      if (item.file && !item.attachment) {
+      if (isUploading(item)) {
         held.add(item.appointmentId);
         if (!uploads.has(item.id)) sendFile(item);
       } else if (!awaitingAck.has(item.id)) sendFrame(item);
     }
   }
 
-  function sendFrame({ id, appointmentId, body, attachment }) {
-    const frame = { appointmentId, clientTempId: id, body, attachmentId: attachment?.id };
-    if (!socket.sendEarly({ type: 'message', ...frame })) return;
-    awaitingAck.add(id);
+  function sendFrame(item) {
+    if (!socket.sendEarly(frameOf(item))) return;
+    awaitingAck.add(item.id);
+    mayBeStored.add(item.id);
     // An ack that is late is the first sign of a dead link.
     ackTimer ??= setTimeout(() => {
       ackTimer = null;
@@ -62,34 +68,51 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
         signal: stopper.signal,
         onProgress: sentBytes => queue.note(id, { sentBytes }),
         onCheckpoint(checkpoint) {
-          if (checkpoint.offset > (item.checkpoint?.offset ?? 0)) failures.delete(appointmentId);
+          if (checkpoint.offset > (item.checkpoint?.offset ?? 0)) {
+            failures.delete(appointmentId);
+            vainTries.delete(id);
+          }
           return queue.update(id, { checkpoint, sentBytes: checkpoint.offset });
         },
       });
       if (isStopped) return;
-      await onUploaded(item, attachment, () =>
-        appointmentId ? queue.update(id, { attachment }) : queue.remove(id),
-      );
+      await onUploaded(item, attachment, () => {
+        if (!queue.find(id)) return onUnwanted(attachment);
+        return appointmentId ? queue.update(id, { attachment }) : queue.remove(id);
+      });
     } catch (error) {
-      if (!stopper.signal.aborted) fail(item, { code: error.code, message: explain(error) });
+      if (!stopper.signal.aborted && queue.find(id)) failUpload(item, refusalOf(error));
     }
     uploads.delete(id);
     advance();
   }
 
-  function fail({ id, appointmentId }, refusal) {
+  /** A file that keeps failing while the server is within reach stops holding up its thread. */
+  function failUpload(item, refusal) {
+    const isVain = isPassing(refusal) && !isBusy(refusal) && socket.isReady();
+    vainTries.set(item.id, isVain ? (vainTries.get(item.id) ?? 0) + 1 : 0);
+    if (isVain) socket.wake();
+    fail(item, vainTries.get(item.id) < MOST_VAIN_TRIES ? refusal : stalled());
+  }
+
+  function fail(item, refusal) {
+    const { id, appointmentId } = item;
     awaitingAck.delete(id);
-    if (!RETRYABLE_CODES.includes(refusal.code)) return queue.update(id, { refusal });
+    if (!isPassing(refusal)) {
+      vainTries.delete(id);
+      queue.update(id, { refusal });
+      return onRefused(item, refusal);
+    }
 
     // The server drops what followed a frame that failed, so the whole thread goes again.
-    for (const item of queue.items()) {
-      if (item.appointmentId === appointmentId) awaitingAck.delete(item.id);
+    for (const other of queue.items()) {
+      if (other.appointmentId === appointmentId) awaitingAck.delete(other.id);
     }
     const count = failures.get(appointmentId) ?? 0;
     failures.set(appointmentId, count + 1);
     const resume = () => pauses.delete(appointmentId) && advance();
     clearTimeout(pauses.get(appointmentId));
-    pauses.set(appointmentId, setTimeout(resume, backoffMs(count, RETRY)));
+    pauses.set(appointmentId, setTimeout(resume, backoffMs(count, retry)));
   }
 
   function endPauses() {
@@ -98,9 +121,24 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
     failures.clear();
   }
 
+  const withdrawalOf = clientTempId =>
+    clientTempId && queue.items().find(item => item.withdraws === clientTempId && !item.refusal);
+  // An item that was cancelled on its way has become its own withdrawal.
+  const messageOf = clientTempId =>
+    queue.items().find(item => item.id === clientTempId && !item.withdraws);
+
+  function settle(item) {
+    if (!item) return;
+    awaitingAck.delete(item.id);
+    mayBeStored.delete(item.id);
+    failures.delete(item.appointmentId);
+    queue.remove(item.id);
+  }
+
   const stops = [
     socket.on('open', () => {
       awaitingAck.clear();
+      vainTries.clear();
       endPauses();
       advance();
     }),
@@ -110,15 +148,13 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
       uploads.forEach(stopper => stopper.abort());
     }),
 
-    socket.on('ack', ({ clientTempId, message }) => {
-      awaitingAck.delete(clientTempId);
-      failures.delete(message.appointmentId);
-      queue.remove(clientTempId);
-    }),
+    socket.on('ack', ({ clientTempId }) => settle(messageOf(clientTempId))),
+    socket.on('withdrawn', ({ clientTempId }) => settle(withdrawalOf(clientTempId))),
 
-    socket.on('error', ({ clientTempId, code, message }) => {
-      const item = queue.find(clientTempId);
-      if (item && code !== 'out_of_turn') fail(item, { code, message });
+    socket.on('error', ({ refused, clientTempId, code, message }) => {
+      const item = (refused === 'withdraw' ? withdrawalOf : messageOf)(clientTempId);
+      if (item?.withdraws && code === 'not_found') settle(item);
+      else if (item && code !== 'out_of_turn') fail(item, { code, message });
     }),
   ];
   advance();
@@ -131,21 +167,28 @@ export async function openOutbox({ vault, socket, upload, explain, onChange, onU
     add: (fields, prepare) => queue.add(fields, prepare).then(advance),
 
     /** Puts a refused item back, behind whatever has been written since. */
-    retry(id) {
+    retry(id, changes) {
       if (!queue.find(id)?.refusal) return;
-      queue.moveToEnd(id, { refusal: null });
+      queue.moveToEnd(id, { ...changes, refusal: null });
       advance();
     },
 
-    /** Takes out an item that was refused or is still uploading, and gives it. */
-    discard(id) {
+    /** Takes an item out, and gives it. What the server may already have is withdrawn there too. */
+    async discard(id) {
       const item = queue.find(id);
-      if (!item || !canDiscard(item)) return null;
-      uploads.get(id)?.abort();
-      queue.remove(id);
+      if (!item) return null;
+      // Once the last byte has gone, the answer is awaited so that its document can be deleted.
+      if (item.checkpoint?.offset !== item.file?.sizeBytes) uploads.get(id)?.abort();
+      awaitingAck.delete(id);
+      const uploaded = item.file && item.attachment && { id: item.attachment.id };
+      const emptied = { body: null, file: null, details: null, attachment: uploaded };
+      const saving =
+        mayBeStored.has(id) && !item.refusal
+          ? queue.update(id, { ...emptied, withdraws: id })
+          : queue.remove(id);
       endPauses();
       advance();
-      return item;
+      return saving.then(() => item);
     },
 
     stop() {

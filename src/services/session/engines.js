@@ -7,6 +7,7 @@ import { startCalls } from '../call';
 import { startChat } from '../chat';
 import { startDrafts } from '../chat/drafts';
 import { startDownloads } from '../files/downloads';
+import { startScans } from '../files/scans';
 import { startLock } from '../lock';
 import { startOutbox } from '../outbox';
 import { startKeepSending } from '../outbox/keepSending';
@@ -35,6 +36,7 @@ export const ENGINES = [
   startKeepSending,
   startWakes,
   startDrafts,
+  startScans,
   startCalls,
   startReminders,
   startTasks,

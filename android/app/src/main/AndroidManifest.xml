@@ -48,10 +48,6 @@
       <action android:name="android.intent.action.VIEW" />
       <data android:scheme="tel" />
     </intent>
-    <intent>
-      <action android:name="android.intent.action.VIEW" />
-      <data android:mimeType="application/pdf" />
-    </intent>
   </queries>
 
   <!-- React Native's Gradle plugin sets usesCleartextTraffic for debug builds only. -->

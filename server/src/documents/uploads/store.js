@@ -8,6 +8,8 @@ const UPLOAD_LIFE_MS = 7 * DAY;
 const UNFINISHED_PER_PERSON = 20;
 // The most that a client sends again when the process that held its request is killed.
 const PART_BYTES = 32 * 1024;
+// Decrypting more without a pause would hold up the sockets.
+const PARTS_AT_ONCE = 4;
 
 /**
  * The caller's resumable uploads, encrypted in the database. A part is taken only at the byte
@@ -84,16 +86,20 @@ export class UploadStore extends DataStore {
 /** The bytes of one of the caller's uploads, once all of them have come. */
 export async function readUpload(ctx, id) {
   const { sizeBytes } = await ctx.findOwn('uploads', id);
-  const parts = await ctx.db
-    .selectFrom('uploadParts')
-    .select('sealed')
-    .where('uploadId', '=', id)
-    .orderBy('startByte')
-    .execute();
-  const bytes = Buffer.concat(
-    parts.map(({ sealed }) => ctx.keys.open(PURPOSE, Buffer.from(sealed))),
-  );
-  if (bytes.length !== sizeBytes) throw wrongOffset();
+  const bytes = Buffer.alloc(sizeBytes);
+  for (let reached = 0; reached < sizeBytes;) {
+    const parts = await ctx.db
+      .selectFrom('uploadParts')
+      .select('sealed')
+      .where('uploadId', '=', id)
+      .where('startByte', '>=', reached)
+      .orderBy('startByte')
+      .limit(PARTS_AT_ONCE)
+      .execute();
+    if (parts.length === 0) throw wrongOffset();
+    for (const { sealed } of parts)
+      reached += ctx.keys.open(PURPOSE, Buffer.from(sealed)).copy(bytes, reached);
+  }
   return bytes;
 }
 

@@ -1,22 +1,25 @@
-import { mdiCameraOutline, mdiPaperclip } from '@mdi/js';
+import { mdiCameraOutline, mdiClose, mdiPaperclip } from '@mdi/js';
 import { readMessage, SECOND } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { socket } from '@api/socket';
 import AttachSheet from '@components/AttachSheet';
 import FailureNotice from '@components/FailureNotice';
-import { IconButton } from '@components/ui';
+import { IconButton, Row } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { draftOf, setDraft, useDraft } from '@services/chat/drafts';
+import { setReply, useReplyToId } from '@services/chat/replies';
 import { sendText } from '@services/outbox';
 import { takePhoto } from '@services/files/pick';
 import MessageField from '../MessageField';
+import Quote from './Quote';
 
 const TYPING_EVERY_MS = 3 * SECOND;
 const PHOTOS_AT_ONCE = 6;
 
-export default function Composer({ appointmentId, startsWithCamera }) {
+export default function Composer({ appointmentId, doctorName, messages, startsWithCamera }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLarge = useLargeText();
@@ -24,6 +27,14 @@ export default function Composer({ appointmentId, startsWithCamera }) {
   const [error, setError] = useState(null);
   const [isAttaching, setAttaching] = useState(false);
   const toldTypingAt = useRef(-Infinity);
+  const field = useRef(null);
+  const replyToId = useReplyToId(appointmentId);
+  const quoted = replyToId && messages?.find(({ id }) => id === replyToId);
+
+  useEffect(() => {
+    if (replyToId) field.current.focus();
+  }, [replyToId]);
+  useEffect(() => () => setReply(appointmentId, undefined), [appointmentId]);
 
   function type(text) {
     setDraft(appointmentId, text);
@@ -62,9 +73,20 @@ export default function Composer({ appointmentId, startsWithCamera }) {
   return (
     <>
       <FailureNotice error={error} />
+      {quoted && (
+        <Row gap="sm">
+          <Quote quoted={quoted} doctorName={doctorName} style={styles.quote} />
+          <IconButton
+            icon={mdiClose}
+            label={t('chat.composer.dropReply')}
+            onPress={() => setReply(appointmentId, undefined)}
+          />
+        </Row>
+      )}
       <MessageField
+        ref={field}
         label={t('chat.composer.field')}
-        shortLabel={t('chat.composer.fieldShort')}
+        placeholder={t('chat.composer.fieldShort')}
         value={draft}
         onChange={type}
         canSend={draft.trim() !== ''}
@@ -90,6 +112,7 @@ export default function Composer({ appointmentId, startsWithCamera }) {
       />
       <AttachSheet
         open={isAttaching}
+        preset={{ appointmentId }}
         limit={PHOTOS_AT_ONCE}
         onClose={() => setAttaching(false)}
         onPicked={preview}
@@ -98,3 +121,7 @@ export default function Composer({ appointmentId, startsWithCamera }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  quote: { flex: 1 },
+});

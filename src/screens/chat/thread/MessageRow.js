@@ -1,115 +1,105 @@
-import { mdiContentCopy, mdiDeleteOutline, mdiRefresh } from '@mdi/js';
-import { PDF } from '@nogoya/rules';
-import { memo } from 'react';
+import { mdiCancel, mdiClockOutline } from '@mdi/js';
+import { kindOfMessage } from '@nogoya/rules';
+import { memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Button, Row, Text } from '@components/ui';
-import { copyText } from '@device/clipboard';
-import { buzz } from '@device/haptics';
-import { useLargeText } from '@hooks/useLargeText';
-import { discardUnsent, retryUnsent } from '@services/outbox';
-import { showToast } from '@services/navigation/toast';
-import { COLORS, CORNERS, GAPS } from '@theme';
-import Attachment, { PHOTO_WIDTH } from './Attachment';
+import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { Icon, Row, Text } from '@components/ui';
+import { GAPS } from '@theme';
+import Bubble from './Bubble';
+import DocumentTile from './DocumentTile';
+import { fileOf, ListContext, useIsInView } from './entry';
+import Photos, { PHOTO_WIDTH } from './Photos';
+import Quote from './Quote';
+import Refusal from './Refusal';
+import { isWithdrawn, senderOf } from './rows';
 import Stamp from './Stamp';
+import Words from './Words';
 
-function Refusal({ id, refusal }) {
+function Marker({ message: { withdrawnAt, withdrawnKind, readAt } = {} }) {
   const { t } = useTranslation();
   return (
-    <>
-      <Text role="alert" variant="note" color="danger" style={styles.reason}>
-        {refusal.message}
+    <Row gap="sm" style={styles.marker}>
+      <Icon path={withdrawnAt ? mdiCancel : mdiClockOutline} size={16} color="soft" />
+      <Text variant="note" color="soft" style={styles.shrunk}>
+        {t(
+          withdrawnAt
+            ? `chat.withdrawn.${readAt ? 'seen' : 'unseen'}.${withdrawnKind}`
+            : 'chat.withdraw.pending',
+        )}
       </Text>
-      <Row wrap style={styles.remedies}>
-        <Button
-          variant="link"
-          icon={mdiRefresh}
-          label={t('common.retry')}
-          onPress={() => retryUnsent(id)}
-        />
-        <Button
-          variant="dangerLink"
-          icon={mdiDeleteOutline}
-          label={t('chat.delete')}
-          onPress={() => discardUnsent(id)}
-        />
-      </Row>
-    </>
+    </Row>
   );
 }
 
-/** The bubble of a stored `message`, or of an `unsent` item of the outbox. */
-function MessageRow({ message, unsent }) {
-  const { t } = useTranslation();
-  const isLarge = useLargeText();
-  const { body, file, attachment = file, senderRole = 'patient', refusal } = message ?? unsent;
-  const isMine = senderRole === 'patient';
-  const isFilled = isMine && !refusal;
-  const ink = isFilled ? 'inverse' : 'text';
-  const isPhoto = attachment && attachment.mimeType !== PDF;
-  const text = body ?? (attachment ? null : t('chat.fileRemoved'));
+function Reply({ entry, isFilled }) {
+  const { quoted } = entry;
+  const { doctorName, showMessage } = use(ListContext);
+  return (
+    <Quote
+      quoted={quoted}
+      doctorName={doctorName}
+      isFilled={isFilled}
+      waits={!useIsInView(entry)}
+      onPress={() => showMessage(quoted.seq)}
+      style={styles.quote}
+    />
+  );
+}
 
-  function copy() {
-    copyText(text);
-    buzz.tap();
-    showToast(t('chat.copied'), { icon: mdiContentCopy });
+/** The bubble of one entry, or of an album. */
+function MessageRow({ entries, ref }) {
+  const { t } = useTranslation();
+  const [entry] = entries;
+  const { message, unsent, withdrawal, quoted } = entry;
+  const isMine = senderOf(entry) === 'patient';
+  if (isWithdrawn(entry)) {
+    return (
+      <Bubble isMine={isMine} look="empty">
+        <Marker message={message} />
+      </Bubble>
+    );
   }
 
+  const kind = kindOfMessage({ attachment: fileOf(entry) });
+  const text = (message ?? unsent).body ?? (kind === 'text' && t('chat.fileRemoved'));
+  const refused = [unsent, withdrawal].find(item => item?.refusal);
+  const isRefused = Boolean(unsent?.refusal);
+  const isFilled = isMine && !isRefused;
+  const ink = isFilled ? 'inverse' : 'text';
+
   return (
-    <View testID="message" style={[styles.row, isMine && styles.rowOfMine]}>
-      <View
-        style={[
-          styles.bubble,
-          isLarge && styles.wide,
-          isMine ? styles.mine : styles.theirs,
-          refusal && styles.refused,
-          isPhoto && styles.withPhoto,
-        ]}
-      >
-        {attachment && <Attachment file={attachment} unsent={unsent} ink={ink} />}
-        {text ? (
-          <Pressable
-            aria-label={`${t(`chat.from.${senderRole}`)}, ${text}`}
-            accessibilityActions={[{ name: 'longpress', label: t('chat.copy') }]}
-            onAccessibilityAction={copy}
-            onLongPress={copy}
-            style={[styles.words, !attachment && styles.wordsAlone]}
-          >
-            <Text color={ink} style={styles.text}>
-              {text}
-            </Text>
-          </Pressable>
-        ) : null}
-        <Stamp message={message} isRefused={Boolean(refusal)} color={isFilled ? 'tint' : 'soft'} />
-      </View>
-      {refusal && <Refusal {...unsent} />}
-    </View>
+    <Bubble
+      ref={ref}
+      isMine={isMine}
+      look={isRefused && 'refused'}
+      width={kind === 'photo' ? PHOTO_WIDTH + GAPS.sm : undefined}
+      below={refused && <Refusal item={refused} />}
+    >
+      {quoted && <Reply entry={entry} isFilled={isFilled} />}
+      {kind === 'photo' && <Photos entries={entries} />}
+      {kind === 'document' && <DocumentTile entry={entry} ink={ink} />}
+      {text ? <Words entry={entry} text={text} ink={ink} /> : null}
+      <Stamp
+        message={entries.at(-1).message}
+        isRefused={isRefused}
+        color={isFilled ? 'tint' : 'soft'}
+        style={kind === 'document' && !text && styles.besidePage}
+      />
+    </Bubble>
   );
 }
 
-export default memo(MessageRow);
+const isSame = (before, { entries, ref }) =>
+  before.ref === ref &&
+  before.entries.length === entries.length &&
+  entries.every((entry, index) => shallow(entry, before.entries[index]));
+
+export default memo(MessageRow, isSame);
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingVertical: GAPS.xs },
-  rowOfMine: { alignItems: 'flex-end' },
-  bubble: { maxWidth: '82%', padding: 3, borderRadius: CORNERS.lg, borderWidth: 1 },
-  wide: { maxWidth: '96%' },
-  withPhoto: { width: PHOTO_WIDTH + GAPS.sm },
-  mine: {
-    borderBottomRightRadius: GAPS.xs,
-    borderColor: COLORS.action,
-    backgroundColor: COLORS.action,
-  },
-  theirs: {
-    borderBottomLeftRadius: GAPS.xs,
-    borderColor: COLORS.line,
-    backgroundColor: COLORS.card,
-  },
-  refused: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerWash },
-  // It reaches under the stamp, so that a long press anywhere on the bubble copies.
-  words: { paddingHorizontal: GAPS.sm, paddingBottom: GAPS.xl, marginBottom: -GAPS.xl },
-  wordsAlone: { paddingTop: GAPS.xs },
-  text: { lineHeight: 22 },
-  reason: { marginTop: GAPS.xs, textAlign: 'right' },
-  remedies: { justifyContent: 'flex-end', columnGap: GAPS.xl, rowGap: 0 },
+  marker: { padding: GAPS.sm },
+  shrunk: { flexShrink: 1 },
+  quote: { marginBottom: 3 },
+  besidePage: { marginTop: -GAPS.xl, marginLeft: 56 },
 });

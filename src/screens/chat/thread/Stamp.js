@@ -14,10 +14,10 @@ const ICONS = {
   refused: mdiAlertCircleOutline,
 };
 
-function Line({ time, state, color }) {
+function Line({ time, state, color, style }) {
   const { t } = useTranslation();
   return (
-    <Row gap="xs" style={styles.line}>
+    <Row gap="xs" style={[styles.line, style]}>
       <Text variant="caption" color={color} style={styles.words}>
         {[time, state && t(`chat.state.${state}`)].filter(Boolean).join(' · ')}
       </Text>
@@ -26,14 +26,14 @@ function Line({ time, state, color }) {
   );
 }
 
-const Waiting = ({ color }) => <Line state={useOnline() ? 'sending' : 'queued'} color={color} />;
+const Waiting = look => <Line state={useOnline() ? 'sending' : 'queued'} {...look} />;
 
 /** A bubble's time and, for the patient's own, how far it has gone. */
-export default function Stamp({ message, isRefused, color }) {
-  if (isRefused) return <Line state="refused" color="danger" />;
-  if (!message) return <Waiting color={color} />;
+export default function Stamp({ message, isRefused, ...look }) {
+  if (isRefused) return <Line state="refused" {...look} color="danger" />;
+  if (!message) return <Waiting {...look} />;
   const state = message.senderRole === 'patient' && (message.readAt ? 'read' : 'sent');
-  return <Line time={formatTime(message.sentAt)} state={state} color={color} />;
+  return <Line time={formatTime(message.sentAt)} state={state} {...look} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ import OfflineNotice from '@components/OfflineNotice';
 import { Screen, TopBar } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { useNow } from '@hooks/useNow';
+import { formatDoctor } from '@i18n/format';
 import { catchUpThread } from '@services/chat';
 import { GAPS } from '@theme';
 import ClosedFooter from './ClosedFooter';
@@ -17,6 +18,7 @@ import Composer from './Composer';
 import MessageList from './MessageList';
 import ThreadEnd from './ThreadEnd';
 import ThreadHead from './ThreadHead';
+import UnsentDraft from './UnsentDraft';
 
 function Thread({ appointmentId, attach }) {
   const { t } = useTranslation();
@@ -37,12 +39,16 @@ function Thread({ appointmentId, attach }) {
   }
 
   const isOpen = threadState(appointment, now) === 'open';
+  const doctorName = formatDoctor(appointment.doctor);
   const closing = <ClosedFooter appointment={appointment} />;
   // With large text a fixed footer would hide the messages, so it scrolls with them.
   const end = isOpen ? (
     <ThreadEnd appointment={appointment} now={now} />
   ) : (
-    isLarge && <View style={styles.closing}>{closing}</View>
+    <>
+      <UnsentDraft appointmentId={appointmentId} />
+      {isLarge && <View style={styles.closing}>{closing}</View>}
+    </>
   );
 
   return (
@@ -51,7 +57,12 @@ function Thread({ appointmentId, attach }) {
       head={<ThreadHead appointment={appointment} now={now} />}
       footer={
         isOpen ? (
-          <Composer appointmentId={appointmentId} startsWithCamera={attach === 'camera'} />
+          <Composer
+            appointmentId={appointmentId}
+            doctorName={doctorName}
+            messages={timeline.messages}
+            startsWithCamera={attach === 'camera'}
+          />
         ) : (
           !isLarge && closing
         )
@@ -59,7 +70,14 @@ function Thread({ appointmentId, attach }) {
     >
       <OfflineNotice text={isOpen && !isLarge && t('chat.offline')} style={styles.notice} />
       <DamagedOutboxNotice style={styles.notice} />
-      <MessageList id={appointmentId} end={end} isOpen={isOpen} now={now} {...timeline} />
+      <MessageList
+        id={appointmentId}
+        doctorName={doctorName}
+        end={end}
+        isOpen={isOpen}
+        now={now}
+        {...timeline}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { inbox } from '@api/threads';
 
 const STEP_MS = 120;
@@ -16,8 +16,8 @@ export function useFirstUnread(appointmentId, messages) {
 }
 
 /**
- * Brings the row at `index` to the top of the screen, once. A list can only reach a row that it has
- * drawn, so a far one takes several steps. Gives true until the list has come to rest.
+ * Brings the row at `index` to the top of the screen, once until `scrollAgain`. A list can only reach
+ * a row that it has drawn, so a far one takes several steps. It `isMoving` until it has come to rest.
  */
 export function useScrollOnceTo(list, index) {
   const [step, setStep] = useState(0);
@@ -42,5 +42,5 @@ export function useScrollOnceTo(list, index) {
     });
   }
 
-  return { isMoving, onScrollToIndexFailed };
+  return { isMoving, onScrollToIndexFailed, scrollAgain: useCallback(() => setStep(0), []) };
 }

@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@components/ui';
+import { openOutside } from '@device/webPage';
+import { callNumber } from '@services/navigation/phoneCall';
+import { showFailure } from '@services/navigation/toast';
+
+/** Gives `openLink(part)`, and the sheet in which an address first shows its host. */
+export function useLinks() {
+  const { t } = useTranslation();
+  const [asked, setAsked] = useState(null);
+  const openLink = useCallback(
+    link => (link.number ? callNumber(link.number) : setAsked(link)),
+    [],
+  );
+
+  function open() {
+    setAsked(null);
+    openOutside(asked.url).catch(showFailure);
+  }
+
+  const sheet = asked && (
+    <ConfirmSheet
+      open
+      variant="main"
+      title={t('chat.link.title', { host: asked.host })}
+      text={t('chat.link.text')}
+      confirmLabel={t('chat.link.confirm')}
+      onConfirm={open}
+      onClose={() => setAsked(null)}
+    />
+  );
+  return [openLink, sheet];
+}

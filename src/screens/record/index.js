@@ -1,3 +1,0 @@
-import AddDocumentScreen from './AddDocumentScreen';
-
-export default [{ name: 'AddDocument', component: AddDocumentScreen }];
