@@ -91,5 +91,8 @@ export function noticeCauses(world, dueAt) {
     refund_paid: always(news('refund_paid', { amountXof: 3000 })),
     phone_changed: always(news('phone_changed')),
     birth_date_changed: always(news('birth_date_changed')),
+    pin_reset_asked: always(news('pin_reset_asked', { resetAt: shift(dueAt, 3 * DAY) })),
+    pin_kept: always(news('pin_kept')),
+    pin_reset: always(news('pin_reset')),
   };
 }

@@ -1,4 +1,4 @@
-import { readAddress } from '@nogoya/rules';
+import { cleanLine, readAddress } from '@nogoya/rules';
 import { issueCredential } from '@nogoya/server/accounts/credentials.js';
 import { notFound } from '@nogoya/server/platform/refusals.js';
 import { fields, oneOf, text, uuid } from '@nogoya/server/platform/input/shapes.js';
@@ -22,8 +22,8 @@ const inbox = store =>
 const token = devRoute({
   method: 'POST',
   url: '/dev/token',
-  body: fields({ role: oneOf(['staff', 'doctor']) }, { doctorId: uuid }),
-  async handle(ctx, { body: { role, doctorId = null } }) {
+  body: fields({ role: oneOf(['staff', 'doctor']) }, { doctorId: uuid, name: text }),
+  async handle(ctx, { body: { role, doctorId = null, name } }) {
     const doctor =
       role === 'doctor'
         ? await ctx.db
@@ -35,7 +35,7 @@ const token = devRoute({
     const credential = await issueCredential(ctx, {
       role,
       doctorId: doctor?.id,
-      holder: doctor?.fullName ?? 'Agent Nogoya',
+      holder: doctor?.fullName ?? (cleanLine(name) || 'Agent Nogoya'),
     });
     return { accessToken: credential.token };
   },

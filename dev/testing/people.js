@@ -101,6 +101,6 @@ export function createPeople(server) {
     patient,
     doctor,
     appointment,
-    staff: () => credentialClient({ role: 'staff', holder: 'Agent de test' }),
+    staff: (holder = 'Agent de test') => credentialClient({ role: 'staff', holder }),
   };
 }

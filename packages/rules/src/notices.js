@@ -28,7 +28,7 @@ const NOT_HELD = {
 /**
  * The title and the text of each kind of notice. They show on a locked, shared phone and go out by
  * SMS, so they name no person, place or medical detail, and use only letters that GSM-7 has.
- * Details: `startsAt`, `refund` (true when one was requested), `amountXof` and `dueOn`.
+ * Details: `startsAt`, `refund` (true when one was requested), `amountXof`, `dueOn` and `resetAt`.
  */
 const WORDING = {
   h24: {
@@ -173,6 +173,27 @@ const WORDING = {
       'The date of birth on your account has changed. If this was not you, call support.',
     ],
   },
+  pin_reset_asked: {
+    fr: [
+      'Code secret oublié',
+      'Il sera effacé le {reset}. Ce n’est pas vous ? Entrez votre code dans l’application pour le garder.',
+    ],
+    en: [
+      'Forgotten PIN',
+      'It will be erased on {reset}. If this was not you, enter your PIN in the app to keep it.',
+    ],
+  },
+  pin_kept: {
+    fr: ['Code secret conservé', 'Le bon code a été saisi. Il ne sera pas effacé.'],
+    en: ['PIN kept', 'The right PIN was entered. It will not be erased.'],
+  },
+  pin_reset: {
+    fr: [
+      'Code secret effacé',
+      'Reconnectez-vous pour en choisir un autre. Si ce n’est pas vous, appelez l’assistance.',
+    ],
+    en: ['PIN erased', 'Sign in again to choose another. If this was not you, call support.'],
+  },
 };
 
 const PHRASES = {
@@ -180,8 +201,11 @@ const PHRASES = {
   en: { at: 'at', refund: ' Refund requested.', sender: 'Nogoya:' },
 };
 
+const dayAndTime = (instant, phrases) => `${dayFirst(instant)} ${phrases.at} ${timeOf(instant)}`;
+
 const BLANKS = {
-  when: ({ startsAt }, phrases) => `${dayFirst(startsAt)} ${phrases.at} ${timeOf(startsAt)}`,
+  when: ({ startsAt }, phrases) => dayAndTime(startsAt, phrases),
+  reset: ({ resetAt }, phrases) => dayAndTime(resetAt, phrases),
   expected: ({ expectedAt }) => timeOf(expectedAt),
   refund: ({ refund }, phrases) => (refund ? phrases.refund : ''),
   day: ({ dueOn }) => dayFirst(dueOn),

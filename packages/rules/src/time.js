@@ -21,6 +21,10 @@ export function ageInMonths(birthDate, now) {
 
 export const ageInYears = (birthDate, now) => Math.floor(ageInMonths(birthDate, now) / 12);
 
+const ADULT_YEARS = 18;
+
+export const isChild = (birthDate, now) => ageInYears(birthDate, now) < ADULT_YEARS;
+
 /** "07/01/2027", for an SMS or a printed page. */
 export const dayFirst = instant => dayOf(instant).split('-').reverse().join('/');
 

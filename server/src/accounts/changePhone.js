@@ -1,8 +1,9 @@
 import { readPhone, readSignInCode } from '@nogoya/rules';
 import { fields, text } from '../platform/input/shapes.js';
 import { birthDateRefusal } from './birthDateCheck.js';
-import { CODE_SENT, sendCode, withCode } from './codes.js';
+import { CODE_SENT, sendCode, spendCode, withCode } from './codes.js';
 import { moveToNumber } from './contactChanges.js';
+import { counting } from './counting.js';
 import { lockOwnProfile, PATIENT, selectAccount, toPatient } from './patient.js';
 
 export const requestPhoneCode = {
@@ -15,10 +16,7 @@ export const requestPhoneCode = {
 
   async handle(ctx, { body }) {
     const phone = readPhone(body.phone);
-    const refusal = await ctx.transaction(async tx =>
-      birthDateRefusal(tx, await lockOwnProfile(tx), body.birthDate),
-    );
-    if (refusal) throw refusal;
+    await counting(ctx, async tx => birthDateRefusal(tx, await lockOwnProfile(tx), body.birthDate));
     return sendCode(ctx, phone);
   },
 };
@@ -33,16 +31,23 @@ export const changePhone = {
 
   async handle(ctx, { body }) {
     const phone = readPhone(body.phone);
+    const code = readSignInCode(body.code);
+    const phoneProof = ctx.keys.sign('phone change', `${phone} ${code}`);
+    const id = ctx.caller.sessionId;
     // A retry after a lost answer finds the code used up, and the change made.
-    const current = await selectAccount(ctx, ctx.caller.id).executeTakeFirstOrThrow();
-    if (current.fullName && current.signInPhone === phone) return toPatient(current);
+    const changed = await selectAccount(ctx, ctx.caller.id)
+      .where('signInPhone', '=', phone)
+      .where(eb => eb.exists(ctx.own('sessions').select('id').where(eb.and({ id, phoneProof }))))
+      .executeTakeFirst();
+    if (changed) return toPatient(changed);
 
-    return withCode(ctx, phone, readSignInCode(body.code), async tx => {
+    return withCode(ctx, phone, code, async tx => {
       const patient = await lockOwnProfile(tx);
-      return (
-        (await birthDateRefusal(tx, patient, body.birthDate)) ??
-        toPatient(await moveToNumber(tx, patient, phone))
-      );
+      const refusal = await birthDateRefusal(tx, patient, body.birthDate);
+      if (refusal) return refusal;
+      await tx.db.updateTable('sessions').set({ phoneProof }).where('id', '=', id).execute();
+      await spendCode(tx, phone);
+      return toPatient(await moveToNumber(tx, patient, phone));
     });
   },
 };

@@ -3,6 +3,7 @@ import { DAY, HOUR, isEmail, MINUTE, shift, SIGN_IN_CODE_LENGTH } from '@nogoya/
 import { instant, record, text } from '../platform/input/shapes.js';
 import { isSameSecret } from '../platform/keys.js';
 import { addressLimit, limit } from '../platform/limits.js';
+import { counting } from './counting.js';
 import {
   addressPaused,
   codeLapsed,
@@ -113,12 +114,9 @@ export async function sendCode(ctx, address) {
   return sent;
 }
 
-/**
- * Runs `work` if the code is right, and uses the code up with it. To refuse while keeping what it
- * has counted, and the code, `work` returns the refusal in place of throwing it.
- */
-export async function withCode(ctx, address, code, work) {
-  const outcome = await ctx.transaction(async tx => {
+/** Runs `work`, which is `counting`, if the code is right. */
+export const withCode = (ctx, address, code, work) =>
+  counting(ctx, async tx => {
     const row = await tx.db
       .selectFrom('signInCodes')
       .selectAll()
@@ -134,11 +132,8 @@ export async function withCode(ctx, address, code, work) {
       return codeWrong({ triesLeft: MAX_TRIES - tries });
     }
 
-    const result = await work(tx);
-    if (!(result instanceof Error))
-      await tx.db.deleteFrom('signInCodes').where('address', '=', address).execute();
-    return result;
+    return work(tx);
   });
-  if (outcome instanceof Error) throw outcome;
-  return outcome;
-}
+
+export const spendCode = ({ db }, address) =>
+  db.deleteFrom('signInCodes').where('address', '=', address).execute();

@@ -1,5 +1,6 @@
 import { refusal } from '@nogoya/rules';
 import { queueNotice } from '../notices/queue.js';
+import { announceFamily } from './person.js';
 import { endSessions } from './sessions.js';
 
 const phoneTaken = refusal(409, 'phone_taken', {
@@ -38,5 +39,6 @@ export async function moveToNumber(ctx, patient, phone) {
     throw error.constraint === 'patients_sign_in_phone_key' ? phoneTaken() : error;
   });
   if (phone !== patient.phone) await tellFormerContact(ctx, 'phone_changed', patient);
+  announceFamily(ctx, patient.id);
   return moved;
 }

@@ -4,28 +4,32 @@ import forgetLapsed from './forgetLapsed.js';
 import getProfile from './getProfile.js';
 import listAccesses from './listAccesses.js';
 import listDependants from './listDependants.js';
+import { resetForgottenPins } from './pin/reset.js';
+import pinRoutes from './pin/routes.js';
 import publicPages from './publicPages.js';
 import { recoveryRoutes } from './recovery.js';
 import refreshSession from './refreshSession.js';
 import requestCode from './requestCode.js';
-import saveChoices from './saveChoices.js';
-import { addDependant, updateDependant } from './saveDependant.js';
-import saveProfile from './saveProfile.js';
-import signIn from './signIn.js';
+import { addDependant, editDependant, replaceDependant } from './saveDependant.js';
+import { editProfile, saveProfile } from './saveProfile.js';
+import { askResetAtSignIn, signIn } from './signIn.js';
 import signOutOthers from './signOutOthers.js';
 
 export default {
   routes: [
     requestCode,
     signIn,
+    askResetAtSignIn,
     refreshSession,
     endSession,
     getProfile,
     saveProfile,
-    saveChoices,
+    editProfile,
+    ...pinRoutes,
     listDependants,
     addDependant,
-    updateDependant,
+    editDependant,
+    replaceDependant,
     requestPhoneCode,
     changePhone,
     signOutOthers,
@@ -33,5 +37,5 @@ export default {
     ...recoveryRoutes,
     ...publicPages,
   ],
-  jobs: [forgetLapsed],
+  jobs: [forgetLapsed, resetForgottenPins],
 };

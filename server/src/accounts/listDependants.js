@@ -1,14 +1,15 @@
 import { listOf } from '../platform/input/shapes.js';
-import { DEPENDANT, ownDependants } from './dependant.js';
+import { ownDependants } from './dependant.js';
+import { PERSON } from './person.js';
 
 export default {
   method: 'GET',
   url: '/dependants',
   summary: 'The people that the patient books for',
   access: ['patient'],
-  response: listOf(DEPENDANT),
+  response: listOf(PERSON),
   handle: async ctx => ({
-    items: await ownDependants(ctx).orderBy('createdAt').orderBy('fullName').execute(),
+    items: await ownDependants(ctx).execute(),
     nextCursor: null,
   }),
 };

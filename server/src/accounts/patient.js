@@ -1,32 +1,27 @@
-import { LANGUAGES, SEXES } from '@nogoya/rules';
+import { LANGUAGES } from '@nogoya/rules';
 import { statement } from '../platform/database/statement.js';
-import {
-  day,
-  flag,
-  instant,
-  nullable,
-  oneOf,
-  record,
-  text,
-  uuid,
-} from '../platform/input/shapes.js';
+import { flag, instant, nullable, oneOf, record, text, whole } from '../platform/input/shapes.js';
+import { PERSON } from './person.js';
 import { profileRequired } from './refusals.js';
 
+export const PIN_STATE = {
+  hasPin: flag,
+  pinVersion: { ...whole, description: 'Rises whenever the PIN is set, changed or removed' },
+};
+
 export const PATIENT = record({
-  id: uuid,
+  ...PERSON.properties,
   authUserId: text,
-  fullName: text,
-  birthDate: day,
-  sex: oneOf(SEXES),
   phone: text,
   phoneProven: flag,
   email: nullable(text),
-  notes: nullable(text),
   language: oneOf(LANGUAGES),
   smsReminders: flag,
   messageNotices: flag,
-  consentVersion: text,
-  consentedAt: instant,
+  consentVersion: nullable(text),
+  consentedAt: nullable(instant),
+  ...PIN_STATE,
+  pinResetAt: nullable(instant),
   createdAt: instant,
 });
 
@@ -34,6 +29,7 @@ export const toPatient = row => ({
   ...row,
   phoneProven: row.signInPhone !== null,
   email: row.signInEmail,
+  hasPin: row.pinHash !== null,
 });
 
 export const selectAccount = ({ db }, id) =>

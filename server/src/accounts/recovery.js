@@ -1,7 +1,6 @@
-import { isEmail, readAddress, readBirthDate, readPhone } from '@nogoya/rules';
+import { DAY, isEmail, readAddress, readBirthDate, readPhone } from '@nogoya/rules';
 import {
   byId,
-  day,
   fields,
   flag,
   instant,
@@ -11,23 +10,36 @@ import {
   text,
   uuid,
 } from '../platform/input/shapes.js';
+import { limit } from '../platform/limits.js';
 import { notFound } from '../platform/refusals.js';
 import { logAccess } from './accessLog.js';
 import { wrongBirthDates } from './birthDateCheck.js';
 import { wrongCodes } from './codes.js';
 import { moveToNumber, tellFormerContact, updatePatient } from './contactChanges.js';
 import { selectAccount, toPatient } from './patient.js';
+import { resetPin } from './pin/reset.js';
+import { liftPinBlock } from './pin/tries.js';
+import { tooManyChecks } from './refusals.js';
 import { endSessions } from './sessions.js';
+import { checkTwoPeople } from './twoPeople.js';
 
-/** Enough to check who is calling, and nothing medical. */
+/** Nothing medical, and nothing that signs in. */
 const IDENTITY = record({
   id: uuid,
   fullName: text,
-  birthDate: day,
   phone: text,
   phoneProven: flag,
   email: nullable(text),
+  hasPin: flag,
   createdAt: instant,
+});
+
+const birthDateChecks = limit({
+  name: 'birth date checks',
+  max: 5,
+  windowMs: DAY,
+  isId: true,
+  refuse: tooManyChecks,
 });
 
 const findAccounts = {
@@ -35,11 +47,12 @@ const findAccounts = {
   url: '/staff/patients/search',
   summary: 'Finds the accounts that have, or last had, a phone number or an e-mail address',
   access: ['staff'],
-  body: fields({ to: text }),
-  response: listOf(IDENTITY),
+  body: fields({ to: text }, { birthDate: nullable(text) }),
+  response: listOf(record({ ...IDENTITY.properties, birthDateMatches: nullable(flag) })),
 
   async handle(ctx, { body }) {
     const address = readAddress(body.to);
+    const said = body.birthDate ? readBirthDate(body.birthDate, ctx.now) : null;
     const rows = await ctx.db
       .selectFrom('patients')
       .selectAll()
@@ -47,8 +60,12 @@ const findAccounts = {
       .where('fullName', 'is not', null)
       .orderBy('createdAt')
       .execute();
-    for (const { id } of rows) await logAccess(ctx, { action: 'account_found', patientId: id });
-    return { items: rows.map(toPatient), nextCursor: null };
+    for (const { id } of rows) {
+      if (said) await birthDateChecks.spend(ctx, id);
+      await logAccess(ctx, { action: 'account_found', patientId: id });
+    }
+    const judged = row => ({ ...toPatient(row), birthDateMatches: said && said === row.birthDate });
+    return { items: rows.map(judged), nextCursor: null };
   },
 };
 
@@ -65,6 +82,7 @@ const recoveryStep = ({ path, action, change, ...described }) => ({
         .where('fullName', 'is not', null)
         .forUpdate()
         .executeTakeFirstOrThrow(() => notFound());
+      await checkTwoPeople(tx, patient.id, action);
       await logAccess(tx, { action, patientId: patient.id });
       return toPatient(await change(tx, patient, body));
     }),
@@ -108,10 +126,18 @@ export const recoveryRoutes = [
   }),
 
   recoveryStep({
+    path: 'reset-pin',
+    action: 'pin_reset',
+    summary: 'Erases a forgotten PIN, and ends the sessions',
+    change: resetPin,
+  }),
+
+  recoveryStep({
     path: 'lift-block',
     action: 'block_lifted',
-    summary: 'Lifts the block that follows wrong codes or wrong dates of birth',
+    summary: 'Lifts the block that follows wrong codes, dates of birth or PINs',
     async change(ctx, patient) {
+      await liftPinBlock(ctx, patient);
       await wrongBirthDates.reset(ctx, patient.id);
       await wrongCodes.reset(ctx, patient.signInPhone);
       await wrongCodes.reset(ctx, patient.signInEmail);

@@ -1,16 +1,16 @@
-import {
-  dayOf,
-  readBirthDate,
-  readFullName,
-  readNotes,
-  readWeight,
-  refusal,
-  SEXES,
-} from '@nogoya/rules';
-import { byId, fields, nullable, oneOf, text } from '../platform/input/shapes.js';
+import { isSamePerson, refusal } from '@nogoya/rules';
+import { byId, fields, flag, record } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { DEPENDANT, ownDependants } from './dependant.js';
+import { ownDependants } from './dependant.js';
 import { lockOwnProfile } from './patient.js';
+import {
+  announceFamily,
+  PERSON,
+  readChanges,
+  TYPED_EDIT,
+  TYPED_HEALTH,
+  TYPED_IDENTITY,
+} from './person.js';
 
 const MAX_DEPENDANTS = 20;
 
@@ -19,78 +19,58 @@ const tooManyDependants = refusal(409, 'too_many_dependants', {
   en: `An account can have at most ${MAX_DEPENDANTS} dependants.`,
 });
 
-/** The columns to write. An optional field that was left out keeps what it had. */
-function readDependant({ now }, body, before) {
-  const weightKg = body.weightKg === undefined ? before?.weightKg : readWeight(body.weightKg);
-  return {
-    fullName: readFullName(body.fullName),
-    birthDate: readBirthDate(body.birthDate, now),
-    sex: body.sex,
-    notes: body.notes === undefined ? undefined : readNotes(body.notes),
-    ...(weightKg !== before?.weightKg && { weightKg, weighedOn: weightKg && dayOf(now) }),
-  };
-}
-
-const update = (ctx, before, body) =>
-  ctx.db
-    .updateTable('dependants')
-    .set(readDependant(ctx, body, before))
-    .where('id', '=', before.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-
-const operation = {
-  access: ['patient'],
-  body: fields(
-    { fullName: text, birthDate: text, sex: oneOf(SEXES) },
-    { weightKg: { type: ['number', 'string', 'null'] }, notes: nullable(text) },
-  ),
-  response: DEPENDANT,
-};
-
 export const addDependant = {
-  ...operation,
   method: 'POST',
   url: '/dependants',
-  summary: 'Adds a dependant. The same name and date of birth again give the same one',
+  summary: 'Adds a dependant. The same name and date of birth again give the same one, unchanged',
+  access: ['patient'],
+  body: fields(TYPED_IDENTITY, TYPED_HEALTH),
+  response: record({ ...PERSON.properties, wasKnown: flag }),
 
   handle: (ctx, { body }) =>
     ctx.transaction(async tx => {
-      const dependant = readDependant(tx, body);
+      const dependant = readChanges(tx, body);
       const { id: patientId } = await lockOwnProfile(tx);
       const known = await ownDependants(tx).execute();
-      const same = known.find(
-        other => other.fullName === dependant.fullName && other.birthDate === dependant.birthDate,
-      );
-      // Adding somebody again with blank fields must not erase the allergies already given.
-      if (same)
-        return update(tx, same, {
-          ...body,
-          notes: dependant.notes ?? undefined,
-          weightKg: dependant.weightKg ?? undefined,
-        });
+      const same = known.find(other => isSamePerson(other, dependant));
+      if (same) return { ...same, wasKnown: true };
       if (known.length >= MAX_DEPENDANTS) throw tooManyDependants();
-      return tx.db
+      const added = await tx.db
         .insertInto('dependants')
         .values({ ...dependant, patientId, createdAt: tx.now })
         .returningAll()
         .executeTakeFirstOrThrow();
+      announceFamily(tx, patientId);
+      return { ...added, wasKnown: false };
     }),
 };
 
-export const updateDependant = {
-  ...operation,
-  method: 'PUT',
+export const editDependant = {
+  method: 'PATCH',
   url: '/dependants/:id',
-  summary: 'Changes a dependant',
+  summary: 'Changes the given fields of a dependant',
+  access: ['patient'],
   params: byId,
+  body: fields({}, TYPED_EDIT),
+  response: PERSON,
 
-  handle: (ctx, { params, body }) =>
+  handle: (ctx, { params: { id }, body }) =>
     ctx.transaction(async tx => {
       const before = await ownDependants(tx)
-        .where('id', '=', params.id)
+        .where('id', '=', id)
         .forNoKeyUpdate()
         .executeTakeFirstOrThrow(() => notFound());
-      return update(tx, before, body);
+      const changes = readChanges(tx, body, before);
+      if (Object.keys(changes).length === 0) return before;
+      await tx.db.updateTable('dependants').set(changes).where('id', '=', id).execute();
+      announceFamily(tx, before.patientId);
+      return { ...before, ...changes };
     }),
+};
+
+export const replaceDependant = {
+  ...editDependant,
+  method: 'PUT',
+  summary: 'Saves a dependant whole, whatever another client has changed',
+  body: addDependant.body,
 };

@@ -70,10 +70,14 @@ export const lockAppointment = ({ db }, id) =>
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound());
 
-/** A doctor learns who booked, and why, only from confirmation on, and each such read is logged. */
+/**
+ * A doctor learns who booked, and why, only from confirmation on, and loses both if it is cancelled
+ * before it starts. Each such read is logged.
+ */
 export async function showToDoctor(ctx, appointment) {
-  const { id, patientId, confirmedAt } = appointment;
-  if (!confirmedAt) return { ...appointment, personName: null, reason: null };
+  const { id, patientId, status, confirmedAt, startedAt } = appointment;
+  if (!(status === 'cancelled' ? startedAt : confirmedAt))
+    return { ...appointment, personName: null, reason: null };
   await logAccess(ctx, { action: 'appointment', patientId, subjectId: id });
   return appointment;
 }

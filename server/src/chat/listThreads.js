@@ -56,7 +56,7 @@ const PERSON_NAMES = {
 // The total is counted in the same statement, so that it and the rows always agree.
 const threadsOf = ({ role, id }) => sql`(
   select appointments.id, mode, status, starts_at, confirmed_at, completed_at, doctor_id, dependant_id,
-    appointments.patient_id, ${PERSON_NAMES[role]} as person_name, prescribed_at, last.*,
+    started_at, appointments.patient_id, ${PERSON_NAMES[role]} as person_name, prescribed_at, last.*,
     (select full_name from doctors where id = doctor_id) as doctor_name,
     coalesce(greatest(sent_at, prescribed_at), confirmed_at) as active_at,
     coalesce(first_unread - 1, seq, 0) as read_seq,

@@ -1,3 +1,4 @@
+import { resealPins } from '../accounts/pin/pin.js';
 import { resealFile } from '../documents/files.js';
 import { pagedList } from '../platform/database/paging.js';
 import { uuid } from '../platform/input/shapes.js';
@@ -22,7 +23,7 @@ async function reseal(ctx, { id, storagePath, thumbnailPath }) {
 }
 
 export default {
-  usage: { rekey: 'Encrypts every stored file again with the first secret of SECRETS' },
+  usage: { rekey: 'Encrypts every stored file and PIN key again with the first secret of SECRETS' },
 
   run: settings =>
     withContext(settings, async ctx => {
@@ -35,5 +36,6 @@ export default {
         cursor = page.nextCursor;
       } while (cursor);
       console.log(`Documents under the first secret: ${count}`);
+      console.log(`PINs under the first secret: ${await resealPins(ctx)}`);
     }),
 };

@@ -1,5 +1,6 @@
 import { joinOpensAt } from '@nogoya/rules';
 import { sql } from 'kysely';
+import { selectAccount } from '../accounts/patient.js';
 import { outagesSince } from './outages.js';
 
 /** What happened since an appointment's join window opened. A span that is still open ends now. */
@@ -19,7 +20,11 @@ export async function gatherEvidence({ db, now }, appointment) {
     .where('revokedAt', 'is', null)
     .execute();
   const conclusions = await its('conclusions').select('version').execute();
+  const { lockedOutUntil } = await selectAccount({ db }, appointment.patientId)
+    .select(sql`greatest(pin_blocked_until, pin_reset_at, pin_reset_ended_at)`.as('lockedOutUntil'))
+    .executeTakeFirstOrThrow();
   return {
+    wasLockedOut: lockedOutUntil >= opensAt,
     writers: messages.map(message => message.senderRole),
     hasOutcome: prescriptions.length + conclusions.length > 0,
     doctorStays: await its('callStays')

@@ -24,7 +24,7 @@ const wasHeld = ({ hasOutcome, sounds, writers }) =>
  */
 export function verdictOn(appointment, evidence) {
   const { status, startsAt, expectedAt, joinAttemptedAt } = appointment;
-  const { outages, doctorStays, writers } = evidence;
+  const { outages, doctorStays, writers, wasLockedOut } = evidence;
   const closesAt = joinClosesAt(appointment);
 
   if (status === 'in_progress') return wasHeld(evidence) ? 'completed' : 'not_held';
@@ -33,6 +33,6 @@ export function verdictOn(appointment, evidence) {
 
   const hasDoctorWaited =
     !expectedAt && msWithin(doctorStays, startsAt, closesAt) >= DOCTOR_WAIT_MS;
-  const hasPatientTried = joinAttemptedAt || writers.includes('patient');
-  return hasDoctorWaited && !hasPatientTried ? 'patient_absent' : 'missed_each_other';
+  const isExcused = joinAttemptedAt || writers.includes('patient') || wasLockedOut;
+  return hasDoctorWaited && !isExcused ? 'patient_absent' : 'missed_each_other';
 }

@@ -3,15 +3,19 @@ import { notFound } from '../platform/refusals.js';
 import { closeTask } from '../tasks/task.js';
 import { storeFiles, thumbnailPathOf, unscheduleRemoval } from './files.js';
 import { prepareFile } from './intake/prepare.js';
+import { personGone } from './refusals.js';
 
 /** Holds off a deletion of the person until this transaction ends, or refuses after one. */
-const holdPerson = ({ db }, table, id) =>
+const holdPerson = ({ db }, table, which, refuse) =>
   db
     .selectFrom(table)
     .select('id')
-    .where(eb => eb.and({ id, deletedAt: null }))
+    .where(eb => eb.and({ ...which, deletedAt: null }))
     .forShare()
-    .executeTakeFirstOrThrow(() => notFound());
+    .executeTakeFirstOrThrow(() => refuse());
+
+export const holdDependant = (ctx, { patientId, dependantId }) =>
+  holdPerson(ctx, 'dependants', { id: dependantId, patientId }, personGone);
 
 export const findByUploadKey = ({ db }, uploadKey) =>
   db.selectFrom('documents').selectAll().where('uploadKey', '=', uploadKey).executeTakeFirst();
@@ -30,8 +34,8 @@ export async function addDocument(ctx, { bytes: sent, ...columns }) {
   await storeFiles(ctx, files);
 
   return ctx.transaction(async tx => {
-    await holdPerson(tx, 'patients', columns.patientId);
-    if (columns.dependantId) await holdPerson(tx, 'dependants', columns.dependantId);
+    await holdPerson(tx, 'patients', { id: columns.patientId }, notFound);
+    if (columns.dependantId) await holdDependant(tx, columns);
     const added = await tx.db
       .insertInto('documents')
       .values({

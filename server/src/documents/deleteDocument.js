@@ -1,6 +1,7 @@
 import { byId } from '../platform/input/shapes.js';
-import { lockChangeable } from './document.js';
+import { lockDocument } from './document.js';
 import { removeDocuments } from './files.js';
+import { documentIsShared } from './refusals.js';
 
 export default {
   method: 'DELETE',
@@ -11,7 +12,7 @@ export default {
 
   handle: (ctx, { params: { id } }) =>
     ctx.transaction(async tx => {
-      await lockChangeable(tx, id);
+      if (!(await lockDocument(tx, id)).canChange) throw documentIsShared();
       await removeDocuments(tx, [id]);
     }),
 };

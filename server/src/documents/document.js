@@ -13,7 +13,6 @@ import {
   whole,
 } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { documentIsShared } from './refusals.js';
 
 export const DOCUMENT = record({
   id: uuid,
@@ -95,10 +94,8 @@ export async function openDocument(ctx, id) {
   return document;
 }
 
-/** Locks a document that the patient may rename or delete, against being attached meanwhile. */
-export async function lockChangeable(tx, id) {
+/** Finds one of the patient's documents, and locks it against being attached meanwhile. */
+export async function lockDocument(tx, id) {
   await tx.own('documents').select('id').where('id', '=', id).forUpdate().execute();
-  const document = await findDocument(tx, id);
-  if (!document.canChange) throw documentIsShared();
-  return document;
+  return findDocument(tx, id);
 }

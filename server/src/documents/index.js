@@ -1,13 +1,13 @@
 import multipart from '@fastify/multipart';
 import deleteDocument from './deleteDocument.js';
 import drawPreviews from './drawPreviews.js';
+import editDocument from './editDocument.js';
 import { removeUnusedFiles } from './files.js';
 import getDocument from './getDocument.js';
 import getThumbnail from './getThumbnail.js';
 import { followLink, makeLink } from './links.js';
 import listDocuments from './listDocuments.js';
 import postDocument from './postDocument.js';
-import renameDocument from './renameDocument.js';
 import finishUpload from './uploads/finishUpload.js';
 import { forgetLapsedUploads } from './uploads/store.js';
 import tusRoutes, { TUS_CONTENT_TYPE } from './uploads/tusRoutes.js';
@@ -17,7 +17,7 @@ export default {
     listDocuments,
     postDocument,
     getDocument,
-    renameDocument,
+    editDocument,
     deleteDocument,
     getThumbnail,
     makeLink,

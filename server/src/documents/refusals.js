@@ -12,6 +12,10 @@ export const documentIsShared = refusal(409, 'document_is_shared', {
   fr: 'Un document échangé avec un médecin ne peut être ni renommé ni supprimé.',
   en: 'A document exchanged with a doctor cannot be renamed or deleted.',
 });
+export const personGone = refusal(404, 'person_gone', {
+  fr: 'Cette personne n’est plus dans vos proches.',
+  en: 'This person is no longer one of your dependants.',
+});
 export const linkExpired = refusal(403, 'link_expired', {
   fr: 'Ce lien a expiré ou n’est pas valide.',
   en: 'This link has expired or is not valid.',

@@ -6,10 +6,12 @@ import { tooManyRequests } from './refusals.js';
  * Declares a limit of `max` uses per subject in `windowMs`, shared by every process. With
  * `pauseMs`, the last allowed use starts a pause of that length. `refuse` gets `{ retryAt }`.
  * A use spent in a transaction is given back when that transaction fails.
+ * The count of a subject that `isId` outlives a rotation of the secrets.
  */
-export function limit({ name, max, windowMs, pauseMs, refuse = tooManyRequests }) {
-  // Subjects are phone numbers and network addresses, which the table has no need to hold.
-  const keyOf = (ctx, subject) => ctx.keys.sign('limit', `${name} ${subject}`);
+export function limit({ name, max, windowMs, pauseMs, isId, refuse = tooManyRequests }) {
+  // Other subjects are phone numbers and network addresses, which the table has no need to hold.
+  const keyOf = (ctx, subject) =>
+    isId ? `${name} ${subject}` : ctx.keys.sign('limit', `${name} ${subject}`);
   const maxOf = ctx => (typeof max === 'function' ? max(ctx.settings) : max);
 
   return {

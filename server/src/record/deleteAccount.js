@@ -15,6 +15,11 @@ const ERASED_FIELDS = [
   'sex',
   'phone',
   'notes',
+  'weightKg',
+  'weighedOn',
+  'pinHash',
+  'pinKey',
+  'pinResetAt',
 ];
 
 // A refund is open, a checkout may still be paid and refunded, or the news of one is not out yet.

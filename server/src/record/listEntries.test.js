@@ -1,7 +1,9 @@
+import { say } from '@nogoya/dev/testing/chat.js';
 import { makePdf, postDocument } from '@nogoya/dev/testing/files.js';
-import { addChild, consultationIn, prescribe } from '@nogoya/dev/testing/history.js';
+import { addChild, conclude, consultationIn, prescribe } from '@nogoya/dev/testing/history.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
-import { beforeAll, expect, it } from 'vitest';
+import { DAY, wordEntry } from '@nogoya/rules';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 const world = serverUnderTest();
 let patient, child;
@@ -64,4 +66,78 @@ it('finds a title with a ligature or a sign by the words as they are written', a
 it.each([true, 1e300])('refuses a cursor whose time is %s', async time => {
   const cursor = Buffer.from(JSON.stringify([time, child.id])).toString('base64url');
   expect((await patient.get(`/record?cursor=${cursor}`)).status).toBe(400);
+});
+
+describe('by consultation', () => {
+  const add = async (owner, title, more) =>
+    (await postDocument(owner, makePdf(), { title, type: 'imaging', ...more })).body;
+  const read = async (owner, query) =>
+    (await owner.get(`/record?${new URLSearchParams({ grouped: true, ...query })}`)).body;
+  const titleOf = entry => wordEntry(entry, 'fr').title;
+  const outline = async (...asked) =>
+    (await read(...asked)).items.map(entry => [entry, ...(entry.parts ?? [])].map(titleOf));
+
+  it('holds a visit’s prescription and files in its entry, and leaves the others lone', async () => {
+    const visit = await consultationIn(world);
+    const { patient: owner } = visit;
+    await add(owner, 'Radio', { appointmentId: visit.id });
+    await world.advance(1);
+    const { id: appointmentId } = await world.appointment({ patient: owner });
+    await add(owner, 'Avant la visite', { appointmentId, type: 'photo' });
+
+    const card = [visit.reason, 'Amoxicilline 500 mg', 'Radio'];
+    expect(await outline(owner)).toEqual([['Avant la visite'], ['Sérologie <b>&'], card]);
+    expect(await outline(owner, { kind: 'consultation' })).toEqual([card]);
+    expect(await outline(owner, { kind: 'prescription' })).toEqual([['Amoxicilline 500 mg']]);
+    expect(await outline(owner, { type: 'imaging' })).toEqual([['Radio']]);
+  });
+
+  it('pages through visits and the lone documents between and before them', async () => {
+    const owner = await world.patient();
+    const doctor = await world.doctor();
+    const expected = [];
+    for (let count = 0; count < 45; count++) {
+      await world.advance(DAY);
+      const past = { patient: owner, doctor, status: 'completed', startsInMs: 0 };
+      expected.unshift((await (count % 22 ? world.appointment(past) : add(owner, 'Radio'))).id);
+    }
+    const ids = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await read(owner, { cursor });
+      ids.push(...page.items.map(({ id }) => id));
+      cursor = page.nextCursor;
+    }
+    expect(ids).toEqual(expected);
+  });
+
+  it('is found by its types, specialty, reason, advice and date, in both languages', async () => {
+    const visit = await consultationIn(world, { startsAt: '2026-08-14T10:00Z' });
+    await conclude(visit);
+    await add(visit.patient, 'Cliché', { appointmentId: visit.id });
+    const found = async q => (await read(visit.patient, { q })).items.map(({ kind }) => kind);
+    const ofVisit =
+      'imagerie|Imaging|ordonnances|Pédiatrie|pédiatre|Paediatrics|fièvre|boire|14 août 2026|7 jours de traitement|Moi · vidéo';
+    for (const q of ofVisit.split('|')) expect(await found(q), q).toEqual(['consultation']);
+    for (const q of ['Analyses', 'lab result']) expect(await found(q), q).toEqual(['document']);
+    expect(await found('cardiologie')).toEqual([]);
+  });
+
+  it('moves an upload to another person of the family, even one that a doctor was shown', async () => {
+    const visit = await consultationIn(world);
+    const { patient: owner, document } = visit;
+    const son = await addChild(owner);
+    const move = async ({ id }, dependantId) =>
+      (await owner.patch(`/documents/${id}`, { dependantId })).status;
+    const sent = await add(owner, 'Radio', { appointmentId: visit.id });
+    for (const { id } of [document, sent])
+      await say(await owner.socket(), visit, { attachmentId: id });
+
+    expect([await move(document, child.id), await move(sent, son.id)]).toEqual([404, 409]);
+    expect(await move(document, son.id)).toBe(200);
+    expect(await outline(owner, { person: son.id })).toEqual([[document.title]]);
+    await move(document, null);
+    await owner.delete(`/dependants/${son.id}`);
+    expect(await move(document, son.id)).toBe(404);
+    expect(await outline(owner, { person: 'self', type: 'lab' })).toEqual([[document.title]]);
+  });
 });

@@ -1,9 +1,9 @@
 import { badInput } from '../refusal.js';
-import { ageInYears, dayOf } from '../time.js';
+import { ageInYears, dayOf, isChild } from '../time.js';
 import { cleanLine, withoutAccents, withPlainDashes } from './text.js';
 
 const MAX_AGE_YEARS = 120;
-const MONTH_NAMES = [
+export const MONTH_NAMES = [
   ['janvier', 'january'],
   ['fevrier', 'february'],
   ['mars', 'march'],
@@ -23,6 +23,8 @@ const DAY_FIRST = [
   /^(\d{2})(\d{2})(\d{4}|\d{2})$/,
   /^(?:le )?(\d{1,2})(?: ?er|st|nd|rd|th)?[ ./-]*([a-z]{3,9})[ .,/-]*(\d{4}|\d{2})$/,
 ];
+const YEAR_ALONE =
+  /^(?:(?:nee?|ne\(e\)|born) )?(?:(?:vers|environ|en|about|around|circa|in|~) ?)?((?:1[89]|2\d)\d\d)(?: environ)?$/;
 
 const dateEmpty = badInput('birth_date_empty', {
   fr: 'Entrez la date de naissance.',
@@ -35,6 +37,10 @@ const dateMalformed = badInput('birth_date_malformed', {
 const dateImpossible = badInput('birth_date_impossible', {
   fr: 'Cette date n’existe pas. Vérifiez le jour et le mois.',
   en: 'This date does not exist. Check the day and the month.',
+});
+const dayMissing = badInput('birth_date_needs_day', {
+  fr: 'Pour un enfant, il faut aussi le jour et le mois, par exemple 03/04/2020.',
+  en: 'For a child, the day and month are needed too, such as 03/04/2020.',
 });
 const dateFuture = badInput('birth_date_future', {
   fr: 'Cette date de naissance est dans le futur.',
@@ -53,6 +59,8 @@ function readMonth(month) {
 }
 
 function splitDate(text) {
+  const [, year] = text.match(YEAR_ALONE) ?? [];
+  if (year) return { year, month: 1, day: 1, isYearAlone: true };
   const iso = text.match(ISO);
   if (iso) return { year: iso[1], month: Number(iso[2]), day: Number(iso[3]) };
   const parts = DAY_FIRST.map(pattern => text.match(pattern)).find(Boolean);
@@ -75,7 +83,7 @@ export function readBirthDate(typed, now) {
   if (!text) throw dateEmpty();
 
   const today = dayOf(now);
-  const { year: typedYear, month, day } = splitDate(text);
+  const { year: typedYear, month, day, isYearAlone } = splitDate(text);
   const monthAndDay = `${twoDigits(month)}-${twoDigits(day)}`;
   const year = wholeYear(typedYear, monthAndDay, today);
   if (!dayOf(Date.UTC(year, month - 1, day)).endsWith(monthAndDay)) throw dateImpossible();
@@ -83,5 +91,7 @@ export function readBirthDate(typed, now) {
   const birthDate = `${year}-${monthAndDay}`;
   if (birthDate > today) throw dateFuture();
   if (ageInYears(birthDate, now) > MAX_AGE_YEARS) throw dateTooOld();
+  // Many adults know only their year. A child's doses depend on the exact age.
+  if (isYearAlone && isChild(birthDate, now)) throw dayMissing();
   return birthDate;
 }

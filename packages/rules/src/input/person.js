@@ -14,8 +14,8 @@ const nameHasDigits = badInput('name_has_digits', {
   en: 'A name cannot contain digits.',
 });
 const nameMalformed = badInput('name_malformed', {
-  fr: 'Un nom s’écrit avec des lettres, des espaces, des traits d’union, des points et des apostrophes.',
-  en: 'A name is written with letters, spaces, hyphens, dots and apostrophes.',
+  fr: 'Un nom s’écrit avec des lettres, des espaces, des traits d’union, des points, des virgules et des apostrophes.',
+  en: 'A name is written with letters, spaces, hyphens, dots, commas and apostrophes.',
 });
 const nameLength = badInput('name_length', {
   fr: 'Un nom compte 2 à 100 caractères.',
@@ -37,8 +37,9 @@ const weightMalformed = badInput('weight_malformed', {
 export function readFullName(typed) {
   const name = withPlainDashes(cleanLine(typed)).replace(/[\u2018\u2019\u02bc\u00b4`]/g, "'");
   if (!name) throw nameEmpty();
-  if (/\d/.test(name)) throw nameHasDigits();
-  if (/[^\p{L}\u0300-\u036f .'-]/u.test(name) || !/[^ .'-]/.test(name)) throw nameMalformed();
+  if (/\p{Nd}/u.test(name)) throw nameHasDigits();
+  const signs = name.replace(/\p{L}\p{M}*/gu, '');
+  if (signs === name || /[^ .,'-]/.test(signs)) throw nameMalformed();
   const length = countCharacters(name);
   if (length < NAME_LENGTH.min || length > NAME_LENGTH.max) throw nameLength();
   return name;

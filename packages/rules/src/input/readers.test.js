@@ -27,11 +27,15 @@ const CASES = {
   ],
   readFullName: [
     [' N’Dri   Marie‑Ange ', "N'Dri Marie-Ange"], ['KONE\u0301', 'KONÉ'], ['Nɔgɔ J.', 'Nɔgɔ J.'], ['\u00a0', refused('name_empty')],
+    ...['Yao, Aya', 'Bɛ\u1dc5tɛ Aya', '\u07de\u07ca\u07ec\u07d5\u07cd\u07eb', 'अनिता'].map(typed => [typed, typed]),
+    [', ,', refused('name_malformed')], ['\u07eb \u07ec', refused('name_malformed')], ['Awa ٢', refused('name_has_digits')],
     ['Awa 2', refused('name_has_digits')], ['<b>Awa', refused('name_malformed')], ['...', refused('name_malformed')], ['A', refused('name_length')],
   ],
   readBirthDate: [
     ...['05/06/1992', '5-6-92', '5.6.1992', '05 06 1992', '05061992', '050692', '1992-06-05', '5 juin 1992', '5th June 92'].map(typed => [typed, '1992-06-05']),
     ['1er AOÛT 1960', '1960-08-01'], ['12 févr. 2001', '2001-02-12'], ['07/01/27', '2027-01-07'], ['08/01/27', '1927-01-08'],
+    ...['1958', 'Vers 1958', 'née vers 1958', 'en 1958', 'about 1958', '1958 environ'].map(typed => [typed, '1958-01-01']), ['2009', '2009-01-01'],
+    ['2010', refused('birth_date_needs_day')], ['2028', refused('birth_date_future')], ['1900', refused('birth_date_too_old')], ['0506', refused('birth_date_malformed')],
     ['29/02/2001', refused('birth_date_impossible')], ['06/13/1992', refused('birth_date_impossible')], ['5 jui 1992', refused('birth_date_malformed')],
     ['5061992', refused('birth_date_malformed')], ['08/01/2027', refused('birth_date_future')], ['07/01/1906', refused('birth_date_too_old')],
   ],

@@ -9,7 +9,7 @@ export const gatherRecord = ctx =>
     const appointmentIds = tx.own('appointments').select('id');
     return {
       patient: await lockOwnProfile(tx),
-      dependants: await ownDependants(tx).orderBy('createdAt').execute(),
+      dependants: await ownDependants(tx).execute(),
       appointments: await selectOwnAppointments(tx)
         .where('confirmedAt', 'is not', null)
         .where(ofPresentPeople('appointments'))
@@ -32,7 +32,6 @@ export const gatherRecord = ctx =>
         .selectFrom('messages')
         .selectAll()
         .where('appointmentId', 'in', appointmentIds)
-        .where('body', 'is not', null)
         .orderBy('seq')
         .execute(),
       conclusions: await selectOwnConclusions(tx).selectAll().execute(),

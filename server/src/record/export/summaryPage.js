@@ -6,56 +6,43 @@ import {
   html,
   timeOf,
 } from '@nogoya/rules';
+import { WORDS } from './words.js';
 
 const PROVIDERS = { wave: 'Wave', orange_money: 'Orange Money' };
-const WORDS = {
-  fr: {
-    title: 'Dossier Nogoya',
-    consultations: 'Rendez-vous',
-    documents: 'Documents',
-    conclusion: 'Conclusion du médecin',
-    warningSigns: 'Signes d’alerte :',
-    tests: 'Examens à faire :',
-    referral: 'À voir en personne :',
-    followUpOn: 'Suivi vers le',
-    prescription: 'Ordonnance',
-    revoked: 'Révoquée, ne pas utiliser',
-    validUntil: 'valable jusqu’au',
-    days: 'j',
-    receipt: 'Reçu n°',
-    fee: 'Consultation',
-    discount: 'remise',
-    total: 'total',
-    patient: 'Moi',
-    doctor: 'Médecin',
-    requested: 'remboursement demandé',
-    paid: 'remboursé',
-  },
-  en: {
-    title: 'Nogoya record',
-    consultations: 'Appointments',
-    documents: 'Documents',
-    conclusion: 'Doctor’s conclusion',
-    warningSigns: 'Warning signs:',
-    tests: 'Tests to have done:',
-    referral: 'To be seen in person:',
-    followUpOn: 'Follow-up around',
-    prescription: 'Prescription',
-    revoked: 'Revoked, do not use',
-    validUntil: 'valid until',
-    days: 'd',
-    receipt: 'Receipt no.',
-    fee: 'Fee',
-    discount: 'discount',
-    total: 'total',
-    patient: 'Me',
-    doctor: 'Doctor',
-    requested: 'refund requested',
-    paid: 'refunded',
-  },
-};
 
 const line = (...parts) => html`<p>${parts.filter(Boolean).join(' · ')}</p>`;
+
+const dayAndTime = instant => `${dayFirst(instant)} ${timeOf(instant)}`;
+
+const linkTo = ({ path, title }) => html`<a href="${path}">${title}</a>`;
+
+const personPart = (words, { fullName, birthDate, sex, weightKg, weighedOn, phone, notes }) => [
+  html`<h3>${fullName}</h3>`,
+  line(
+    `${words.born} ${dayFirst(birthDate)}`,
+    words.sexes[sex],
+    weightKg && `${String(weightKg).replace('.', words.decimalMark)} kg (${dayFirst(weighedOn)})`,
+    phone && formatAddress(phone),
+  ),
+  notes && html`<p><b>${words.notes}</b> ${notes}</p>`,
+];
+
+function documentPart(words, { patient, dependants }, document) {
+  const { createdAt, type, dependantId } = document;
+  const owner = dependants.find(({ id }) => id === dependantId) ?? patient;
+  const about = `${words.types[type]} · ${owner.fullName}`;
+  return html`<p>${dayFirst(createdAt)} · ${linkTo(document)} · ${about}</p>`;
+}
+
+function messagePart(
+  words,
+  { documents },
+  { senderRole, sentAt, body, attachmentId, withdrawnAt },
+) {
+  const file = documents.find(({ id }) => id === attachmentId);
+  const content = withdrawnAt ? html`<i>${words.withdrawn}</i>` : [file && linkTo(file), ' ', body];
+  return html`<p>${dayAndTime(sentAt)} <b>${words[senderRole]}</b> ${content}</p>`;
+}
 
 const prescriptionPart = (words, { verifyCode, revokedAt, validUntil, items }) => [
   html`<h4>
@@ -92,12 +79,11 @@ function appointmentPart(words, record, appointment) {
     appointment;
   const its = rows => rows.filter(({ appointmentId }) => appointmentId === id);
   return [
-    html`<h3>${dayFirst(startsAt)} ${timeOf(startsAt)} · ${personName}</h3>`,
+    html`<h3>${dayAndTime(startsAt)} · ${personName}</h3>`,
+    line(words.statuses[appointment.status], words.modes[appointment.mode]),
     line(`Dr ${doctor.fullName}`, doctor.specialty, doctor.hospitalName),
     line(reason),
-    its(record.messages).map(
-      ({ senderRole, body }) => html`<p><b>${words[senderRole]}</b> ${body}</p>`,
-    ),
+    its(record.messages).map(message => messagePart(words, record, message)),
     its(record.conclusions).map(conclusion => conclusionPart(words, conclusion)),
     its(record.prescriptions).map(prescription => prescriptionPart(words, prescription)),
     html`<h4>${words.receipt} ${receiptNo}</h4>`,
@@ -147,9 +133,9 @@ export function summaryPage(record) {
           }
         </style>
         <h1>${words.title}</h1>
-        ${[patient, ...dependants].map(person => line(person.fullName, dayFirst(person.birthDate), person.phone && formatAddress(person.phone), person.notes))}
+        ${[patient, ...dependants].map(person => personPart(words, person))}
         <h2>${words.documents}</h2>
-        ${documents.map(({ path, title, createdAt }) => html`<p>${dayFirst(createdAt)} · <a href="${path}">${title}</a></p>`)}
+        ${documents.map(document => documentPart(words, record, document))}
         <h2>${words.consultations}</h2>
         ${appointments.map(appointment => appointmentPart(words, record, appointment))}
       </html>`,

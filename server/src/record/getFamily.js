@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { ownDependants } from '../accounts/dependant.js';
+import { findOwnProfile } from '../accounts/getProfile.js';
+import { PATIENT } from '../accounts/patient.js';
+import { PERSON } from '../accounts/person.js';
+import { statement } from '../platform/database/statement.js';
+import { arrayOf, record, text } from '../platform/input/shapes.js';
+import { IS_CONSULTATION } from './entries.js';
+
+const readStamps = statement(
+  ({ caller: { id } }) => sql`
+    select coalesce(dependant_id::text, 'self') as person,
+      sum(hashtextextended(concat(fact, full_name), 0))::text as stamp
+    from (
+      select dependant_id, concat(id, status,
+        (select max(version) from conclusions where appointment_id = appointments.id)) as fact
+      from appointments where patient_id = ${id} and ${IS_CONSULTATION}
+      union all select dependant_id, concat(id, revoked_at is null) from prescriptions where patient_id = ${id}
+      union all select dependant_id, concat(id, title, type, page_count) from documents where patient_id = ${id}
+    ) as facts left join dependants on dependants.id = dependant_id
+    where deleted_at is null group by dependant_id`,
+);
+
+export default {
+  method: 'GET',
+  url: '/family',
+  summary: 'The profile, the dependants, and whose record has changed: what a phone catches up on',
+  description:
+    '`stamps` has a text for "self" and for each dependant whose record is not empty. It changes whenever that record does.',
+  access: ['patient'],
+  response: record({
+    profile: PATIENT,
+    dependants: arrayOf(PERSON),
+    stamps: { type: 'object', additionalProperties: text },
+  }),
+
+  async handle(ctx) {
+    const [profile, dependants, stamps] = await Promise.all([
+      findOwnProfile(ctx),
+      ownDependants(ctx).execute(),
+      readStamps(ctx),
+    ]);
+    return {
+      profile,
+      dependants,
+      stamps: Object.fromEntries(stamps.map(({ person, stamp }) => [person, stamp])),
+    };
+  },
+};
