@@ -97,3 +97,14 @@ it('gives the PDFs of 1.0.0 their page count and their thumbnail', async () => {
     { pageCount: 3, thumbnailPath: 'report.thumbnail', previewAt: null },
   ]);
 });
+
+it('keeps no consent that 1.0.0 stored for a client that never asked', async () => {
+  const world = await upgradeFrom(
+    '1.0.0',
+    '2027-03-01T09:00:00Z',
+    `update public.patients set consent_version = 'unknown'`,
+  );
+  expect(await world.db.selectFrom('patients').selectAll().execute()).toMatchObject([
+    { consentVersion: null, consentedAt: null },
+  ]);
+});

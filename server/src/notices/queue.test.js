@@ -17,6 +17,7 @@ it('words every kind in one GSM-7 part, with no link', () => {
   const details = {
     startsAt: world.now(),
     expectedAt: world.now(),
+    resetAt: world.now(),
     dueOn: '2027-03-28',
     refund: true,
     amountXof: 1_250_000,
