@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND, shift } from '@nogoya/rules';
 import { onDueRows } from '../platform/jobs/dueRows.js';
 import { reopenTask } from '../tasks/task.js';
+import { joinInTurns, mapInTurns, piecesOf } from './inTurns.js';
 
 const PURPOSE = 'document';
 
@@ -9,8 +10,11 @@ export const thumbnailPathOf = storagePath => `${storagePath}.thumbnail`;
 export const readStoredFile = async ({ keys, storage }, path) =>
   keys.open(PURPOSE, await storage.get(path));
 
-const writeStoredFile = ({ keys, storage }, path, bytes) =>
-  storage.put(path, keys.seal(PURPOSE, bytes));
+async function writeStoredFile({ keys, storage }, path, bytes) {
+  const { update, end } = keys.startSeal(PURPOSE);
+  const encrypted = await mapInTurns(piecesOf(bytes), update);
+  await storage.put(path, await joinInTurns([end(), ...encrypted]));
+}
 
 export const resealFile = async (ctx, path) =>
   writeStoredFile(ctx, path, await readStoredFile(ctx, path));

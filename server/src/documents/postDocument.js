@@ -1,9 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { fileTooLarge } from '@nogoya/rules';
 import { compileShape, shapeRefusal } from '../platform/input/validation.js';
 import { unreadable, wrongContentType } from '../platform/refusals.js';
 import { DOCUMENT } from './document.js';
 import { MAX_INCOMING_BYTES } from './intake/identify.js';
+import { joinInTurns, mapInTurns } from './inTurns.js';
 import { DETAILS, receiveDocument, uploadLimit } from './receive.js';
 import { fileMissing } from './refusals.js';
 
@@ -13,11 +13,7 @@ const FORM_REFUSALS = { FST_REQ_FILE_TOO_LARGE: fileTooLarge, FST_FILES_LIMIT: f
 const checkDetails = compileShape(DETAILS);
 
 // Read at full speed, a fast sender would get megabytes into each turn of the event loop.
-async function readInTurns(stream) {
-  const chunks = [];
-  for await (const chunk of stream) chunks.push(await nextTurn(chunk));
-  return Buffer.concat(chunks);
-}
+const readInTurns = stream => mapInTurns(stream).then(joinInTurns);
 
 async function readForm(request) {
   const details = {};

@@ -32,7 +32,23 @@ export function createKeys(secrets) {
 
   const signWith = ({ key }, text) => createHmac('sha256', key).update(text).digest('base64url');
 
+  /** For sealing piece by piece: what `end` gives goes before what `update` gave. */
+  function startSeal(purpose) {
+    const [{ key, id }] = keysFor(purpose);
+    const iv = randomBytes(IV_END - KEY_ID_BYTES);
+    const cipher = createCipheriv(CIPHER, key, iv);
+    return {
+      update: piece => cipher.update(piece),
+      end() {
+        cipher.final();
+        return Buffer.concat([id, iv, cipher.getAuthTag()]);
+      },
+    };
+  }
+
   return {
+    startSeal,
+
     sign: (purpose, text) => signWith(keysFor(purpose)[0], text),
 
     verify: (purpose, text, signature) =>
@@ -40,11 +56,9 @@ export function createKeys(secrets) {
 
     /** Gives key id (4 bytes), IV (12), tag (16), then the encrypted bytes. */
     seal(purpose, plain) {
-      const [{ key, id }] = keysFor(purpose);
-      const iv = randomBytes(IV_END - KEY_ID_BYTES);
-      const cipher = createCipheriv(CIPHER, key, iv);
-      const encrypted = [cipher.update(plain), cipher.final()];
-      return Buffer.concat([id, iv, cipher.getAuthTag(), ...encrypted]);
+      const { update, end } = startSeal(purpose);
+      const encrypted = update(plain);
+      return Buffer.concat([end(), encrypted]);
     },
 
     open(purpose, sealed) {

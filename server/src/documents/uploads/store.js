@@ -1,6 +1,7 @@
 import { DAY, HOUR, shift } from '@nogoya/rules';
 import { DataStore, Upload } from '@tus/server';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { wrongOffset } from '../refusals.js';
 
 const PURPOSE = 'upload';
@@ -10,6 +11,9 @@ const UNFINISHED_PER_PERSON = 20;
 const PART_BYTES = 32 * 1024;
 // Decrypting more without a pause would hold up the sockets.
 const PARTS_AT_ONCE = 4;
+
+// Left to themselves, a few fast senders would take every connection to the database.
+const inPartLine = pLimit(1);
 
 /**
  * The caller's resumable uploads, encrypted in the database. A part is taken only at the byte
@@ -71,13 +75,15 @@ export class UploadStore extends DataStore {
   async #append(id, start, bytes) {
     const { db, keys } = this.#ctx;
     const end = start + bytes.length;
-    const { rows } = await sql`
+    const { rows } = await inPartLine(() =>
+      sql`
       with moved as (
         update uploads set received_bytes = ${end}
         where id = ${id} and received_bytes = ${start} returning id
       )
       insert into upload_parts select id, ${start}, ${keys.seal(PURPOSE, bytes)} from moved
-      returning start_byte`.execute(db);
+      returning start_byte`.execute(db),
+    );
     if (rows.length === 0) throw wrongOffset();
     return end;
   }
@@ -88,14 +94,14 @@ export async function readUpload(ctx, id) {
   const { sizeBytes } = await ctx.findOwn('uploads', id);
   const bytes = Buffer.alloc(sizeBytes);
   for (let reached = 0; reached < sizeBytes;) {
-    const parts = await ctx.db
+    const next = ctx.db
       .selectFrom('uploadParts')
       .select('sealed')
       .where('uploadId', '=', id)
       .where('startByte', '>=', reached)
       .orderBy('startByte')
-      .limit(PARTS_AT_ONCE)
-      .execute();
+      .limit(PARTS_AT_ONCE);
+    const parts = await inPartLine(() => next.execute());
     if (parts.length === 0) throw wrongOffset();
     for (const { sealed } of parts)
       reached += ctx.keys.open(PURPOSE, Buffer.from(sealed)).copy(bytes, reached);

@@ -1,0 +1,22 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+// Copying or encrypting 10 MB at once would hold up every socket for longer than a message takes.
+const PIECE_BYTES = 256 * 1024;
+
+export function* piecesOf(bytes) {
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES) yield bytes.subarray(at, at + PIECE_BYTES);
+}
+
+/** Maps a list or a stream, one item in each turn of the event loop. */
+export async function mapInTurns(items, change = item => item) {
+  const changed = [];
+  for await (const item of items) changed.push(change(await nextTurn(item)));
+  return changed;
+}
+
+export async function joinInTurns(pieces) {
+  const bytes = Buffer.allocUnsafe(pieces.reduce((sum, piece) => sum + piece.length, 0));
+  let at = 0;
+  await mapInTurns(pieces, piece => (at += piece.copy(bytes, at)));
+  return bytes;
+}
