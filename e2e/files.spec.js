@@ -177,7 +177,7 @@ test('a download outlasts an expired link and a cut, is then readable offline, a
   await expect.poll(() => filesOnPhone(app)).toEqual([]);
 });
 
-test('a doctor’s photo shows as a thumbnail, is fetched on tap, and zooms', async ({
+test('a doctor’s photo shows as a thumbnail, zooms, and forms an album with the next', async ({
   world,
   openApp,
   openDoctorPage,
@@ -206,6 +206,15 @@ test('a doctor’s photo shows as a thumbnail, is fetched on tap, and zooms', as
   await pinch('touchStart', 150, 210);
   await pinch('touchMove', 120, 240);
   await expect.poll(shownWidth).toBe(1440);
+
+  await pressBack(app);
+  await desk
+    .getByLabel('Attach a file')
+    .setInputFiles({ name: 'Profil.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(bubbles(app).first().locator('img')).toHaveCount(2);
+  await expect(desk.getByRole('region', { name: 'Chat' }).getByRole('listitem')).toHaveText([
+    /Read/,
+  ]);
 });
 
 test('a patient renames an upload from its viewer, then deletes it from record and phone', async ({

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { say, storedBodies } from '../testing/chat.js';
+import { makePdf } from '../testing/files.js';
 import { serverUnderTest } from '../testing/serverUnderTest.js';
 import { phonesUnderTest } from './phonesUnderTest.js';
 
@@ -36,6 +37,24 @@ it('empties the outbox of a closed app, and catches up, before a wake ends', asy
   await phone.wakePeriodically();
   expect(await storedBodies(world, appointment)).toEqual(['Comment va-t-il ?', 'Il a vomi']);
   expect(phone.app.inbox.findThread(appointment.id).unreadCount).toBe(1);
+});
+
+it('uploads after the app is left, and says so when the file is refused', async () => {
+  const appointment = await world.appointment();
+  const phone = await phoneOf(appointment.patient);
+  const { pathOfUri, saveInCache, sendFile } = phone.app;
+  for (const bytes of [makePdf(300_000), makePdf().subarray(0, 1000)]) {
+    const path = pathOfUri(await saveInCache('file', bytes));
+    const file = { path, title: 'Bilan', mimeType: 'application/pdf', sizeBytes: bytes.length };
+    await sendFile(appointment.id, file, 'Voici');
+  }
+  phone.set({ inFront: false });
+
+  await expect.poll(phone.tray, { timeout: 20_000 }).toMatchObject({
+    service: null,
+    shown: { refused: { title: 'Un fichier n’a pas été envoyé' } },
+  });
+  expect(await storedBodies(world, appointment)).toEqual(['Voici']);
 });
 
 it('starts each engine once when the app is opened during a wake', async () => {

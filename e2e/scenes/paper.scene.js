@@ -103,7 +103,8 @@ scene('Photographing and reading a document', async ({ world, openApp, shoot, t 
 
   await pressBack(app);
   await tap(app, t('common.tabs.Record'), 'tab');
-  await shoot(app, 'record-pages', /3.pages/);
+  await expect(app.getByRole('button', { name: /3.pages/ }).locator('img')).toBeAttached();
+  await shoot(app, 'record-pages');
   await shown(app, 'Sérologie').click();
   await app.getByLabel(t('documents.reader.password')).fill('0304');
   await shoot(app, 'reader-locked');

@@ -27,5 +27,5 @@ export default function ZoomButtons({ zoomBy }) {
 
 const styles = StyleSheet.create({
   buttons: { position: 'absolute', right: GAPS.lg, bottom: GAPS.sm },
-  button: { borderWidth: 1, borderColor: COLORS.glass, backgroundColor: COLORS.scrim },
+  button: { borderWidth: 1, borderColor: COLORS.glass, backgroundColor: COLORS.text },
 });

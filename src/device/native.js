@@ -1,4 +1,5 @@
 import { NativeEventEmitter, NativeModules, Platform } from 'react-native';
+import { watchAppState } from './appState';
 
 const iosDevice = Platform.OS === 'ios' ? NativeModules.NogoyaDevice : null;
 
@@ -17,7 +18,12 @@ export const closeSystemSheets = () => iosDevice?.closeSystemSheets();
 /** Asks iOS for about half a minute more once the app is left. Gives the function that lets go. */
 export function holdIosTime() {
   iosDevice.beginBackgroundTask();
-  return () => iosDevice.endBackgroundTask();
+  // A task that has run out is not renewed by a return to the app.
+  const stop = watchAppState(state => state === 'active' && iosDevice.beginBackgroundTask());
+  return () => {
+    stop();
+    iosDevice.endBackgroundTask();
+  };
 }
 
 function listenOnIos(event, listener) {

@@ -12,7 +12,6 @@ import { serverNow } from '@store/settings';
 import { fileOf } from './thread/entry';
 import MessageSheet from './thread/MessageSheet';
 import { isWithdrawn, toEntries } from './thread/rows';
-import { useLinks } from './thread/useLinks';
 
 /** The photos of one bubble, by their `keys`. One that is withdrawn meanwhile leaves the screen. */
 export default function AlbumScreen({ navigation, route }) {
@@ -21,7 +20,6 @@ export default function AlbumScreen({ navigation, route }) {
   const { messages = [] } = useMessages(appointmentId, catchUpThread);
   const [position, onChoose] = useState(index);
   const [isOffering, setOffering] = useState(false);
-  const [openLink, linkSheet] = useLinks();
   const album = toEntries(messages, useUnsent(appointmentId)).filter(
     entry => keys.includes(entry.key) && !isWithdrawn(entry),
   );
@@ -56,11 +54,9 @@ export default function AlbumScreen({ navigation, route }) {
           entry={album[chosen]}
           album={album}
           isThreadOpen={threadState(findAppointment(appointmentId), serverNow()) === 'open'}
-          openLink={openLink}
           onClose={() => setOffering(false)}
         />
       )}
-      {linkSheet}
     </>
   );
 }

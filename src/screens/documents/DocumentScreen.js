@@ -33,7 +33,7 @@ export default function DocumentScreen({ route }) {
     <Viewer
       file={document}
       detail={t(`documents.viewer.by.${uploadedBy}`, { date: formatDate(createdAt) })}
-      actions={canChange && <OwnerActions document={document} dark={mimeType !== PDF} />}
+      foot={canChange && <OwnerActions document={document} dark={mimeType !== PDF} />}
     />
   );
 }

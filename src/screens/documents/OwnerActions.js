@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteDocument, useRenameDocument } from '@api/documents';
 import FailureNotice from '@components/FailureNotice';
-import { Button, ConfirmSheet, FormField, IconButton, Sheet } from '@components/ui';
+import { Button, ConfirmSheet, FormField, Row, Sheet } from '@components/ui';
 import { useReadForm } from '@hooks/useReadForm';
 import { eraseDocument } from '@services/files/downloads';
 import { showToast } from '@services/navigation/toast';
@@ -17,7 +17,7 @@ export default function OwnerActions({ document, dark }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
-  const variant = dark ? 'plainOnDark' : 'plain';
+  const variant = dark ? 'onDark' : 'tinted';
   const close = () => setSheet(null);
 
   const form = useReadForm({ title: readDocumentTitle }, { title });
@@ -36,18 +36,23 @@ export default function OwnerActions({ document, dark }) {
 
   return (
     <>
-      <IconButton
-        icon={mdiPencilOutline}
-        variant={variant}
-        label={t('documents.rename.action')}
-        onPress={() => setSheet('rename')}
-      />
-      <IconButton
-        icon={mdiDeleteOutline}
-        variant={variant}
-        label={t('documents.remove.action')}
-        onPress={() => setSheet('remove')}
-      />
+      <Row gap="sm" wrap>
+        {' '}
+        <Button
+          grow
+          icon={mdiPencilOutline}
+          variant={variant}
+          label={t('documents.rename.action')}
+          onPress={() => setSheet('rename')}
+        />
+        <Button
+          grow
+          icon={mdiDeleteOutline}
+          variant={variant}
+          label={t('documents.remove.action')}
+          onPress={() => setSheet('remove')}
+        />
+      </Row>
       <Sheet open={sheet === 'rename'} title={t('documents.rename.title')} onClose={close}>
         <FormField
           form={form}

@@ -38,7 +38,7 @@ function PasswordForm({ wasWrong, onSubmit }) {
   );
 }
 
-function Pages({ path }) {
+function Pages({ path, isAtFoot }) {
   const { t } = useTranslation();
   const padding = usePagePadding();
   const position = useKeepClear();
@@ -69,7 +69,7 @@ function Pages({ path }) {
   }
 
   return (
-    <View style={[styles.pages, zoom === 1 && styles.whole, { marginBottom: bottom }]}>
+    <View style={[styles.pages, zoom === 1 && styles.whole, isAtFoot && { marginBottom: bottom }]}>
       <PdfPages
         path={path}
         password={password}
@@ -104,7 +104,7 @@ export default function PdfReader(frame) {
     <ViewerFrame {...frame}>
       {path =>
         path ? (
-          <Pages path={path} />
+          <Pages path={path} isAtFoot={!frame.foot} />
         ) : (
           <View style={[styles.pages, styles.whole]}>
             <FilePicture large file={frame.file} style={styles.firstPage} />

@@ -35,10 +35,12 @@ function Pages({ item }) {
 /** The phone's own copy of a file that is on its way, or was refused. */
 export default function UnsentFileScreen({ navigation, route }) {
   const item = useUnsentItem(route.params.itemId);
-  const hasLeft = !item?.file || Boolean(item.attachment);
+  const documentId = item?.attachment?.id;
+  const hasLeft = !item?.file || Boolean(documentId);
   useEffect(() => {
-    if (hasLeft) navigation.goBack();
-  }, [hasLeft, navigation]);
+    if (documentId) navigation.replace('Document', { documentId });
+    else if (hasLeft) navigation.goBack();
+  }, [documentId, hasLeft, navigation]);
 
   if (hasLeft) return null;
   if (item.file.pages) return <Pages item={item} />;

@@ -92,7 +92,7 @@ export async function fetchThumbnail(document, size) {
 export const keepAsDownloaded = (path, document) => copyFile(path, documentPath(document));
 
 export async function shareDocument(document) {
-  const path = cachePath(`${FOLDER}/${fileNameOf(document)}`);
+  const path = cachePath(fileNameOf(document));
   await copyFile(await fetchDocumentFile(document), path);
   await shareFile({ path, type: document.mimeType });
 }
@@ -101,8 +101,8 @@ export async function shareDocument(document) {
 export async function eraseDocument(id) {
   forgetDocument(id);
   await stopDownloads(id);
-  for (const folder of [privatePath(FOLDER), cachePath(FOLDER)])
-    await sweep(path => path.includes(id), folder);
+  const isIts = path => path.includes(id);
+  await Promise.all([sweep(isIts), sweep(isIts, privatePath(FOLDER))]);
 }
 
 export const startDownloads = () => [

@@ -64,6 +64,7 @@ export default function MessageList({ id, doctorName, end, isOpen, now, query, m
     rows.findIndex(isSought),
   );
   const { pairs, inView } = useReading(id, messages, {
+    rows,
     isPaused: isMoving || (isFurtherBack && !older.isError),
   });
 
@@ -149,7 +150,6 @@ export default function MessageList({ id, doctorName, end, isOpen, now, query, m
           entry={offered.find(isOffered)}
           album={offered}
           isThreadOpen={isOpen}
-          openLink={openLink}
           onClose={() => offerActions(null)}
         />
       )}

@@ -8,7 +8,9 @@ import {
 } from '@mdi/js';
 import { canWithdraw, kindOfMessage, splitLinks, WITHDRAW_MINUTES } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import FilePicture from '@components/FilePicture';
 import { Divider, ListRow, Sheet, Stack } from '@components/ui';
 import { formatTime } from '@i18n/format';
@@ -17,9 +19,11 @@ import { shareDocument } from '@services/files/downloads';
 import { showFailure } from '@services/navigation/toast';
 import { discardUnsent, withdrawMessage } from '@services/outbox';
 import { serverNow } from '@store/settings';
+import { COLORS } from '@theme';
 import { copyMessage } from './copyMessage';
 import { fileOf } from './entry';
 import { senderOf } from './rows';
+import { followLink } from './useLinks';
 
 const canTakeBack = ({ message }) => !message || canWithdraw(message, serverNow());
 
@@ -37,7 +41,7 @@ function describe({ message, unsent }, t) {
 }
 
 /** What can be done with one `entry`, which may be one of an `album`. */
-export default function MessageSheet({ entry, album, isThreadOpen, openLink, onClose }) {
+export default function MessageSheet({ entry, album, isThreadOpen, onClose }) {
   const { message, unsent } = entry;
   const { appointmentId, body } = message ?? unsent;
   const { t } = useTranslation();
@@ -58,6 +62,14 @@ export default function MessageSheet({ entry, album, isThreadOpen, openLink, onC
       {...props}
     />
   );
+
+  // It stays open while the file downloads, and iOS shows no share sheet over one that is closing.
+  const sharing = useMutation({ mutationFn: shareDocument, onError: showFailure });
+  const sharingProps = {
+    disabled: sharing.isPending,
+    end: sharing.isPending ? <ActivityIndicator color={COLORS.action} /> : null,
+    onPress: () => sharing.mutate(file, { onSettled: onClose }),
+  };
 
   function reply() {
     setReply(appointmentId, message.id);
@@ -93,11 +105,10 @@ export default function MessageSheet({ entry, album, isThreadOpen, openLink, onC
         {body && row(mdiContentCopy, t('chat.copy'), () => copyMessage(body))}
         {splitLinks(body ?? '').map(link => {
           if (link.number)
-            return row(mdiPhoneOutline, t('chat.link.call', link), () => openLink(link));
-          return link.url && row(mdiOpenInNew, t('chat.link.open', link), () => openLink(link));
+            return row(mdiPhoneOutline, t('chat.link.call', link), () => followLink(link));
+          return link.url && row(mdiOpenInNew, t('chat.link.open', link), () => followLink(link));
         })}
-        {file?.id &&
-          row(mdiShareVariantOutline, t('documents.viewer.share'), () => shareDocument(file))}
+        {file?.id && row(mdiShareVariantOutline, t('documents.viewer.share'), null, sharingProps)}
         {isOffered && withdrawal}
         {isOffered &&
           album.length > 1 &&

@@ -17,7 +17,7 @@ const SEAM = 3;
 const heightAlone = ({ width = 4, height = 3 }) =>
   Math.round(Math.min(260, Math.max(132, (PHOTO_WIDTH * height) / width)));
 
-function Tile({ entry, isAlone, hiddenCount, onPress }) {
+function Tile({ entry, isAlone, hiddenCount, waits, onPress }) {
   const { t } = useTranslation();
   const file = fileOf(entry);
   const upload = uploadOf(entry);
@@ -34,12 +34,7 @@ function Tile({ entry, isAlone, hiddenCount, onPress }) {
         onPress={onPress}
         {...useActionProps(entry)}
       >
-        <FilePicture
-          file={file}
-          large={isAlone}
-          waits={!useIsInView(entry)}
-          style={[styles.picture, { height }]}
-        >
+        <FilePicture file={file} large={isAlone} waits={waits} style={[styles.picture, { height }]}>
           {isAlone && (
             <View style={styles.pill}>
               <Text variant="captionStrong" color="inverse" maxFontSizeMultiplier={1.4}>
@@ -66,6 +61,7 @@ export default function Photos({ entries }) {
   const navigation = useNavigation();
   const { appointmentId } = entries[0].message ?? entries[0].unsent;
   const keys = entries.map(({ key }) => key);
+  const waits = !useIsInView(entries[0]);
   const isCut = entries.length > MOST_TILES;
 
   return (
@@ -74,6 +70,7 @@ export default function Photos({ entries }) {
         <Tile
           key={entry.key}
           entry={entry}
+          waits={waits}
           isAlone={entries.length === 1}
           hiddenCount={isCut && index === MOST_TILES - 1 ? entries.length - index : 0}
           onPress={() => navigation.navigate('Album', { appointmentId, keys, index })}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Portrait from '@components/Portrait';
 import { Icon, IconButton, Row, Sheet, Stack, Text, TopBar, Touchable } from '@components/ui';
+import { useKeyboardRoom } from '@hooks/useKeyboardRoom';
 import { useLargeText } from '@hooks/useLargeText';
 import { formatDay, formatDoctor, formatHour } from '@i18n/format';
 import { joinCall } from '@services/call/current';
@@ -48,6 +49,8 @@ export default function ThreadHead({ appointment, now }) {
   const isOnline = useOnline();
   const person =
     dependantId && personName ? t('chat.forPerson', { name: personName }) : t('chat.forMe');
+  // With the keyboard open, a small phone has no room for the reason and the messages.
+  const isTyping = useKeyboardRoom().paddingBottom > 0;
   const canJoin = joinState(appointment, now) === 'open';
 
   return (
@@ -88,7 +91,7 @@ export default function ThreadHead({ appointment, now }) {
           </Row>
         </Touchable>
       </TopBar>
-      {(reason || canJoin) && (
+      {(reason || canJoin) && !isTyping && (
         <Row gap="sm" style={styles.pinned}>
           {reason && <Reason reason={reason} />}
           {canJoin && (

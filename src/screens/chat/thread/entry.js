@@ -10,7 +10,7 @@ export const fileOf = ({ message, unsent }) =>
 /** What a bubble needs of its list: `{ doctorName, inView, offerActions, openLink, showMessage }`. */
 export const ListContext = createContext(null);
 
-/** Whether an entry has been on screen. The list also draws many that have not. */
+/** Whether the row that an entry opens has been on screen. The list also draws many that have not. */
 export const useIsInView = ({ key }) => useStore(use(ListContext).inView, keys => key in keys);
 
 /** The props that make a long press, or a screen reader's action, offer what can be done with it. */

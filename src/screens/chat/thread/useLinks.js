@@ -5,18 +5,18 @@ import { openOutside } from '@device/webPage';
 import { callNumber } from '@services/navigation/phoneCall';
 import { showFailure } from '@services/navigation/toast';
 
+export const followLink = ({ number, url }) =>
+  number ? callNumber(number) : openOutside(url).catch(showFailure);
+
 /** Gives `openLink(part)`, and the sheet in which an address first shows its host. */
 export function useLinks() {
   const { t } = useTranslation();
   const [asked, setAsked] = useState(null);
-  const openLink = useCallback(
-    link => (link.number ? callNumber(link.number) : setAsked(link)),
-    [],
-  );
+  const openLink = useCallback(link => (link.number ? followLink : setAsked)(link), []);
 
   function open() {
     setAsked(null);
-    openOutside(asked.url).catch(showFailure);
+    followLink(asked);
   }
 
   const sheet = asked && (

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { useIsSeen } from '@hooks/useIsSeen';
 import { markThreadRead } from '@services/chat';
 import { unbrokenSeq } from '@services/chat/timelines';
+import { senderOf } from './rows';
 
 export const isUnread = ({ senderRole, readAt, withdrawnAt }) =>
   senderRole === 'doctor' && !readAt && !withdrawnAt;
@@ -11,22 +12,22 @@ export const isUnread = ({ senderRole, readAt, withdrawnAt }) =>
 const SEEN = { viewAreaCoveragePercentThreshold: 50 };
 const IN_VIEW = { itemVisiblePercentThreshold: 1 };
 
-const entriesIn = rows => rows.flatMap(({ item }) => item.entries ?? []);
-
 // Her own later messages prove nothing: they may have pushed the doctor's off the screen.
-const latestOfDoctor = rows =>
-  Math.max(
-    0,
-    ...entriesIn(rows).map(({ message }) => (message?.senderRole === 'doctor' ? message.seq : 0)),
-  );
+function latestOfDoctor(rows, keys) {
+  const shown = rows.filter(({ key }) => keys.includes(key)).flatMap(row => row.entries ?? []);
+  const ofDoctor = shown.filter(entry => senderOf(entry) === 'doctor');
+  return Math.max(0, ...ofDoctor.map(({ message }) => message.seq));
+}
 
 /**
  * Marks a thread as read up to the doctor's newest message that is really on screen. Gives the
- * list's `viewabilityConfigCallbackPairs`, and a store of the keys that have been `inView`.
+ * list's `viewabilityConfigCallbackPairs`, and a store of the rows that have been `inView`.
  */
-export function useReading(appointmentId, messages, { isPaused }) {
+export function useReading(appointmentId, messages, { rows, isPaused }) {
   const isSeen = useIsSeen() && !isPaused;
-  const [shownSeq, setShownSeq] = useState(0);
+  // The list says nothing when a row that is on screen grows, as an album does.
+  const [shownKeys, setShownKeys] = useState([]);
+  const shownSeq = latestOfDoctor(rows, shownKeys);
 
   useEffect(() => {
     const upTo = isSeen ? Math.min(shownSeq, unbrokenSeq(messages)) : 0;
@@ -37,15 +38,14 @@ export function useReading(appointmentId, messages, { isPaused }) {
 
   return useState(() => {
     const inView = createStore(() => ({}));
-    const noteInView = rows =>
-      inView.setState(Object.fromEntries(entriesIn(rows).map(({ key }) => [key, true])));
+    const noteInView = keys => inView.setState(Object.fromEntries(keys.map(key => [key, true])));
     const pairOf = (viewabilityConfig, note) => ({
       viewabilityConfig,
-      onViewableItemsChanged: ({ viewableItems }) => note(viewableItems),
+      onViewableItemsChanged: ({ viewableItems }) => note(viewableItems.map(({ key }) => key)),
     });
     return {
       inView,
-      pairs: [pairOf(SEEN, rows => setShownSeq(latestOfDoctor(rows))), pairOf(IN_VIEW, noteInView)],
+      pairs: [pairOf(SEEN, setShownKeys), pairOf(IN_VIEW, noteInView)],
     };
   })[0];
 }
