@@ -66,7 +66,10 @@ export function createKeys(secrets) {
       if (!found) throw new RangeError(`No secret in SECRETS opens this ${purpose}`);
       const decipher = createDecipheriv(CIPHER, found.key, sealed.subarray(KEY_ID_BYTES, IV_END));
       decipher.setAuthTag(sealed.subarray(IV_END, TAG_END));
-      return Buffer.concat([decipher.update(sealed.subarray(TAG_END)), decipher.final()]);
+      const plain = decipher.update(sealed.subarray(TAG_END));
+      // It checks the tag, and adds no bytes.
+      decipher.final();
+      return plain;
     },
   };
 }

@@ -103,8 +103,7 @@ export async function readUpload(ctx, id) {
       .limit(PARTS_AT_ONCE);
     const parts = await inPartLine(() => next.execute());
     if (parts.length === 0) throw wrongOffset();
-    for (const { sealed } of parts)
-      reached += ctx.keys.open(PURPOSE, Buffer.from(sealed)).copy(bytes, reached);
+    for (const { sealed } of parts) reached += ctx.keys.open(PURPOSE, sealed).copy(bytes, reached);
   }
   return bytes;
 }
