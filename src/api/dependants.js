@@ -1,37 +1,30 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
+import { dependantsQuery, keepEdit } from './family';
 import { queryClient } from './queryClient';
 
-const queryKey = ['dependants'];
-
 /** Its `data` is an array. */
-export const useDependants = () =>
-  useQuery({
-    queryKey,
-    queryFn: async () => (await api.get('/dependants')).items,
-    meta: { saved: 'whole' },
-  });
+export const useDependants = () => useQuery(dependantsQuery);
 
-export const useSaveDependant = id =>
-  useMutation({
-    mutationFn: dependant =>
-      id ? api.put(`/dependants/${id}`, dependant) : api.post('/dependants', dependant),
-    onSuccess(saved) {
-      queryClient.setQueryData(queryKey, (known = []) =>
-        known.some(other => other.id === saved.id)
-          ? known.map(other => (other.id === saved.id ? saved : other))
-          : [...known, saved],
-      );
-      queryClient.invalidateQueries({ queryKey });
-    },
-  });
+async function keep({ wasKnown, ...saved }) {
+  const known = await queryClient.ensureQueryData(dependantsQuery);
+  const isIt = other => other.id === saved.id;
+  keepEdit(
+    dependantsQuery,
+    known.some(isIt) ? known.map(other => (isIt(other) ? saved : other)) : [...known, saved],
+  );
+  return { ...saved, wasKnown };
+}
 
-export const useRemoveDependant = () =>
-  useMutation({
-    mutationFn: id => api.delete(`/dependants/${id}`),
-    // Their appointments, threads and documents may be in any saved copy.
-    onSuccess() {
-      queryClient.removeQueries({ type: 'inactive' });
-      return queryClient.invalidateQueries();
-    },
-  });
+/** Somebody who `wasKnown` already is given back as they were. */
+export const addDependant = person => api.post('/dependants', person).then(keep);
+
+export const editDependant = (id, changes) => api.patch(`/dependants/${id}`, changes).then(keep);
+
+/** Gives those who are left. */
+export async function deleteDependant(id) {
+  await api.delete(`/dependants/${id}`);
+  const left = queryClient.getQueryData(dependantsQuery.queryKey).filter(other => other.id !== id);
+  keepEdit(dependantsQuery, left);
+  return left;
+}

@@ -16,7 +16,9 @@ export function rememberDocument(document) {
   queryClient.setQueryData(keyOf(document.id), document);
 }
 
-export const refreshDocuments = () => Promise.all([refresh(LIST), refreshRecord()]);
+export const refreshDocumentList = () => refresh(LIST);
+
+export const refreshDocuments = () => Promise.all([refreshDocumentList(), refreshRecord()]);
 
 export const useRenameDocument = id =>
   useMutation({
@@ -56,3 +58,6 @@ export const fileQuery = (id, kind, fetchPath) => ({
 });
 
 export const fetchLink = async id => (await api.post(`/documents/${id}/link`)).url;
+
+/** Those of these documents that are in the record no more. */
+export const findGone = async ids => (await api.post('/record/gone', { ids })).ids;

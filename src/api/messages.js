@@ -23,6 +23,7 @@ queryClient.setQueryDefaults(ALL, { structuralSharing: false });
 export const messageCache = {
   get: id => queryClient.getQueryData(keyOf(id))?.pages.flat(),
   set: (id, messages) => queryClient.setQueryData(keyOf(id), toPages(messages)),
+  remove: id => queryClient.removeQueries({ queryKey: keyOf(id) }),
   mountedIds: () =>
     queryClient.getQueriesData({ queryKey: ALL, type: 'active' }).map(([[, id]]) => id),
 };

@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { api } from './client';
-import { refresh } from './queryClient';
+import { queryClient, refresh } from './queryClient';
 
 /**
  * Any prescription may be needed at a pharmacy with no network, so the phone holds them all.
@@ -29,7 +29,10 @@ const prescriptionsQuery = queryOptions({
   meta: { saved: 'first' },
 });
 
-export const refreshPrescriptions = () => refresh(prescriptionsQuery.queryKey);
+export async function renewPrescriptions() {
+  await refresh(prescriptionsQuery.queryKey);
+  await queryClient.fetchQuery(prescriptionsQuery);
+}
 
 /** Its `data` is an array, newest first. */
 export const usePrescriptions = select => useQuery({ ...prescriptionsQuery, select });

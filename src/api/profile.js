@@ -1,34 +1,33 @@
-import { queryOptions, useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { updateAccount } from '@store/session';
 import { api } from './client';
+import { keepEdit, profileQuery } from './family';
 import { queryClient } from './queryClient';
-
-export const profileQuery = queryOptions({
-  queryKey: ['profile'],
-  queryFn: () => api.get('/me'),
-  meta: { saved: 'first' },
-});
 
 export const useProfile = () => useQuery(profileQuery);
 
-export const useSaveProfile = () =>
-  useMutation({
-    mutationFn: profile => api.put('/me', profile),
-    onSuccess(profile) {
-      queryClient.setQueryData(profileQuery.queryKey, profile);
-      return updateAccount({ hasProfile: true });
-    },
+export const heldProfile = () => queryClient.getQueryData(profileQuery.queryKey);
+
+export const keepProfile = profile => keepEdit(profileQuery, profile);
+
+/** Tells of each new copy of the profile. Gives the function that stops. */
+export const watchProfile = watcher =>
+  queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type === 'success' && query.queryKey[0] === profileQuery.queryKey[0]) watcher();
   });
 
-/** Changes any of `language`, `smsReminders` and `messageNotices`. */
-export async function saveChoices(choices) {
-  queryClient.setQueryData(profileQuery.queryKey, await api.patch('/me', choices));
+export async function createProfile(profile) {
+  keepProfile(await api.put('/me', profile));
+  await updateAccount({ hasProfile: true });
 }
+
+/** Changes the given fields, and no other. */
+export const editProfile = changes => api.patch('/me', changes).then(keepProfile);
 
 const CHOICES = { mutationKey: ['choices'] };
 
 export const useSaveChoices = () =>
-  useMutation({ ...CHOICES, mutationFn: saveChoices, scope: { id: 'choices' } });
+  useMutation({ ...CHOICES, mutationFn: editProfile, scope: { id: 'choices' } });
 
 /** The choices that the server has not answered for yet. The latest of each wins. */
 export const useChoicesBeingSaved = () =>

@@ -11,3 +11,5 @@ export const requestCode = to => publicApi.post('/auth/code', { to }).catch(orCo
 
 export const requestSession = answers =>
   publicApi.post('/auth/session', { ...answers, deviceName: deviceName() });
+
+export const requestPinReset = answers => publicApi.post('/auth/pin-reset', answers);

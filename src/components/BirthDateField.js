@@ -4,21 +4,20 @@ import { formatDate } from '@i18n/format';
 import { serverNow } from '@store/settings';
 import { Field } from './ui';
 
-function inWords(typed) {
+function inWords(typed, t) {
   try {
-    return formatDate(readBirthDate(typed, serverNow()));
+    const date = formatDate(readBirthDate(typed, serverNow()));
+    return /^\D*\d{4}\D*$/.test(typed) ? t('common.person.yearAlone', { date }) : date;
   } catch {
-    return null;
+    return typed ? null : t('common.person.yearIsEnough');
   }
 }
 
 /** Puts in the slashes as digits are typed one by one. Anything pasted or edited stays as it is. */
 function withSlashes(typed, before) {
-  if (typed.slice(0, -1) !== before) return typed;
-  // A separator after four digits that are no day and month: the year came first.
-  const yearFirst = typed.match(/^(\d\d)\/(\d\d[-. ])$/);
-  if (yearFirst && /^(19|20)$/.test(yearFirst[1])) return yearFirst[1] + yearFirst[2];
-  return typed.replace(/^(\d\d|\d\d?\/\d\d)(\d)$/, '$1/$2');
+  // Up to its fifth digit, it may be a year.
+  if (typed.slice(0, -1) !== before || /^(19|20)\d\d?$/.test(typed)) return typed;
+  return typed.replace(/^(\d\d)(\d\d)(\d)$/, '$1/$2$3').replace(/^(\d\d|\d\d?\/\d\d)(\d)$/, '$1/$2');
 }
 
 /** A date typed day first, and shown back in words so that a slip is seen. */
@@ -28,7 +27,7 @@ export default function BirthDateField({ value, onChange, ...props }) {
     <Field
       label={t('common.person.birthDate')}
       placeholder={t('common.person.birthDatePattern')}
-      hint={inWords(value)}
+      hint={inWords(value, t)}
       inputMode="numeric"
       autoComplete="off"
       value={value}

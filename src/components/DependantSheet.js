@@ -1,57 +1,44 @@
-import { readWeight } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
-import { useSaveDependant } from '@api/dependants';
-import { useReadForm } from '@hooks/useReadForm';
-import { formatDate, formatDecimal } from '@i18n/format';
+import { usePersonForm } from '@hooks/usePersonForm';
 import FailureNotice from './FailureNotice';
-import PersonFields, { PERSON_READERS, personDefaults } from './PersonFields';
-import { Button, FormField, Sheet, Text } from './ui';
+import PersonFields, { WeightField } from './PersonFields';
+import { Button, Notice, Sheet } from './ui';
 
-/** Adds a dependant, or changes the one given. Closing it keeps what was typed. */
-export default function DependantSheet({ dependant, open, onClose, onSaved, children }) {
+/** Adds a dependant, or changes the one given. Closing it keeps what was typed for a new one. */
+export default function DependantSheet({ dependant, open, onClose, onSaved }) {
   const { t } = useTranslation();
-  const save = useSaveDependant(dependant?.id);
-  const form = useReadForm(
-    { ...PERSON_READERS, weightKg: readWeight },
-    {
-      ...personDefaults(dependant),
-      weightKg: dependant?.weightKg ? formatDecimal(dependant.weightKg) : '',
+  const { form, before, hasMet, error, isSaving, submit, startAgain } = usePersonForm(dependant, {
+    onSaved(saved) {
+      onSaved?.(saved);
+      finish();
     },
-  );
+  });
 
-  function onSuccess(saved) {
-    if (!dependant) form.reset();
-    onSaved?.(saved);
+  function finish() {
+    startAgain();
     onClose();
   }
+
+  const footer = (
+    <>
+      {hasMet && !error && (
+        <Notice role="alert" text={t(dependant ? 'family.changedElsewhere' : 'family.known')} />
+      )}
+      <FailureNotice error={error} />
+      <Button label={t('common.save')} busy={isSaving} onPress={submit} />
+    </>
+  );
 
   return (
     <Sheet
       open={open}
-      title={dependant?.fullName ?? t('common.person.addDependant')}
-      onClose={onClose}
+      title={before?.fullName ?? t('common.person.addDependant')}
+      footer={footer}
+      onClose={hasMet ? finish : onClose}
     >
       <PersonFields form={form}>
-        <FormField
-          form={form}
-          name="weightKg"
-          label={t('common.person.weight')}
-          hint={
-            dependant?.weighedOn
-              ? t('common.person.weighedOn', { date: formatDate(dependant.weighedOn) })
-              : t('common.person.weightWhy')
-          }
-          inputMode="decimal"
-          after={<Text color="soft">kg</Text>}
-        />
+        <WeightField form={form} person={before} />
       </PersonFields>
-      <FailureNotice error={save.error} />
-      <Button
-        label={t('common.save')}
-        busy={save.isPending}
-        onPress={form.submit(values => save.mutate(values, { onSuccess }))}
-      />
-      {children}
     </Sheet>
   );
 }

@@ -10,11 +10,12 @@ import { Icon } from './ui';
 export const groundOf = ({ mimeType }) => mimeType === 'image/png' && styles.paper;
 
 /**
- * A picked file or a document: its picture or first page, or an icon for its kind. `children` lie
- * over it. While it `waits`, it uses no data.
+ * A picked file or a document: its picture or first page, or an icon for its kind, or `instead`.
+ * `children` lie over it. While it `waits`, it uses no data.
  */
-export default function FilePicture({ file, size = 48, large, waits, style, children }) {
+export default function FilePicture({ file, size = 48, large, waits, instead, style, children }) {
   const path = useThumbnail(file, large ? 'large' : 'small', { waits });
+  if (!path && instead) return instead;
   const isPdf = file.mimeType === PDF;
   return (
     <View style={[styles.frame, { width: size, height: size }, isPdf && styles.page, style]}>

@@ -1,21 +1,40 @@
-import { dayFirst, readBirthDate, readFullName, readNotes, readChoice, SEXES } from '@nogoya/rules';
+import { readBirthDate, SEXES } from '@nogoya/rules';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formatDate, formatSex } from '@i18n/format';
+import { serverNow } from '@store/settings';
 import BirthDateField from './BirthDateField';
-import { Choices, FormField } from './ui';
+import { Choices, FormField, Text } from './ui';
 
-export const PERSON_READERS = {
-  fullName: readFullName,
-  birthDate: readBirthDate,
-  sex: readChoice,
-  notes: readNotes,
-};
+function SexChoices({ control, ...props }) {
+  const typed = useWatch({ control, name: 'birthDate' });
+  let birthDate;
+  try {
+    birthDate = readBirthDate(typed, serverNow());
+  } catch {
+    // Until there is a date, the words are an adult's.
+  }
+  const optionOf = sex => ({ value: sex, label: formatSex({ sex, birthDate }, serverNow()) });
+  return <Choices options={SEXES.map(optionOf)} {...props} />;
+}
 
-export const personDefaults = person => ({
-  fullName: person?.fullName ?? '',
-  birthDate: person ? dayFirst(person.birthDate) : '',
-  sex: person?.sex ?? null,
-  notes: person?.notes ?? '',
-});
+export function WeightField({ form, person }) {
+  const { t } = useTranslation();
+  return (
+    <FormField
+      form={form}
+      name="weightKg"
+      label={t('common.person.weight')}
+      hint={
+        person?.weighedOn
+          ? t('common.person.weighedOn', { date: formatDate(person.weighedOn) })
+          : t('common.person.weightWhy')
+      }
+      inputMode="decimal"
+      after={<Text color="soft">kg</Text>}
+    />
+  );
+}
 
 /** What a doctor needs of anyone seen. `children` are further fields, before the allergies. */
 export default function PersonFields({ form, isSelf, children }) {
@@ -38,9 +57,9 @@ export default function PersonFields({ form, isSelf, children }) {
       <FormField
         form={form}
         name="sex"
-        as={Choices}
+        as={SexChoices}
+ control={form.control}
         label={t('common.person.sex')}
-        options={SEXES.map(value => ({ value, label: t(`common.sex.${value}`) }))}
       />
       {children}
       <FormField

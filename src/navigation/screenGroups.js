@@ -7,6 +7,7 @@ import doctors from '@screens/doctors';
 import documents from '@screens/documents';
 import prescriptions from '@screens/prescriptions';
 import profile, { settingUp } from '@screens/profile';
+import record from '@screens/record';
 import reminders from '@screens/reminders';
 import Tabs from './Tabs';
 
@@ -24,6 +25,7 @@ export const SCREEN_GROUPS = {
     ...documents,
     ...prescriptions,
     ...reminders,
+    ...record,
     ...profile,
   ],
 };

@@ -76,6 +76,6 @@ export function readChanges({ now }, { was = {}, ...body }, before = {}) {
   };
 }
 
-/** Tells the account's phones to read its people again. */
+/** Tells the account's phones to read GET /family again. */
 export const announceFamily = (ctx, patientId) =>
   ctx.publish(patientChannel(patientId), { type: 'family' });

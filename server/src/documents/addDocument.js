@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { announceFamily } from '../accounts/person.js';
 import { notFound } from '../platform/refusals.js';
 import { closeTask } from '../tasks/task.js';
 import { storeFiles, thumbnailPathOf, unscheduleRemoval } from './files.js';
@@ -55,6 +56,7 @@ export async function addDocument(ctx, { bytes: sent, ...columns }) {
     await unscheduleRemoval(tx, Object.keys(files));
     const { taskId, patientId } = added;
     if (taskId) await closeTask(tx, { id: taskId, patientId, kind: 'result' }, 'done');
+    if (!added.appointmentId) announceFamily(tx, patientId);
     return added;
   });
 }

@@ -1,3 +1,4 @@
+import { announceFamily } from '../accounts/person.js';
 import { byId } from '../platform/input/shapes.js';
 import { lockDocument } from './document.js';
 import { removeDocuments } from './files.js';
@@ -14,5 +15,6 @@ export default {
     ctx.transaction(async tx => {
       if (!(await lockDocument(tx, id)).canChange) throw documentIsShared();
       await removeDocuments(tx, [id]);
+      announceFamily(tx, tx.caller.id);
     }),
 };

@@ -1,4 +1,5 @@
 import { canMoveDocument, DOCUMENT_TYPES, readDocumentTitle } from '@nogoya/rules';
+import { announceFamily } from '../accounts/person.js';
 import { byId, fields, nullable, oneOf, text, uuid } from '../platform/input/shapes.js';
 import { reopenTask } from '../tasks/task.js';
 import { holdDependant } from './addDocument.js';
@@ -35,6 +36,7 @@ export default {
         ...(dependantId !== document.dependantId && (await move(tx, document, dependantId))),
       };
       await tx.db.updateTable('documents').set(changes).where('id', '=', id).execute();
+      announceFamily(tx, document.patientId);
       return { ...document, ...changes };
     }),
 };

@@ -1,4 +1,5 @@
 import { lockOwnProfile } from '../accounts/patient.js';
+import { announceFamily } from '../accounts/person.js';
 import { byId } from '../platform/input/shapes.js';
 import { emptyDependants } from './deleteAccount.js';
 import { eraseRecord } from './erasure.js';
@@ -16,5 +17,6 @@ export default {
       const { id, patientId } = await tx.findOwn('dependants', params.id, { lock: true });
       await eraseRecord(tx, { patientId, dependantId: id });
       await emptyDependants(tx).where('id', '=', id).execute();
+      announceFamily(tx, patientId);
     }),
 };

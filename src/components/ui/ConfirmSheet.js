@@ -17,17 +17,21 @@ export default function ConfirmSheet({
   ...sheet
 }) {
   const { t } = useTranslation();
+  const buttons = (
+    <>
+      <Button label={confirmLabel} variant={variant} busy={busy} onPress={onConfirm} />
+      <Button label={keepLabel ?? t('common.cancel')} variant="tinted" onPress={sheet.onClose} />
+    </>
+  );
   return (
-    <Sheet {...sheet}>
+    <Sheet footer={buttons} {...sheet}>
+      {error ? <Notice tone="danger" role="alert" text={error} /> : null}
       {text ? (
         <Text variant="small" color="soft">
           {text}
         </Text>
       ) : null}
       {children}
-      {error ? <Notice tone="danger" role="alert" text={error} /> : null}
-      <Button label={confirmLabel} variant={variant} busy={busy} onPress={onConfirm} />
-      <Button label={keepLabel ?? t('common.cancel')} variant="tinted" onPress={sheet.onClose} />
     </Sheet>
   );
 }

@@ -15,8 +15,11 @@ import Text from './Text';
 const SWIPE_START = 8;
 const SWIPE_TO_CLOSE = 48;
 
-/** A panel over the foot of the screen. Back, the scrim, a swipe down and a tapped notice close it. */
-export default function Sheet({ open, title, detail, picture, onClose, children, ...props }) {
+/**
+ * A panel over the foot of the screen. Back, the scrim, a swipe down and a tapped notice close it.
+ * Its `footer` holds the buttons, and stays in view while the rest scrolls.
+ */
+export default function Sheet({ open, title, detail, picture, footer, onClose, children, ...props }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardRoom = useKeyboardRoom();
@@ -68,9 +71,10 @@ export default function Sheet({ open, title, detail, picture, onClose, children,
               <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />
             </Row>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, footer && styles.overFooter]}>
             {children}
           </ScrollView>
+          {footer && <Stack gap="sm" style={styles.footer}>{footer}</Stack>}
         </View>
       </View>
     </Modal>
@@ -99,4 +103,6 @@ const styles = StyleSheet.create({
   },
   head: { paddingLeft: GAPS.xl, paddingRight: GAPS.sm, paddingVertical: GAPS.xs },
   content: { gap: GAPS.md, paddingHorizontal: GAPS.xl, paddingBottom: GAPS.xl },
+  overFooter: { paddingBottom: GAPS.xs },
+  footer: { paddingHorizontal: GAPS.xl, paddingTop: GAPS.md, paddingBottom: GAPS.lg },
 });

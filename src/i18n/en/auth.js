@@ -46,4 +46,19 @@ export default {
     notMine:
       'Never used Nogoya? This number may have belonged to somebody else. Support can free it.',
   },
+  pin: {
+    why: 'These are the 4 digits that you chose for Nogoya.',
+    codeLapsed: 'The 6-digit code has expired. Ask for a new one.',
+  },
+  twin: {
+    title: 'Do you already have a Nogoya account by e\u2011mail?',
+    why: 'If so, open it: your consultations and prescriptions will stay in one record.',
+    no: 'No, start my record',
+    yes: 'Yes, open that account',
+    notFound: 'This e-mail has no record yet. Go back to try another.',
+  },
+  prove: {
+    why: 'You can then sign in with this number, and get your reminders by SMS.',
+    skip: 'Later',
+  },
 };

@@ -1,3 +1,7 @@
+import { RECORD_WORDS } from '@nogoya/rules';
+
+const { types, me, advice } = RECORD_WORDS.en;
+
 export default {
   title: 'Record',
   upload: 'Upload document',
@@ -5,26 +9,18 @@ export default {
   kinds: {
     all: 'All',
     prescription: 'Prescriptions',
-    document: 'Documents',
+    lab: 'Lab results', imaging: 'Imaging', report: 'Reports', photo: 'Photos', other: 'Others',
     consultation: 'Consultations',
   },
-  types: {
-    lab: 'Lab result',
-    imaging: 'Imaging',
-    report: 'Report',
-    photo: 'Photo',
-    other: 'Other',
-  },
-  me: 'Me',
+  types,
+  me,
+  advice,
   everybody: 'Family',
-  for: 'for {{name}}',
   myPrescriptions: 'My prescriptions',
-  prescriptionsSaved_one: '{{count}} readable even offline',
-  prescriptionsSaved_other: '{{count}} readable even offline',
-  consultation: { video: 'Video consultation', chat: 'Chat consultation' },
-  prescription_one: 'Prescription · {{count}} drug',
-  prescription_other: 'Prescription · {{count}} drugs',
-  revoked: 'Revoked prescription',
+  pages_one: 'My health page',
+  pages_other: 'Health pages',
+  more: 'Show {{count}} more',
+  morePhotos: 'Show {{count}} more photos',
   empty: 'Your record is empty',
   emptyHint:
     'Your consultations and prescriptions will be filed here. Add your lab results and X-rays too.',
@@ -33,6 +29,8 @@ export default {
   pending: {
     sending: 'Uploading · {{percent}}%',
     queued: 'Waiting for the network · {{percent}}%',
+    unfiled: 'For a dependant. It is waiting on this phone.',
+    choosePerson: 'Choose who it is for',
     cancel: 'Cancel the upload',
   },
 };

@@ -46,4 +46,19 @@ export default {
     notMine:
       'Vous n’avez jamais utilisé Nogoya ? Ce numéro a peut-être servi à quelqu’un d’autre. L’assistance peut le libérer.',
   },
+  pin: {
+    why: 'Ce sont les 4 chiffres que vous avez choisis pour Nogoya.',
+    codeLapsed: 'Le code à 6 chiffres a expiré. Demandez-en un nouveau.',
+  },
+  twin: {
+    title: 'Avez-vous déjà un compte Nogoya par e\u2011mail\u00a0?',
+    why: 'Si oui, ouvrez-le : vos consultations et vos ordonnances resteront dans un seul dossier.',
+    no: 'Non, créer mon dossier',
+    yes: 'Oui, ouvrir ce compte',
+    notFound: 'Cet e-mail n’a pas encore de dossier. Revenez en arrière pour en essayer un autre.',
+  },
+  prove: {
+    why: 'Vous pourrez alors vous connecter avec ce numéro, et recevoir vos rappels par SMS.',
+    skip: 'Plus tard',
+  },
 };

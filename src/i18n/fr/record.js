@@ -1,3 +1,7 @@
+import { RECORD_WORDS } from '@nogoya/rules';
+
+const { types, me, advice } = RECORD_WORDS.fr;
+
 export default {
   title: 'Dossier',
   upload: 'Ajouter un document',
@@ -5,26 +9,18 @@ export default {
   kinds: {
     all: 'Tout',
     prescription: 'Ordonnances',
-    document: 'Documents',
+    lab: 'Analyses', imaging: 'Imagerie', report: 'Comptes rendus', photo: 'Photos', other: 'Autres',
     consultation: 'Consultations',
   },
-  types: {
-    lab: 'Analyse',
-    imaging: 'Imagerie',
-    report: 'Compte rendu',
-    photo: 'Photo',
-    other: 'Autre',
-  },
-  me: 'Moi',
+  types,
+  me,
+  advice,
   everybody: 'Famille',
-  for: 'pour {{name}}',
   myPrescriptions: 'Mes ordonnances',
-  prescriptionsSaved_one: '{{count}} lisible même sans réseau',
-  prescriptionsSaved_other: '{{count}} lisibles même sans réseau',
-  consultation: { video: 'Consultation vidéo', chat: 'Consultation par messages' },
-  prescription_one: 'Ordonnance · {{count}} médicament',
-  prescription_other: 'Ordonnance · {{count}} médicaments',
-  revoked: 'Ordonnance révoquée',
+  pages_one: 'Ma fiche santé',
+  pages_other: 'Fiches santé',
+  more: 'Voir les {{count}} autres',
+  morePhotos: 'Voir les {{count}} autres photos',
   empty: 'Votre dossier est vide',
   emptyHint:
     'Vos consultations et ordonnances s’y rangeront. Ajoutez-y aussi vos analyses et vos radios.',
@@ -33,6 +29,8 @@ export default {
   pending: {
     sending: 'Envoi en cours · {{percent}}\u00a0%',
     queued: 'En attente du réseau · {{percent}}\u00a0%',
+    unfiled: 'Pour un proche. Il attend sur ce téléphone.',
+    choosePerson: 'Choisir pour qui',
     cancel: 'Annuler l’envoi',
   },
 };

@@ -41,7 +41,14 @@ export default function ProblemRow({ appointment: { id, problem } }) {
         title={t('appointments.problem.title')}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={isOpen} title={t('appointments.problem.title')} onClose={() => setOpen(false)}>
+      <Sheet footer={<>        <FailureNotice error={report.error} />
+        <Button
+          label={t('appointments.problem.send')}
+          disabled={!kind || !isOnline}
+          busy={report.isPending}
+          onPress={() => report.mutate({ kind })}
+        />
+</>} open={isOpen} title={t('appointments.problem.title')} onClose={() => setOpen(false)}>
         <Choices
           stacked
           label={t('appointments.problem.what')}
@@ -56,13 +63,6 @@ export default function ProblemRow({ appointment: { id, problem } }) {
           {t('appointments.problem.next')}
         </Text>
         <OfflineNotice />
-        <FailureNotice error={report.error} />
-        <Button
-          label={t('appointments.problem.send')}
-          disabled={!kind || !isOnline}
-          busy={report.isPending}
-          onPress={() => report.mutate({ kind })}
-        />
       </Sheet>
     </>
   );

@@ -1,6 +1,7 @@
 import { readBirthDate } from '@nogoya/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import BirthDateField from '@components/BirthDateField';
 import FailureNotice from '@components/FailureNotice';
 import PageIntro from '@components/PageIntro';
@@ -12,7 +13,14 @@ import { signIn } from '@services/session/signIn';
 export default function BirthDateScreen({ navigation, route }) {
   const { t } = useTranslation();
   const form = useReadForm({ birthDate: readBirthDate }, { birthDate: '' });
-  const entry = useMutation({ mutationFn: signIn });
+  const entry = useMutation({
+    mutationFn: answers =>
+      signIn(answers).catch(error => {
+        if (error.code !== 'pin_required') throw error;
+        Keyboard.dismiss();
+        navigation.navigate('Pin', { answers, resetAt: error.details.resetAt });
+      }),
+  });
   const submit = form.submit(
     ({ birthDate }) => entry.isPending || entry.mutate({ ...route.params, birthDate }),
   );

@@ -3,12 +3,12 @@ import CodeStep from '@components/CodeStep';
 import { signIn } from '@services/session/signIn';
 
 export default function CodeScreen({ navigation, route }) {
-  const { to } = route.params;
+  const { to, numberToProve } = route.params;
 
   const verify = code =>
-    signIn({ to, code }).catch(error => {
+    signIn({ to, code, numberToProve }).catch(error => {
       if (error.code !== 'birth_date_required') throw error;
-      navigation.navigate('BirthDate', { to, code });
+      navigation.navigate('BirthDate', { to, code, numberToProve });
     });
 
   return (

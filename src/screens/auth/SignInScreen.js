@@ -33,12 +33,12 @@ const CHANNELS = {
 
 export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { channel } = route.params;
+  const { channel, numberToProve } = route.params;
   const { read, Control, other } = CHANNELS[channel];
   const form = useReadForm({ to: read }, { to: '' });
   const request = useMutation({
     mutationFn: requestCode,
-    onSuccess: sent => navigation.isFocused() && navigation.navigate('Code', sent),
+    onSuccess: sent => navigation.isFocused() && navigation.navigate('Code', { ...sent, numberToProve }),
   });
   const submit = form.submit(({ to }) => request.isPending || request.mutate(to));
 

@@ -1,5 +1,6 @@
 import BirthDateScreen from './BirthDateScreen';
 import CodeScreen from './CodeScreen';
+import PinScreen from './PinScreen';
 import SignInScreen from './SignInScreen';
 import WelcomeScreen from './WelcomeScreen';
 
@@ -8,4 +9,5 @@ export default [
   { name: 'SignIn', component: SignInScreen },
   { name: 'Code', component: CodeScreen },
   { name: 'BirthDate', component: BirthDateScreen },
+  { name: 'Pin', component: PinScreen },
 ];

@@ -9,6 +9,7 @@ import OfflineNotice from '@components/OfflineNotice';
 import PullToRefresh from '@components/PullToRefresh';
 import { Button, Screen } from '@components/ui';
 import { useNow } from '@hooks/useNow';
+import AccountNews from './AccountNews';
 import Greeting from './Greeting';
 import LatestPrescription from './LatestPrescription';
 import LockOffer from './LockOffer';
@@ -41,6 +42,7 @@ export default function HomeScreen({ navigation }) {
       <Greeting />
       <EmergencyBanner />
       <DamagedOutboxNotice />
+      <AccountNews />
       {upcoming.data ? (
         <OfflineNotice query={upcoming} />
       ) : (

@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Row, Stack, Text } from '@components/ui';
 import { savePreferences, usePreferences } from '@store/preferences';
+import { useSession } from '@store/session';
 
 const markOffered = () => savePreferences({ wasOfferedLock: true });
 
 export default function LockOffer() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (usePreferences(preferences => preferences.wasOfferedLock)) return null;
+  const hasLock = useSession(session => Boolean(session.account?.lock));
+  if (usePreferences(preferences => preferences.wasOfferedLock) || hasLock) return null;
 
   function accept() {
     markOffered();

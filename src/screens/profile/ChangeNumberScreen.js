@@ -1,4 +1,4 @@
-import { readBirthDate, readPhone } from '@nogoya/rules';
+import { badInput, readBirthDate, readPhone } from '@nogoya/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { changePhone, requestPhoneCode } from '@api/account';
@@ -12,12 +12,24 @@ import { Button, FormField, Screen, TopBar } from '@components/ui';
 import { useReadForm } from '@hooks/useReadForm';
 import { showToast } from '@services/navigation/toast';
 
-export default function ChangeNumberScreen({ navigation }) {
+const phoneUnchanged = badInput('phone_unchanged', {
+  fr: 'C’est déjà votre numéro.',
+  en: 'This is already your number.',
+});
+
+/** When it is offered just after setting up or signing in, it is given the `phone` and `birthDate`. */
+export default function ChangeNumberScreen({ navigation, route: { params: offered } }) {
   const { t } = useTranslation();
-  const { phone, phoneProven } = useProfile().data;
+  const profile = useProfile().data;
+  const { phone, phoneProven } = offered ?? profile;
+
+  function readNewPhone(typed) {
+    if (phoneProven && readPhone(typed) === phone) throw phoneUnchanged();
+    return readPhone(typed);
+  }
   const form = useReadForm(
-    { phone: readPhone, birthDate: readBirthDate },
-    { phone: phoneProven ? '' : maskPhone(phone), birthDate: '' },
+    { phone: readNewPhone, birthDate: readBirthDate },
+    { phone: phoneProven ? '' : maskPhone(phone), birthDate: offered?.birthDate ?? '' },
   );
   const request = useMutation({
     mutationFn: requestPhoneCode,
@@ -28,19 +40,20 @@ export default function ChangeNumberScreen({ navigation }) {
     <Screen
       head={<TopBar />}
       footer={
-        <Button
+<>        <Button
           label={t('auth.sendCode')}
           busy={request.isPending}
           onPress={form.submit(request.mutate)}
         />
+{offered && <Button variant="link" label={t('auth.prove.skip')} onPress={() => navigation.goBack()} />}</>
       }
     >
       <PageIntro
         title={t(phoneProven ? 'profile.number.change' : 'profile.number.prove')}
-        text={t('profile.number.why')}
+        text={t(phoneProven ? 'profile.number.why' : 'auth.prove.why')}
       />
       <FormField form={form} name="phone" as={PhoneField} />
-      <FormField form={form} name="birthDate" as={BirthDateField} />
+      {!offered && <FormField form={form} name="birthDate" as={BirthDateField} />}
       <FailureNotice error={request.error} />
     </Screen>
   );
@@ -53,7 +66,7 @@ export function NewNumberCodeScreen({ navigation, route }) {
   async function verify(code) {
     await changePhone({ ...change, code });
     showToast(t('profile.number.saved'));
-    navigation.popTo('EditProfile');
+    navigation.pop(2);
   }
 
   return (

@@ -1,42 +1,68 @@
-import { mdiAccountChildOutline, mdiAccountOutline, mdiPlus } from '@mdi/js';
+import { mdiAccountChildOutline, mdiAccountRemoveOutline, mdiPencilOutline, mdiPlus } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDependants, useRemoveDependant } from '@api/dependants';
+import { explain } from '@api/ApiError';
+import { useDependants } from '@api/dependants';
 import DependantSheet from '@components/DependantSheet';
-import FailureNotice from '@components/FailureNotice';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
-import { Button, ListRow, Notice, Outcome, RowGroup, Screen, TopBar } from '@components/ui';
-import { formatAge, formatDecimal } from '@i18n/format';
+import PersonAvatar from '@components/PersonAvatar';
+import { Button, ConfirmSheet, ListRow, Outcome, Row, RowGroup, Screen, TopBar } from '@components/ui';
+import { formatAge, formatWeight } from '@i18n/format';
+import { removeDependant } from '@services/record/removal';
 import { serverNow } from '@store/settings';
 
 const summaryOf = ({ birthDate, weightKg, notes }) =>
-  [formatAge(birthDate, serverNow()), weightKg && `${formatDecimal(weightKg)}\u00a0kg`, notes]
+  [formatAge(birthDate, serverNow()), weightKg && formatWeight(weightKg), notes]
     .filter(Boolean)
     .join(' · ');
 
-function Removal({ dependant: { id, fullName: name }, onRemoved }) {
+function Dependant({ dependant }) {
   const { t } = useTranslation();
-  const remove = useRemoveDependant();
-  const [isAsking, setAsking] = useState(false);
-  if (!isAsking)
-    return (
-      <Button
-        variant="dangerLink"
-        label={t('profile.dependants.remove')}
-        onPress={() => setAsking(true)}
-      />
-    );
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState(null);
+  const remove = useMutation({ mutationFn: removeDependant });
+  const { id, fullName: name } = dependant;
+  const close = () => setSheet(null);
 
   return (
     <>
-      <Notice tone="danger" text={t('profile.dependants.removalWarning', { name })} />
-      <FailureNotice error={remove.error} />
-      <Button
-        variant="danger"
-        label={t('profile.dependants.confirmRemoval')}
+      <RowGroup>
+        <ListRow
+          picture={<PersonAvatar person={dependant} />}
+          title={name}
+          detail={summaryOf(dependant)}
+          onPress={() => navigation.navigate('Person', { person: id })}
+        />
+        <Row wrap gap={null}>
+          <Button
+            grow
+            variant="link"
+            icon={mdiPencilOutline}
+            label={t('family.edit')}
+            onPress={() => setSheet('edit')}
+          />
+          <Button
+            grow
+            variant="dangerLink"
+            icon={mdiAccountRemoveOutline}
+            label={t('family.remove')}
+            onPress={() => setSheet('remove')}
+          />
+        </Row>
+      </RowGroup>
+      {sheet === 'edit' && <DependantSheet open dependant={dependant} onClose={close} />}
+      <ConfirmSheet
+        open={sheet === 'remove'}
+        title={t('family.removeTitle', { name })}
+        text={t('profile.dependants.removalWarning', { name })}
+        error={remove.error && explain(remove.error)}
+        confirmLabel={t('profile.dependants.confirmRemoval')}
         busy={remove.isPending}
-        onPress={() => remove.mutate(id, { onSuccess: onRemoved })}
+        onConfirm={() => remove.mutate(id)}
+        onClose={close}
       />
     </>
   );
@@ -46,8 +72,6 @@ export default function DependantsScreen() {
   const { t } = useTranslation();
   const query = useDependants();
   const [isAdding, setAdding] = useState(false);
-  const [edited, setEdited] = useState(null);
-  const stopEditing = () => setEdited(null);
 
   return (
     <Screen
@@ -68,25 +92,8 @@ export default function DependantsScreen() {
           hint={t('profile.dependants.emptyHint')}
         />
       )}
-      {query.data?.length > 0 && (
-        <RowGroup>
-          {query.data.map(dependant => (
-            <ListRow
-              key={dependant.id}
-              icon={mdiAccountOutline}
-              title={dependant.fullName}
-              detail={summaryOf(dependant)}
-              onPress={() => setEdited(dependant)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      {query.data?.map(dependant => <Dependant key={dependant.id} dependant={dependant} />)}
       <DependantSheet open={isAdding} onClose={() => setAdding(false)} />
-      {edited && (
-        <DependantSheet open dependant={edited} onClose={stopEditing}>
-          <Removal dependant={edited} onRemoved={stopEditing} />
-        </DependantSheet>
-      )}
     </Screen>
   );
 }

@@ -3,46 +3,46 @@ import { formatAddress } from '@nogoya/rules';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile, useSaveProfile } from '@api/profile';
+import { useProfile } from '@api/profile';
 import FailureNotice from '@components/FailureNotice';
 import OfflineNotice from '@components/OfflineNotice';
-import PersonFields, { PERSON_READERS, personDefaults } from '@components/PersonFields';
-import { Button, ConfirmSheet, ListRow, RowGroup, Screen, TopBar } from '@components/ui';
-import { useReadForm } from '@hooks/useReadForm';
+import PersonFields, { WeightField } from '@components/PersonFields';
+import { Button, ConfirmSheet, ListRow, Notice, RowGroup, Screen, TopBar } from '@components/ui';
+import { usePersonForm } from '@hooks/usePersonForm';
 import { showToast } from '@services/navigation/toast';
 
 export default function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: profile } = useProfile();
-  const save = useSaveProfile();
-  const form = useReadForm(PERSON_READERS, personDefaults(profile));
+  const [isSaved, setSaved] = useState(false);
+  const { form, before, hasMet, error, isSaving, submit } = usePersonForm(profile, {
+    isSelf: true,
+    onSaved: () => setSaved(true),
+  });
   const [leaving, setLeaving] = useState(null);
 
-  usePreventRemove(form.formState.isDirty && !save.isSuccess, ({ data }) =>
+  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) =>
     setLeaving(data.action),
   );
   useEffect(() => {
-    if (!save.isSuccess) return;
+    if (!isSaved) return;
     showToast(t('profile.edit.saved'));
     navigation.goBack();
-  }, [save.isSuccess, navigation, t]);
+  }, [isSaved, navigation, t]);
 
   return (
     <Screen
       head={<TopBar title={t('profile.edit.title')} />}
       footer={
         <>
-          <FailureNotice error={save.error} />
-          <Button
-            label={t('common.save')}
-            busy={save.isPending}
-            onPress={form.submit(values => save.mutate({ ...values, phone: profile.phone }))}
-          />
+          {hasMet && !error && <Notice role="alert" text={t('family.changedElsewhere')} />}
+          <FailureNotice error={error} />
+          <Button label={t('common.save')} busy={isSaving} onPress={submit} />
         </>
       }
     >
       <OfflineNotice text={t('profile.needsNetwork')} />
-      <PersonFields form={form} isSelf />
+      <PersonFields form={form} isSelf><WeightField form={form} person={before} /></PersonFields>
       <RowGroup>
         <ListRow
           icon={mdiCellphone}

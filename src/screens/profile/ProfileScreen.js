@@ -1,8 +1,8 @@
 import {
   mdiAccountChildOutline,
   mdiBellOutline,
-  mdiFingerprint,
   mdiHelpCircleOutline,
+  mdiLockOutline,
   mdiPencilOutline,
   mdiShieldLockOutline,
   mdiTranslate,
@@ -27,12 +27,10 @@ import {
   Sheet,
   Stack,
   Text,
-  ToggleRow,
   TopBar,
 } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { LANGUAGE_NAMES } from '@i18n';
-import { setLock } from '@services/lock';
 import { useSettingsToFix } from '@services/reminders/readiness';
 import { useSession } from '@store/session';
 import { useSettings } from '@store/settings';
@@ -98,12 +96,11 @@ export default function ProfileScreen({ navigation }) {
           detail={LANGUAGE_NAMES[i18n.language]}
           onPress={() => setChoosingLanguage(true)}
         />
-        <ToggleRow
-          icon={mdiFingerprint}
-          title={t('profile.lock.title')}
-          detail={t('profile.lock.why')}
-          value={hasLock}
-          onChange={hasLock ? () => setLock(null) : opens('LockSetup')}
+        <ListRow
+          icon={mdiLockOutline}
+          title={t('lock.title')}
+          detail={t(hasLock ? 'lock.isOn' : 'lock.why')}
+          onPress={opens(hasLock ? 'LockSettings' : 'LockSetup')}
         />
         <ListRow
           icon={mdiShieldLockOutline}

@@ -1,20 +1,23 @@
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiCheckCircle } from '@mdi/js';
 import { readConsent, readPhone } from '@nogoya/rules';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useProfileMadeElsewhere, useSaveProfile } from '@api/profile';
+import { createProfile, useProfileMadeElsewhere } from '@api/profile';
 import FailureNotice from '@components/FailureNotice';
 import PageIntro from '@components/PageIntro';
-import PersonFields, { PERSON_READERS, personDefaults } from '@components/PersonFields';
+import PersonFields from '@components/PersonFields';
 import PhoneField, { maskPhone } from '@components/PhoneField';
-import { Button, FormField, Icon, Labelled, Screen, Text, TopBar, Touchable } from '@components/ui';
+import { Button, FormField, Icon, Labelled, Notice, Screen, Text, TopBar, Touchable } from '@components/ui';
+import { CONSENT_VERSION } from '@config/consent';
+import { PERSON_READERS, personDefaults } from '@hooks/usePersonForm';
 import { useReadForm } from '@hooks/useReadForm';
+import { openScreen } from '@services/navigation/navigator';
 import { signOut } from '@services/session';
 import { useSession } from '@store/session';
 import { GAPS, SIZES } from '@theme';
-
-/** Changes whenever the consent text or the privacy notice does. */
-const CONSENT_VERSION = '2027-01';
+import EmailAccountQuestion from './EmailAccountQuestion';
 
 function Consent({ value, error, onChange }) {
   const { t } = useTranslation();
@@ -41,21 +44,26 @@ function Consent({ value, error, onChange }) {
 
 export default function ProfileSetupScreen({ navigation }) {
   const { t, i18n } = useTranslation();
-  const provenPhone = useSession(session => session.account?.provenPhone);
-  const save = useSaveProfile();
+  const { provenPhone, numberToProve } = useSession(session => session.account) ?? {};
+  const save = useMutation({
+    mutationFn: createProfile,
+    onSuccess: (nothing, { phone, birthDate }) => provenPhone || openScreen('ChangeNumber', { phone, birthDate }),
+  });
+  const [isNewcomer, setNewcomer] = useState(!provenPhone);
   useProfileMadeElsewhere();
   const form = useReadForm(
     { ...PERSON_READERS, phone: readPhone, consent: readConsent },
-    { ...personDefaults(), phone: maskPhone(provenPhone ?? ''), consent: false },
+    { ...personDefaults(), phone: maskPhone(provenPhone ?? numberToProve ?? ''), consent: false },
   );
   const submit = form.submit(({ consent, ...profile }) =>
     save.mutate({ ...profile, language: i18n.language, consentVersion: CONSENT_VERSION }),
   );
   const proven = { readOnly: true, after: <Icon path={mdiCheckCircle} size={20} color="good" /> };
+  if (!isNewcomer) return <EmailAccountQuestion phone={provenPhone} onNone={() => setNewcomer(true)} />;
 
   return (
     <Screen
-      head={<TopBar onBack={signOut} />}
+      head={<TopBar onBack={provenPhone ? () => setNewcomer(false) : signOut} />}
       footer={
         <>
           <FormField form={form} name="consent" as={Consent} />
@@ -65,6 +73,7 @@ export default function ProfileSetupScreen({ navigation }) {
       }
     >
       <PageIntro title={t('profile.setup.title')} text={t('profile.setup.why')} />
+      {numberToProve && !provenPhone && <Notice text={t('auth.twin.notFound')} />}
       <PersonFields form={form} isSelf>
         <FormField form={form} name="phone" as={PhoneField} {...(provenPhone && proven)} />
       </PersonFields>

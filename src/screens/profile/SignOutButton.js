@@ -1,13 +1,15 @@
-import { mdiLogout } from '@mdi/js';
+import { mdiLockOutline, mdiLogout } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Notice } from '@components/ui';
 import { useUnsentCount } from '@services/outbox';
 import { signOut } from '@services/session';
+import { useSession } from '@store/session';
 
 export default function SignOutButton() {
   const { t } = useTranslation();
   const count = useUnsentCount();
+  const hasLock = useSession(session => Boolean(session.account?.lock));
   const [isAsking, setAsking] = useState(false);
 
   return (
@@ -28,6 +30,7 @@ export default function SignOutButton() {
         onClose={() => setAsking(false)}
       >
         {count > 0 && <Notice tone="danger" text={t('profile.signOut.unsent', { count })} />}
+        {hasLock && <Notice icon={mdiLockOutline} text={t('lock.neededToReturn')} />}
       </ConfirmSheet>
     </>
   );

@@ -4,6 +4,7 @@ import DeleteAccountScreen from './DeleteAccountScreen';
 import DependantsScreen from './DependantsScreen';
 import EditProfileScreen from './EditProfileScreen';
 import HelpScreen from './HelpScreen';
+import LockSettingsScreen from './lock/LockSettingsScreen';
 import LockSetupScreen from './lock/LockSetupScreen';
 import PrivacyNoticeScreen from './PrivacyNoticeScreen';
 import PrivacyScreen from './PrivacyScreen';
@@ -21,6 +22,7 @@ export default [
   { name: 'NewNumberCode', component: NewNumberCodeScreen },
   { name: 'Dependants', component: DependantsScreen },
   { name: 'LockSetup', component: LockSetupScreen },
+  { name: 'LockSettings', component: LockSettingsScreen },
   { name: 'Privacy', component: PrivacyScreen },
   { name: 'AccessLog', component: AccessLogScreen },
   { name: 'Help', component: HelpScreen },

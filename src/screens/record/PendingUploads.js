@@ -1,12 +1,38 @@
 import { mdiAlertCircleOutline, mdiClose, mdiRefresh, mdiTrayArrowUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListRow, Row, RowGroup, Stack } from '@components/ui';
-import { discardUnsent, retryUnsent, usePendingUploads } from '@services/outbox';
+import { useDependants } from '@api/dependants';
+import { Button, IconButton, ListRow, Row, RowGroup, Stack } from '@components/ui';
+import { usePeople } from '@hooks/usePeople';
+import { discardUnsent, redirectUpload, retryUnsent, usePendingUploads } from '@services/outbox';
 import { canRetry } from '@services/outbox/failures';
+import { dependantIdOf, needsPerson } from '@services/record/filing';
 import { useOnline } from '@store/connection';
+import PersonSheet from './PersonSheet';
 
-function PendingUpload({ upload: { id, details, file, sentBytes, refusal } }) {
+function OwnerQuestion({ upload }) {
+  const { t } = useTranslation();
+  const people = usePeople();
+  const [isAsking, setAsking] = useState(false);
+  if (!useDependants().data) return null;
+  return (
+    <>
+      <Button variant="link" label={t('record.pending.choosePerson')} onPress={() => setAsking(true)} />
+      {isAsking && (
+        <PersonSheet
+          options={people}
+          onChange={person => redirectUpload(upload, dependantIdOf(person))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function PendingUpload({ upload }) {
+  const { id, details, file, sentBytes, refusal } = upload;
+  const hasFailed = refusal && !needsPerson(upload);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const percent = Math.floor((100 * sentBytes) / file.sizeBytes);
@@ -16,13 +42,14 @@ function PendingUpload({ upload: { id, details, file, sentBytes, refusal } }) {
     <Row gap="xs">
       <Stack grow>
         <ListRow
-          icon={refusal ? mdiAlertCircleOutline : mdiTrayArrowUp}
-          tone={refusal ? 'danger' : 'waiting'}
+          icon={hasFailed ? mdiAlertCircleOutline : mdiTrayArrowUp}
+          tone={hasFailed ? 'danger' : 'waiting'}
           title={details.title}
           detail={refusal?.message ?? progress}
           onPress={() => navigation.navigate('UnsentFile', { itemId: id })}
           end={null}
         />
+        {needsPerson(upload) && <OwnerQuestion upload={upload} />}
       </Stack>
       {refusal && canRetry(refusal) && (
         <IconButton
@@ -41,8 +68,10 @@ function PendingUpload({ upload: { id, details, file, sentBytes, refusal } }) {
   );
 }
 
-export default function PendingUploads() {
-  const uploads = usePendingUploads();
+export default function PendingUploads({ person }) {
+  const uploads = usePendingUploads().filter(
+    upload => !person || (!needsPerson(upload) && (upload.details.dependantId ?? 'self') === person),
+  );
   if (uploads.length === 0) return null;
   return (
     <RowGroup>

@@ -1,15 +1,22 @@
 import { mdiChevronDown } from '@mdi/js';
-import { RECORD_KINDS } from '@nogoya/rules';
+import { DOCUMENT_TYPES } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipStrip, Choices, Row, SearchField, Sheet, Stack } from '@components/ui';
-import { usePeople } from '@hooks/usePeople';
+import { Chip, ChipStrip, Row, SearchField, Stack } from '@components/ui';
+import PersonSheet from './PersonSheet';
 
-export default function RecordFilters({ filters, onChange }) {
+const CHIPS = [
+  {},
+  { kind: 'prescription' },
+  ...DOCUMENT_TYPES.map(type => ({ kind: 'document', type })),
+  { kind: 'consultation' },
+];
+
+export default function RecordFilters({ people, filters, onChange }) {
   const { t } = useTranslation();
-  const people = [{ value: '', label: t('record.everybody') }, ...usePeople()];
+  const options = [{ value: '', label: t('record.everybody') }, ...people];
   const [isChoosingPerson, setChoosingPerson] = useState(false);
-  const person = people.find(({ value }) => value === filters.person) ?? people[0];
+  const person = options.find(({ value }) => value === filters.person) ?? options[0];
 
   function choosePerson(value) {
     onChange({ person: value || undefined });
@@ -20,7 +27,7 @@ export default function RecordFilters({ filters, onChange }) {
     <Stack gap="xs">
       <SearchField label={t('record.search')} value={filters.q} onChange={q => onChange({ q })} />
       <ChipStrip>
-        {people.length > 2 && (
+        {people.length > 1 && (
           <Chip
             label={person.label}
             endIcon={mdiChevronDown}
@@ -29,24 +36,20 @@ export default function RecordFilters({ filters, onChange }) {
           />
         )}
         <Row gap="sm" role="radiogroup" aria-label={t('documents.add.type')}>
-          {[undefined, ...RECORD_KINDS].map(kind => (
+          {CHIPS.map(({ kind, type }) => (
             <Chip
-              key={kind ?? 'all'}
+              key={type ?? kind ?? 'all'}
               role="radio"
-              label={t(`record.kinds.${kind ?? 'all'}`)}
-              selected={kind === filters.kind}
-              onPress={() => onChange({ kind })}
+              label={t(`record.kinds.${type ?? kind ?? 'all'}`)}
+              selected={kind === filters.kind && type === filters.type}
+              onPress={() => onChange({ kind, type })}
             />
           ))}
         </Row>
       </ChipStrip>
-      <Sheet
-        open={isChoosingPerson}
-        title={t('documents.add.person')}
-        onClose={() => setChoosingPerson(false)}
-      >
-        <Choices stacked options={people} value={person.value} onChange={choosePerson} />
-      </Sheet>
+      {isChoosingPerson && (
+        <PersonSheet options={options} value={person.value} onChange={choosePerson} onClose={() => setChoosingPerson(false)} />
+      )}
     </Stack>
   );
 }

@@ -1,114 +1,89 @@
-import { mdiMagnify, mdiPill, mdiPlus } from '@mdi/js';
-import { useMemo, useState } from 'react';
+import { mdiCardAccountDetailsOutline, mdiMagnify, mdiPill, mdiPlus } from '@mdi/js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePrescriptions } from '@api/prescriptions';
-import { itemsOf } from '@api/queryClient';
 import { useRecord } from '@api/record';
 import AddDocumentSheet from '@components/AddDocumentSheet';
 import Vignette from '@components/art/Vignette';
-import PagedList from '@components/PagedList';
-import {
-  Button,
-  Chip,
-  ListRow,
-  Outcome,
-  RowGroup,
-  Screen,
-  TopBar,
-  usePagePadding,
-} from '@components/ui';
+import { Button, Chip, Icon, Outcome, Row, Screen, Text, TopBar, Touchable } from '@components/ui';
+import { usePeople } from '@hooks/usePeople';
 import { useSettled } from '@hooks/useSettled';
+import { CORNERS, GAPS, SIZES, TONES } from '@theme';
 import PendingUploads from './PendingUploads';
-import RecordEntry from './RecordEntry';
 import RecordFilters from './RecordFilters';
+import Timeline from './Timeline';
 
 const NO_FILTERS = { q: '' };
 
-const isOtherMonth = (entry, other) => entry.at.slice(0, 7) !== other?.at.slice(0, 7);
+function Shortcut({ icon, tone, label, onPress }) {
+  const { ink, ground } = TONES[tone];
+  return (
+    <Touchable style={[styles.shortcut, { backgroundColor: ground }]} onPress={onPress}>
+      <Icon path={icon} size={20} color={ink} />
+      <Text variant="label" color={ink} style={styles.label}>{label}</Text>
+    </Touchable>
+  );
+}
 
 export default function RecordScreen({ navigation }) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const people = usePeople();
+  const [chosen, setChosen] = useState(NO_FILTERS);
   const [isPicking, setPicking] = useState(false);
+  // The person chosen may have been removed since.
+  const filters = { ...chosen, person: people.find(({ value }) => value === chosen.person)?.value };
   const query = useRecord({ ...filters, q: useSettled(filters.q.trim()) });
-  const entries = useMemo(() => itemsOf(query.data), [query.data]);
-  const prescriptionCount = usePrescriptions().data?.length;
-  const isFiltered = Object.values(filters).some(Boolean);
 
   const header = (
     <>
-      <RowGroup>
-        <ListRow
+      <Row gap="sm" wrap>
+        <Shortcut
+          icon={mdiCardAccountDetailsOutline}
+          tone="sun"
+          label={t('record.pages', { count: people.length })}
+          onPress={() => navigation.navigate('Person', { person: filters.person })}
+        />
+        <Shortcut
           icon={mdiPill}
-          title={t('record.myPrescriptions')}
-          detail={
-            prescriptionCount ? t('record.prescriptionsSaved', { count: prescriptionCount }) : null
-          }
+          tone="leaf"
+          label={t('record.myPrescriptions')}
           onPress={() => navigation.navigate('Prescriptions')}
         />
-      </RowGroup>
+      </Row>
       <PendingUploads />
-      {(filters !== NO_FILTERS || entries.length > 0) && (
-        <RecordFilters
-          filters={filters}
-          onChange={changes => setFilters({ ...filters, ...changes })}
-        />
+      {(chosen !== NO_FILTERS || query.data?.pages[0].items.length > 0) && (
+        <RecordFilters people={people} filters={filters} onChange={changes => setChosen({ ...filters, ...changes })} />
       )}
     </>
   );
-  const empty = isFiltered ? (
+  const empty = Object.values(filters).some(Boolean) ? (
     <Outcome icon={mdiMagnify} title={t('record.nothingFound')}>
-      <Button variant="tinted" label={t('record.showAll')} onPress={() => setFilters({ q: '' })} />
+      <Button variant="tinted" label={t('record.showAll')} onPress={() => setChosen({ q: '' })} />
     </Outcome>
   ) : (
-    <Outcome
-      picture={<Vignette of="folder" />}
-      title={t('record.empty')}
-      hint={t('record.emptyHint')}
-    />
+    <Outcome picture={<Vignette of="folder" />} title={t('record.empty')} hint={t('record.emptyHint')} />
   );
+  const add = <Chip selected icon={mdiPlus} label={t('record.upload')} onPress={() => setPicking(true)} />;
 
   return (
-    <Screen
-      scroll={false}
-      head={
-        <TopBar
-          large
-          title={t('record.title')}
-          end={
-            <Chip
-              selected
-              icon={mdiPlus}
-              label={t('record.upload')}
-              onPress={() => setPicking(true)}
-            />
-          }
-        />
-      }
-    >
-      <PagedList
-        query={query}
-        header={header}
-        empty={empty}
-        contentContainerStyle={[usePagePadding(), styles.joined]}
-        renderItem={({ item, index }) => (
-          <RecordEntry
-            entry={item}
-            opensMonth={isOtherMonth(item, entries[index - 1])}
-            closesMonth={isOtherMonth(item, entries[index + 1])}
-          />
-        )}
-      />
-      <AddDocumentSheet
-        open={isPicking}
-        title={t('record.upload')}
-        onClose={() => setPicking(false)}
-      />
+    <Screen scroll={false} head={<TopBar large title={t('record.title')} end={add} />}>
+      <Timeline query={query} header={header} empty={empty} />
+      <AddDocumentSheet open={isPicking} title={t('record.upload')} onClose={() => setPicking(false)} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  joined: { gap: 0 },
+  shortcut: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: SIZES.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: GAPS.xs,
+    borderRadius: CORNERS.md,
+  },
+  label: { flexShrink: 1 },
 });

@@ -17,7 +17,8 @@ export default function BatterySheet(sheet) {
   const [brand, setBrand] = useState(() => (deviceBrand() in BRANDS ? deviceBrand() : 'other'));
 
   return (
-    <Sheet title={t('reminders.battery.title')} {...sheet}>
+    <Sheet title={t('reminders.battery.title')} footer={      <Button label={t('common.openSettings')} onPress={openBatterySettings} />
+} {...sheet}>
       <Text variant="small" color="soft">
         {t('reminders.battery.why')}
       </Text>
@@ -40,7 +41,6 @@ export default function BatterySheet(sheet) {
           </Text>
         </Row>
       ))}
-      <Button label={t('common.openSettings')} onPress={openBatterySettings} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { saveChoices } from '@api/profile';
+import { editProfile } from '@api/profile';
 import { savePreferences, usePreferences } from '@store/preferences';
 import { useSession } from '@store/session';
 import { useSettings } from '@store/settings';
@@ -10,7 +10,7 @@ async function tellServer() {
     usePreferences.getState().toldLanguage === language
   )
     return;
-  await saveChoices({ language });
+  await editProfile({ language });
   await savePreferences({ toldLanguage: language });
   // It may have changed again meanwhile.
   await tellServer();

@@ -85,17 +85,22 @@ export function sendFile(appointmentId, file, body) {
   return addFile(file, { appointmentId, body, details: { title: file.title, type } });
 }
 
-/** Adds a picked file to a thread, or to the record. `details` is `{ title, type, dependantId, taskId }`. */
-export const queueUpload = (file, { appointmentId = null, ...details }) =>
-  addFile(file, { appointmentId, details });
+/**
+ * Adds a picked file to a thread, or to the record. `details` is `{ title, type, dependantId, taskId }`.
+ * With a `refusal` it waits until it is put right.
+ */
+export const queueUpload = (file, { appointmentId = null, ...details }, refusal) =>
+  addFile(file, { appointmentId, details, refusal });
 
 export const retryUnsent = id => outbox.retry(id, { queuedAt: serverNow() });
 
-/** For a file whose thread closed first: it goes on, from where it stands, to the person's record. */
-export function keepInRecord({ id, appointmentId, details }) {
-  const { dependantId } = findAppointment(appointmentId);
+/** Sends a refused file on, from where it stands, to the record of a dependant, or with null hers. */
+export const redirectUpload = ({ id, details }, dependantId) =>
   outbox.retry(id, { appointmentId: null, body: null, details: { ...details, dependantId } });
-}
+
+/** For a file whose thread closed first. */
+export const keepInRecord = item =>
+  redirectUpload(item, findAppointment(item.appointmentId).dependantId);
 
 /** Cancels what is on its way, or deletes what was refused. */
 export async function discardUnsent(id) {

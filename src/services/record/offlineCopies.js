@@ -1,35 +1,62 @@
 import { DAY } from '@nogoya/rules';
+import pLimit from 'p-limit';
 import { appointmentsQuery, fetchConclusions } from '@api/appointments';
-import { refreshDocuments } from '@api/documents';
-import { refreshPrescriptions } from '@api/prescriptions';
+import { refreshDocumentList } from '@api/documents';
+import { fetchFamily, heldStamps } from '@api/family';
+import { renewPrescriptions } from '@api/prescriptions';
 import { queryClient } from '@api/queryClient';
-import { recordQuery } from '@api/record';
+import { emptyRecord, renewRecord } from '@api/record';
 import { socket } from '@api/socket';
+import { useSession } from '@store/session';
+import { eraseGoneFiles } from '../files/downloads';
 import { whenCacheRestored } from '../session/savedCache';
+import { fileWaitingUploads } from './filing';
+import { forgetRemovedPeople } from './removal';
 
-/** Fetches the lists that the patient may never have opened, unless their copy is recent. */
-async function keepCopies(maxAgeMs) {
-  await whenCacheRestored();
-  for (const query of [recordQuery, appointmentsQuery('past')]) {
-    const ageMs = Date.now() - (queryClient.getQueryState(query.queryKey)?.dataUpdatedAt ?? 0);
-    if (ageMs >= maxAgeMs) await queryClient.prefetchInfiniteQuery({ ...query, staleTime: 0 });
-  }
+const RECORDED_STATUSES = ['in_progress', 'completed', 'cancelled'];
+
+const hasProfile = ({ account }) => Boolean(account?.hasProfile);
+
+async function keepPastAppointments(maxAgeMs) {
+  const query = appointmentsQuery('past');
+  const ageMs = Date.now() - (queryClient.getQueryState(query.queryKey)?.dataUpdatedAt ?? 0);
+  if (ageMs >= maxAgeMs) await queryClient.fetchInfiniteQuery({ ...query, staleTime: 0 });
 }
 
-const refreshAll = maxAgeMs =>
-  Promise.all([refreshPrescriptions(), refreshDocuments(), keepCopies(maxAgeMs)]);
+async function followFamily() {
+  const { dependants, stamps } = await fetchFamily();
+  await whenCacheRestored();
+  await forgetRemovedPeople(dependants);
+  fileWaitingUploads(dependants);
 
-/** Keeps prescriptions, conclusions, the record and past appointments on the phone, ready for no network. */
+  const held = heldStamps.get();
+  const changed = Object.keys({ ...held, ...stamps }).filter(one => held?.[one] !== stamps[one]);
+  if (held && changed.length === 0) return keepPastAppointments(DAY);
+
+  await Promise.all([
+    eraseGoneFiles(),
+    keepPastAppointments(0),
+    refreshDocumentList(),
+    Object.keys(stamps).length > 0 ? renewRecord(changed.filter(one => stamps[one])) : emptyRecord(),
+    ...(changed.length > 0 ? [renewPrescriptions(), fetchConclusions()] : []),
+  ]);
+  heldStamps.set(stamps);
+}
+
+/** Keeps the family, its record, prescriptions, conclusions and past appointments ready for no network. */
 export function startOfflineCopies({ onCatchUp }) {
-  onCatchUp(() => refreshAll(DAY));
-  const keepConclusions = onCatchUp(async () => {
-    await whenCacheRestored();
-    // The lists lead to them.
-    if (await fetchConclusions()) await keepCopies(0);
+  const inTurn = pLimit(1);
+  let lastTurn;
+  // A turn that is under way may predate the cause, and one that has not started cannot.
+  const follow = onCatchUp(() => {
+    if (!hasProfile(useSession.getState())) return undefined;
+    return (lastTurn = inTurn.pendingCount > 0 ? lastTurn : inTurn(followFamily));
   });
   return [
-    socket.on('status', ({ status }) => status === 'completed' && refreshAll(0)),
-    socket.on('notice', ({ kind }) => kind === 'conclusion' && keepConclusions()),
-    socket.on('prescription', () => refreshAll(0)),
+    socket.on('family', follow),
+    socket.on('prescription', follow),
+    socket.on('status', ({ status }) => RECORDED_STATUSES.includes(status) && follow()),
+    socket.on('notice', ({ kind }) => kind === 'conclusion' && follow()),
+    useSession.subscribe((now, before) => hasProfile(now) && !hasProfile(before) && follow()),
   ];
 }

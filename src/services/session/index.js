@@ -20,7 +20,7 @@ let isBeingDeleted = false;
 /** Resolves once every engine has tried to catch up. */
 export const catchUpSession = () => signal.catchUp();
 
-async function startEngines() {
+async function startEngines({ isNew }) {
   const { vault } = useSession.getState();
   signal = createCatchUp(socket);
   const { catchUp, onCatchUp, stop } = signal;
@@ -29,7 +29,7 @@ async function startEngines() {
     stop,
     watchAppState(state => state === 'active' && catchUp()),
   );
-  for (const start of ENGINES) stops.push(...(await start({ vault, onCatchUp })));
+  for (const start of ENGINES) stops.push(...(await start({ vault, onCatchUp, isNew })));
   socket.start();
   useSession.setState({ status: 'signedIn', wasCutOff: false });
 }
@@ -57,7 +57,7 @@ async function leave({ asked }) {
 async function resume() {
   if (useSession.getState().status === 'signedIn') return;
   try {
-    if (await wakeAccount()) await startEngines();
+    if (await wakeAccount()) await startEngines({ isNew: false });
     else useSession.setState({ status: 'signedOut' });
     sendPendingSignOuts();
   } catch {
@@ -71,15 +71,14 @@ export const resumeSession = () => (resuming ??= resume().finally(() => (resumin
 export async function beginSession(account) {
   await saveAccount(account);
   await openAccount(account);
-  await startEngines();
+  await startEngines({ isNew: true });
 }
 
 /** Wipes the account from this phone at once, and tells the server when it can be reached. */
 async function leaveAndTell({ asked }) {
   const { account } = useSession.getState();
   if (!account) return;
-  await leave({ asked });
-  await queueSignOut(account.refreshToken);
+  await queueSignOut(account).finally(() => leave({ asked }));
   sendPendingSignOuts();
 }
 

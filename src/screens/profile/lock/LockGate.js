@@ -1,40 +1,32 @@
 import { mdiFingerprint } from '@mdi/js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StatusBar, StyleSheet } from 'react-native';
+import { useProfile } from '@api/profile';
 import Mark from '@components/art/Mark';
 import Cover from '@components/Cover';
 import EmergencyBanner from '@components/EmergencyBanner';
-import { Button, IconButton, Screen, Stack, Text } from '@components/ui';
+import PinResetNotice from '@components/PinResetNotice';
+import { IconButton, Notice, Screen, Stack, Text } from '@components/ui';
 import { askFingerprint } from '@device/fingerprint';
-import { buzz } from '@device/haptics';
 import { useBackButton } from '@hooks/useBackButton';
 import { useLargeText } from '@hooks/useLargeText';
-import { tryPin, unlock } from '@services/lock';
-import { lockOut } from '@services/session';
+import { unlock } from '@services/lock';
 import { useLocked } from '@store/lock';
 import { useSession } from '@store/session';
-import PinPad from './PinPad';
+import PinCheck from './PinCheck';
 
 const leaveApp = () => BackHandler.exitApp();
 
 function LockScreen() {
   const { t } = useTranslation();
-  const acceptsFingerprint = useSession(session => session.account?.lock?.acceptsFingerprint);
-  const isLarge = useLargeText();
-  const [triesLeft, setTriesLeft] = useState(null);
+  const lock = useSession(session => session.account?.lock);
+  const resetAt = useProfile().data?.pinResetAt;
+  const isNewHere = lock?.pin === null;
+  const hasRoom = !useLargeText() && !isNewHere && !resetAt;
   useBackButton(leaveApp);
 
-  async function onComplete(pin) {
-    const left = await tryPin(pin);
-    if (left === null) return;
-    buzz.failure();
-    if (left === 0) lockOut();
-    else setTriesLeft(left);
-  }
-
   async function tryFingerprint() {
-    if (await askFingerprint({ title: t('profile.lock.fingerprint'), cancel: t('common.cancel') }))
+    if (await askFingerprint({ title: t('lock.fingerprint'), cancel: t('common.cancel') }))
       await unlock();
   }
 
@@ -42,27 +34,26 @@ function LockScreen() {
     <Screen>
       <StatusBar barStyle="dark-content" />
       <EmergencyBanner />
+      <PinResetNotice resetAt={resetAt} />
+      {isNewHere && <Notice text={t('lock.chosenElsewhere')} />}
       <Stack gap="md" center style={styles.head}>
-        {!isLarge && <Mark size={64} />}
+        {hasRoom && <Mark size={64} />}
         <Text variant="figure" role="heading" center>
-          {t('profile.lock.enter')}
+          {t('lock.enter')}
         </Text>
       </Stack>
-      <PinPad
-        problem={triesLeft && t('profile.lock.wrong', { count: triesLeft })}
+      <PinCheck
         corner={
-          acceptsFingerprint && (
+          lock?.acceptsFingerprint && (
             <IconButton
               variant="tinted"
               icon={mdiFingerprint}
-              label={t('profile.lock.fingerprint')}
+              label={t('lock.fingerprint')}
               onPress={tryFingerprint}
             />
           )
         }
-        onComplete={onComplete}
       />
-      <Button variant="link" label={t('profile.lock.forgot')} onPress={lockOut} />
     </Screen>
   );
 }

@@ -1,55 +1,43 @@
-import { mdiFingerprint } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { explain } from '@api/ApiError';
+import OfflineNotice from '@components/OfflineNotice';
 import PageIntro from '@components/PageIntro';
-import { RowGroup, Screen, Stack, ToggleRow, TopBar } from '@components/ui';
-import { hasFingerprint } from '@device/fingerprint';
-import { setLock } from '@services/lock';
-import { showFailure, showToast } from '@services/navigation/toast';
-import { savePreferences } from '@store/preferences';
-import PinPad from './PinPad';
+import PinPad from '@components/PinPad';
+import { Screen, Stack, TopBar } from '@components/ui';
+import { setPin } from '@services/lock';
+import { showToast } from '@services/navigation/toast';
+import { useSession } from '@store/session';
+import FingerprintChoice from './FingerprintChoice';
 
 export default function LockSetupScreen({ navigation }) {
   const { t } = useTranslation();
   const [firstPin, setFirstPin] = useState(null);
   const [problem, setProblem] = useState(null);
-  const [hasSensor, setHasSensor] = useState(false);
   // Off unless chosen, since any finger enrolled on a shared phone would open the record.
-  const [acceptsFingerprint, setAcceptsFingerprint] = useState(false);
-  useEffect(() => void hasFingerprint().then(setHasSensor), []);
-
-  async function save(pin) {
-    await setLock({ pin, acceptsFingerprint });
-    await savePreferences({ wasOfferedLock: true });
-    showToast(t('profile.lock.set'));
-    navigation.goBack();
-  }
+  const [acceptsFingerprint, setAcceptsFingerprint] = useState(
+    useSession(session => Boolean(session.account?.lock?.acceptsFingerprint)),
+  );
+  const save = useMutation({
+    mutationFn: pin => setPin(pin, acceptsFingerprint),
+    onSuccess: () => showToast(t('lock.set')),
+    onError: error => setProblem(explain(error)),
+  });
 
   function onComplete(pin) {
-    if (pin === firstPin) return save(pin).catch(showFailure);
-    setProblem(firstPin && t('profile.lock.mismatch'));
+    if (pin === firstPin) return save.mutate(pin, { onSuccess: () => navigation.goBack() });
+    setProblem(firstPin && t('lock.mismatch'));
     setFirstPin(firstPin ? null : pin);
   }
 
   return (
     <Screen head={<TopBar />}>
-      <PageIntro
-        title={t(firstPin ? 'profile.lock.repeat' : 'profile.lock.choose')}
-        text={t('profile.lock.when')}
-      />
-      <PinPad problem={problem} onComplete={onComplete} />
+      <PageIntro title={t(firstPin ? 'lock.repeat' : 'lock.choose')} text={t('lock.when')} />
+      <OfflineNotice text={t('profile.needsNetwork')} />
+      <PinPad problem={problem} busy={save.isPending} onComplete={onComplete} />
       <Stack grow />
-      {hasSensor && (
-        <RowGroup>
-          <ToggleRow
-            icon={mdiFingerprint}
-            title={t('profile.lock.fingerprint')}
-            detail={t('profile.lock.anyFinger')}
-            value={acceptsFingerprint}
-            onChange={setAcceptsFingerprint}
-          />
-        </RowGroup>
-      )}
+      <FingerprintChoice value={acceptsFingerprint} onChange={setAcceptsFingerprint} />
     </Screen>
   );
 }

@@ -1,16 +1,16 @@
 import { mdiBackspaceOutline } from '@mdi/js';
+import { PIN_LENGTH } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, Stack, Text, Touchable } from '@components/ui';
 import { buzz } from '@device/haptics';
-import { PIN_LENGTH } from '@services/lock';
 import { COLORS, CORNERS, GAPS } from '@theme';
+import { IconButton, Row, Stack, Text, Touchable } from './ui';
 
 const ROWS = ['123', '456', '789'];
 
 /** Takes four digits, hands them to `onComplete` and starts again. `corner` sits left of the 0. */
-export default function PinPad({ problem, corner, onComplete }) {
+export default function PinPad({ problem, corner, busy, onComplete }) {
   const { t } = useTranslation();
   const [pin, setPin] = useState('');
 
@@ -22,7 +22,7 @@ export default function PinPad({ problem, corner, onComplete }) {
   }
 
   const keyOf = digit => (
-    <Touchable key={digit} onPress={() => press(digit)} style={[styles.place, styles.key]}>
+    <Touchable key={digit} disabled={busy} onPress={() => press(digit)} style={[styles.place, styles.key]}>
       <Text variant="title">{digit}</Text>
     </Touchable>
   );
@@ -33,15 +33,15 @@ export default function PinPad({ problem, corner, onComplete }) {
         gap="lg"
         accessible
         role="img"
-        aria-label={t('profile.lock.typed', { typed: pin.length })}
+        aria-label={t('lock.typed', { typed: pin.length })}
         style={styles.dots}
       >
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
-          <View key={index} style={[styles.dot, index < pin.length && styles.filled]} />
+          <View key={index} style={[styles.dot, (busy || index < pin.length) && styles.filled]} />
         ))}
       </Row>
-      <Text variant="note" color="danger" center aria-live="polite">
-        {problem ?? ' '}
+      <Text variant="note" color={busy ? 'soft' : 'danger'} center aria-live="polite">
+        {busy ? t('lock.checking') : (problem ?? ' ')}
       </Text>
       {ROWS.map(digits => (
         <Row key={digits}>{[...digits].map(keyOf)}</Row>
@@ -52,7 +52,7 @@ export default function PinPad({ problem, corner, onComplete }) {
         <View style={styles.place}>
           <IconButton
             icon={mdiBackspaceOutline}
-            label={t('profile.lock.erase')}
+            label={t('lock.erase')}
             onPress={() => setPin(pin.slice(0, -1))}
           />
         </View>

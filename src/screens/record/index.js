@@ -1,0 +1,7 @@
+import PersonScreen from './person/PersonScreen';
+import { PhotosScreen } from './Photos';
+
+export default [
+  { name: 'Person', component: PersonScreen },
+  { name: 'RecordPhotos', component: PhotosScreen },
+];
