@@ -1,7 +1,7 @@
 import { MINUTE } from '@nogoya/rules';
 import { AppState } from 'react-native';
 import { closeSystemSheets } from '@device/native';
-import { startLock } from '@services/lock';
+import { startGate } from '@services/lock/gate';
 import { useLocked } from '@store/lock';
 import { useSession } from '@store/session';
 
@@ -16,7 +16,7 @@ function stayAway(ms) {
 }
 
 it('closes a PDF that the system would show above the lock', () => {
-  const stops = startLock();
+  const stops = startGate();
   useSession.setState({ account: { lock: { pin: '1234' } } });
 
   stayAway(MINUTE);

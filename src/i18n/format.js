@@ -3,6 +3,7 @@ import {
   DAY,
   formatMoney,
   HOUR,
+  isChild,
   MINUTE,
   SECOND,
   specialtyName,
@@ -80,6 +81,10 @@ export const formatWhen = (instant, now) =>
     i18n.t('common.time.dayAt', { day: formatDay(instant, now), time: formatTime(instant) }),
   );
 
+/** "12 janvier à 9 h 30" */
+export const formatDeadline = (instant, now) =>
+  withZone(i18n.t('common.time.dayAt', { day: formatLongDate(instant, now), time: formatHour(instant) }));
+
 /** "4 min", "3 h" or "2 jours" */
 export function formatSpan(ms) {
   if (ms >= DAY) return i18n.t('common.time.days', { count: Math.round(ms / DAY) });
@@ -121,3 +126,9 @@ export const formatDoctor = ({ fullName }) => `Dr ${fullName}`;
 /** "12,5" in French and "12.5" in English. */
 export const formatDecimal = number =>
   String(number).replace('.', i18n.language === 'fr' ? ',' : '.');
+
+export const formatWeight = kg => `${formatDecimal(kg)}\u00a0kg`;
+
+/** "Femme", or "Fille" for a child. */
+export const formatSex = ({ sex, birthDate }, now) =>
+  i18n.t(`common.${birthDate && isChild(birthDate, now) ? 'childSex' : 'sex'}.${sex}`);

@@ -17,8 +17,8 @@ import { startTasks } from '../reminders/tasks';
 import { startSavedCache } from './savedCache';
 
 /**
- * What runs while a patient is signed in. Each is given `{ vault, onCatchUp }` before the first
- * screen shows, so it never waits on the network. It gives back a list of `stop({ asked })`, which
+ * What runs while a patient is signed in. Each is given `{ vault, onCatchUp, isNew }` before the
+ * first screen, so it never waits on the network. It gives back a list of `stop({ asked })`, which
  * leave nothing of the account on the phone. When the patient did not ask, unsent work is kept.
  */
 export const ENGINES = [
