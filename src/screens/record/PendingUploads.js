@@ -9,7 +9,7 @@ import { discardUnsent, redirectUpload, retryUnsent, usePendingUploads } from '@
 import { canRetry } from '@services/outbox/failures';
 import { dependantIdOf, needsPerson } from '@services/record/filing';
 import { useOnline } from '@store/connection';
-import PersonSheet from './PersonSheet';
+import PersonSheet from '@screens/documents/PersonSheet';
 
 function OwnerQuestion({ upload }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { DOCUMENT_TYPES } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipStrip, Row, SearchField, Stack } from '@components/ui';
-import PersonSheet from './PersonSheet';
+import PersonSheet from '@screens/documents/PersonSheet';
 
 const CHIPS = [
   {},
