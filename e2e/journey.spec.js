@@ -41,6 +41,7 @@ test('a new patient goes from Welcome to a prescription', async ({ desk, app, do
   await field(app, 'Code à 6 chiffres').click();
   await tap(desk, /^\d{6}$/);
 
+  await tap(app, 'Non, créer mon dossier');
   await field(app, 'Nom complet').fill('Koffi Yao');
   await field(app, 'Date de naissance').fill('12/05/1984');
   await tap(app, 'Homme', 'radio');

@@ -99,6 +99,13 @@ export function headlessPhone(world, { clockSkewMs = 0, switches } = {}) {
     set: changes => device.app.phone.setState(changes),
     kill: () => run?.kill(),
 
+    /** Leaves a PIN on the phone as 1.0.0 stored it, which the server never heard of. */
+    lockAsVersion1(pin) {
+      const lock = { pin, acceptsFingerprint: false, wrongTries: 0 };
+      const session = JSON.parse(flashValues.get('keystore/session'));
+      flashValues.set('keystore/session', JSON.stringify({ ...session, lock }));
+    },
+
     /** Starts the app as Android does for an alarm or a push: with no screen. */
     async wake() {
       device.kill();

@@ -33,7 +33,7 @@ it('has saved the stores of this version', async () => {
 });
 
 it.for(RELEASES)(
-  'opens the database, the files and the phone of release %s whole',
+  'opens the database, the files and the phone of release %s whole, still locked',
   async release => {
     const saved = name => join(import.meta.dirname, release, name);
     const { savedAt, unsent, answers } = JSON.parse(await readFile(saved('expected.json')));
@@ -44,7 +44,10 @@ it.for(RELEASES)(
     onTestFinished(phone.kill);
     for (const [key, value] of JSON.parse(await readFile(saved('phone.json'))))
       phone.storage.set(key, value);
+    phone.lockAsVersion1('2580');
     await phone.open();
+    expect(phone.app.useLocked.getState()).toBe(true);
+    expect([await phone.app.tryPin('0000'), await phone.app.tryPin('2580')]).toEqual([4, null]);
     await phone.app.whenCacheRestored();
     expect(phone.app.queryClient.getQueryData(['record', 'all']).pages[0]).toMatchObject(
       answers['/record'],
@@ -62,6 +65,8 @@ it.for(RELEASES)(
     await expect
       .poll(() => storedBodies(world, { id: unsent.appointmentId }), { timeout: 20_000 })
       .toContain(unsent.body);
+    await phone.settle();
+    expect((await patient.get('/me')).body.hasPin).toBe(true);
   },
 );
 

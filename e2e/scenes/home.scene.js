@@ -20,8 +20,10 @@ scene('Signing in', async ({ world, openApp, shoot, t }) => {
   await field(app, t('auth.code.label')).fill('481');
   await shoot(app, 'sign-in-code');
   await field(app, t('auth.code.label')).fill(await messageTo(world, '+2250700000012'));
+  await shoot(app, 'sign-in-email-question', t('auth.twin.why'));
+  await tap(app, t('auth.twin.no'));
   await field(app, t('common.person.fullName')).fill('Awa Traoré');
-  await field(app, t('common.person.birthDate')).fill('03/04/1990');
+  await field(app, t('common.person.birthDate')).fill('1962');
   await shoot(app, 'profile-setup');
   await tap(app, t('common.sex.F'), 'radio');
   await app.getByRole('checkbox').click();

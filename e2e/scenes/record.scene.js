@@ -14,6 +14,11 @@ scene('Record and prescriptions', async ({ world, openApp, shoot, t }) => {
   const app = await openApp({ patient });
   await toRecord(app);
   await shoot(app, 'record-full', 'Analyse de sang');
+  await tap(app, t('record.pages', { count: 2 }));
+  await shoot(app, 'person-self', t('family.treatments'));
+  await tap(app, 'Issa Traoré', 'radio');
+  await shoot(app, 'person-child', t('family.noTreatment'));
+  await pressBack(app);
   await toPrescriptions(app);
   await shoot(app, 'prescriptions-full', 'Amlodipine');
   await tap(app, /Paracétamol/);
@@ -66,8 +71,11 @@ scene('Profile', async ({ world, openApp, shoot, t }) => {
   await pressBack(app);
   await open('profile.dependants.title');
   await shoot(app, 'profile-dependants');
-  await tap(app, /^Issa/);
+  await tap(app, t('family.edit'));
   await shoot(app, 'profile-dependant');
+  await tap(app, t('common.close'));
+  await tap(app, t('family.remove'));
+  await shoot(app, 'profile-dependant-removal');
   await tap(app, t('common.close'));
   await pressBack(app);
   await open('reminders.title');
@@ -83,11 +91,4 @@ scene('Profile', async ({ world, openApp, shoot, t }) => {
   await pressBack(app);
   await visit('profile.help.title', 'help');
   await visit('profile.deletion.title', 'profile-deletion');
-
-  await tap(app, startsWith(t('profile.lock.title')), 'switch');
-  await shoot(app, 'lock-setup', t('profile.lock.fingerprint'));
-  for (const digit of '25802580') await tap(app, digit);
-  await app.getByText(t('profile.lock.set')).waitFor();
-  await app.reload();
-  await shoot(app, 'lock', t('profile.lock.enter'));
 });

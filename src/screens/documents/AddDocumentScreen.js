@@ -3,6 +3,7 @@ import { DOCUMENT_TYPES, readChoice, readDocumentTitle } from '@nogoya/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDependants } from '@api/dependants';
 import FailureNotice from '@components/FailureNotice';
 import FilePicture from '@components/FilePicture';
 import OfflineNotice from '@components/OfflineNotice';
@@ -12,7 +13,7 @@ import { useReadForm } from '@hooks/useReadForm';
 import { formatFile } from '@i18n/formatFile';
 import { discardPicked } from '@services/files/pick';
 import { discardPages } from '@services/files/scans';
-import { queueUpload } from '@services/outbox';
+import { A_RELATIVE, fileUpload } from '@services/record/filing';
 import LeaveSheet from './LeaveSheet';
 
 /** Names a file, then queues it for the thread or the record that `preset` gives. */
@@ -21,7 +22,8 @@ export default function AddDocumentScreen({ navigation, route }) {
   const { file, source, preset } = route.params;
   const { title = file.title ?? '', type = null, person: presetPerson, ...destination } = preset;
   const place = destination.appointmentId ? 'thread' : 'record';
-  const people = usePeople();
+  const known = usePeople();
+  const people = useDependants().data ? known : [...known, { value: A_RELATIVE, label: t('family.aRelative') }];
   const asksWho = people.length > 1 && place === 'record' && !presetPerson;
   const form = useReadForm(
     {
@@ -31,11 +33,14 @@ export default function AddDocumentScreen({ navigation, route }) {
     },
     { title, type, person: null },
   );
+  const { resetField } = form;
+  const choices = people.map(({ value }) => value).join();
+  // Her choice may be among the options no more.
+  useEffect(() => resetField('person'), [choices, resetField]);
 
   const queuing = useMutation({
-    async mutationFn({ person, ...details }) {
-      const dependantId = person === 'self' ? undefined : person;
-      await queueUpload(file, { ...details, ...destination, dependantId });
+    async mutationFn(details) {
+      await fileUpload(file, { ...details, ...destination });
       if (file.pages) await discardPages(preset);
     },
   });
