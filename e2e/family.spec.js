@@ -1,6 +1,13 @@
 import { say } from '@nogoya/dev/testing/chat.js';
 import { makeJpeg, makePdf, postDocument } from '@nogoya/dev/testing/files.js';
-import { addChild, ADVICE, conclude, consultationIn, DRUG, prescribe } from '@nogoya/dev/testing/history.js';
+import {
+  addChild,
+  ADVICE,
+  conclude,
+  consultationIn,
+  DRUG,
+  prescribe,
+} from '@nogoya/dev/testing/history.js';
 import { DAY } from '@nogoya/rules';
 import { choose } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
@@ -14,14 +21,24 @@ async function motherAndSon(world) {
   return { patient, child: await addChild(patient) };
 }
 
-test('a visit is one card, search finds its every word, and a child’s page opens offline', async ({ world, openApp }) => {
+test('a visit is one card, search finds its every word, and a child’s page opens offline', async ({
+  world,
+  openApp,
+}) => {
   const { patient, child } = await motherAndSon(world);
   const visit = await consultationIn(world, { patient, dependantId: child.id });
   await prescribe(visit, [{ ...DRUG, drugName: 'Zinc', durationDays: 1 }]);
   await conclude(visit);
   const socket = await patient.socket();
-  for (const [bytes, type] of [[makePdf(), 'imaging'], ...Array(6).fill([await makeJpeg(), 'photo'])]) {
-    const { body } = await postDocument(patient, bytes, { title: 'Thorax', type, appointmentId: visit.id });
+  for (const [bytes, type] of [
+    [makePdf(), 'imaging'],
+    ...Array(6).fill([await makeJpeg(), 'photo']),
+  ]) {
+    const { body } = await postDocument(patient, bytes, {
+      title: 'Thorax',
+      type,
+      appointmentId: visit.id,
+    });
     await say(socket, visit, { attachmentId: body.id });
   }
   await visit.complete();
@@ -35,7 +52,10 @@ test('a visit is one card, search finds its every word, and a child’s page ope
     await expect(card).toContainText(text);
   for (const q of (await card.innerText()).split('\n').slice(1, -1)) {
     const { body } = await patient.get(`/record?${new URLSearchParams({ q, grouped: true })}`);
-    expect(body.items.map(({ id }) => id), q).toContain(visit.id);
+    expect(
+      body.items.map(({ id }) => id),
+      q,
+    ).toContain(visit.id);
   }
   await app.getByRole('searchbox').fill('analyses');
   await expect(card).toHaveCount(0);
@@ -53,7 +73,10 @@ test('a visit is one card, search finds its every word, and a child’s page ope
   await expect(shown(app, /5 sur 6/)).toBeVisible();
 });
 
-test('an edit keeps what another phone added, and adding a child again opens him', async ({ world, openApp }) => {
+test('an edit keeps what another phone added, and adding a child again opens him', async ({
+  world,
+  openApp,
+}) => {
   const { patient } = await motherAndSon(world);
   const app = await openApp({ patient, language: 'en' });
   await tap(app, 'Profile');
@@ -83,21 +106,35 @@ test('an edit keeps what another phone added, and adding a child again opens him
   await tap(app, 'Save');
   await expect(shown(app, /already one of your dependants/)).toBeVisible();
   await tap(app, 'Save');
-  await expect(app.getByRole('button', { name: /^Issa Traoré/ })).toHaveText([/16\.5.kg · Arachide\sLait/]);
+  await expect(app.getByRole('button', { name: /^Issa Traoré/ })).toHaveText([
+    /16\.5.kg · Arachide\sLait/,
+  ]);
 });
 
-test('a dependant is removed on a small screen, and the record’s filter lets go of him', async ({ world, openApp }) => {
+test('a dependant is removed on a small screen, and the record’s filter lets go of him', async ({
+  world,
+  openApp,
+}) => {
   const { patient, child } = await motherAndSon(world);
   await postDocument(patient, makePdf(), { title: 'Mine' });
   await postDocument(patient, makePdf(), { title: 'Radio', dependantId: child.id });
-  const app = await openApp({ patient, language: 'en', width: 320, height: 568, switches: { fontScale: 2 } });
+  const app = await openApp({
+    patient,
+    language: 'en',
+    width: 320,
+    height: 568,
+    switches: { fontScale: 2 },
+  });
   await tap(app, 'Record', 'tab');
   await tap(app, 'Family');
   await tap(app, 'Issa Traoré', 'radio');
   await tap(app, 'Home', 'tab');
   await tap(app, 'Profile');
   await tap(app, /^My dependants/);
-  for (const [opener, name] of [['Edit', 'Save'], ['Remove', 'Remove for good']]) {
+  for (const [opener, name] of [
+    ['Edit', 'Save'],
+    ['Remove', 'Remove for good'],
+  ]) {
     await tap(app, opener);
     await expect(app.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
     await tap(app, name);
@@ -109,7 +146,10 @@ test('a dependant is removed on a small screen, and the record’s filter lets g
   await expect(app.getByRole('button', { name: /·/ })).toHaveText([/^Mine/]);
 });
 
-test('an upload made before the phone knows the family is filed rightly, and can be moved', async ({ world, openApp }) => {
+test('an upload made before the phone knows the family is filed rightly, and can be moved', async ({
+  world,
+  openApp,
+}) => {
   const { patient } = await motherAndSon(world);
   await patient.post('/dependants', { fullName: 'Sita Traoré', birthDate: '1/2/19', sex: 'F' });
   const app = await openApp({ patient, language: 'en', switches: { online: false } });

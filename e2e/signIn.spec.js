@@ -83,7 +83,10 @@ test('a returning patient gets past a wrong code and a wrong date of birth', asy
   await expect(app.getByRole('heading', { name: 'Awa Traoré' })).toBeVisible();
 });
 
-test('she signed up by e-mail, tries her number, and is led to her one account', async ({ world, openApp }) => {
+test('she signed up by e-mail, tries her number, and is led to her one account', async ({
+  world,
+  openApp,
+}) => {
   const signInEmail = 'awa@example.ci';
   const { id, phone } = await world.patient({
     signInEmail,

@@ -60,7 +60,8 @@ it('holds each person’s history, even behind a page of other people’s', asyn
   const child = await addChild(patient);
   const past = { patient, doctor: await world.doctor(), status: 'completed' };
   const { id } = await world.appointment({ ...past, dependantId: child.id, startsInMs: -99 * DAY });
-  for (let days = 1; days <= 21; days++) await world.appointment({ ...past, startsInMs: -days * DAY });
+  for (let days = 1; days <= 21; days++)
+    await world.appointment({ ...past, startsInMs: -days * DAY });
   expect((await phoneOf(patient)).entries(child.id)).toMatchObject([{ id }]);
 });
 
@@ -160,7 +161,9 @@ async function editTogether(steps) {
       async move() {
         const [document] = phone.entries();
         if (!document || !isOnline) return;
-        await phone.app.api.patch(`/documents/${document.id}`, { dependantId: who ? person : null });
+        await phone.app.api.patch(`/documents/${document.id}`, {
+          dependantId: who ? person : null,
+        });
         owners[document.title] = person;
       },
       openForm: () => (forms[side][who] = phone.person(person)),
@@ -175,16 +178,22 @@ async function editTogether(steps) {
   expect([dependants.length, await filed(patient)]).toEqual([2, owners]);
   for (const phone of phones) {
     expect([phone.held('profile'), phone.held('dependants')]).toEqual([profile, dependants]);
-    expect(people.map(person => phone.person(person).notes?.split(/\n|, /).sort() ?? [])).toEqual(allergies);
+    expect(people.map(person => phone.person(person).notes?.split(/\n|, /).sort() ?? [])).toEqual(
+      allergies,
+    );
     expect(phone.entries()).toHaveLength(Object.keys(owners).length);
     expect(ownersByTitle(phone.entries())).toEqual(owners);
     phone.kill();
   }
 }
 
-it('loses no allergy or document, and changes no owner, when two phones edit one family', () =>
-  fc.assert(fc.asyncProperty(fc.array(STEP, { minLength: 15, maxLength: 20 }), editTogether), {
-    seed: Number(process.env.SEED ?? 185),
-    numRuns: Number(process.env.RUNS ?? 8),
-    endOnFailure: true,
-  }), 600_000);
+it(
+  'loses no allergy or document, and changes no owner, when two phones edit one family',
+  () =>
+    fc.assert(fc.asyncProperty(fc.array(STEP, { minLength: 15, maxLength: 20 }), editTogether), {
+      seed: Number(process.env.SEED ?? 185),
+      numRuns: Number(process.env.RUNS ?? 8),
+      endOnFailure: true,
+    }),
+  600_000,
+);

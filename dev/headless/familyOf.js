@@ -13,7 +13,11 @@ export function familyOf(phone) {
 
     async upload(title, person) {
       const bytes = makePdf();
-      const file = { path: `/picked/${title}`, mimeType: 'application/pdf', sizeBytes: bytes.length };
+      const file = {
+        path: `/picked/${title}`,
+        mimeType: 'application/pdf',
+        sizeBytes: bytes.length,
+      };
       await phone.app.fileSystem.write(file.path, bytes);
       await phone.app.fileUpload(file, { title, type: 'lab', person });
     },

@@ -41,7 +41,11 @@ it('keeps out a relative who signs out and back in, and is on again after her ow
 
   await setOnline(phone, false).then(phone.open);
   expect(isLocked(phone)).toBe(true);
-  expect([await type(phone, '0000'), await type(phone, PIN), isLocked(phone)]).toEqual([4, null, false]);
+  expect([await type(phone, '0000'), await type(phone, PIN), isLocked(phone)]).toEqual([
+    4,
+    null,
+    false,
+  ]);
 });
 
 it('follows a PIN that is set, changed and removed on another phone', async () => {
@@ -51,7 +55,11 @@ it('follows a PIN that is set, changed and removed on another phone', async () =
   expect([isLocked(shared), await type(shared, PIN)]).toEqual([true, null]);
 
   await hers.app.setPin('1470').then(shared.settle);
-  expect([isLocked(shared), await type(shared, PIN), await type(shared, '1470')]).toEqual([true, 4, null]);
+  expect([isLocked(shared), await type(shared, PIN), await type(shared, '1470')]).toEqual([
+    true,
+    4,
+    null,
+  ]);
 
   await shared.open();
   await hers.app.setPin(null).then(shared.settle);
@@ -99,7 +107,11 @@ describe('a PIN from 1.0.0', () => {
     await patient.put('/me/pin', { pin: '1470' });
     await type(phone, PIN);
     await setOnline(phone, true);
-    expect([isLocked(phone), await type(phone, PIN), await type(phone, '1470')]).toEqual([true, 4, null]);
+    expect([isLocked(phone), await type(phone, PIN), await type(phone, '1470')]).toEqual([
+      true,
+      4,
+      null,
+    ]);
   });
 
   it('is no way in for a relative who signs out offline before it has joined', async () => {

@@ -19,13 +19,24 @@ scene('A family’s record', async ({ world, openApp, shoot, t }) => {
   await postDocument(patient, await makeReport(), { title: 'Radio du thorax', type: 'imaging' });
   await world.advance(5 * DAY);
   const reason = 'Fièvre et boutons';
-  const visit = await world.appointment({ patient, dependantId, reason, status: 'in_progress', startsInMs: 0 });
+  const visit = await world.appointment({
+    patient,
+    dependantId,
+    reason,
+    status: 'in_progress',
+    startsInMs: 0,
+  });
   await prescribe(visit, [{ ...DRUG, drugName: 'Paracétamol sirop', durationDays: 3 }]);
   await conclude(visit);
   const socket = await patient.socket();
-  for (const [bytes, type] of [[await makeReport(), 'lab'], ...Array(6).fill([await makeJpeg(), 'photo'])]) {
+  for (const [bytes, type] of [
+    [await makeReport(), 'lab'],
+    ...Array(6).fill([await makeJpeg(), 'photo']),
+  ]) {
     const details = { title: 'Analyse de sang', type, appointmentId: visit.id };
-    await say(socket, visit, { attachmentId: (await postDocument(patient, bytes, details)).body.id });
+    await say(socket, visit, {
+      attachmentId: (await postDocument(patient, bytes, details)).body.id,
+    });
   }
   await world.db.deleteFrom('notices').execute();
 
@@ -74,7 +85,11 @@ scene('The PIN', async ({ world, openApp, shoot, t }) => {
   await tap(app, new RegExp(t('lock.isOn')));
   await enterPin(app, '2580');
   await shoot(app, 'lock-settings', t('lock.change'));
-  await shoot(await openApp({ patient, switches }), 'lock-chosen-elsewhere', t('lock.chosenElsewhere'));
+  await shoot(
+    await openApp({ patient, switches }),
+    'lock-chosen-elsewhere',
+    t('lock.chosenElsewhere'),
+  );
 
   const other = await openApp();
   await tap(other, t('auth.phone.start'));

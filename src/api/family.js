@@ -58,10 +58,14 @@ const mapLists = (data, map) => {
 export function keepToDependants(dependants) {
   const names = new Map(dependants.map(({ id, fullName }) => [id, fullName]));
   // The server goes on listing a removed person's appointments, with no name.
-  const isGone = item => item?.dependantId && !names.has(item.dependantId) && item.personName !== null;
+  const isGone = item =>
+    item?.dependantId && !names.has(item.dependantId) && item.personName !== null;
   const isMisnamed = item =>
-    item?.personName && names.has(item.dependantId) && item.personName !== names.get(item.dependantId);
-  const named = item => (isMisnamed(item) ? { ...item, personName: names.get(item.dependantId) } : item);
+    item?.personName &&
+    names.has(item.dependantId) &&
+    item.personName !== names.get(item.dependantId);
+  const named = item =>
+    isMisnamed(item) ? { ...item, personName: names.get(item.dependantId) } : item;
 
   return queryClient.getQueriesData({}).flatMap(([queryKey, data]) => {
     const outdated = [];

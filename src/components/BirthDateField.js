@@ -17,7 +17,9 @@ function inWords(typed, t) {
 function withSlashes(typed, before) {
   // Up to its fifth digit, it may be a year.
   if (typed.slice(0, -1) !== before || /^(19|20)\d\d?$/.test(typed)) return typed;
-  return typed.replace(/^(\d\d)(\d\d)(\d)$/, '$1/$2$3').replace(/^(\d\d|\d\d?\/\d\d)(\d)$/, '$1/$2');
+  return typed
+    .replace(/^(\d\d)(\d\d)(\d)$/, '$1/$2$3')
+    .replace(/^(\d\d|\d\d?\/\d\d)(\d)$/, '$1/$2');
 }
 
 /** A date typed day first, and shown back in words so that a slip is seen. */

@@ -17,7 +17,11 @@ export default function ForgottenPin({ resetAt, askForReset, children }) {
   const footer = (
     <>
       {!resetAt && (
-        <Button label={t('lock.forgot.ask')} busy={request.isPending} onPress={() => request.mutate()} />
+        <Button
+          label={t('lock.forgot.ask')}
+          busy={request.isPending}
+          onPress={() => request.mutate()}
+        />
       )}
       {children}
     </>
@@ -26,7 +30,12 @@ export default function ForgottenPin({ resetAt, askForReset, children }) {
   return (
     <>
       <Button variant="link" label={t('lock.forgot.title')} onPress={() => setOpen(true)} />
-      <Sheet open={isOpen} title={t('lock.forgot.title')} footer={footer} onClose={() => setOpen(false)}>
+      <Sheet
+        open={isOpen}
+        title={t('lock.forgot.title')}
+        footer={footer}
+        onClose={() => setOpen(false)}
+      >
         <FailureNotice error={request.error} />
         <Stack>
           <ListRow

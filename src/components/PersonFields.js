@@ -58,7 +58,7 @@ export default function PersonFields({ form, isSelf, children }) {
         form={form}
         name="sex"
         as={SexChoices}
- control={form.control}
+        control={form.control}
         label={t('common.person.sex')}
       />
       {children}

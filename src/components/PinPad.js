@@ -22,7 +22,12 @@ export default function PinPad({ problem, corner, busy, onComplete }) {
   }
 
   const keyOf = digit => (
-    <Touchable key={digit} disabled={busy} onPress={() => press(digit)} style={[styles.place, styles.key]}>
+    <Touchable
+      key={digit}
+      disabled={busy}
+      onPress={() => press(digit)}
+      style={[styles.place, styles.key]}
+    >
       <Text variant="title">{digit}</Text>
     </Touchable>
   );

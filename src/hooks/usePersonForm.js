@@ -1,4 +1,11 @@
-import { dayFirst, readBirthDate, readChoice, readFullName, readNotes, readWeight } from '@nogoya/rules';
+import {
+  dayFirst,
+  readBirthDate,
+  readChoice,
+  readFullName,
+  readNotes,
+  readWeight,
+} from '@nogoya/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { formatDecimal } from '@i18n/format';
@@ -35,7 +42,8 @@ export function usePersonForm(person, { isSelf, onSaved }) {
     setBefore(current);
     form.reset(personDefaults(values), { keepDefaultValues: true });
   }
-  const onSuccess = ({ saved, current, merged }) => (saved ? onSaved(saved) : turnTo(current, merged));
+  const onSuccess = ({ saved, current, merged }) =>
+    saved ? onSaved(saved) : turnTo(current, merged);
 
   return {
     form,

@@ -83,7 +83,9 @@ export const formatWhen = (instant, now) =>
 
 /** "12 janvier à 9 h 30" */
 export const formatDeadline = (instant, now) =>
-  withZone(i18n.t('common.time.dayAt', { day: formatLongDate(instant, now), time: formatHour(instant) }));
+  withZone(
+    i18n.t('common.time.dayAt', { day: formatLongDate(instant, now), time: formatHour(instant) }),
+  );
 
 /** "4 min", "3 h" or "2 jours" */
 export function formatSpan(ms) {

@@ -19,7 +19,16 @@ const SWIPE_TO_CLOSE = 48;
  * A panel over the foot of the screen. Back, the scrim, a swipe down and a tapped notice close it.
  * Its `footer` holds the buttons, and stays in view while the rest scrolls.
  */
-export default function Sheet({ open, title, detail, picture, footer, onClose, children, ...props }) {
+export default function Sheet({
+  open,
+  title,
+  detail,
+  picture,
+  footer,
+  onClose,
+  children,
+  ...props
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardRoom = useKeyboardRoom();
@@ -71,10 +80,17 @@ export default function Sheet({ open, title, detail, picture, footer, onClose, c
               <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />
             </Row>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, footer && styles.overFooter]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, footer && styles.overFooter]}
+          >
             {children}
           </ScrollView>
-          {footer && <Stack gap="sm" style={styles.footer}>{footer}</Stack>}
+          {footer && (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          )}
         </View>
       </View>
     </Modal>

@@ -9,7 +9,11 @@ export default {
   kinds: {
     all: 'All',
     prescription: 'Prescriptions',
-    lab: 'Lab results', imaging: 'Imaging', report: 'Reports', photo: 'Photos', other: 'Others',
+    lab: 'Lab results',
+    imaging: 'Imaging',
+    report: 'Reports',
+    photo: 'Photos',
+    other: 'Others',
     consultation: 'Consultations',
   },
   types,

@@ -9,7 +9,11 @@ export default {
   kinds: {
     all: 'Tout',
     prescription: 'Ordonnances',
-    lab: 'Analyses', imaging: 'Imagerie', report: 'Comptes rendus', photo: 'Photos', other: 'Autres',
+    lab: 'Analyses',
+    imaging: 'Imagerie',
+    report: 'Comptes rendus',
+    photo: 'Photos',
+    other: 'Autres',
     consultation: 'Consultations',
   },
   types,

@@ -41,14 +41,23 @@ export default function ProblemRow({ appointment: { id, problem } }) {
         title={t('appointments.problem.title')}
         onPress={() => setOpen(true)}
       />
-      <Sheet footer={<>        <FailureNotice error={report.error} />
-        <Button
-          label={t('appointments.problem.send')}
-          disabled={!kind || !isOnline}
-          busy={report.isPending}
-          onPress={() => report.mutate({ kind })}
-        />
-</>} open={isOpen} title={t('appointments.problem.title')} onClose={() => setOpen(false)}>
+      <Sheet
+        footer={
+          <>
+            {' '}
+            <FailureNotice error={report.error} />
+            <Button
+              label={t('appointments.problem.send')}
+              disabled={!kind || !isOnline}
+              busy={report.isPending}
+              onPress={() => report.mutate({ kind })}
+            />
+          </>
+        }
+        open={isOpen}
+        title={t('appointments.problem.title')}
+        onClose={() => setOpen(false)}
+      >
         <Choices
           stacked
           label={t('appointments.problem.what')}

@@ -23,7 +23,11 @@ export default function PinScreen({ navigation, route }) {
   return (
     <Screen
       head={<TopBar />}
-      footer={hasLapsed && <Button label={t('auth.birthDate.newCode')} onPress={() => navigation.pop(3)} />}
+      footer={
+        hasLapsed && (
+          <Button label={t('auth.birthDate.newCode')} onPress={() => navigation.pop(3)} />
+        )
+      }
     >
       <PageIntro title={t('lock.enter')} text={t('auth.pin.why')} />
       <PinResetNotice resetAt={resetAt} />

@@ -38,7 +38,8 @@ export default function SignInScreen({ navigation, route }) {
   const form = useReadForm({ to: read }, { to: '' });
   const request = useMutation({
     mutationFn: requestCode,
-    onSuccess: sent => navigation.isFocused() && navigation.navigate('Code', { ...sent, numberToProve }),
+    onSuccess: sent =>
+      navigation.isFocused() && navigation.navigate('Code', { ...sent, numberToProve }),
   });
   const submit = form.submit(({ to }) => request.isPending || request.mutate(to));
 

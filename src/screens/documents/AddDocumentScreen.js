@@ -23,7 +23,9 @@ export default function AddDocumentScreen({ navigation, route }) {
   const { title = file.title ?? '', type = null, person: presetPerson, ...destination } = preset;
   const place = destination.appointmentId ? 'thread' : 'record';
   const known = usePeople();
-  const people = useDependants().data ? known : [...known, { value: A_RELATIVE, label: t('family.aRelative') }];
+  const people = useDependants().data
+    ? known
+    : [...known, { value: A_RELATIVE, label: t('family.aRelative') }];
   const asksWho = people.length > 1 && place === 'record' && !presetPerson;
   const form = useReadForm(
     {

@@ -32,7 +32,14 @@ export default function OwnerButton({ document, people, dark }) {
         busy={edit.isPending}
         onPress={() => setAsking(true)}
       />
-      {isAsking && <PersonSheet options={people} value={owner?.value} onChange={moveTo} onClose={() => setAsking(false)} />}
+      {isAsking && (
+        <PersonSheet
+          options={people}
+          value={owner?.value}
+          onChange={moveTo}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -15,13 +15,26 @@ function ConsentRequest() {
   return (
     <Card>
       <Stack gap="xs">
-        <Text variant="strong" role="heading">{t('family.consent.title')}</Text>
-        <Text variant="small" color="soft">{t('profile.setup.consent')}</Text>
+        <Text variant="strong" role="heading">
+          {t('family.consent.title')}
+        </Text>
+        <Text variant="small" color="soft">
+          {t('profile.setup.consent')}
+        </Text>
       </Stack>
       <FailureNotice error={agree.error} />
       <Stack>
-        <Button variant="tinted" label={t('family.consent.agree')} busy={agree.isPending} onPress={() => agree.mutate()} />
-        <Button variant="link" label={t('profile.setup.readNotice')} onPress={() => navigation.navigate('PrivacyNotice')} />
+        <Button
+          variant="tinted"
+          label={t('family.consent.agree')}
+          busy={agree.isPending}
+          onPress={() => agree.mutate()}
+        />
+        <Button
+          variant="link"
+          label={t('profile.setup.readNotice')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
       </Stack>
     </Card>
   );

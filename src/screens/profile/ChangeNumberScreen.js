@@ -40,12 +40,21 @@ export default function ChangeNumberScreen({ navigation, route: { params: offere
     <Screen
       head={<TopBar />}
       footer={
-<>        <Button
-          label={t('auth.sendCode')}
-          busy={request.isPending}
-          onPress={form.submit(request.mutate)}
-        />
-{offered && <Button variant="link" label={t('auth.prove.skip')} onPress={() => navigation.goBack()} />}</>
+        <>
+          {' '}
+          <Button
+            label={t('auth.sendCode')}
+            busy={request.isPending}
+            onPress={form.submit(request.mutate)}
+          />
+          {offered && (
+            <Button
+              variant="link"
+              label={t('auth.prove.skip')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+        </>
       }
     >
       <PageIntro

@@ -1,4 +1,9 @@
-import { mdiAccountChildOutline, mdiAccountRemoveOutline, mdiPencilOutline, mdiPlus } from '@mdi/js';
+import {
+  mdiAccountChildOutline,
+  mdiAccountRemoveOutline,
+  mdiPencilOutline,
+  mdiPlus,
+} from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -9,7 +14,16 @@ import DependantSheet from '@components/DependantSheet';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
 import PersonAvatar from '@components/PersonAvatar';
-import { Button, ConfirmSheet, ListRow, Outcome, Row, RowGroup, Screen, TopBar } from '@components/ui';
+import {
+  Button,
+  ConfirmSheet,
+  ListRow,
+  Outcome,
+  Row,
+  RowGroup,
+  Screen,
+  TopBar,
+} from '@components/ui';
 import { formatAge, formatWeight } from '@i18n/format';
 import { removeDependant } from '@services/record/removal';
 import { serverNow } from '@store/settings';
@@ -92,7 +106,9 @@ export default function DependantsScreen() {
           hint={t('profile.dependants.emptyHint')}
         />
       )}
-      {query.data?.map(dependant => <Dependant key={dependant.id} dependant={dependant} />)}
+      {query.data?.map(dependant => (
+        <Dependant key={dependant.id} dependant={dependant} />
+      ))}
       <DependantSheet open={isAdding} onClose={() => setAdding(false)} />
     </Screen>
   );

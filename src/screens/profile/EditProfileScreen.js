@@ -21,9 +21,7 @@ export default function EditProfileScreen({ navigation }) {
   });
   const [leaving, setLeaving] = useState(null);
 
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) =>
-    setLeaving(data.action),
-  );
+  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (!isSaved) return;
     showToast(t('profile.edit.saved'));
@@ -42,7 +40,9 @@ export default function EditProfileScreen({ navigation }) {
       }
     >
       <OfflineNotice text={t('profile.needsNetwork')} />
-      <PersonFields form={form} isSelf><WeightField form={form} person={before} /></PersonFields>
+      <PersonFields form={form} isSelf>
+        <WeightField form={form} person={before} />
+      </PersonFields>
       <RowGroup>
         <ListRow
           icon={mdiCellphone}

@@ -20,11 +20,20 @@ export default function EmailAccountQuestion({ phone, onNone }) {
       footer={
         <>
           <Button label={t('auth.twin.no')} onPress={onNone} />
-          <Button variant="tinted" icon={mdiEmailOutline} label={t('auth.twin.yes')} onPress={goToEmail} />
+          <Button
+            variant="tinted"
+            icon={mdiEmailOutline}
+            label={t('auth.twin.yes')}
+            onPress={goToEmail}
+          />
         </>
       }
     >
-      <Outcome picture={<Vignette of="folder" />} title={t('auth.twin.title')} hint={t('auth.twin.why')} />
+      <Outcome
+        picture={<Vignette of="folder" />}
+        title={t('auth.twin.title')}
+        hint={t('auth.twin.why')}
+      />
     </Screen>
   );
 }

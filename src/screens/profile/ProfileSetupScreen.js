@@ -9,7 +9,17 @@ import FailureNotice from '@components/FailureNotice';
 import PageIntro from '@components/PageIntro';
 import PersonFields from '@components/PersonFields';
 import PhoneField, { maskPhone } from '@components/PhoneField';
-import { Button, FormField, Icon, Labelled, Notice, Screen, Text, TopBar, Touchable } from '@components/ui';
+import {
+  Button,
+  FormField,
+  Icon,
+  Labelled,
+  Notice,
+  Screen,
+  Text,
+  TopBar,
+  Touchable,
+} from '@components/ui';
 import { CONSENT_VERSION } from '@config/consent';
 import { PERSON_READERS, personDefaults } from '@hooks/usePersonForm';
 import { useReadForm } from '@hooks/useReadForm';
@@ -47,7 +57,8 @@ export default function ProfileSetupScreen({ navigation }) {
   const { provenPhone, numberToProve } = useSession(session => session.account) ?? {};
   const save = useMutation({
     mutationFn: createProfile,
-    onSuccess: (nothing, { phone, birthDate }) => provenPhone || openScreen('ChangeNumber', { phone, birthDate }),
+    onSuccess: (nothing, { phone, birthDate }) =>
+      provenPhone || openScreen('ChangeNumber', { phone, birthDate }),
   });
   const [isNewcomer, setNewcomer] = useState(!provenPhone);
   useProfileMadeElsewhere();
@@ -59,7 +70,8 @@ export default function ProfileSetupScreen({ navigation }) {
     save.mutate({ ...profile, language: i18n.language, consentVersion: CONSENT_VERSION }),
   );
   const proven = { readOnly: true, after: <Icon path={mdiCheckCircle} size={20} color="good" /> };
-  if (!isNewcomer) return <EmailAccountQuestion phone={provenPhone} onNone={() => setNewcomer(true)} />;
+  if (!isNewcomer)
+    return <EmailAccountQuestion phone={provenPhone} onNone={() => setNewcomer(true)} />;
 
   return (
     <Screen

@@ -7,7 +7,15 @@ import { GAPS, SIZES } from '@theme';
 export const joined = parts => parts.filter(Boolean).join(' · ');
 
 /** What opens one thing of the record: a card's own head, or a smaller line for one of its parts. */
-export default function Line({ isHead, picture, title, details, mostLines, tone = 'soft', onPress }) {
+export default function Line({
+  isHead,
+  picture,
+  title,
+  details,
+  mostLines,
+  tone = 'soft',
+  onPress,
+}) {
   const isLarge = useLargeText();
   return (
     <Touchable style={styles.line} onPress={onPress}>

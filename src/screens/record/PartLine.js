@@ -1,4 +1,12 @@
-import { mdiCancel, mdiFileDocumentOutline, mdiFileOutline, mdiFlaskOutline, mdiImageOutline, mdiPill, mdiRadiologyBoxOutline } from '@mdi/js';
+import {
+  mdiCancel,
+  mdiFileDocumentOutline,
+  mdiFileOutline,
+  mdiFlaskOutline,
+  mdiImageOutline,
+  mdiPill,
+  mdiRadiologyBoxOutline,
+} from '@mdi/js';
 import { wordEntry } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';

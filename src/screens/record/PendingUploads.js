@@ -18,7 +18,11 @@ function OwnerQuestion({ upload }) {
   if (!useDependants().data) return null;
   return (
     <>
-      <Button variant="link" label={t('record.pending.choosePerson')} onPress={() => setAsking(true)} />
+      <Button
+        variant="link"
+        label={t('record.pending.choosePerson')}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && (
         <PersonSheet
           options={people}
@@ -70,7 +74,8 @@ function PendingUpload({ upload }) {
 
 export default function PendingUploads({ person }) {
   const uploads = usePendingUploads().filter(
-    upload => !person || (!needsPerson(upload) && (upload.details.dependantId ?? 'self') === person),
+    upload =>
+      !person || (!needsPerson(upload) && (upload.details.dependantId ?? 'self') === person),
   );
   if (uploads.length === 0) return null;
   return (

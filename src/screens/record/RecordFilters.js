@@ -48,7 +48,12 @@ export default function RecordFilters({ people, filters, onChange }) {
         </Row>
       </ChipStrip>
       {isChoosingPerson && (
-        <PersonSheet options={options} value={person.value} onChange={choosePerson} onClose={() => setChoosingPerson(false)} />
+        <PersonSheet
+          options={options}
+          value={person.value}
+          onChange={choosePerson}
+          onClose={() => setChoosingPerson(false)}
+        />
       )}
     </Stack>
   );

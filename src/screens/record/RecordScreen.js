@@ -20,7 +20,9 @@ function Shortcut({ icon, tone, label, onPress }) {
   return (
     <Touchable style={[styles.shortcut, { backgroundColor: ground }]} onPress={onPress}>
       <Icon path={icon} size={20} color={ink} />
-      <Text variant="label" color={ink} style={styles.label}>{label}</Text>
+      <Text variant="label" color={ink} style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -52,7 +54,11 @@ export default function RecordScreen({ navigation }) {
       </Row>
       <PendingUploads />
       {(chosen !== NO_FILTERS || query.data?.pages[0].items.length > 0) && (
-        <RecordFilters people={people} filters={filters} onChange={changes => setChosen({ ...filters, ...changes })} />
+        <RecordFilters
+          people={people}
+          filters={filters}
+          onChange={changes => setChosen({ ...filters, ...changes })}
+        />
       )}
     </>
   );
@@ -61,14 +67,24 @@ export default function RecordScreen({ navigation }) {
       <Button variant="tinted" label={t('record.showAll')} onPress={() => setChosen({ q: '' })} />
     </Outcome>
   ) : (
-    <Outcome picture={<Vignette of="folder" />} title={t('record.empty')} hint={t('record.emptyHint')} />
+    <Outcome
+      picture={<Vignette of="folder" />}
+      title={t('record.empty')}
+      hint={t('record.emptyHint')}
+    />
   );
-  const add = <Chip selected icon={mdiPlus} label={t('record.upload')} onPress={() => setPicking(true)} />;
+  const add = (
+    <Chip selected icon={mdiPlus} label={t('record.upload')} onPress={() => setPicking(true)} />
+  );
 
   return (
     <Screen scroll={false} head={<TopBar large title={t('record.title')} end={add} />}>
       <Timeline query={query} header={header} empty={empty} />
-      <AddDocumentSheet open={isPicking} title={t('record.upload')} onClose={() => setPicking(false)} />
+      <AddDocumentSheet
+        open={isPicking}
+        title={t('record.upload')}
+        onClose={() => setPicking(false)}
+      />
     </Screen>
   );
 }

@@ -17,7 +17,10 @@ const monthOf = entry => entry?.at.slice(0, 7);
 const Entry = memo(function Entry({ entry, opensMonth, isOfOnePerson }) {
   const { t } = useTranslation();
   const { kind, at, personName } = entry;
-  const byline = joined([!isOfOnePerson && (personName ?? t('record.me')), formatShortDate(at, at)]);
+  const byline = joined([
+    !isOfOnePerson && (personName ?? t('record.me')),
+    formatShortDate(at, at),
+  ]);
   return (
     <>
       {opensMonth && (
@@ -26,7 +29,11 @@ const Entry = memo(function Entry({ entry, opensMonth, isOfOnePerson }) {
         </Text>
       )}
       <Card style={styles.card}>
-        {kind === 'consultation' ? <Visit entry={entry} byline={byline} /> : <PartLine part={entry} byline={byline} />}
+        {kind === 'consultation' ? (
+          <Visit entry={entry} byline={byline} />
+        ) : (
+          <PartLine part={entry} byline={byline} />
+        )}
       </Card>
     </>
   );
@@ -41,7 +48,11 @@ export default function Timeline({ query, isOfOnePerson, ...list }) {
       initialNumToRender={FIRST_CARDS}
       maxToRenderPerBatch={FIRST_CARDS}
       renderItem={({ item, index }) => (
-        <Entry entry={item} opensMonth={monthOf(item) !== monthOf(entries[index - 1])} isOfOnePerson={isOfOnePerson} />
+        <Entry
+          entry={item}
+          opensMonth={monthOf(item) !== monthOf(entries[index - 1])}
+          isOfOnePerson={isOfOnePerson}
+        />
       )}
       {...list}
     />

@@ -24,7 +24,8 @@ export default function Visit({ entry, byline }) {
   const { id, doctor, advice, parts = [] } = entry;
   const photos = parts.filter(isPhoto);
   const papers = parts.filter(part => !isPhoto(part));
-  const foldedCount = isUnfolded || papers.length <= FIRST_LINES + 1 ? 0 : papers.length - FIRST_LINES;
+  const foldedCount =
+    isUnfolded || papers.length <= FIRST_LINES + 1 ? 0 : papers.length - FIRST_LINES;
   const open = () => navigation.navigate('Appointment', { appointmentId: id });
 
   return (
@@ -47,9 +48,15 @@ export default function Visit({ entry, byline }) {
               onPress={open}
             />
           )}
-          {papers.slice(0, papers.length - foldedCount).map(part => <PartLine key={part.id} part={part} />)}
+          {papers.slice(0, papers.length - foldedCount).map(part => (
+            <PartLine key={part.id} part={part} />
+          ))}
           {foldedCount > 0 && (
-            <Button variant="link" label={t('record.more', { count: foldedCount })} onPress={() => setUnfolded(true)} />
+            <Button
+              variant="link"
+              label={t('record.more', { count: foldedCount })}
+              onPress={() => setUnfolded(true)}
+            />
           )}
           {photos.length > 0 && <Photos photos={photos} />}
         </Stack>

@@ -17,8 +17,11 @@ export default function BatterySheet(sheet) {
   const [brand, setBrand] = useState(() => (deviceBrand() in BRANDS ? deviceBrand() : 'other'));
 
   return (
-    <Sheet title={t('reminders.battery.title')} footer={      <Button label={t('common.openSettings')} onPress={openBatterySettings} />
-} {...sheet}>
+    <Sheet
+      title={t('reminders.battery.title')}
+      footer={<Button label={t('common.openSettings')} onPress={openBatterySettings} />}
+      {...sheet}
+    >
       <Text variant="small" color="soft">
         {t('reminders.battery.why')}
       </Text>

@@ -8,9 +8,9 @@ import { queryClient } from '@api/queryClient';
 import { emptyRecord, renewRecord } from '@api/record';
 import { socket } from '@api/socket';
 import { useSession } from '@store/session';
-import { eraseGoneFiles } from '../files/downloads';
 import { whenCacheRestored } from '../session/savedCache';
 import { fileWaitingUploads } from './filing';
+import { eraseGoneFiles } from './goneFiles';
 import { forgetRemovedPeople } from './removal';
 
 const RECORDED_STATUSES = ['in_progress', 'completed', 'cancelled'];
@@ -37,7 +37,9 @@ async function followFamily() {
     eraseGoneFiles(),
     keepPastAppointments(0),
     refreshDocumentList(),
-    Object.keys(stamps).length > 0 ? renewRecord(changed.filter(one => stamps[one])) : emptyRecord(),
+    Object.keys(stamps).length > 0
+      ? renewRecord(changed.filter(one => stamps[one]))
+      : emptyRecord(),
     ...(changed.length > 0 ? [renewPrescriptions(), fetchConclusions()] : []),
   ]);
   heldStamps.set(stamps);

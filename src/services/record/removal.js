@@ -5,16 +5,21 @@ import { cachePath, removeFile } from '@device/files';
 import { usePreferences } from '@store/preferences';
 import { forgetDraft } from '../booking/draft';
 import { setDraft } from '../chat/drafts';
-import { eraseGoneFiles } from '../files/downloads';
 import { discardPages } from '../files/scans';
 import { discardUnsent } from '../outbox';
 import { useOutbox } from '../outbox/state';
+import { eraseGoneFiles } from './goneFiles';
 
 // Copies made to be handed to another app, which may hold anybody's details.
 const HANDED_OVER = ['pdf', 'export'];
 
 const discardWhere = isTheirs =>
-  Promise.all(useOutbox.getState().items.filter(isTheirs).map(({ id }) => discardUnsent(id)));
+  Promise.all(
+    useOutbox
+      .getState()
+      .items.filter(isTheirs)
+      .map(({ id }) => discardUnsent(id)),
+  );
 
 /** Takes off the phone what it holds of anybody who is not among `dependants`. */
 export async function forgetRemovedPeople(dependants) {

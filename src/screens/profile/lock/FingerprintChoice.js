@@ -12,7 +12,12 @@ export default function FingerprintChoice(toggle) {
 
   return (
     <RowGroup>
-      <ToggleRow icon={mdiFingerprint} title={t('lock.fingerprint')} detail={t('lock.anyFinger')} {...toggle} />
+      <ToggleRow
+        icon={mdiFingerprint}
+        title={t('lock.fingerprint')}
+        detail={t('lock.anyFinger')}
+        {...toggle}
+      />
     </RowGroup>
   );
 }

@@ -38,8 +38,17 @@ export default function LockSettingsScreen({ navigation }) {
     <Screen head={<TopBar title={t('lock.title')} />}>
       <FingerprintChoice value={Boolean(lock?.acceptsFingerprint)} onChange={acceptFingerprint} />
       <RowGroup>
-        <ListRow icon={mdiFormTextboxPassword} title={t('lock.change')} onPress={() => navigation.replace('LockSetup')} />
-        <ListRow icon={mdiLockOpenVariantOutline} tone="danger" title={t('lock.remove')} onPress={() => setAsking(true)} />
+        <ListRow
+          icon={mdiFormTextboxPassword}
+          title={t('lock.change')}
+          onPress={() => navigation.replace('LockSetup')}
+        />
+        <ListRow
+          icon={mdiLockOpenVariantOutline}
+          tone="danger"
+          title={t('lock.remove')}
+          onPress={() => setAsking(true)}
+        />
       </RowGroup>
       <ConfirmSheet
         open={isAsking && !remove.isSuccess}

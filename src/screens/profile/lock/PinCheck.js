@@ -15,7 +15,12 @@ export default function PinCheck({ corner, onRight }) {
   const { t } = useTranslation();
   const isHeld = useSession(session => Boolean(session.account?.lock?.pin));
   const resetAt = useProfile().data?.pinResetAt;
-  const { mutate, data: triesLeft, error, isPending } = useMutation({
+  const {
+    mutate,
+    data: triesLeft,
+    error,
+    isPending,
+  } = useMutation({
     mutationFn: tryPin,
     onSuccess(left) {
       if (left === null) return onRight?.();

@@ -11,9 +11,13 @@ import { COLORS, CORNERS, GAPS } from '@theme';
 function Measure({ label, value, note }) {
   return (
     <Stack accessible style={styles.measure}>
-      <Text variant="label" color="soft">{label}</Text>
+      <Text variant="label" color="soft">
+        {label}
+      </Text>
       <Text variant="figure">{value}</Text>
-      <Text variant="caption" color="soft">{note}</Text>
+      <Text variant="caption" color="soft">
+        {note}
+      </Text>
     </Stack>
   );
 }
@@ -30,12 +34,20 @@ export default function Identity({ person }) {
       <Row>
         {!isLarge && <PersonAvatar person={person} size={56} />}
         <Stack grow>
-          <Text variant="figure" role="heading">{fullName}</Text>
-          <Text variant="small" color="soft">{formatSex(person, now)}</Text>
+          <Text variant="figure" role="heading">
+            {fullName}
+          </Text>
+          <Text variant="small" color="soft">
+            {formatSex(person, now)}
+          </Text>
         </Stack>
       </Row>
       <Row gap="sm" wrap style={styles.measures}>
-        <Measure label={t('family.age')} value={formatAge(birthDate, now)} note={formatDate(birthDate)} />
+        <Measure
+          label={t('family.age')}
+          value={formatAge(birthDate, now)}
+          note={formatDate(birthDate)}
+        />
         <Measure
           label={t('family.weight')}
           value={weightKg ? formatWeight(weightKg) : '—'}
@@ -48,7 +60,9 @@ export default function Identity({ person }) {
       </Row>
       {notes ? (
         <Notice tone="danger" icon={mdiAlertOutline} title={t('family.allergies')}>
-          <Text variant="strong" color="danger" selectable>{notes}</Text>
+          <Text variant="strong" color="danger" selectable>
+            {notes}
+          </Text>
         </Notice>
       ) : (
         <Notice text={t('family.noAllergies')} />

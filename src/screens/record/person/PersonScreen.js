@@ -58,10 +58,14 @@ export default function PersonScreen({ navigation, route }) {
         </ChipStrip>
       )}
       <Identity person={details} />
-      <Text variant="strong" role="heading">{t('family.treatments')}</Text>
+      <Text variant="strong" role="heading">
+        {t('family.treatments')}
+      </Text>
       <Treatments dependantId={dependant?.id ?? null} />
       <Row spread>
-        <Text variant="strong" role="heading">{t('family.history')}</Text>
+        <Text variant="strong" role="heading">
+          {t('family.history')}
+        </Text>
         <Chip icon={mdiPlus} label={t('record.upload')} onPress={() => setSheet('add')} />
       </Row>
       <PendingUploads person={person} />
@@ -74,10 +78,21 @@ export default function PersonScreen({ navigation, route }) {
         isOfOnePerson
         query={query}
         header={header}
-        empty={<Text variant="small" color="soft">{t('family.noHistory')}</Text>}
+        empty={
+          <Text variant="small" color="soft">
+            {t('family.noHistory')}
+          </Text>
+        }
       />
-      {sheet === 'edit' && dependant && <DependantSheet open dependant={dependant} onClose={close} />}
-      <AddDocumentSheet open={sheet === 'add'} title={t('record.upload')} preset={{ person }} onClose={close} />
+      {sheet === 'edit' && dependant && (
+        <DependantSheet open dependant={dependant} onClose={close} />
+      )}
+      <AddDocumentSheet
+        open={sheet === 'add'}
+        title={t('record.upload')}
+        preset={{ person }}
+        onClose={close}
+      />
     </Screen>
   );
 }

@@ -15,8 +15,16 @@ export default function Treatments({ dependantId }) {
   const query = usePrescriptions();
   if (!query.data) return <NotLoaded query={query} cards={1} />;
 
-  const lines = runningTreatments(query.data.filter(one => one.dependantId === dependantId), now);
-  if (lines.length === 0) return <Text variant="small" color="soft">{t('family.noTreatment')}</Text>;
+  const lines = runningTreatments(
+    query.data.filter(one => one.dependantId === dependantId),
+    now,
+  );
+  if (lines.length === 0)
+    return (
+      <Text variant="small" color="soft">
+        {t('family.noTreatment')}
+      </Text>
+    );
 
   return (
     <RowGroup>
