@@ -6,7 +6,7 @@ import { GAPS, SIZES } from '@theme';
 
 export const joined = parts => parts.filter(Boolean).join(' · ');
 
-/** What opens one thing of the record: a card's own head, or a smaller line for one of its parts. */
+/** Opens a card's entry or one of its parts. It `cuts` short a 'title' or a 'detail' that is prose. */
 export default function Line({
   isHead,
   picture,
@@ -17,15 +17,16 @@ export default function Line({
   onPress,
 }) {
   const isLarge = useLargeText();
+  const linesOf = part => (part === cuts ? (isLarge ? 4 : 2) : undefined);
   return (
     <Touchable style={styles.line} onPress={onPress}>
       {!isLarge && picture}
       <View style={styles.words}>
-        <Text variant={isHead ? 'strong' : 'smallStrong'} numberOfLines={isLarge ? 6 : 3}>
+        <Text variant={isHead ? 'strong' : 'smallStrong'} numberOfLines={linesOf('title')}>
           {title}
         </Text>
-        <Text variant="note" color={tone} numberOfLines={mostLines}>
-          {details.filter(Boolean).join('\n')}
+        <Text variant="note" color={tone} numberOfLines={linesOf('detail')}>
+          {detail}
         </Text>
       </View>
       {isHead && <Icon path={mdiChevronRight} color="soft" />}

@@ -24,22 +24,22 @@ const TILES = {
   other: { icon: mdiFileOutline, tone: 'teal' },
 };
 
-/** A prescription or a document. On a card of its own, it has a `byline`. */
-export default function PartLine({ part, byline }) {
+/** A prescription or a document. On a card of its own, it says `who` and `when`. */
+export default function PartLine({ part, who, when }) {
   const { i18n } = useTranslation();
   const navigation = useNavigation();
   const { id, kind, type, revokedAt } = part;
   const { title, facts } = wordEntry(part, i18n.language);
   const isDocument = kind === 'document';
-  const size = byline ? 44 : 40;
+  const size = when ? 44 : 40;
   const tile = <IconDisc square size={size} {...TILES[revokedAt ? 'revoked' : (type ?? kind)]} />;
 
   return (
     <Line
-      isHead={Boolean(byline)}
+      isHead={Boolean(when)}
       picture={isDocument ? <FilePicture file={part} size={size} instead={tile} /> : tile}
       title={title}
-      details={[joined(facts), byline]}
+      detail={joined([who, ...facts, when])}
       tone={revokedAt ? 'danger' : 'soft'}
       onPress={() =>
         isDocument

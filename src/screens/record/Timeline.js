@@ -6,7 +6,6 @@ import PagedList from '@components/PagedList';
 import { Card, Text } from '@components/ui';
 import { formatMonth, formatShortDate } from '@i18n/format';
 import { GAPS } from '@theme';
-import { joined } from './Line';
 import PartLine from './PartLine';
 import Visit from './Visit';
 
@@ -17,10 +16,10 @@ const monthOf = entry => entry?.at.slice(0, 7);
 const Entry = memo(function Entry({ entry, opensMonth, isOfOnePerson }) {
   const { t } = useTranslation();
   const { kind, at, personName } = entry;
-  const byline = joined([
-    !isOfOnePerson && (personName ?? t('record.me')),
-    formatShortDate(at, at),
-  ]);
+  const byline = {
+    who: !isOfOnePerson && (personName ?? t('record.me')),
+    when: formatShortDate(at, at).replace(' ', '\u00a0'),
+  };
   return (
     <>
       {opensMonth && (
@@ -30,9 +29,9 @@ const Entry = memo(function Entry({ entry, opensMonth, isOfOnePerson }) {
       )}
       <Card style={styles.card}>
         {kind === 'consultation' ? (
-          <Visit entry={entry} byline={byline} />
+          <Visit entry={entry} {...byline} />
         ) : (
-          <PartLine part={entry} byline={byline} />
+          <PartLine part={entry} {...byline} />
         )}
       </Card>
     </>

@@ -17,7 +17,7 @@ const FIRST_LINES = 4;
 const isPhoto = ({ type, mimeType }) => type === 'photo' && mimeType !== PDF;
 
 /** What a consultation was for, and all that it left. */
-export default function Visit({ entry, byline }) {
+export default function Visit({ entry, who, when }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const [isUnfolded, setUnfolded] = useState(false);
@@ -34,17 +34,18 @@ export default function Visit({ entry, byline }) {
         isHead
         picture={<Portrait doctor={doctor} size={44} />}
         title={wordEntry(entry, i18n.language).title}
-        details={[joined([formatDoctor(doctor), formatSpecialty(doctor.specialty)]), byline]}
+        detail={`${joined([who, when])}\n${joined([formatDoctor(doctor), formatSpecialty(doctor.specialty)])}`}
+        cuts="title"
         onPress={open}
       />
       {(Boolean(advice) || parts.length > 0) && (
-        <Stack gap="xs" style={styles.parts}>
+        <Stack gap="sm" style={styles.parts}>
           {advice && (
             <Line
               picture={<IconDisc square icon={mdiStethoscope} tone="teal" />}
               title={t('record.advice')}
-              details={[advice]}
-              mostLines={2}
+              detail={advice}
+              cuts="detail"
               onPress={open}
             />
           )}
