@@ -7,15 +7,7 @@ import { GAPS, SIZES } from '@theme';
 export const joined = parts => parts.filter(Boolean).join(' · ');
 
 /** Opens a card's entry or one of its parts. It `cuts` short a 'title' or a 'detail' that is prose. */
-export default function Line({
-  isHead,
-  picture,
-  title,
-  details,
-  mostLines,
-  tone = 'soft',
-  onPress,
-}) {
+export default function Line({ isHead, picture, title, detail, cuts, tone = 'soft', onPress }) {
   const isLarge = useLargeText();
   const linesOf = part => (part === cuts ? (isLarge ? 4 : 2) : undefined);
   return (
