@@ -93,3 +93,13 @@ export async function fetchBytes(caller, { id }) {
   const { body } = await caller.post(`/documents/${id}/link`);
   return Buffer.from(await (await fetch(body.url)).arrayBuffer());
 }
+
+export function drawRash(number) {
+  const spots = Array.from({ length: 14 }, (_, spot) => {
+    const [x, y] = [Math.sin(spot * 7 + number), Math.cos(spot * 3 + number * 2)];
+    return `<circle cx="${400 + 170 * x}" cy="${300 + 130 * y}" r="${12 + (spot % 4) * 7}" fill="#b0503f"/>`;
+  });
+  const skin = number % 2 ? '#8a5634' : '#7a4a2c';
+  const drawing = `<svg width="800" height="600"><rect width="800" height="600" fill="${skin}"/>${spots}</svg>`;
+  return sharp(Buffer.from(drawing)).jpeg().toBuffer();
+}

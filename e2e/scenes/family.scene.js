@@ -1,5 +1,5 @@
 import { say } from '@nogoya/dev/testing/chat.js';
-import { makeJpeg, makePdf, postDocument } from '@nogoya/dev/testing/files.js';
+import { drawRash, makePdf, postDocument } from '@nogoya/dev/testing/files.js';
 import { addChild, conclude, DRUG, prescribe } from '@nogoya/dev/testing/history.js';
 import { makeReport } from '@nogoya/dev/testing/pdfs.js';
 import { DAY } from '@nogoya/rules';
@@ -31,7 +31,7 @@ scene('A family’s record', async ({ world, openApp, shoot, t }) => {
   const socket = await patient.socket();
   for (const [bytes, type] of [
     [await makeReport(), 'lab'],
-    ...Array(6).fill([await makeJpeg(), 'photo']),
+    ...(await Promise.all([0, 1, 2, 3, 4, 5].map(drawRash))).map(rash => [rash, 'photo']),
   ]) {
     const details = { title: 'Analyse de sang', type, appointmentId: visit.id };
     await say(socket, visit, {

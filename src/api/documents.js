@@ -20,7 +20,7 @@ export const refreshDocumentList = () => refresh(LIST);
 
 export const refreshDocuments = () => Promise.all([refreshDocumentList(), refreshRecord()]);
 
-export const useRenameDocument = id =>
+export const useEditDocument = id =>
   useMutation({
     mutationFn: changes => api.patch(`/documents/${id}`, changes),
     onSuccess(document) {

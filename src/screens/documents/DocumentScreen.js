@@ -1,16 +1,19 @@
 import { mdiCancel } from '@mdi/js';
-import { PDF } from '@nogoya/rules';
+import { canMoveDocument, PDF } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import { useDocument } from '@api/documents';
 import NotLoaded from '@components/NotLoaded';
 import { Outcome, Screen, TopBar } from '@components/ui';
+import { usePeople } from '@hooks/usePeople';
 import { formatDate } from '@i18n/format';
 import OwnerActions from './OwnerActions';
+import OwnerButton from './OwnerButton';
 import PdfReader from './PdfReader';
 import PhotoViewer from './PhotoViewer';
 
 export default function DocumentScreen({ route }) {
   const { t } = useTranslation();
+  const people = usePeople();
   const query = useDocument(route.params.documentId);
   const { data: document, error } = query;
   const isGone = document?.isDeleted || error?.status === 404;
@@ -29,11 +32,18 @@ export default function DocumentScreen({ route }) {
 
   const { mimeType, uploadedBy, createdAt, canChange } = document;
   const Viewer = mimeType === PDF ? PdfReader : PhotoViewer;
+  const canMove = people.length > 1 && canMoveDocument(document);
+  const foot = (
+    <>
+      {canMove && <OwnerButton document={document} people={people} dark={mimeType !== PDF} />}
+      {canChange && <OwnerActions document={document} dark={mimeType !== PDF} />}
+    </>
+  );
   return (
     <Viewer
       file={document}
       detail={t(`documents.viewer.by.${uploadedBy}`, { date: formatDate(createdAt) })}
-      foot={canChange && <OwnerActions document={document} dark={mimeType !== PDF} />}
+      foot={(canMove || canChange) && foot}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteDocument, useRenameDocument } from '@api/documents';
+import { deleteDocument, useEditDocument } from '@api/documents';
 import FailureNotice from '@components/FailureNotice';
 import { Button, ConfirmSheet, FormField, Row, Sheet } from '@components/ui';
 import { useReadForm } from '@hooks/useReadForm';
@@ -21,7 +21,7 @@ export default function OwnerActions({ document, dark }) {
   const close = () => setSheet(null);
 
   const form = useReadForm({ title: readDocumentTitle }, { title });
-  const renaming = useRenameDocument(id);
+  const renaming = useEditDocument(id);
   const rename = form.submit(changes => renaming.mutate(changes, { onSuccess: close }));
 
   const removing = useMutation({
@@ -37,7 +37,6 @@ export default function OwnerActions({ document, dark }) {
   return (
     <>
       <Row gap="sm" wrap>
-        {' '}
         <Button
           grow
           icon={mdiPencilOutline}
@@ -53,7 +52,12 @@ export default function OwnerActions({ document, dark }) {
           onPress={() => setSheet('remove')}
         />
       </Row>
-      <Sheet open={sheet === 'rename'} title={t('documents.rename.title')} onClose={close}>
+      <Sheet
+        open={sheet === 'rename'}
+        title={t('documents.rename.title')}
+        footer={<Button label={t('common.save')} busy={renaming.isPending} onPress={rename} />}
+        onClose={close}
+      >
         <FormField
           form={form}
           name="title"
@@ -62,7 +66,6 @@ export default function OwnerActions({ document, dark }) {
           onSubmitEditing={rename}
         />
         <FailureNotice error={renaming.error} />
-        <Button label={t('common.save')} busy={renaming.isPending} onPress={rename} />
       </Sheet>
       <ConfirmSheet
         open={sheet === 'remove'}

@@ -1,6 +1,6 @@
 import { mdiChevronDown } from '@mdi/js';
 import { DOCUMENT_TYPES } from '@nogoya/rules';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipStrip, Row, SearchField, Stack } from '@components/ui';
 import PersonSheet from '@screens/documents/PersonSheet';
@@ -11,10 +11,13 @@ const CHIPS = [
   ...DOCUMENT_TYPES.map(type => ({ kind: 'document', type })),
   { kind: 'consultation' },
 ];
+// The others lie off the screen, and wait for the first cards.
+const FIRST_CHIPS = CHIPS.slice(0, 3);
 
 export default function RecordFilters({ people, filters, onChange }) {
   const { t } = useTranslation();
   const options = [{ value: '', label: t('record.everybody') }, ...people];
+  const chips = useDeferredValue(CHIPS, FIRST_CHIPS);
   const [isChoosingPerson, setChoosingPerson] = useState(false);
   const person = options.find(({ value }) => value === filters.person) ?? options[0];
 
@@ -36,7 +39,7 @@ export default function RecordFilters({ people, filters, onChange }) {
           />
         )}
         <Row gap="sm" role="radiogroup" aria-label={t('documents.add.type')}>
-          {CHIPS.map(({ kind, type }) => (
+          {chips.map(({ kind, type }) => (
             <Chip
               key={type ?? kind ?? 'all'}
               role="radio"

@@ -9,7 +9,7 @@ import { GAPS } from '@theme';
 import PartLine from './PartLine';
 import Visit from './Visit';
 
-const FIRST_CARDS = 4;
+const FIRST_CARDS = 3;
 
 const monthOf = entry => entry?.at.slice(0, 7);
 

@@ -1,14 +1,23 @@
 import { fileNameOf, PDF } from '@nogoya/rules';
 import pLimit from 'p-limit';
-import { fetchLink, forgetDocument } from '@api/documents';
+import { fetchLink, findGone, forgetDocument } from '@api/documents';
 import { headersFor } from '@api/http';
 import { withAccessToken } from '@api/tokens';
 import { SERVER_URL } from '@config';
-import { cachePath, copyFile, fileExists, privatePath, removeFile, sweep } from '@device/files';
+import {
+  cachePath,
+  copyFile,
+  fileExists,
+  listFolder,
+  privatePath,
+  removeFile,
+  sweep,
+} from '@device/files';
 import { shareFile } from '@device/share';
 import { resumeDownload } from './resumeDownload';
 
 const FOLDER = 'documents';
+const IDS = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const LINK_REFUSED = 403;
 
 const documentPath = document => privatePath(`${FOLDER}/${fileNameOf(document)}`);
@@ -103,6 +112,13 @@ export async function eraseDocument(id) {
   await stopDownloads(id);
   const isIts = path => path.includes(id);
   await Promise.all([sweep(isIts), sweep(isIts, privatePath(FOLDER))]);
+}
+
+/** The phone's lists may no longer say whose a file was, so the server is asked about each. */
+export async function eraseGoneFiles() {
+  const held = new Set((await listFolder(privatePath(FOLDER))).join().match(IDS));
+  if (held.size === 0) return;
+  for (const id of await findGone([...held])) await eraseDocument(id);
 }
 
 export const startDownloads = () => [

@@ -8,9 +8,9 @@ import { queryClient } from '@api/queryClient';
 import { emptyRecord, renewRecord } from '@api/record';
 import { socket } from '@api/socket';
 import { useSession } from '@store/session';
+import { eraseGoneFiles } from '../files/downloads';
 import { whenCacheRestored } from '../session/savedCache';
 import { fileWaitingUploads } from './filing';
-import { eraseGoneFiles } from './goneFiles';
 import { forgetRemovedPeople } from './removal';
 
 const RECORDED_STATUSES = ['in_progress', 'completed', 'cancelled'];

@@ -5,10 +5,10 @@ import { cachePath, removeFile } from '@device/files';
 import { usePreferences } from '@store/preferences';
 import { forgetDraft } from '../booking/draft';
 import { setDraft } from '../chat/drafts';
+import { eraseGoneFiles } from '../files/downloads';
 import { discardPages } from '../files/scans';
 import { discardUnsent } from '../outbox';
 import { useOutbox } from '../outbox/state';
-import { eraseGoneFiles } from './goneFiles';
 
 // Copies made to be handed to another app, which may hold anybody's details.
 const HANDED_OVER = ['pdf', 'export'];
