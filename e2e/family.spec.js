@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { say } from '@nogoya/dev/testing/chat.js';
 import { makeJpeg, makePdf, postDocument } from '@nogoya/dev/testing/files.js';
 import {
@@ -12,6 +13,7 @@ import { DAY } from '@nogoya/rules';
 import { choose } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 import { pressBack, restartOffline, setSwitches, shown, tap } from './support/phone.js';
+import { enterPin } from './support/pin.js';
 import { field } from './support/signIn.js';
 
 const ALLERGIES = 'Allergies or notes (optional)';
@@ -169,4 +171,29 @@ test('an upload made before the phone knows the family is filed rightly, and can
   await expect(shown(app, 'Document moved')).toBeVisible();
   await pressBack(app);
   await expect(app.getByRole('button', { name: /·/ })).toHaveText([/^Radio.*Issa Traoré/s]);
+});
+
+test('a phone saved by 1.0.0 opens locked, and shows its record before any connection', async ({
+  openApp,
+}) => {
+  const stored = new Map(
+    JSON.parse(await readFile(new URL('../dev/releases/1.0.0/phone.json', import.meta.url))),
+  );
+  const lock = { pin: '2580', acceptsFingerprint: false, wrongTries: 0 };
+  stored.set(
+    'keystore/session',
+    JSON.stringify({ ...JSON.parse(stored.get('keystore/session')), lock }),
+  );
+  const app = await openApp({ switches: { online: false } });
+  await shown(app, 'Continuer avec mon numéro').waitFor();
+  await app.evaluate(values => values.forEach(pair => localStorage.setItem(...pair)), [...stored]);
+  await app.reload();
+
+  await enterPin(app, '2580');
+  await tap(app, 'Dossier', 'tab');
+  await expect(app.getByRole('button', { name: /Issa Traoré/ })).toHaveText([
+    /^Sérologie/,
+    /^Amoxicilline/,
+    /Consultation vidéo/,
+  ]);
 });

@@ -2,6 +2,8 @@ import { DAY } from '@nogoya/rules';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ok } from '../testing/bookings.js';
+import { say, withdraw } from '../testing/chat.js';
+import { makePdf, postDocument } from '../testing/files.js';
 import { addChild, consultationIn } from '../testing/history.js';
 import { serverUnderTest } from '../testing/serverUnderTest.js';
 import { waitUntil } from '../testing/waiting.js';
@@ -53,6 +55,23 @@ it('learns of a revocation and a new name that it missed, with the record never 
   await connect(phone);
   expect(phone.requests()).toContain('GET /family');
   expect(phone.requests()).not.toContain('GET /record');
+});
+
+it('adds a doctor’s file to the saved card of its visit, and takes it out once withdrawn', async () => {
+  const visit = await consultationIn(world);
+  const phone = await phoneOf(visit.patient);
+  const { body: file } = await postDocument(visit.doctor, makePdf(), { appointmentId: visit.id });
+  const { message } = await say(await visit.doctor.socket(), visit, { attachmentId: file.id });
+  await phone.settle();
+  expect(JSON.stringify(phone.entries())).toContain(file.id);
+  await withdraw(visit.doctor, message).then(phone.settle);
+  expect(JSON.stringify(phone.entries())).not.toContain(file.id);
+});
+
+it('does not add her as her own dependant', async () => {
+  const phone = await phoneOf(await world.patient());
+  const herself = { fullName: 'Traore Awa', birthDate: '1990-04-03', sex: 'F' };
+  await expect(phone.save(herself)).rejects.toThrow('person_is_you');
 });
 
 it('holds each person’s history, even behind a page of other people’s', async () => {

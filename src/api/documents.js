@@ -40,11 +40,15 @@ export async function deleteDocument(id) {
 /** Takes a deleted document out of every saved list. A viewer that is open on it finds `isDeleted`. */
 export function forgetDocument(id) {
   queryClient.setQueryData(keyOf(id), known => known && { id, isDeleted: true });
-  const isOther = item => item.id !== id;
-  const without = page => ({ ...page, items: page.items.filter(isOther) });
+  const holdsIt = items => items.some(item => item.id === id || holdsIt(item.parts ?? []));
+  const without = items =>
+    items
+      .filter(item => item.id !== id)
+      .map(item => (item.parts ? { ...item, parts: without(item.parts) } : item));
+  const cleaned = page => ({ ...page, items: without(page.items) });
   for (const queryKey of [LIST, RECORD]) {
     queryClient.setQueriesData({ queryKey }, data =>
-      itemsOf(data).every(isOther) ? undefined : { ...data, pages: data.pages.map(without) },
+      holdsIt(itemsOf(data)) ? { ...data, pages: data.pages.map(cleaned) } : undefined,
     );
   }
 }

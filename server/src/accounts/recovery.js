@@ -17,6 +17,7 @@ import { wrongBirthDates } from './birthDateCheck.js';
 import { wrongCodes } from './codes.js';
 import { moveToNumber, tellFormerContact, updatePatient } from './contactChanges.js';
 import { selectAccount, toPatient } from './patient.js';
+import { announceFamily } from './person.js';
 import { resetPin } from './pin/reset.js';
 import { liftPinBlock } from './pin/tries.js';
 import { tooManyChecks } from './refusals.js';
@@ -121,6 +122,7 @@ export const recoveryRoutes = [
       const birthDate = readBirthDate(body.birthDate, ctx.now);
       if (birthDate !== patient.birthDate)
         await tellFormerContact(ctx, 'birth_date_changed', patient);
+      announceFamily(ctx, patient.id);
       return updatePatient(ctx, patient.id, { birthDate });
     },
   }),

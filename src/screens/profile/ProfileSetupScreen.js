@@ -66,8 +66,14 @@ export default function ProfileSetupScreen({ navigation }) {
     { ...PERSON_READERS, phone: readPhone, consent: readConsent },
     { ...personDefaults(), phone: maskPhone(provenPhone ?? numberToProve ?? ''), consent: false },
   );
-  const submit = form.submit(({ consent, ...profile }) =>
-    save.mutate({ ...profile, language: i18n.language, consentVersion: CONSENT_VERSION }),
+  const submit = form.submit(({ consent, weightKg, notes, ...profile }) =>
+    save.mutate({
+      ...profile,
+      // A blank must not erase what another phone may have saved meanwhile.
+      notes: notes ?? undefined,
+      language: i18n.language,
+      consentVersion: CONSENT_VERSION,
+    }),
   );
   const proven = { readOnly: true, after: <Icon path={mdiCheckCircle} size={20} color="good" /> };
   if (!isNewcomer)

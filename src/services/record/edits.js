@@ -1,6 +1,11 @@
-import { searchKey } from '@nogoya/rules';
+import { badInput, isSamePerson, searchKey } from '@nogoya/rules';
 import { addDependant, editDependant } from '@api/dependants';
-import { editProfile } from '@api/profile';
+import { editProfile, heldProfile } from '@api/profile';
+
+const personIsHer = badInput('person_is_you', {
+  fr: 'Ce nom et cette date sont les vôtres. Vous avez déjà votre fiche, sous « Moi ».',
+  en: 'This name and date are your own. You already have your page, under "Me".',
+});
 
 const phrasesOf = notes => (notes ?? '').split(/\n|[,;.] /).filter(searchKey);
 
@@ -37,6 +42,7 @@ function editOf(before, values) {
  */
 export async function savePerson({ isSelf, before, values }) {
   if (!before) {
+    if (isSamePerson(values, heldProfile() ?? {})) throw personIsHer();
     const { wasKnown, ...person } = await addDependant(values);
     return wasKnown ? meet(before, values, person) : { saved: person };
   }

@@ -23,6 +23,9 @@ async function keepPastAppointments(maxAgeMs) {
   if (ageMs >= maxAgeMs) await queryClient.fetchInfiniteQuery({ ...query, staleTime: 0 });
 }
 
+const whoseDiffer = (held, latest) =>
+  Object.keys({ ...held, ...latest }).filter(person => held?.[person] !== latest[person]);
+
 async function followFamily() {
   const { dependants, stamps } = await fetchFamily();
   await whenCacheRestored();
@@ -30,18 +33,17 @@ async function followFamily() {
   fileWaitingUploads(dependants);
 
   const held = heldStamps.get();
-  const changed = Object.keys({ ...held, ...stamps }).filter(one => held?.[one] !== stamps[one]);
-  if (held && changed.length === 0) return keepPastAppointments(DAY);
+  const [cared, filed] = ['care', 'documents'].map(part => whoseDiffer(held?.[part], stamps[part]));
+  const people = Object.keys({ ...stamps.care, ...stamps.documents });
+  const changed = [...cared, ...filed];
 
+  if (people.length === 0) emptyRecord();
   await Promise.all([
-    eraseGoneFiles(),
-    keepPastAppointments(0),
-    refreshDocumentList(),
-    Object.keys(stamps).length > 0
-      ? renewRecord(changed.filter(one => stamps[one]))
-      : emptyRecord(),
-    ...(changed.length > 0 ? [renewPrescriptions(), fetchConclusions()] : []),
+    changed.length > 0 && renewRecord(people.filter(person => changed.includes(person))),
+    keepPastAppointments(cared.length > 0 ? 0 : DAY),
+    ...(cared.length > 0 ? [renewPrescriptions(), fetchConclusions()] : []),
   ]);
+  if (!held || filed.length > 0) await eraseGoneFiles().then(refreshDocumentList);
   heldStamps.set(stamps);
 }
 
@@ -57,6 +59,7 @@ export function startOfflineCopies({ onCatchUp }) {
   return [
     socket.on('family', follow),
     socket.on('prescription', follow),
+    socket.on('message', ({ message }) => message.attachment && follow()),
     socket.on('status', ({ status }) => RECORDED_STATUSES.includes(status) && follow()),
     socket.on('notice', ({ kind }) => kind === 'conclusion' && follow()),
     useSession.subscribe((now, before) => hasProfile(now) && !hasProfile(before) && follow()),

@@ -19,6 +19,7 @@ const TYPED = {
   birthDate: '1980-05-06',
   phone: '0102030405',
   code: 'SANTE20',
+  pin: '2580',
   reason: 'Douleur au genou',
 };
 const ODD = [
