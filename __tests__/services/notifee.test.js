@@ -8,7 +8,13 @@ const noticeOf = (kind, dueInMs) => ({
   id: `${kind}-${dueInMs}`,
   kind,
   appointmentId: 'visit',
-  details: { startsAt: iso(HOUR), expectedAt: iso(HOUR), dueOn: '2027-03-08', amountXof: 3000 },
+  details: {
+    startsAt: iso(HOUR),
+    expectedAt: iso(HOUR),
+    resetAt: iso(HOUR),
+    dueOn: '2027-03-08',
+    amountXof: 3000,
+  },
   sendAt: iso(dueInMs),
   expiresAt: iso(dueInMs + 30 * MINUTE),
 });
