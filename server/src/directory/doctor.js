@@ -14,6 +14,8 @@ import {
 } from '../platform/input/shapes.js';
 import { hospitalUnknown, licenceTaken } from './refusals.js';
 
+export const DOCTOR_SEXES = ['F', 'M'];
+
 export const DOCTOR_FIELDS = {
   hospitalId: uuid,
   fullName: text,
@@ -23,7 +25,11 @@ export const DOCTOR_FIELDS = {
   modes: arrayOf(oneOf(MODES), { minItems: 1, uniqueItems: true }),
   feeXof: whole,
 };
-export const OPTIONAL_DOCTOR_FIELDS = { bio: text, active: flag };
+export const OPTIONAL_DOCTOR_FIELDS = {
+  bio: text,
+  active: flag,
+  sex: nullable(oneOf(DOCTOR_SEXES)),
+};
 
 export const DOCTOR = record({
   id: uuid,

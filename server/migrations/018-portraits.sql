@@ -1,0 +1,9 @@
+alter table doctors add column sex text check (sex in ('F', 'M'));
+
+-- A new photo gets a new id, so a phone never has to ask whether its copy is current.
+create table portraits (
+  id uuid primary key default gen_random_uuid(),
+  small bytea not null,
+  large bytea not null
+);
+alter table doctors add column portrait_id uuid unique references portraits on delete set null;
