@@ -42,6 +42,7 @@ const SERVER_AREAS = [
   'appointments',
   'payments',
   'documents',
+  'portraits',
   'prescriptions',
   'chat',
   'calls',

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { DAY, searchTextOf, shift } from '@nogoya/rules';
+import { DAY, shift } from '@nogoya/rules';
 import { issueCredential } from '@nogoya/server/accounts/credentials.js';
 import { openSession, tokensFor } from '@nogoya/server/accounts/sessions.js';
 import { createClient } from './client.js';
@@ -53,15 +53,15 @@ export function createPeople(server) {
       accredited: true,
       ...hospitalFields,
     });
-    const details = { fullName: 'Aminata Koné', specialty: 'Pédiatrie', ...fields };
     const row = await insert('doctors', {
       hospitalId: hospital.id,
+      fullName: 'Aminata Koné',
+      specialty: 'Pédiatrie',
       licenceNo: randomUUID().slice(0, 8),
       languages: ['Français', 'Dioula'],
       modes: ['video', 'chat'],
       feeXof: 10_000,
-      searchText: searchTextOf({ ...details, hospitalName: hospital.name, city: hospital.city }),
-      ...details,
+      ...fields,
     });
     return {
       ...row,

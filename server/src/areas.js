@@ -9,6 +9,7 @@ import documents from './documents/index.js';
 import notices from './notices/index.js';
 import payments from './payments/index.js';
 import platform from './platform/index.js';
+import portraits from './portraits/index.js';
 import prescriptions from './prescriptions/index.js';
 import promos from './promos/index.js';
 import record from './record/index.js';
@@ -28,6 +29,7 @@ export const AREAS = [
   promos,
   booking,
   documents,
+  portraits,
   chat,
   prescriptions,
   notices,

@@ -20,17 +20,6 @@ const BY_ANY_NAME = new Map(
 /** The same key for each name of a specialty, in either language. */
 export const specialtyKey = name => searchKey(BY_ANY_NAME.get(searchKey(name))?.fr ?? name);
 
-/**
- * The text that a doctor is found by. A search matches when it holds each of the search's terms.
- * The doctors table filters by its second and fourth words.
- */
-export function searchTextOf({ fullName, specialty, hospitalName, city }) {
-  const known = BY_ANY_NAME.get(searchKey(specialty));
-  return [fullName, specialtyKey(specialty), hospitalName, city, ...(known ? wordsFor(known) : [])]
-    .map(searchKey)
-    .join(' ');
-}
-
 export const readSearchTerms = typed =>
   cleanText(typed)
     .split(/[\s.,]+/)

@@ -1,10 +1,12 @@
+export const GENERAL_PRACTICE = 'Médecine générale';
+
 /**
  * A doctor's specialty is stored under its French name. `titles` are the other words that
  * patients search it by. A specialty that is not listed is shown and found as it is written.
  */
 // prettier-ignore
 export const SPECIALTIES = [
-  { fr: 'Médecine générale', en: 'General practice', titles: ['médecin généraliste', 'general practitioner', 'family medicine', 'GP'] },
+  { fr: GENERAL_PRACTICE, en: 'General practice', titles: ['médecin généraliste', 'general practitioner', 'family medicine', 'GP'] },
   { fr: 'Pédiatrie', en: 'Paediatrics', titles: ['pédiatre', 'paediatrician', 'pediatrician', 'pediatrics'] },
   { fr: 'Gynécologie', en: 'Gynaecology', titles: ['gynécologue', 'obstétricienne', 'gynaecologist', 'gynecologist', 'gynecology'] },
   { fr: 'Cardiologie', en: 'Cardiology', titles: ['cardiologue', 'cardiologist'] },

@@ -1,6 +1,7 @@
 import { MODES, STATUSES } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { logAccess } from '../accounts/accessLog.js';
+import { BRIEF_PAIRS, DOCTOR_IN_BRIEF } from '../directory/doctor.js';
 import {
   flag,
   instant,
@@ -19,7 +20,7 @@ export const APPOINTMENT = record({
   dependantId: nullable(uuid),
   personName: nullable(text),
   doctorId: uuid,
-  doctor: record({ id: uuid, fullName: text, specialty: text, hospitalName: text }),
+  doctor: record({ ...DOCTOR_IN_BRIEF, hospitalName: text }),
   slotId: uuid,
   startsAt: instant,
   durationMin: whole,
@@ -51,7 +52,7 @@ export const APPOINTMENT = record({
 
 // Subqueries, since PostgreSQL takes longer to plan four joins than to run them.
 const DOCTOR = sql`(
-  select json_build_object('id', id, 'fullName', full_name, 'specialty', specialty,
+  select json_build_object(${BRIEF_PAIRS},
     'hospitalName', (select name from hospitals where id = hospital_id))
   from doctors where id = appointments.doctor_id
 )`.as('doctor');

@@ -5,9 +5,11 @@ import holdSlot from './holdSlot.js';
 import pay from './pay.js';
 import reschedule from './reschedule.js';
 import { changeVisit } from './saveVisit.js';
+import suggestDoctors from './suggestDoctors.js';
 
 export default {
   routes: [
+    suggestDoctors,
     holdSlot,
     getAppointment,
     applyPromo,

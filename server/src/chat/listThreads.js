@@ -1,6 +1,7 @@
 import { MODES, STATUSES } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { showToDoctor } from '../appointments/appointment.js';
+import { BRIEF_PAIRS, DOCTOR_IN_BRIEF } from '../directory/doctor.js';
 import { pagedList } from '../platform/database/paging.js';
 import {
   arrayOf,
@@ -36,7 +37,7 @@ const THREAD = record({
   confirmedAt: instant,
   completedAt: nullable(instant),
   doctorId: uuid,
-  doctor: record({ fullName: text }),
+  doctor: record(DOCTOR_IN_BRIEF),
   dependantId: nullable(uuid),
   personName: { ...nullable(text), description: 'A patient gets only a dependant’s' },
   activeAt: instant,
@@ -57,7 +58,7 @@ const PERSON_NAMES = {
 const threadsOf = ({ role, id }) => sql`(
   select appointments.id, mode, status, starts_at, confirmed_at, completed_at, doctor_id, dependant_id,
     started_at, appointments.patient_id, ${PERSON_NAMES[role]} as person_name, prescribed_at, last.*,
-    (select full_name from doctors where id = doctor_id) as doctor_name,
+    (select json_build_object(${BRIEF_PAIRS}) from doctors where id = doctor_id) as doctor,
     coalesce(greatest(sent_at, prescribed_at), confirmed_at) as active_at,
     coalesce(first_unread - 1, seq, 0) as read_seq,
     unread_count, sum(unread_count) over () as unread_total
@@ -89,7 +90,7 @@ const fetchPage = pagedList({ by: { activeAt: instant, id: uuid } }, ({ db, call
 );
 
 function toThread(row) {
-  const { seq, senderRole, body, sentAt, withdrawnAt, attachment, doctorName } = row;
+  const { seq, senderRole, body, sentAt, withdrawnAt, attachment } = row;
   const lastMessage = seq && {
     seq,
     senderRole,
@@ -98,7 +99,7 @@ function toThread(row) {
     withdrawnAt,
     attachment: attachment ?? undefined,
   };
-  return Object.assign(row, { lastMessage, doctor: { fullName: doctorName } });
+  return Object.assign(row, { lastMessage });
 }
 
 export default {

@@ -1,4 +1,5 @@
-import { MODES, proseReader, searchTextOf } from '@nogoya/rules';
+import { MODES, proseReader } from '@nogoya/rules';
+import { sql } from 'kysely';
 import { whenDuplicate } from '../platform/database/postgres.js';
 import { lineReader, readFields } from '../platform/input/readers.js';
 import {
@@ -38,7 +39,17 @@ export const DOCTOR = record({
   hospitalName: text,
   city: text,
   nextSlotAt: nullable(instant),
+  portraitId: nullable(uuid),
 });
+
+/** What names and pictures a doctor inside another record, and its SQL for a JSON object. */
+export const DOCTOR_IN_BRIEF = {
+  id: uuid,
+  fullName: text,
+  specialty: text,
+  portraitId: nullable(uuid),
+};
+export const BRIEF_PAIRS = sql`'id', id, 'fullName', full_name, 'specialty', specialty, 'portraitId', portrait_id`;
 
 const readName = lineReader('fullName');
 const readBio = proseReader({ name: 'bio', label: { fr: 'La bio', en: 'The bio' }, max: 2000 });
@@ -57,7 +68,7 @@ export const selectDoctors = ({ db }) =>
     .selectFrom('doctors')
     .innerJoin('hospitals', 'hospitals.id', 'doctors.hospitalId')
     .select(['doctors.id', ...Object.keys({ ...DOCTOR_FIELDS, ...OPTIONAL_DOCTOR_FIELDS })])
-    .select(['nextSlotAt', 'name as hospitalName', 'city']);
+    .select(['nextSlotAt', 'portraitId', 'name as hospitalName', 'city']);
 
 /** Patients are offered the active doctors of accredited hospitals. */
 export const isListed = eb => eb.and([eb.ref('active'), eb.ref('accredited')]);
@@ -65,14 +76,12 @@ export const isListed = eb => eb.and([eb.ref('active'), eb.ref('accredited')]);
 async function toRows({ db }, doctors) {
   const hospitals = await db
     .selectFrom('hospitals')
-    .select(['id', 'name as hospitalName', 'city'])
+    .select('id')
     .where('id', 'in', [...new Set(doctors.map(doctor => doctor.hospitalId))])
     .execute();
   return doctors.map(given => {
-    const hospital = hospitals.find(({ id }) => id === given.hospitalId.toLowerCase());
-    if (!hospital) throw hospitalUnknown();
-    const doctor = readFields(READERS, given);
-    return { ...doctor, searchText: searchTextOf({ ...doctor, ...hospital }) };
+    if (!hospitals.some(({ id }) => id === given.hospitalId.toLowerCase())) throw hospitalUnknown();
+    return readFields(READERS, given);
   });
 }
 
@@ -85,9 +94,8 @@ export const addDoctors = async (ctx, doctors) =>
     .execute()
     .catch(whenDuplicate(licenceTaken));
 
-/** Saves `changes` to a doctor's row, and with them the text that the search finds it by. */
-export async function updateDoctor(ctx, { id, hospitalId, fullName, specialty }, changes) {
-  const [row] = await toRows(ctx, [{ hospitalId, fullName, specialty, ...changes }]);
+export async function updateDoctor(ctx, { id, hospitalId }, changes) {
+  const [row] = await toRows(ctx, [{ hospitalId, ...changes }]);
   await ctx.db
     .updateTable('doctors')
     .set(row)

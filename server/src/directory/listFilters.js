@@ -1,33 +1,27 @@
 import { arrayOf, record, text, uuid } from '../platform/input/shapes.js';
-import { listedDoctors } from './listing.js';
-
-const answers = new WeakMap();
-
-const inKeyOrder = map => [...map.keys()].sort().map(key => map.get(key));
-
-function filtersOf(doctors) {
-  const [specialties, hospitals] = [new Map(), new Map()];
-  for (const { row } of doctors) {
-    const { specialtyKey, specialty, hospitalId: id, hospitalName: name, city } = row;
-    specialties.set(specialtyKey, specialty);
-    hospitals.set(id, { id, name, city });
-  }
-  return { specialties: inKeyOrder(specialties), hospitals: inKeyOrder(hospitals) };
-}
+import { readListing } from './listing.js';
 
 export default {
   method: 'GET',
   url: '/doctors/filters',
-  summary: 'The specialties and hospitals that have a listed doctor',
+  summary: 'The specialties, hospitals and languages that have a listed doctor',
   access: ['patient', 'doctor', 'staff'],
   response: record({
     specialties: arrayOf(text),
     hospitals: arrayOf(record({ id: uuid, name: text, city: text })),
+    languages: arrayOf(text),
   }),
 
   async handle(ctx) {
-    const doctors = await listedDoctors(ctx);
-    if (!answers.has(doctors)) answers.set(doctors, filtersOf(doctors));
-    return answers.get(doctors);
+    const { index } = await readListing(ctx);
+    return {
+      specialties: index.oneForEach('specialtyKey').map(([, { row }]) => row.specialty),
+      hospitals: index
+        .oneForEach('hospitalId')
+        .map(([id, { row }]) => ({ id, name: row.hospitalName, city: row.city })),
+      languages: index
+        .oneForEach('languageKey')
+        .map(([key, { row, languageKeys }]) => row.languages[languageKeys.indexOf(key)]),
+    };
   },
 };

@@ -12,7 +12,6 @@ import {
   verbatim,
 } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { updateDoctor } from './doctor.js';
 
 const FIELDS = { name: text, city: text, region: text, accredited: flag };
 const HOSPITAL = record({ id: uuid, ...FIELDS });
@@ -29,24 +28,13 @@ export const addHospital = ({ db }, hospital) =>
     .returningAll()
     .executeTakeFirstOrThrow();
 
-export const changeHospital = (ctx, id, changes) =>
-  ctx.transaction(async tx => {
-    const hospital = await tx.db
-      .updateTable('hospitals')
-      .set({ id, ...readFields(READERS, changes) })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow(() => notFound());
-    const doctors = await tx.db
-      .selectFrom('doctors')
-      .selectAll()
-      .where('hospitalId', '=', id)
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .execute();
-    for (const doctor of doctors) await updateDoctor(tx, doctor);
-    return hospital;
-  });
+export const changeHospital = ({ db }, id, changes) =>
+  db
+    .updateTable('hospitals')
+    .set({ id, ...readFields(READERS, changes) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound());
 
 const fetchPage = pagedList({ by: { name: verbatim, id: uuid }, direction: 'asc' }, ({ db }) =>
   db.selectFrom('hospitals').selectAll(),

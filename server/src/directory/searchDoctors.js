@@ -1,36 +1,50 @@
-import { PAGE_SIZE, readSearchTerms, searchKey, specialtyKey } from '@nogoya/rules';
+import { PAGE_SIZE, searchKey, specialtyKey } from '@nogoya/rules';
+import { readDoctorSearch } from '@nogoya/rules/doctorSearch';
 import { pagingBy } from '../platform/database/paging.js';
-import { listOf, pageQuery, serial, text, uuid } from '../platform/input/shapes.js';
-import { DOCTOR } from './doctor.js';
-import { bySoonest, listedDoctors } from './listing.js';
-import { shortlistFor } from './shortlist.js';
+import { listOf, oneOf, pageQuery, serial, text, uuid } from '../platform/input/shapes.js';
+import { DOCTOR, DOCTOR_SEXES } from './doctor.js';
+import { bySoonest, readListing } from './listing.js';
 
 const filter = { ...text, maxLength: 200 };
 
 const { readCursor, toPage } = pagingBy({ soonestMs: serial, id: uuid });
 
-const readSearch = ({ q, specialty, city, hospitalId, cursor }) => ({
-  specialtyKey: specialty && specialtyKey(specialty),
-  cityKey: city && searchKey(city),
-  hospitalId: hospitalId?.toLowerCase(),
-  terms: q ? readSearchTerms(q) : [],
+const readSearch = ({ q, specialty, city, hospitalId, language, sex, cursor }, index) => ({
+  filters: {
+    specialtyKey: specialty && specialtyKey(specialty),
+    cityKey: city && searchKey(city),
+    hospitalId: hospitalId?.toLowerCase(),
+    languageKey: language && searchKey(language),
+  },
+  sex,
+  parts: q ? readDoctorSearch(q, index.hasWord) : [],
   lastSeen: readCursor(cursor),
 });
 
-const matches = (doctor, search) =>
-  (!search.specialtyKey || doctor.specialtyKey === search.specialtyKey) &&
-  (!search.cityKey || doctor.cityKey === search.cityKey) &&
-  (!search.hospitalId || doctor.hospitalId === search.hospitalId) &&
-  (!search.lastSeen || bySoonest(doctor, search.lastSeen) > 0) &&
-  search.terms.every(term => doctor.searchText.includes(term));
+function matcherOf({ filters, sex, parts, lastSeen }) {
+  const typed = parts.map(({ term, specialties }) => ({ start: ` ${term}`, specialties }));
+  return doctor =>
+    (!filters.specialtyKey || doctor.specialtyKey === filters.specialtyKey) &&
+    (!filters.cityKey || doctor.cityKey === filters.cityKey) &&
+    (!filters.hospitalId || doctor.hospitalId === filters.hospitalId) &&
+    (!filters.languageKey || doctor.languageKeys.includes(filters.languageKey)) &&
+    (!sex || doctor.row.sex === sex) &&
+    (!lastSeen || bySoonest(doctor, lastSeen) > 0) &&
+    typed.every(
+      ({ start, specialties }) =>
+        specialties.includes(doctor.specialtyKey) || doctor.words.includes(start),
+    );
+}
 
-/** Gives more than a page, when there is more. */
-function findAmong(doctors, search) {
-  const shortlist = shortlistFor(doctors, search);
-  if (shortlist) return shortlist.filter(doctor => matches(doctor, search)).sort(bySoonest);
+/** The listing's entries that match, soonest first. Gives more than a page, when there is more. */
+export function findDoctors({ doctors, index }, query) {
+  const search = readSearch(query, index);
+  const matches = matcherOf(search);
+  const shortlist = index.shortlistFor(search);
+  if (shortlist) return shortlist.filter(matches).sort(bySoonest);
   const found = [];
   for (const doctor of doctors) {
-    if (matches(doctor, search)) found.push(doctor);
+    if (matches(doctor)) found.push(doctor);
     if (found.length > PAGE_SIZE) break;
   }
   return found;
@@ -40,18 +54,20 @@ export default {
   method: 'GET',
   url: '/doctors',
   summary: 'Searches the doctors, soonest free slot first',
+  description: '`q` takes a name, a place, a specialty, or a patient’s own words for her need.',
   access: ['patient', 'doctor', 'staff'],
   query: pageQuery({
     q: filter,
     specialty: filter,
     city: filter,
     hospitalId: { anyOf: [uuid, { const: '' }] },
+    language: filter,
+    sex: oneOf([...DOCTOR_SEXES, '']),
   }),
   response: listOf(DOCTOR),
 
   async handle(ctx, { query }) {
-    const search = readSearch(query);
-    const { items, nextCursor } = toPage(findAmong(await listedDoctors(ctx), search));
+    const { items, nextCursor } = toPage(findDoctors(await readListing(ctx), query));
     return { items: items.map(({ row }) => row), nextCursor };
   },
 };

@@ -25,10 +25,11 @@ describe('the search', () => {
 
   beforeAll(async () => {
     patient = await world.patient();
-    await world.doctor({ fullName: 'Aminata Koné' });
+    await world.doctor({ fullName: 'Aminata Koné', sex: 'F', languages: ['Français', 'Sénoufo'] });
     await world.doctor({ fullName: 'Jean-Marc Yao', specialty: 'Médecine générale' });
     bouake = await world.doctor({
       fullName: "Paul N'Guessan",
+      sex: 'M',
       specialty: 'Cardiologie',
       hospital: { name: 'Clinique du Sacré-Cœur', city: 'Bouaké' },
     });
@@ -55,6 +56,15 @@ describe('the search', () => {
     expect(await namesFor({ hospitalId: bouake.hospitalId })).toEqual(found);
     expect(await namesFor({ specialty: 'Cardiologie', city: 'Abidjan' })).toEqual([]);
     expect(await namesFor({ q: '', specialty: '', hospitalId: '', city: '' })).toHaveLength(3);
+  });
+
+  it('filters by language, whatever its case and accents, and by sex', async () => {
+    expect(await namesFor({ language: 'SENOUFO' })).toEqual(['Aminata Koné']);
+    expect(await namesFor({ language: 'dioula', sex: 'M' })).toEqual(["Paul N'Guessan"]);
+    expect(await namesFor({ language: 'dioula', sex: 'F' })).toEqual([]);
+    expect(await namesFor({ language: '', sex: '' })).toHaveLength(3);
+    const { languages } = await ok(patient.get('/doctors/filters'));
+    expect(languages).toEqual(['Dioula', 'Français', 'Sénoufo']);
   });
 
   it('pages soonest slot first, with the fully booked last', async () => {

@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from '@nogoya/rules';
 import { sql } from 'kysely';
+import { BRIEF_PAIRS, DOCTOR_IN_BRIEF } from '../directory/doctor.js';
 import { selectPage } from '../platform/database/paging.js';
 import { isoText } from '../platform/database/postgres.js';
 import {
@@ -18,7 +19,7 @@ export const ORDER = { at: instant, id: uuid };
 export const IS_CONSULTATION = sql`status in ('in_progress', 'completed')`;
 
 const DOCTOR_NOW = sql`(
-  select jsonb_build_object('id', id, 'fullName', full_name, 'specialty', specialty)
+  select jsonb_build_object(${BRIEF_PAIRS})
   from doctors where doctors.id = doctor_id
 )`;
 
@@ -78,7 +79,7 @@ export const ENTRY = record({
   ...SOURCES.consultation.fields,
   dependantId: nullable(uuid),
   personName: nullable(text),
-  doctor: nullable(record({ id: uuid, fullName: text, specialty: text })),
+  doctor: nullable(record(DOCTOR_IN_BRIEF)),
   parts: arrayOf(record(PART_FIELDS)),
 });
 
