@@ -1,9 +1,12 @@
-import { Refusal } from '@nogoya/rules';
+import { Refusal, toMs } from '@nogoya/rules';
 import { i18n } from '@i18n';
 
 const TOO_LARGE = 413;
 
-/** A call that failed. `code` is the server's, or 'unreachable' when no answer came from it. */
+/**
+ * A call that failed. `code` is the server's, or 'unreachable' when no answer came from it.
+ * With `waitMs`, the server has asked that it is not made again sooner.
+ */
 export class ApiError extends Error {
   constructor(status, { code = 'unreachable', message, ...details } = {}) {
     super(code);
@@ -32,6 +35,9 @@ export function checkAnswer(answer) {
     if (answer?.status !== TOO_LARGE) throw new ApiError(0);
     throw new ApiError(TOO_LARGE, { code: 'blocked', message: i18n.t('chat.upload.blocked') });
   }
-  if (answer.status >= 400) throw new ApiError(answer.status, answer.data);
-  return answer;
+  if (answer.status < 400) return answer;
+  const error = new ApiError(answer.status, answer.data);
+  const { retryAt } = error.details;
+  if (retryAt) error.waitMs = toMs(retryAt) - toMs(serverTimeOf(answer));
+  throw error;
 }

@@ -39,8 +39,8 @@ const fileEmpty = badInput('file_empty', {
   en: 'This file is empty.',
 });
 const tooManyPixels = refusal(413, 'too_many_pixels', {
-  fr: `Cette image dépasse ${MAX_MEGAPIXELS} mégapixels.`,
-  en: `This picture is over ${MAX_MEGAPIXELS} megapixels.`,
+  fr: ({ max }) => `Cette image dépasse ${max} mégapixels.`,
+  en: ({ max }) => `This picture is over ${max} megapixels.`,
 });
 
 export function checkFileSize(sizeBytes) {
@@ -69,8 +69,8 @@ const countPages = ({ width, height }) =>
     Math.max(1, width - PAGE_OVERLAP, height - PAGE_OVERLAP) / (PHOTO_LONG_SIDE - PAGE_OVERLAP),
   );
 
-export function checkPictureSize(size) {
-  if (size.width * size.height > MAX_MEGAPIXELS * 1e6) throw tooManyPixels();
+export function checkPictureSize(size, max = MAX_MEGAPIXELS) {
+  if (size.width * size.height > max * 1e6) throw tooManyPixels({ max });
   if (countPages(keptSize(size)) > MAX_PAGES) throw tooManyPages();
 }
 

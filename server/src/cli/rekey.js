@@ -1,5 +1,5 @@
 import { resealPins } from '../accounts/pin/pin.js';
-import { resealFile } from '../documents/files.js';
+import { isLost, readStoredFile, writeStoredFile } from '../documents/sealedFiles.js';
 import { pagedList } from '../platform/database/paging.js';
 import { uuid } from '../platform/input/shapes.js';
 import { withContext } from './parts.js';
@@ -8,6 +8,9 @@ const fetchPage = pagedList({ by: { id: uuid } }, ({ db }) =>
   db.selectFrom('documents').selectAll(),
 );
 
+const resealFile = async (ctx, path) => writeStoredFile(ctx, path, await readStoredFile(ctx, path));
+
+/** Gives a line for each of the document's files that is lost. */
 async function reseal(ctx, { id, storagePath, thumbnailPath }) {
   const paths = [storagePath, thumbnailPath].filter(Boolean);
   const outcomes = await Promise.allSettled(paths.map(path => resealFile(ctx, path)));
@@ -17,9 +20,14 @@ async function reseal(ctx, { id, storagePath, thumbnailPath }) {
     .select('id')
     .where('id', '=', id)
     .executeTakeFirst();
-  if (!isKept) return Promise.all(paths.map(path => ctx.storage.remove(path)));
-  const failure = outcomes.find(({ reason }) => reason);
-  if (failure) throw new Error(`Document ${id}: ${failure.reason.message}`);
+  if (!isKept) {
+    await Promise.all(paths.map(path => ctx.storage.remove(path)));
+    return [];
+  }
+  return outcomes.flatMap(({ reason }, index) => {
+    if (reason && !isLost(reason)) throw reason;
+    return reason ? `LOST  document ${id}, ${paths[index]}: ${reason.cause.message}` : [];
+  });
 }
 
 export default {
@@ -31,8 +39,12 @@ export default {
       let cursor;
       do {
         const page = await fetchPage(ctx, { cursor });
-        await Promise.all(page.items.map(document => reseal(ctx, document)));
-        count += page.items.length;
+        const losses = await Promise.all(page.items.map(document => reseal(ctx, document)));
+        for (const line of losses.flat()) {
+          console.error(line);
+          process.exitCode = 1;
+        }
+        count += losses.filter(lines => lines.length === 0).length;
         cursor = page.nextCursor;
       } while (cursor);
       console.log(`Documents under the first secret: ${count}`);

@@ -1,7 +1,8 @@
 import { HOUR, SECOND, shift } from '@nogoya/rules';
 import { onDueRows } from '../platform/jobs/dueRows.js';
-import { readDocumentBytes, storeFiles, thumbnailPathOf, unscheduleRemoval } from './files.js';
+import { storeFiles, thumbnailPathOf, unscheduleRemoval } from './files.js';
 import { previewPdf } from './intake/pdf.js';
+import { isLost, readStoredFile } from './sealedFiles.js';
 
 /** For the PDFs that 1.0.0 stored, and those that came while too many others were waiting. */
 export default {
@@ -21,7 +22,10 @@ export default {
 };
 
 async function addPreview(ctx, document) {
-  const { pageCount, thumbnail } = await previewPdf(await readDocumentBytes(ctx, document));
+  const { pageCount, thumbnail } = await readStoredFile(ctx, document.storagePath).then(
+    previewPdf,
+    error => (isLost(error) ? {} : Promise.reject(error)),
+  );
   const thumbnailPath = thumbnail && thumbnailPathOf(document.storagePath);
   if (thumbnail) await storeFiles(ctx, { [thumbnailPath]: thumbnail });
 

@@ -1,26 +1,9 @@
 import { HOUR, MINUTE, SECOND, shift } from '@nogoya/rules';
 import { onDueRows } from '../platform/jobs/dueRows.js';
 import { reopenTask } from '../tasks/task.js';
-import { joinInTurns, mapInTurns, piecesOf } from './inTurns.js';
-
-const PURPOSE = 'document';
+import { writeStoredFile } from './sealedFiles.js';
 
 export const thumbnailPathOf = storagePath => `${storagePath}.thumbnail`;
-
-export const readStoredFile = async ({ keys, storage }, path) =>
-  keys.open(PURPOSE, await storage.get(path));
-
-async function writeStoredFile({ keys, storage }, path, bytes) {
-  const { update, end } = keys.startSeal(PURPOSE);
-  const encrypted = await mapInTurns(piecesOf(bytes), update);
-  await storage.put(path, await joinInTurns([end(), ...encrypted]));
-}
-
-export const resealFile = async (ctx, path) =>
-  writeStoredFile(ctx, path, await readStoredFile(ctx, path));
-
-/** The decrypted bytes of a row of `documents`. */
-export const readDocumentBytes = (ctx, { storagePath }) => readStoredFile(ctx, storagePath);
 
 const scheduleRemoval = ({ db }, paths, removeAt) =>
   db

@@ -1,8 +1,8 @@
 import { byId, fields, oneOf } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
 import { openDocument } from './document.js';
-import { readStoredFile } from './files.js';
 import { shrinkThumbnail } from './intake/pictures.js';
+import { readStoredFile } from './sealedFiles.js';
 
 export default {
   method: 'GET',

@@ -1,10 +1,12 @@
+import { Readable } from 'node:stream';
 import { fileNameOf, MINUTE, PDF, shift } from '@nogoya/rules';
 import parseRange from 'range-parser';
 import { byId, fields, instant, record, text } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
+import { asDownload } from './capacity.js';
 import { findDocument, openDocument } from './document.js';
-import { readDocumentBytes } from './files.js';
 import { linkExpired, wrongRange } from './refusals.js';
+import { openStoredFile } from './sealedFiles.js';
 
 const PURPOSE = 'document link';
 const LINK_LIFE_MS = 5 * MINUTE;
@@ -66,15 +68,19 @@ export const followLink = {
     // A document's bytes never change.
     reply.headers({ 'Accept-Ranges': 'bytes', ETag: `"${document.id}"` });
     const range = rangeOf(headers, document, reply);
-    const bytes = await readDocumentBytes(ctx, document);
+    const read = await asDownload(ctx, { personId: document.patientId, reply }, () =>
+      openStoredFile(ctx, document.storagePath),
+    );
 
     // A PDF is kept as it came and may hold scripts, so a browser never shows it on this origin.
     const disposition = document.mimeType === PDF ? 'attachment' : 'inline';
     reply
       .type(document.mimeType)
       .header('Content-Disposition', `${disposition}; filename="${fileNameOf(document)}"`);
-    if (!range) return bytes;
-    reply.code(206).header('Content-Range', `bytes ${range.start}-${range.end}/${bytes.length}`);
-    return bytes.subarray(range.start, range.end + 1);
+    const { start, end } = range ?? { start: 0, end: document.sizeBytes - 1 };
+    if (range)
+      reply.code(206).header('Content-Range', `bytes ${start}-${end}/${document.sizeBytes}`);
+    reply.header('Content-Length', end + 1 - start);
+    return Readable.from(read({ start, end }), { objectMode: false });
   },
 };

@@ -3,7 +3,9 @@ import { checkThreadIsOpen } from '../appointments/openThread.js';
 import { fields, nullable, oneOf, text, uuid, verbatim } from '../platform/input/shapes.js';
 import { limit } from '../platform/limits.js';
 import { addDocument, findByUploadKey } from './addDocument.js';
+import { whenRoomFor } from './capacity.js';
 import { threadMissing } from './refusals.js';
+import { checkStorageIsUp } from './sealedFiles.js';
 
 export const uploadLimit = limit({ name: 'upload', max: 300, windowMs: HOUR });
 
@@ -34,19 +36,26 @@ async function findRecord(ctx, { appointmentId, dependantId }) {
   return { patientId: ctx.caller.id, dependantId };
 }
 
-/** Adds the caller's file to the right record. `readBytes` is not called for a repeat. */
-export async function receiveDocument(ctx, details, readBytes) {
+/**
+ * Adds the caller's file to the right record. `findFile` gives `{ sizeBytes, read }`, and is not
+ * called for a repeat.
+ */
+export async function receiveDocument(ctx, details, findFile) {
   const uploadKey = details.clientTempId ? `${ctx.caller.id} ${details.clientTempId}` : null;
   const earlier = uploadKey && (await findByUploadKey(ctx, uploadKey));
   if (earlier) return earlier;
 
-  return addDocument(ctx, {
+  const columns = {
     title: readDocumentTitle(details.title),
     type: details.type,
     uploadedBy: ctx.caller.role,
     taskId: ctx.caller.role === 'patient' ? details.taskId : null,
     uploadKey,
     ...(await findRecord(ctx, details)),
-    bytes: await readBytes(),
+  };
+  const file = await findFile();
+  return whenRoomFor(file.sizeBytes, async () => {
+    checkStorageIsUp(ctx);
+    return addDocument(ctx, { ...columns, bytes: await file.read() });
   });
 }

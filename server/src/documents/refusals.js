@@ -36,3 +36,15 @@ export const badUploadRequest = badInput('bad_upload_request', {
   fr: ({ cause }) => `Cette demande ne suit pas le protocole tus 1.0 (${cause}).`,
   en: ({ cause }) => `This request does not follow the tus 1.0 protocol (${cause}).`,
 });
+export const tooManyFiles = refusal(429, 'too_many_requests', {
+  fr: 'Beaucoup de fichiers circulent en ce moment. Réessayez dans quelques secondes.',
+  en: 'Many files are on their way right now. Try again in a few seconds.',
+});
+export const filesUnavailable = refusal(503, 'files_unavailable', {
+  fr: 'Les photos et documents sont indisponibles pour le moment. Réessayez dans un instant.',
+  en: 'Photos and documents are unavailable at the moment. Try again shortly.',
+});
+export const fileLost = refusal(410, 'file_lost', {
+  fr: 'Nogoya ne retrouve pas ce fichier. Contactez l’assistance.',
+  en: 'Nogoya cannot find this file. Contact support.',
+});

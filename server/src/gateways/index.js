@@ -10,7 +10,9 @@ export async function createGateways(settings, clock) {
   return {
     mail: createSmtp(settings.mail),
     sms: createKannel(settings.sms),
-    storage: settings.files.s3 ? createS3Storage(settings.files.s3) : createStorage(settings.files),
+    storage: settings.files.s3
+      ? createS3Storage(settings.files.s3, clock)
+      : createStorage(settings.files),
     wallets: createWallets(settings, clock),
     push: await loadPush(settings.pushModule),
   };

@@ -8,5 +8,5 @@ import returnPage from './returnPage.js';
 
 export default {
   routes: [receiveCallback, returnPage, ...refundQueue, ...doubtQueue, exportDay],
-  jobs: [pollPayments, payRefunds],
+  jobs: [...pollPayments, payRefunds],
 };

@@ -1,4 +1,4 @@
-import { DAY, HOLD_MS, HOUR, MINUTE, SECOND, shift } from '@nogoya/rules';
+import { DAY, HOLD_MS, HOUR, MINUTE, PROVIDERS, SECOND, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { onDueRows } from '../platform/jobs/dueRows.js';
 import { nextTryByAge } from '../platform/jobs/nextTry.js';
@@ -28,17 +28,22 @@ const handOverStale = ({ db, now }, payments) =>
     .where('createdAt', '<=', shift(now, -POLL_FOR_MS))
     .execute();
 
-export default {
-  name: 'poll open payments',
+/** A job for each wallet, so that one that hangs holds up no payment of the other's. */
+export default PROVIDERS.map(provider => ({
+  name: `poll open payments at ${provider}`,
   everyMs: 2 * SECOND,
   run: onDueRows({
     table: 'payments',
     batchSize: 25,
-    due: (payments, now) => payments.where('nextPollAt', '<=', now).orderBy('nextPollAt'),
+    due: (payments, now) =>
+      payments
+        .where('provider', '=', provider)
+        .where('nextPollAt', '<=', now)
+        .orderBy('nextPollAt'),
     claim: now => ({ nextPollAt: nextTryByAge(now, 'createdAt', POLLS) }),
     async deliver(ctx, payments) {
       await checkQuietly(ctx, payments);
       await handOverStale(ctx, payments);
     },
   }),
-};
+}));

@@ -46,8 +46,25 @@ export function createKeys(secrets) {
     };
   }
 
+  /** For opening piece by piece. Nothing that `update` gave is to be trusted until `end` has passed. */
+  function startOpen(purpose) {
+    let decipher;
+    return {
+      update(piece) {
+        if (decipher) return decipher.update(piece);
+        const found = keysFor(purpose).find(({ id }) => id.equals(piece.subarray(0, KEY_ID_BYTES)));
+        if (!found) throw new RangeError(`No secret in SECRETS opens this ${purpose}`);
+        decipher = createDecipheriv(CIPHER, found.key, piece.subarray(KEY_ID_BYTES, IV_END));
+        decipher.setAuthTag(piece.subarray(IV_END, TAG_END));
+        return decipher.update(piece.subarray(TAG_END));
+      },
+      end: () => void decipher.final(),
+    };
+  }
+
   return {
     startSeal,
+    startOpen,
 
     sign: (purpose, text) => signWith(keysFor(purpose)[0], text),
 
@@ -62,13 +79,9 @@ export function createKeys(secrets) {
     },
 
     open(purpose, sealed) {
-      const found = keysFor(purpose).find(({ id }) => id.equals(sealed.subarray(0, KEY_ID_BYTES)));
-      if (!found) throw new RangeError(`No secret in SECRETS opens this ${purpose}`);
-      const decipher = createDecipheriv(CIPHER, found.key, sealed.subarray(KEY_ID_BYTES, IV_END));
-      decipher.setAuthTag(sealed.subarray(IV_END, TAG_END));
-      const plain = decipher.update(sealed.subarray(TAG_END));
-      // It checks the tag, and adds no bytes.
-      decipher.final();
+      const { update, end } = startOpen(purpose);
+      const plain = update(sealed);
+      end();
       return plain;
     },
   };

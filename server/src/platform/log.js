@@ -10,6 +10,7 @@ function describeError(error) {
   return {
     type: error.name,
     code: error.code ?? error.cause?.code,
+    providerCode: error.providerCode,
     message: isSafe ? error.message : undefined,
     stack: error.stack
       ?.split('\n')

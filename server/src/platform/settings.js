@@ -86,6 +86,7 @@ export function readSettings(env) {
             region: optional('S3_REGION', String, 'us-east-1'),
             accessKeyId: required('S3_ACCESS_KEY'),
             secretAccessKey: required('S3_SECRET_KEY'),
+            timeoutSeconds: optional('S3_TIMEOUT_SECONDS', whole, '10'),
           },
         }
       : { folder: required('FILES_FOLDER') },

@@ -19,6 +19,7 @@ import { resumeDownload } from './resumeDownload';
 const FOLDER = 'documents';
 const IDS = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const LINK_REFUSED = 403;
+const BUSY = 429;
 
 const documentPath = document => privatePath(`${FOLDER}/${fileNameOf(document)}`);
 const THUMBNAIL_NAMES = { large: 'thumbnail', small: 'small' };
@@ -26,6 +27,8 @@ const thumbnailPath = ({ id }, size) => privatePath(`${FOLDER}/${THUMBNAIL_NAMES
 
 const underWay = new Set();
 const turns = new Map();
+/** Resolves at the time that the server gave with its last refusal of a document. */
+let askedWait;
 
 function download({ signal, ...request }) {
   const stopper = new AbortController();
@@ -50,9 +53,13 @@ export const downloadAsPatient = (route, request) =>
     download({ ...request, url: SERVER_URL + route, headers: headersFor(token) }),
   );
 
-/** Goes on by itself after a cut, for as long as each try brings more. A link is renewed once. */
+/**
+ * Goes on by itself when the server is busy, and after a cut for as long as each try brings more.
+ * A link is renewed once.
+ */
 async function downloadDocument(document, { signal, onProgress } = {}, last = { bytes: 0 }) {
   let { bytes } = last;
+  await askedWait;
   try {
     await download({
       signal,
@@ -64,9 +71,10 @@ async function downloadDocument(document, { signal, onProgress } = {}, last = { 
       },
     });
   } catch (error) {
+    if (error.waitMs) askedWait = new Promise(resolve => setTimeout(resolve, error.waitMs));
     const isLinkRefused = error.status === LINK_REFUSED;
     const goesOn = error.status === 0 ? bytes > last.bytes : isLinkRefused && !last.isLinkRefused;
-    if (!goesOn || signal?.aborted) throw error;
+    if (!(goesOn || error.status === BUSY) || signal?.aborted) throw error;
     await downloadDocument(document, { signal, onProgress }, { bytes, isLinkRefused });
   }
 }

@@ -1,7 +1,13 @@
 import { explain } from '@api/ApiError';
 import { i18n } from '@i18n';
 
-const PASSING_CODES = ['unreachable', 'server_fault', 'signed_out', 'wrong_offset'];
+const PASSING_CODES = [
+  'unreachable',
+  'server_fault',
+  'files_unavailable',
+  'signed_out',
+  'wrong_offset',
+];
 
 /** The outbox tries these again by itself. */
 export const isPassing = ({ code }) => PASSING_CODES.includes(code) || isBusy({ code });
@@ -17,4 +23,7 @@ export const refusalOf = error => ({
   message: explain(error),
 });
 
-export const stalled = () => ({ code: 'stalled', message: i18n.t('chat.upload.stalled') });
+export const stalled = ({ code, message }) => ({
+  code: 'stalled',
+  message: code === 'files_unavailable' ? message : i18n.t('chat.upload.stalled'),
+});

@@ -32,6 +32,7 @@ export async function openOutbox({ vault, socket, upload, retry = RETRY, ...list
   const uploads = new Map();
   const vainTries = new Map();
   const pauses = new Map();
+  const askedToWait = new Map();
   const failures = new Map();
   let ackTimer = null;
 
@@ -43,7 +44,7 @@ export async function openOutbox({ vault, socket, upload, retry = RETRY, ...list
       if (item.refusal || held.has(item.appointmentId)) continue;
       if (isUploading(item)) {
         held.add(item.appointmentId);
-        if (!uploads.has(item.id)) sendFile(item);
+        if (!uploads.has(item.id) && !askedToWait.has(item.id)) sendFile(item);
       } else if (!awaitingAck.has(item.id)) sendFrame(item);
     }
   }
@@ -81,6 +82,10 @@ export async function openOutbox({ vault, socket, upload, retry = RETRY, ...list
         return appointmentId ? queue.update(id, { attachment }) : queue.remove(id);
       });
     } catch (error) {
+      if (error.waitMs && !isStopped) {
+        const resume = () => askedToWait.delete(id) && advance();
+        askedToWait.set(id, setTimeout(resume, error.waitMs));
+      }
       if (!stopper.signal.aborted && queue.find(id)) failUpload(item, refusalOf(error));
     }
     uploads.delete(id);
@@ -92,7 +97,7 @@ export async function openOutbox({ vault, socket, upload, retry = RETRY, ...list
     const isVain = isPassing(refusal) && !isBusy(refusal) && socket.isReady();
     vainTries.set(item.id, isVain ? (vainTries.get(item.id) ?? 0) + 1 : 0);
     if (isVain) socket.wake();
-    fail(item, vainTries.get(item.id) < MOST_VAIN_TRIES ? refusal : stalled());
+    fail(item, vainTries.get(item.id) < MOST_VAIN_TRIES ? refusal : stalled(refusal));
   }
 
   function fail(item, refusal) {
@@ -196,6 +201,7 @@ export async function openOutbox({ vault, socket, upload, retry = RETRY, ...list
       stops.forEach(stop => stop());
       uploads.forEach(stopper => stopper.abort());
       clearTimeout(ackTimer);
+      askedToWait.forEach(timer => clearTimeout(timer));
       endPauses();
     },
   };

@@ -7,6 +7,8 @@ export const THUMBNAIL_LONG_SIDE = 400;
 const SMALL_THUMBNAIL_LONG_SIDE = 240;
 const THUMBNAIL_JPEG = { quality: 55, mozjpeg: true };
 const JPEG_END = Buffer.from([0xff, 0xd9]);
+// A HEIC is decoded whole, at 14 bytes a pixel. A phone's "50 megapixels" is a little over 50.
+const MOST_MEGAPIXELS = { heic: 52 };
 
 // No picture is seen twice, so a cache would only keep medical pixels in memory.
 sharp.cache(false);
@@ -59,7 +61,7 @@ const DECODERS = {
 export async function redraw({ bytes, kind }, keep) {
   try {
     const { autoOrient, icc } = await sharp(bytes, { limitInputPixels: false }).metadata();
-    checkPictureSize(autoOrient);
+    checkPictureSize(autoOrient, MOST_MEGAPIXELS[kind]);
     const header = { icc, size: keptSize(autoOrient) };
     const inLine = kind === 'heic' ? inHeicLine : inPhotoLine;
     return await inLine(async () => keep(await DECODERS[kind](bytes, header)));

@@ -1,5 +1,6 @@
 import { MAX_PAGES, Refusal, tooManyPages } from '@nogoya/rules';
 import { arrayOf, byId, whole } from '../../platform/input/shapes.js';
+import { checkLineIsShort } from '../capacity.js';
 import { DOCUMENT } from '../document.js';
 import { DETAILS, receiveDocument } from '../receive.js';
 import { wrongPageSizes } from '../refusals.js';
@@ -29,14 +30,20 @@ export default {
 
   async handle(ctx, { params: { id }, body }) {
     let bytes;
-    async function read() {
-      const sent = await readUpload(ctx, id);
+    async function read(upload) {
+      const sent = await readUpload(ctx, upload);
       return (bytes = body.pageSizes ? splitPages(sent, body.pageSizes) : sent);
     }
-    const document = await receiveDocument(ctx, { clientTempId: id, ...body }, read).catch(
+    async function findFile() {
+      const upload = await ctx.findOwn('uploads', id);
+      checkLineIsShort(ctx, upload.sizeBytes);
+      return { ...upload, read: () => read(upload) };
+    }
+    const document = await receiveDocument(ctx, { clientTempId: id, ...body }, findFile).catch(
       async error => {
         // A wrong title can be put right without sending the file again. A wrong file cannot.
-        if (bytes && error instanceof Refusal) await removeUpload(ctx, id);
+        const isJudged = bytes && error instanceof Refusal && !error.details.retryAt;
+        if (isJudged) await removeUpload(ctx, id);
         throw error;
       },
     );

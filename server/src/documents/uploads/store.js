@@ -89,9 +89,8 @@ export class UploadStore extends DataStore {
   }
 }
 
-/** The bytes of one of the caller's uploads, once all of them have come. */
-export async function readUpload(ctx, id) {
-  const { sizeBytes } = await ctx.findOwn('uploads', id);
+/** The bytes of an upload, once all of them have come. */
+export async function readUpload(ctx, { id, sizeBytes }) {
   const bytes = Buffer.alloc(sizeBytes);
   for (let reached = 0; reached < sizeBytes;) {
     const next = ctx.db

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { checkFileSize, fileTooLarge, MINUTE } from '@nogoya/rules';
+import { checkFileSize, fileTooLarge } from '@nogoya/rules';
 import { ERRORS, Server } from '@tus/server';
 import { byId } from '../../platform/input/shapes.js';
+import { UPLOAD_SILENCE_MS } from '../capacity.js';
 import { MAX_INCOMING_BYTES } from '../intake/identify.js';
 import { uploadLimit } from '../receive.js';
 import { badUploadRequest, wrongOffset } from '../refusals.js';
@@ -10,11 +11,10 @@ import { UploadStore } from './store.js';
 export const TUS_CONTENT_TYPE = 'application/offset+octet-stream';
 
 const PATH = '/uploads';
-const SILENCE_LIMIT_MS = MINUTE;
 
 /** A request's body, which ends quietly when the link is cut, so that what did come is kept. */
 async function* bytesUntilCut(incoming) {
-  incoming.setTimeout(SILENCE_LIMIT_MS);
+  incoming.setTimeout(UPLOAD_SILENCE_MS);
   try {
     yield* incoming.iterator({ destroyOnReturn: false });
   } catch {

@@ -40,6 +40,8 @@ function refuse(error, request, reply) {
   if (error.code === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed)
     return reply.hijack();
   const refusal = toRefusal(error, request.log);
+  const { retryAt } = refusal.details;
+  if (retryAt) reply.header('Retry-After', Math.ceil((retryAt - request.ctx.clock.now()) / SECOND));
   return reply
     .code(refusal.status)
     .type('application/json')
@@ -61,7 +63,7 @@ export async function createHttp({ settings, clock, log, metrics, routes, ...rou
   await app.register(cors, {
     origin: settings.corsOrigins,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Nogoya-Time'],
+    exposedHeaders: ['Nogoya-Time', 'Retry-After'],
   });
   await app.register(swagger, { openapi: OPENAPI });
 
@@ -75,6 +77,8 @@ export async function createHttp({ settings, clock, log, metrics, routes, ...rou
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
   app.decorateRequest('ctx', null);
+  // A connection whose answer ends during a stop would be kept alive, and hold the stop up.
+  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
   app.addHook('onSend', addHeaders(clock));
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
     const labels = { method, route: routeOptions.url ?? 'unknown', status: statusCode };

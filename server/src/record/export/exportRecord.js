@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
 import { dayOf, HOUR, refusal } from '@nogoya/rules';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import { readDocumentBytes } from '../../documents/files.js';
+import { asDownload } from '../../documents/capacity.js';
+import { checkStorageIsUp, isLost, openStoredFile } from '../../documents/sealedFiles.js';
 import { limit } from '../../platform/limits.js';
 import { toFhirBundle } from './fhir.js';
 import { gatherRecord } from './gather.js';
@@ -17,23 +18,31 @@ const exportsPerHour = limit({
   }),
 });
 
-/** Reads each document only when the client has taken the one before, so memory holds one at a time. */
+/** Reads no further than the client has taken. The page comes last, so that it can name what is lost. */
 async function* zipOf(ctx, record) {
   const chunks = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  function add(file, bytes) {
+  async function* add(file, pieces) {
     zip.add(file);
-    file.push(bytes, true);
-    return chunks.splice(0);
+    for await (const piece of pieces) {
+      file.push(piece);
+      yield* chunks.splice(0);
+    }
+    file.push(Buffer.alloc(0), true);
   }
 
-  yield* add(new ZipDeflate('dossier.html'), Buffer.from(summaryPage(record)));
-  yield* add(new ZipDeflate('fhir-r4.json'), Buffer.from(toFhirBundle(ctx, record)));
-  for (const document of record.documents)
-    yield* add(new ZipPassThrough(document.path), await readDocumentBytes(ctx, document));
+  for (const document of record.documents) {
+    const read = await openStoredFile(ctx, document.storagePath).catch(error => {
+      if (!isLost(error)) throw error;
+    });
+    if (read) yield* add(new ZipPassThrough(document.path), read());
+    else document.path = null;
+  }
+  yield* add(new ZipDeflate('dossier.html'), [Buffer.from(summaryPage(record))]);
+  yield* add(new ZipDeflate('fhir-r4.json'), [Buffer.from(toFhirBundle(ctx, record))]);
   zip.end();
   yield* chunks;
 }
@@ -45,8 +54,11 @@ export default {
   access: ['patient'],
 
   async handle(ctx, request, reply) {
-    await exportsPerHour.spend(ctx, ctx.caller.id);
-    const record = await gatherRecord(ctx);
+    checkStorageIsUp(ctx);
+    const record = await asDownload(ctx, { personId: ctx.caller.id, reply }, async () => {
+      await exportsPerHour.spend(ctx, ctx.caller.id);
+      return gatherRecord(ctx);
+    });
     reply
       .type('application/zip')
       .header('Content-Disposition', `attachment; filename="nogoya-${dayOf(ctx.now)}.zip"`);

@@ -14,7 +14,8 @@ const line = (...parts) => html`<p>${parts.filter(Boolean).join(' · ')}</p>`;
 
 const dayAndTime = instant => `${dayFirst(instant)} ${timeOf(instant)}`;
 
-const linkTo = ({ path, title }) => html`<a href="${path}">${title}</a>`;
+const linkTo = (words, { path, title }) =>
+  path ? html`<a href="${path}">${title}</a>` : html`${title} <b>(${words.fileLost})</b>`;
 
 const personPart = (words, { fullName, birthDate, sex, weightKg, weighedOn, phone, notes }) => [
   html`<h3>${fullName}</h3>`,
@@ -31,7 +32,7 @@ function documentPart(words, { patient, dependants }, document) {
   const { createdAt, type, dependantId } = document;
   const owner = dependants.find(({ id }) => id === dependantId) ?? patient;
   const about = `${words.types[type]} · ${owner.fullName}`;
-  return html`<p>${dayFirst(createdAt)} · ${linkTo(document)} · ${about}</p>`;
+  return html`<p>${dayFirst(createdAt)} · ${linkTo(words, document)} · ${about}</p>`;
 }
 
 function messagePart(
@@ -40,7 +41,9 @@ function messagePart(
   { senderRole, sentAt, body, attachmentId, withdrawnAt },
 ) {
   const file = documents.find(({ id }) => id === attachmentId);
-  const content = withdrawnAt ? html`<i>${words.withdrawn}</i>` : [file && linkTo(file), ' ', body];
+  const content = withdrawnAt
+    ? html`<i>${words.withdrawn}</i>`
+    : [file && linkTo(words, file), ' ', body];
   return html`<p>${dayAndTime(sentAt)} <b>${words[senderRole]}</b> ${content}</p>`;
 }
 
