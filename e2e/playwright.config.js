@@ -4,6 +4,7 @@ import { chromiumOptions } from '@nogoya/dev/testing/chromium.js';
 export default defineConfig({
   projects: [
     { name: 'package', testMatch: 'serverPackage.spec.js' },
+    { name: 'git', testMatch: 'serverPackage.spec.js' },
     { name: 'app', testMatch: '*.spec.js', testIgnore: 'serverPackage.spec.js' },
   ],
   outputDir: '../test-results',

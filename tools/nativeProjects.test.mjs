@@ -19,7 +19,7 @@ const captures = (text, pattern) => [
 const MAIN = 'android/app/src/main';
 const device = textUnder('src/device', /\.js$/);
 const fonts = captures(read('src/theme/type.js'), /'(Inter-\w+)'/g).map(name => `${name}.ttf`);
-const nativeLibraries = Object.keys(JSON.parse(read('package.json')).dependencies).filter(name =>
+const nativeLibraries = Object.keys(JSON.parse(read('package.json')).devDependencies).filter(name =>
   existsSync(`node_modules/${name}/android/build.gradle`),
 );
 

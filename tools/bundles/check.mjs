@@ -28,7 +28,7 @@ async function generateCode() {
   await run(process.execPath, [script, '-p', ROOT, '-t', 'all', '-o', output, '-f']);
 
   const written = readdirSync(output, { recursive: true }).join('\n');
-  const specs = Object.keys(manifestOf('.').dependencies).flatMap(
+  const specs = Object.keys(manifestOf('.').devDependencies).flatMap(
     name => manifestOf(`node_modules/${name}`).codegenConfig ?? [],
   );
   assert.deepEqual(
