@@ -3,11 +3,14 @@ import iconv from 'iconv-lite';
 import { importRoster } from '../directory/roster/importRoster.js';
 import { withContext } from './parts.js';
 
+// What is left of bytes that are no such text, and of French in UTF-8 read as a Western code page.
+const GARBLED = /[\ufffd\0]|[ÂÃ][\xa0-\xbf‰]|â€|ï»¿/;
+
 async function readText(name, encoding) {
   const text = iconv.decode(await readFile(name), encoding);
-  if (text.includes('\ufffd')) {
+  if (GARBLED.test(text)) {
     throw new Error(
-      `${name} is not ${encoding} text. Save it as "CSV UTF-8", or add --encoding windows-1252.`,
+      `${name} is not ${encoding} text. Save it from the spreadsheet as "CSV UTF-8", and import that with no --encoding.`,
     );
   }
   return { name, text };
@@ -30,14 +33,19 @@ export default {
     const files = await Promise.all(names.map(name => readText(name, encoding)));
 
     await withContext(settings, async ctx => {
-      const { problems, ignored, hospitals, doctors, slots } = await importRoster(ctx, files, {
-        isDryRun,
-      });
+      const { problems, ignored, changes, hospitals, doctors, slots } = await importRoster(
+        ctx,
+        files,
+        {
+          isDryRun,
+        },
+      );
       if (problems.length > 0) throw new Error([...problems, 'Nothing was imported.'].join('\n'));
       const ending = isDryRun ? 'This was a dry run: nothing was saved.' : 'Imported.';
       console.log(
         [
           ...ignored,
+          ...changes,
           countsLine('Hospitals', hospitals),
           countsLine('Doctors', doctors),
           countsLine('Slots', slots),

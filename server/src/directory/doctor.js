@@ -54,9 +54,12 @@ export const BRIEF_PAIRS = sql`'id', id, 'fullName', full_name, 'specialty', spe
 const readName = lineReader('fullName');
 const readBio = proseReader({ name: 'bio', label: { fr: 'La bio', en: 'The bio' }, max: 2000 });
 
+// The app puts the title back, so a stored one would show twice.
+export const withoutTitle = name =>
+  name.replace(/^((dre?|docteure?|doctor|pre?|prof|professeure?|professor)(\. ?| ))+(?=.)/i, '');
+
 const READERS = {
-  // The app puts the title back, so a stored one would show twice.
-  fullName: typed => readName(typed).replace(/^(dre?|docteure?|doctor)(\. ?| )(?=.)/i, ''),
+  fullName: typed => withoutTitle(readName(typed)),
   specialty: lineReader('specialty'),
   licenceNo: lineReader('licenceNo'),
   languages: languages => languages.map(lineReader('languages')),

@@ -1,7 +1,9 @@
 import {
+  MINUTE,
   searchKey,
   SPECIALTIES,
   specialtyKey,
+  timeOf,
   withoutAccents,
   withPlainDashes,
 } from '@nogoya/rules';
@@ -27,7 +29,25 @@ function refuse(cell, expected) {
 
 const plain = cell => withPlainDashes(withoutAccents(cell)).toLowerCase();
 
-const readList = cell => cell.split(/ ?[,;/+|&] ?| et | and /i).filter(Boolean);
+const readList = cell =>
+  cell
+    .replace(/#?\bn\/a\b/gi, '')
+    .split(/ ?[,;/+|&] ?| et | and /i)
+    .filter(Boolean);
+
+/** What a cell holds: nothing where a mark stands for "no value", and no quotes typed around it. */
+export function contentOf(cell = '') {
+  if (/^#(n\/[ad]|[a-z/0]+[!?]|#+)$/.test(plain(cell)))
+    refuse(cell, 'a value, but the error of a formula');
+  if (/^(n[ ./]*[acdr]\.?|s\/o|null|none|neant|aucune?|inconnue?|[-?./_]+)$/.test(plain(cell)))
+    return '';
+  return cell.replace(/^['"“«] ?([^"“”«»]*?) ?['"”»]?$/, '$1');
+}
+
+export function readSex(cell) {
+  if (/^(f|femme|feminin|female|woman)$/.test(plain(cell))) return 'F';
+  return /^([hm]|homme|masculin|male|man)$/.test(plain(cell)) ? 'M' : refuse(cell, '"F" or "M"');
+}
 
 export function readYesNo(cell) {
   if (/^(oui|o|yes|y|vrai|true|1|x)$/i.test(cell)) return true;
@@ -49,6 +69,18 @@ export function readTime(cell) {
     plain(cell).match(/^(\d\d?)(?: ?[h:] ?(?:([0-5]\d)(?::00)?)?)? ?([ap]m)?$/) ?? [];
   const total = (half ? (hours % 12) + (half === 'pm' ? 12 : 0) : hours) * 60 + Number(minutes);
   return total <= 24 * 60 ? total : refuse(cell, 'a time, such as 8h30 or 08:30');
+}
+
+/** Weekly hours as the operator would write them. */
+export function writeHours(spans) {
+  const time = minutes => (minutes === 24 * 60 ? '24:00' : timeOf(minutes * MINUTE));
+  return spans
+    .toSorted((one, other) => one.weekday - other.weekday || one.fromMin - other.fromMin)
+    .map(
+      ({ weekday, fromMin, untilMin, durationMin }) =>
+        `${WEEKDAYS[weekday].split(' ')[0]} ${time(fromMin)}-${time(untilMin)} by ${durationMin}`,
+    )
+    .join(', ');
 }
 
 export function readDuration(cell) {
@@ -83,7 +115,7 @@ export function readModes(cell) {
   const modeOf = word =>
     /^(video|visio)$/.test(word)
       ? 'video'
-      : /^(t?chat|messages?|messagerie)$/.test(word)
+      : /^(t?chat|messages?|messagerie|(par )?ecrit)$/.test(word)
         ? 'chat'
         : refuse(cell, '"vidéo", "chat" or both');
   return [...new Set(readList(plain(cell)).map(modeOf))].sort().reverse();
@@ -100,3 +132,11 @@ export const readLicence = cell =>
   /^[\d.,]+e\+\d+$/i.test(cell)
     ? refuse(cell, 'a whole licence number: format the column as text')
     : cell;
+
+/** A column of first names may stand beside the surname alone, or beside the whole name. */
+export function joinNames(firstNames, name) {
+  if (!firstNames) return name;
+  const isWhole =
+    name.length > firstNames.length && ` ${plain(name)} `.includes(` ${plain(firstNames)} `);
+  return isWhole ? name : `${firstNames} ${name}`;
+}

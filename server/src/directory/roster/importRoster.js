@@ -1,70 +1,80 @@
-import { isDeepStrictEqual } from 'node:util';
-import { MODES, Refusal, searchKey } from '@nogoya/rules';
+import { MODES, Refusal } from '@nogoya/rules';
 import { addDoctors } from '../doctor.js';
 import { changeDoctor } from '../manageDoctors.js';
 import { addHospital, changeHospital } from '../manageHospitals.js';
 import { replaceHours } from './calendars.js';
-import { RowProblem } from './cells.js';
+import { joinNames, RowProblem, writeHours } from './cells.js';
+import { doctorLabel, doctorsAmong, hospitalLabel, hospitalsAmong } from './matching.js';
 import { readSheet } from './sheets.js';
 
 const NEW_DOCTOR = { languages: ['Français'], modes: MODES };
 
-const hospitalKey = ({ name, city }) => `${searchKey(name)} ${searchKey(city)}`;
-// A spreadsheet drops the leading zeros of what looks like a number.
-const licenceKey = ({ licenceNo }) => searchKey(licenceNo).replace(/^0+/, '');
-
 class Undo extends Error {}
 
-async function loadTable({ db }, table, keyOf) {
-  return new Map((await db.selectFrom(table).selectAll().execute()).map(row => [keyOf(row), row]));
+const loadTable = ({ db }, table) => db.selectFrom(table).selectAll().execute();
+
+/** Lists how `after` differs from `before` in these fields, and says whether it does. */
+function noteChange(outcome, label, fields, before, after) {
+  const differences = fields.flatMap(field => {
+    const [was, is] = [before, after].map(row => JSON.stringify(row[field]));
+    return was === is ? [] : `${field} from ${was} to ${is}`;
+  });
+  if (differences.length > 0) outcome.changes.push(`Changed ${label}: ${differences.join('; ')}`);
+  return differences.length > 0;
 }
 
-/** Gives the function that adds or changes one row of `known`, and counts what it did. */
-function saverOf(known, keyOf, counts, { add, change }) {
+/** Gives the function that adds or changes one row of `known`, and notes what it did. */
+function saverOf(known, outcome, kind, { labelOf, add, change }) {
   const seenAt = new Map();
   return async (values, place) => {
-    const key = keyOf(values);
-    if (seenAt.has(key)) throw new RowProblem(`it repeats ${seenAt.get(key)}`);
-    seenAt.set(key, place);
-
-    const before = known.get(key);
+    const before = known.find(values);
+    if (seenAt.has(before?.id)) throw new RowProblem(`it repeats ${seenAt.get(before.id)}`);
     const after = await (before ? change(before, values) : add(values));
-    const isSame =
-      before && Object.keys(values).every(field => isDeepStrictEqual(before[field], after[field]));
-    counts[!before ? 'added' : isSame ? 'unchanged' : 'changed']++;
-    known.set(key, after);
+    seenAt.set(after.id, place);
+    known.keep(after);
+
+    if (!before) outcome.changes.push(`Added ${labelOf(after)}`);
+    const fields = Object.keys(values).filter(field => !field.endsWith('Id'));
+    const isChanged = before && noteChange(outcome, labelOf(before), fields, before, after);
+    outcome[kind][!before ? 'added' : isChanged ? 'changed' : 'unchanged']++;
   };
 }
 
-function findHospital(hospitals, name, city) {
-  const prefix = `${searchKey(name)} `;
-  const matches = [...hospitals].filter(([key]) =>
-    city ? key === hospitalKey({ name, city }) : key.startsWith(prefix),
-  );
-  if (matches.length > 1)
-    throw new RowProblem(`several hospitals are named "${name}": add a "Ville" column`);
-  if (matches.length === 0)
-    throw new RowProblem(`no hospital is named "${name}"${city ? ` in ${city}` : ''}`);
-  return matches[0][1];
-}
-
 function collectHours(doctors, byDoctor, { licenceNo, weekdays, ...span }, place) {
-  const doctorId = doctors.get(licenceKey({ licenceNo }))?.id;
-  if (!doctorId) throw new RowProblem(`no doctor has the licence number "${licenceNo}"`);
+  const doctor = doctors.find({ licenceNo });
+  if (!doctor) throw new RowProblem(`no doctor has the licence number "${licenceNo}"`);
   const { fromMin, durationMin } = span;
+  if (fromMin === 0 && span.untilMin === 0)
+    throw new RowProblem('it could mean all day or no hours: write 0h to 24h, or remove it');
   const untilMin = span.untilMin || 24 * 60;
   if (untilMin - fromMin < durationMin)
     throw new RowProblem('it must end at least one slot after it starts');
 
-  const spans = byDoctor.get(doctorId) ?? [];
+  const spans = byDoctor.get(doctor) ?? [];
   for (const weekday of weekdays) {
     const clash = spans.find(
       other => other.weekday === weekday && other.fromMin < untilMin && fromMin < other.untilMin,
     );
     if (clash) throw new RowProblem(`it overlaps ${clash.place}`);
-    spans.push({ doctorId, weekday, fromMin, untilMin, durationMin, place });
+    spans.push({ doctorId: doctor.id, weekday, fromMin, untilMin, durationMin, place });
   }
-  byDoctor.set(doctorId, spans);
+  byDoctor.set(doctor, spans);
+}
+
+async function saveHours(tx, byDoctor, outcome) {
+  for (const [doctor, spans] of byDoctor) {
+    const stored = await tx.db
+      .selectFrom('weeklyHours')
+      .selectAll()
+      .where('doctorId', '=', doctor.id)
+      .execute();
+    const [before, after] = [stored, spans].map(week => ({ hours: writeHours(week) }));
+    noteChange(outcome, doctorLabel(doctor), ['hours'], before, after);
+  }
+  outcome.slots = await replaceHours(
+    tx,
+    [...byDoctor.values()].flat().map(({ place, ...span }) => span),
+  );
 }
 
 async function applySheets(tx, sheets, outcome) {
@@ -83,28 +93,42 @@ async function applySheets(tx, sheets, outcome) {
     }
   }
 
-  const hospitals = await loadTable(tx, 'hospitals', hospitalKey);
-  const doctors = await loadTable(tx, 'doctors', licenceKey);
-  const saveHospital = saverOf(hospitals, hospitalKey, outcome.hospitals, {
+  const storedHospitals = await loadTable(tx, 'hospitals');
+  const labels = new Map(storedHospitals.map(row => [row.id, hospitalLabel(row)]));
+  const hospitals = hospitalsAmong(storedHospitals);
+  const doctors = doctorsAmong(
+    (await loadTable(tx, 'doctors')).map(row => ({ ...row, hospital: labels.get(row.hospitalId) })),
+  );
+  const saveHospital = saverOf(hospitals, outcome, 'hospitals', {
+    labelOf: hospitalLabel,
     add: values => addHospital(tx, values),
     change: ({ id }, { region, accredited }) => changeHospital(tx, id, { region, accredited }),
   });
-  const saveDoctor = saverOf(doctors, licenceKey, outcome.doctors, {
-    add: async values => (await addDoctors(tx, [{ ...NEW_DOCTOR, ...values }]))[0],
-    change: ({ id, licenceNo }, values) => changeDoctor(tx, id, { ...values, licenceNo }),
+  const saveDoctor = saverOf(doctors, outcome, 'doctors', {
+    labelOf: doctorLabel,
+    async add({ hospital, ...values }) {
+      const [doctor] = await addDoctors(tx, [{ ...NEW_DOCTOR, ...values }]);
+      return { ...doctor, hospital };
+    },
+    async change({ id, licenceNo }, { hospital, ...values }) {
+      return { ...(await changeDoctor(tx, id, { ...values, licenceNo })), hospital };
+    },
   });
   const hours = new Map();
 
   await eachRow('hospitals', saveHospital);
-  await eachRow('doctors', ({ hospital, city, ...values }, place) =>
-    saveDoctor({ ...values, hospitalId: findHospital(hospitals, hospital, city).id }, place),
-  );
-  await eachRow('hours', (values, place) => collectHours(doctors, hours, values, place));
-  if (outcome.problems.length === 0)
-    outcome.slots = await replaceHours(
-      tx,
-      [...hours.values()].flat().map(({ place, ...span }) => span),
+  await eachRow('doctors', ({ hospital: name, city, firstNames, ...values }, place) => {
+    const hospital = hospitals.find({ name, city });
+    if (!hospital)
+      throw new RowProblem(`no hospital is named "${name}"${city ? ` in ${city}` : ''}`);
+    const fullName = joinNames(firstNames, values.fullName);
+    return saveDoctor(
+      { ...values, fullName, hospitalId: hospital.id, hospital: hospitalLabel(hospital) },
+      place,
     );
+  });
+  await eachRow('hours', (values, place) => collectHours(doctors, hours, values, place));
+  if (outcome.problems.length === 0) await saveHours(tx, hours, outcome);
 }
 
 /**
@@ -113,7 +137,13 @@ async function applySheets(tx, sheets, outcome) {
  */
 export async function importRoster(ctx, files, { isDryRun = false } = {}) {
   const counts = () => ({ added: 0, changed: 0, unchanged: 0 });
-  const outcome = { problems: [], ignored: [], hospitals: counts(), doctors: counts() };
+  const outcome = {
+    problems: [],
+    ignored: [],
+    changes: [],
+    hospitals: counts(),
+    doctors: counts(),
+  };
   const sheets = files.flatMap(({ name, text }) => {
     try {
       const sheet = readSheet(text);

@@ -130,3 +130,113 @@ it('keeps the next 14 days filled, without offering a withdrawn slot again', asy
   await world.advance(8 * DAY);
   expect(await timesOf('ehui')).toEqual(['03-20T09:00']);
 });
+
+const doctors = (...rows) => ['Nom;N° ordre;Spécialité;Hôpital;Tarif;Langues', ...rows].join('\n');
+
+it('tells licence numbers apart by their groups of digits, however they are separated', async () => {
+  await load({ doctors: doctorNamed('Diomandé', '12/345') });
+  await load({ doctors: doctorNamed('Meïté', '123/45') });
+  expect(await load({ doctors: doctorNamed('Diomandé', '012 - 345') })).toMatchObject({
+    doctors: { unchanged: 1 },
+  });
+  expect([...(await find('diomande')), ...(await find('meite'))]).toMatchObject([
+    { licenceNo: '12/345' },
+    { licenceNo: '123/45' },
+  ]);
+  expect((await load({ doctors: doctorNamed('DIOMANDE', '12345') })).problems).toEqual([
+    expect.stringContaining('Diomandé already has the licence number "12/345"'),
+  ]);
+});
+
+it.each(['CHU Bouaké', 'C.H.U. de Bouake', 'Centre hospitalier et universitaire de Bouaké'])(
+  'knows a hospital written as %s',
+  async name => {
+    const renamed = text => text.replace('CHU de Bouaké', name);
+    const files = { hospitals: renamed(HOSPITALS), doctors: renamed(doctorNamed('Assi', 20)) };
+    expect(await load(files, { isDryRun: true })).toMatchObject({
+      problems: [],
+      hospitals: { added: 0, unchanged: 1 },
+    });
+  },
+);
+
+it('chooses between two stored hospitals of a like name only by the exact one', async () => {
+  const staff = await world.staff();
+  for (const name of ['CHR de Daloa', 'CHR Daloa'])
+    await ok(
+      staff.post('/staff/hospitals', {
+        name,
+        city: 'Daloa',
+        region: 'Haut-Sassandra',
+        accredited: true,
+      }),
+    );
+
+  await load({ doctors: doctors('Séry;21;ORL;chr de daloa;5000') });
+  expect(await find('sery')).toMatchObject([{ hospitalName: 'CHR de Daloa' }]);
+  expect((await load({ doctors: doctors('Séry;21;ORL;CHR du Daloa;5000') })).problems).toEqual([
+    expect.stringMatching(/could be .*CHR de Daloa/),
+  ]);
+});
+
+it('lists each change, in a dry run too', async () => {
+  await load({ doctors: doctorNamed('Tanoh', 22), hours: hours('22;lundi;8h;9h;15') });
+  const files = {
+    hospitals: `${HOSPITALS}\nCHR de Man;Man;Tonkpi;oui`,
+    doctors: doctors('Tanoh;22;Pédiatrie;CHR de Man;9000', 'Gueu;23;ORL;CHR de Man;5000'),
+    hours: hours('22;lun, mar;8h;9h30;30'),
+  };
+  const changes = [
+    'Added CHR de Man (Man)',
+    'Changed Tanoh (22): feeXof from 8000 to 9000; hospital from "CHU de Bouaké (Bouaké)" to "CHR de Man (Man)"',
+    'Added Gueu (23)',
+    'Changed Tanoh (22): hours from "lundi 08:00-09:00 by 15" to "lundi 08:00-09:30 by 30, mardi 08:00-09:30 by 30"',
+  ];
+  expect(await load(files, { isDryRun: true })).toMatchObject({ changes });
+  expect(await load(files)).toMatchObject({ changes });
+  expect(await load(files)).toMatchObject({ changes: [] });
+});
+
+it('joins first names to a surname, drops a title, and reads the sex', async () => {
+  await load({
+    doctors: [
+      'Nom;Prénom(s);Sexe;N° ordre;Spécialité;Hôpital;Tarif;Langues',
+      'Pr Adjoua;Marie Laure;Femme;24;ORL;CHU de Bouaké;5000;N/A',
+      "Konan;Prof. Konan;H;'025;« ORL »;CHU de Bouaké;5000;dioula, n/a",
+    ].join('\n'),
+  });
+  expect([...(await find('adjoua')), ...(await find('konan'))]).toMatchObject([
+    { fullName: 'Marie Laure Adjoua', sex: 'F', languages: ['Français'] },
+    {
+      fullName: 'Konan Konan',
+      sex: 'M',
+      licenceNo: '025',
+      specialty: 'ORL',
+      languages: ['Dioula'],
+    },
+  ]);
+});
+
+it.each([
+  ['midnight to midnight', hours('2;lundi;00:00;00:00;15'), /row 2: .*0h to 24h/],
+  [
+    'a formula’s error',
+    doctors('Kra;#N/A;#REF!;CHU de Bouaké;5000;#N/A'),
+    /N° ordre.*Spécialité.*Langues/,
+  ],
+  [
+    'N/A where a value is needed',
+    doctors('Kra;N/A;n.d.;CHU de Bouaké;5000'),
+    /N° ordre: it is empty; Spécialité: it is empty/,
+  ],
+  ['a lone quote', doctors('Kra";30;ORL;CHU de Bouaké;5000'), /row 2 has a stray quote/],
+  [
+    'quotes that join two rows',
+    doctors('"Kra;30;ORL;CHU de Bouaké;5000;', 'Oulaï";31;ORL;CHU de Bouaké;5000;'),
+    /row 2: .*quote/,
+  ],
+])('refuses %s', async (name, file, problem) => {
+  expect((await load({ file }, { isDryRun: true })).problems).toEqual([
+    expect.stringMatching(problem),
+  ]);
+});

@@ -1,11 +1,14 @@
 import { cleanLine, searchKey } from '@nogoya/rules';
 import { parse } from 'csv-parse/sync';
+import { withoutTitle } from '../doctor.js';
 import {
+  contentOf,
   readDuration,
   readFee,
   readLanguages,
   readLicence,
   readModes,
+  readSex,
   readSpecialty,
   readTime,
   readWeekdays,
@@ -26,7 +29,11 @@ const LICENCE = column(
 /** The columns of each kind of sheet. A file's kind is told by its header. */
 const SHEETS = {
   doctors: {
-    fullName: column('Nom, Nom complet, Nom et prénoms, Médecin, Name, Full name'),
+    fullName: column(
+      'Nom, Nom complet, Nom et prénoms, Nom de famille, Médecin, Name, Full name, Last name, Surname',
+      withoutTitle,
+    ),
+    firstNames: optional('Prénoms, Prénom, First names, First name, Given names', withoutTitle),
     licenceNo: LICENCE,
     specialty: column('Spécialité, Specialty', readSpecialty),
     hospital: column('Hôpital, Établissement, Hospital'),
@@ -34,6 +41,7 @@ const SHEETS = {
     city: optional('Ville, City'),
     languages: optional('Langues, Languages', readLanguages),
     modes: optional('Modes, Mode', readModes),
+    sex: optional('Sexe, Genre, Sex, Gender', readSex),
     bio: optional('Bio, Présentation'),
     active: optional('Actif, Active', readYesNo),
   },
@@ -52,7 +60,8 @@ const SHEETS = {
   },
 };
 
-function matchHeader(cells, [kind, columns]) {
+function matchHeader(line, [kind, columns]) {
+  const cells = line.map(cleanLine);
   const keys = cells.map(cell => searchKey(cell.replace(/\(.*\)/, '')));
   const placed = Object.entries(columns).map(([field, described]) => {
     const indexes = keys.flatMap((key, index) =>
@@ -72,15 +81,18 @@ function matchHeader(cells, [kind, columns]) {
   return { kind, found, missing, ignored, width: cells.length };
 }
 
-function splitRows(text, delimiter) {
-  const options = {
+const splitRows = (text, delimiter) =>
+  parse(text, {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
-    relax_quotes: true,
-  };
-  return parse(text, options).map(cells => cells.map(cleanLine));
-}
+    bom: true,
+    trim: delimiter !== '\t',
+    skip_records_with_error: true,
+    on_skip({ records }) {
+      throw new RowProblem(`row ${records + 1} has a stray quote (")`);
+    },
+  });
 
 /** The line that looks most like a header, whatever title stands above it. */
 function findHeader(text) {
@@ -96,12 +108,20 @@ function findHeader(text) {
   return candidates.reduce((best, next) => (next.found.length > best.found.length ? next : best));
 }
 
-function readRow(cells, { found, width }) {
+function readRow(line, { found, width }, delimiter) {
+  // Two stray quotes make one valid cell of all that lies between them.
+  if (line.some(cell => /[\r\n]/.test(cell) && cell.split(delimiter).length >= width))
+    return {
+      problems: ['a quote (") joins it to the next row: remove the quote or the line break'],
+    };
+
+  const cells = line.map(cleanLine);
   const values = {};
   const problems = cells.slice(width).some(Boolean) ? ['it has more cells than the header'] : [];
   for (const { field, index, heading, read, isOptional } of found) {
     try {
-      if (cells[index]) values[field] = read(cells[index]);
+      const content = contentOf(cells[index]);
+      if (content) values[field] = read(content);
       else if (!isOptional) throw new RowProblem('it is empty');
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
@@ -131,7 +151,9 @@ export function readSheet(text) {
     kind: header.kind,
     ignored: header.ignored,
     rows: rows.flatMap((cells, index) =>
-      index > at && cells.some(Boolean) ? { number: index + 1, ...readRow(cells, header) } : [],
+      index > at && cells.some(cleanLine)
+        ? { number: index + 1, ...readRow(cells, header, likeliest.delimiter) }
+        : [],
     ),
   };
 }
