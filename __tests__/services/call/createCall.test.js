@@ -11,7 +11,12 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
-async function join({ role = 'patient', phone, requestJoin = async () => ({}) } = {}) {
+async function join({
+  role = 'patient',
+  adapts = true,
+  phone,
+  requestJoin = async () => ({}),
+} = {}) {
   const rtc = fakeRtc(phone);
   const socket = fakeSocket();
   const call = createCall({ appointmentId, role, rtc, socket, requestJoin });
@@ -23,7 +28,7 @@ async function join({ role = 'patient', phone, requestJoin = async () => ({}) } 
     socket,
     hear,
     state: call.store.getState,
-    meet: () => hear('call.peer', { event: 'present', peerId: 'far', adapts: true }),
+    meet: () => hear('call.peer', { event: 'present', peerId: 'far', adapts }),
     signal: fields => hear('call.signal', { from: 'far', ...fields }),
     described: () => socket.sent.flatMap(({ description }) => description?.type ?? []),
   };
@@ -88,6 +93,46 @@ test('silence renews the socket, then restarts ICE', async () => {
   await hear('ready');
   expect(connection.restarts).toBe(1);
   expect(socket.sent.findLast(({ type }) => type === 'call.enter').resume).toBe(true);
+});
+
+test.each([
+  ['the far voice stops while other packets come', { signs: ['reports'] }, 6],
+  ['a restart leaves the call on the far end’s old address', { farIceName: 'old' }, 7],
+  ['a console stops reporting on this voice', { signs: ['voice'] }, 26],
+])('sound lost one way gets a new connection when %s', async (name, fault, seconds) => {
+  const { connection, socket, state } = await liveCall({ adapts: false });
+  const attempts = () => new Set(socket.sent.flatMap(({ peerId }) => peerId ?? [])).size;
+  await pass(60 * SECOND);
+  expect(attempts()).toBe(1);
+  Object.assign(connection, fault);
+  await pass(seconds * SECOND);
+  expect([state().phase, attempts()]).toEqual(['reconnecting', 2]);
+});
+
+test('a restart that is slow to find its path keeps the connection', async () => {
+  const { connection, state, rtc } = await liveCall({ adapts: false });
+  connection.farIceName = 'old';
+  await pass(5 * SECOND);
+  connection.farIceName = 'latest';
+  await pass(60 * SECOND);
+  expect([state().phase, rtc.connections.length]).toEqual(['live', 1]);
+});
+
+test('a doctor who is on a phone call is not taken for lost sound', async () => {
+  const { connection, signal, state } = await liveCall();
+  await signal({ state: { interrupted: true } });
+  connection.signs = [];
+  await pass(60 * SECOND);
+  expect(state().phase).toBe('live');
+});
+
+test('a console is told to hold its video before the link is known', async () => {
+  const { meet, signal, socket } = await join({ adapts: false });
+  await meet();
+  await signal(ANSWER);
+  expect(socket.sent.findLast(({ description }) => description).description.sdp).toContain(
+    'a=sendonly',
+  );
 });
 
 test('a socket that drops under a working call disturbs nothing', async () => {

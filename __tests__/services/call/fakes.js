@@ -1,5 +1,6 @@
 export const SDP = [
   'v=0',
+  'a=ice-ufrag:latest',
   'm=audio 9 UDP/TLS/RTP/SAVPF 111 63 0',
   'c=IN IP4 0.0.0.0',
   'a=extmap:1 urn:ietf:params:rtp-hdrext:ssrc-audio-level',
@@ -33,6 +34,9 @@ class FakeConnection {
   restarts = 0;
   isReceiving = true;
   bytesReceived = 0;
+  signs = ['voice', 'reports'];
+  counts = {};
+  farIceName = 'latest';
 
   constructor(phone) {
     this.phone = phone;
@@ -83,7 +87,21 @@ class FakeConnection {
 
   async getStats() {
     if (this.isReceiving && this.connectionState === 'connected') this.bytesReceived += 1000;
-    return new Map([['T', { type: 'transport', bytesReceived: this.bytesReceived }]]);
+    for (const sign of this.signs) this.counts[sign] = this.bytesReceived / 100;
+    const { voice, reports } = this.counts;
+    return new Map(
+      Object.entries({
+        transport: {
+          type: 'transport',
+          bytesReceived: this.bytesReceived,
+          selectedCandidatePairId: 'pair',
+        },
+        pair: { remoteCandidateId: 'far' },
+        far: { usernameFragment: this.farIceName },
+        voice: { type: 'inbound-rtp', kind: 'audio', packetsReceived: voice },
+        reports: { type: 'remote-inbound-rtp', kind: 'audio', roundTripTimeMeasurements: reports },
+      }),
+    );
   }
 
   close() {

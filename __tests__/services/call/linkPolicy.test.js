@@ -16,7 +16,7 @@ const WIFI = { pingMs: 40 };
 const THREE_G = { pingMs: 200, estimateKbps: 240 };
 const EDGE = { pingMs: 520 };
 
-/** Feeds the policy two samples a second, as a call does. */
+/** Feeds the policy two samples a second. */
 function watchLink() {
   const counters = {};
   const link = { reading: FIRST_READING, policy: FIRST_POLICY, probes: 0 };
@@ -62,6 +62,38 @@ test('video stops as soon as the link collapses, and comes back by itself', () =
   expect(link.run(0.5, { ...THREE_G, estimateKbps: 85 }).rung).toBe(VOICE);
   expect(link.run(120, { ...EDGE, roomKbps: 80 }).rung).toBe(VOICE);
   expect(link.run(8, { ...THREE_G, roomKbps: 400 }).rung).toBe(CLEAR);
+});
+
+test('video stops when what comes in thins out and runs late, and not for either alone', () => {
+  const rungAfter = (kbps, videoJitterMs) => {
+    const link = watchLink();
+    link.run(10, { ...THREE_G, videoJitterMs: 10, grows: { bytesIn: 200 * 62.5 } });
+    return link.run(0.5, { ...THREE_G, videoJitterMs, grows: { bytesIn: kbps * 62.5 } }).rung;
+  };
+  expect([rungAfter(70, 30), rungAfter(70, 10), rungAfter(200, 30)]).toEqual([VOICE, CLEAR, CLEAR]);
+});
+
+test('a quick link that the first probe found thin is not tried with video', () => {
+  expect(watchLink().run(60, { pingMs: 120, roomKbps: 50 })).toMatchObject({
+    rung: VOICE,
+    pauses: 0,
+  });
+});
+
+test('the voice is made sturdy by a gap that its copies did not fill, and not by loss alone', () => {
+  const link = watchLink();
+  const lossy = concealedMs => ({
+    ...THREE_G,
+    grows: { voiceLost: 2, voiceLostIn: 2, concealedMs },
+  });
+  expect(link.run(10, lossy(0)).isSturdy).toBe(false);
+  expect(link.run(0.5, lossy(120)).isSturdy).toBe(true);
+  expect(link.run(121, lossy(0)).isSturdy).toBe(false);
+});
+
+test('a buffer that the present jitter needs is not dropped', () => {
+  const grows = { bufferedSamples: 1, bufferedMs: 400 };
+  expect(watchLink().run(10, { ...EDGE, jitterMs: 40, grows }).backlogDrops).toBe(0);
 });
 
 test('a full queue stops video even while the estimate looks fine', () => {

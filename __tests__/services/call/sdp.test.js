@@ -24,6 +24,12 @@ test('redundancy is switched on by naming it first', () => {
   expect(tuneRemote(SDP, { ...VOICE, isRedundant: true })).toContain('SAVPF 63 111\r\n');
 });
 
+test('a sturdy voice comes in long packets, and can be asked for again', () => {
+  const sturdy = tuneRemote(SDP, { ...VOICE, isSturdy: true });
+  expect(sturdy).toContain('a=rtcp-fb:111 nack\r\na=ptime:120');
+  expect(tuneRemote(sturdy, VOICE)).not.toMatch(/111 nack|ptime:120/);
+});
+
 test('tuning what the other engine has already edited repeats no line', () => {
   const sent = stateWishes(SDP, { voiceKbps: 24, videoKbps: 300 });
   expect(linesOf(tuneRemote(sent, VOICE)).sort()).toEqual(linesOf(tuneRemote(SDP, VOICE)).sort());

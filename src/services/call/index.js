@@ -5,7 +5,7 @@ import { i18n } from '@i18n';
 import { isCallShown, useCurrentCall } from '@store/call';
 import { useLocked } from '@store/lock';
 import { useSettings } from '@store/settings';
-import { navigationRef, openScreen } from '../navigation/navigator';
+import { openings, openScreen } from '../navigation/navigator';
 import { showToast } from '../navigation/toast';
 import { closeCall, shrinkCall } from './current';
 import { isAnswered } from './engine/phases';
@@ -52,7 +52,7 @@ export const startCalls = () => [
   ),
   useCurrentCall.subscribe(tellOfEnd),
   // A notification or a link has opened a screen, which must not stay hidden.
-  navigationRef.addListener('state', () => get().isFull && shrinkCall()),
+  openings.subscribe(() => get().isFull && shrinkCall()),
   watchAppointments(latest => latest.id === get().call?.appointmentId && get().call.follow(latest)),
   ...startRings(),
   closeCall,

@@ -12,6 +12,7 @@ import { isAndroid } from '@device/notifications';
 import { rtc } from '@device/webrtc';
 import { i18n } from '@i18n';
 import { useCurrentCall } from '@store/call';
+import { uploadPace } from '../files/uploadPace';
 import { watchTracks } from './checks';
 import { isAnswered } from './engine/phases';
 
@@ -64,6 +65,7 @@ export function takeOverPhone(call, stream) {
     watchFocusLoss(interrupt),
     watchAudioInterruptions(interrupt),
     enterCallMode(),
+    uploadPace.slowTo(call.paceSlice),
     ...(isAndroid ? [] : [keepSoundRunning(call, stream)]),
   ];
   blockScreenCapture(true);

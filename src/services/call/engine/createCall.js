@@ -5,6 +5,7 @@ import { openCapture, steerCapture } from './capture';
 import { openLink } from './link';
 import { isAnswered, isTrying, phaseAfter } from './phases';
 import { sayGoodbye, takeSeat } from './room';
+import { paceSlices } from './slices';
 import {
   FIRST_CHOICES,
   FIRST_STATE,
@@ -97,6 +98,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
       stream: get().stream,
       leads: role === 'patient',
       getChoices: () => get().choices,
+      isInterrupted: () => get().choices.interrupted || get().far.interrupted,
       signalling: {
         send: fields => seat.signal({ to: peerId, ...fields }),
         socketAgeMs: seat.socketAgeMs,
@@ -109,10 +111,10 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
           else set({ farStream: streams[0] ?? rtc.streamOf(track) });
           choose();
         },
-        broken() {
+        broken(waitMs = START_OVER_MS) {
           closeLink();
           raise('silence');
-          startOverTimer = setTimeout(startOver, START_OVER_MS);
+          startOverTimer = setTimeout(startOver, waitMs);
         },
       },
     });
@@ -237,6 +239,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     answer: () => get().phase === 'ringing' && connectTo(caller),
     hangUp: () => end('left'),
     switchToChat: () => end('chat'),
+    paceSlice: paceSlices(() => isAnswered(get().phase)),
     restart: () => link?.restart(),
 
     /** Sets the call up again, this time with a camera. */

@@ -6,8 +6,9 @@ import { readSample } from './linkSample';
 import { createPeer } from './peer';
 import { ceilingOf, planFor, wishesFor } from './plan';
 import { createProbe } from './probe';
+import { FIRST_WATCH, isSoundLost, watchSound } from './soundWatch';
 
-const POLL_MS = SECOND / 2;
+const POLL_MS = SECOND / 4;
 // A silent voice sends a packet every 400 ms, so it takes longer to miss than a picture does.
 const SUSPECT = { busyMs: SECOND / 2, quietMs: 2 * SECOND };
 const SILENCE_SHOWN_MS = 2 * SECOND;
@@ -22,10 +23,11 @@ const FROZEN_MS = 3 * SECOND;
  * The connection to one far end, kept in the best state that the network allows. It reads the
  * statistics, applies the policy, and repairs the path when packets stop coming.
  */
-export function openLink({ adapts, getChoices, signalling, on, ...peerOptions }) {
+export function openLink({ adapts, getChoices, isInterrupted, signalling, on, ...peerOptions }) {
   const openedAt = performance.now();
   let reading = FIRST_READING;
   let policy = FIRST_POLICY;
+  let watch = FIRST_WATCH;
   let upAt = null;
   let repairedAt = null;
   let isClosed = false;
@@ -57,7 +59,7 @@ export function openLink({ adapts, getChoices, signalling, on, ...peerOptions })
     const downMs = now - (upAt ?? openedAt);
     const againMs = REPAIR_AGAIN_MS + REPAIR_ROUND_TRIPS * (reading.roundTripMs ?? SECOND);
     if (repairedAt === null ? downMs < patienceMs() : now - repairedAt < againMs) return;
-    if (repairedAt === null && signalling.socketAgeMs() < downMs + POLL_MS) peer.restart();
+    if (repairedAt === null && signalling.socketAgeMs() < downMs + 2 * POLL_MS) peer.restart();
     else signalling.reconnect();
     repairedAt = now;
   }
@@ -65,6 +67,7 @@ export function openLink({ adapts, getChoices, signalling, on, ...peerOptions })
   function take(sample) {
     const before = policy;
     reading = read(reading, sample);
+    watch = isInterrupted() ? FIRST_WATCH : watchSound(watch, reading, peer.farIceName());
     // An estimate at its top, or with the camera off, says nothing of where the link's limit is.
     const { session, video } = settingsWithin(videoLimit()).plan;
     const isTested = video.active && reading.estimateKbps < session.mostKbps;
@@ -93,10 +96,12 @@ export function openLink({ adapts, getChoices, signalling, on, ...peerOptions })
     if (isClosed) return;
     const now = performance.now();
     if (report) take(readSample(report, now));
+    // The path is alive, so a restart would change nothing. Only a new connection mends this.
+    if (isSoundLost(watch, reading, adapts)) return on.broken(0);
     repairIfDue(now);
-    timer = setTimeout(poll, upAt === now ? POLL_MS : POLL_MS / 2);
+    timer = setTimeout(poll, POLL_MS);
   }
-  timer = setTimeout(poll, POLL_MS / 2);
+  timer = setTimeout(poll, POLL_MS);
 
   return {
     adjust,

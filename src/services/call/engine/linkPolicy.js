@@ -1,11 +1,13 @@
 import { MINUTE, SECOND } from '@nogoya/rules';
+import { QUEUE } from './linkReading';
+import { decideVoice, FIRST_VOICE } from './voicePolicy';
 
 /** What a side sends, from voice alone upwards. A rung is reached `from` an estimate, in kbit/s. */
 export const RUNGS = [
   { voiceKbps: 12, videoKbps: 0 },
   { voiceKbps: 16, videoKbps: 65, shrink: 2, from: 0 },
   { voiceKbps: 16, videoKbps: 200, shrink: 1, from: 150 },
-  { voiceKbps: 24, videoKbps: 300, shrink: 1, from: 420 },
+  { voiceKbps: 24, videoKbps: 300, shrink: 1, from: 360 },
 ];
 export const [VOICE, LIGHT, CLEAR, SHARP] = RUNGS.keys();
 
@@ -24,21 +26,21 @@ const KEEP_SHARE = 0.7;
 // Radios too slow for video (GPRS, EDGE, a crowded cell) also have long round trips.
 const QUICK_ROUND_TRIP_MS = 400;
 const SPOTLESS = { roundTripMs: 150, loss: 0.01 };
-const QUEUE = { calm: 150, building: 300, full: 500 };
 const STARVED_KBPS = 100;
 const HEAVY_LOSS = 0.2;
 const STRAIN_LIMIT_MS = 3 * SECOND;
-const DRAINED_MS = 8 * SECOND;
-const PROBE = { firstMs: 3 * SECOND, quickMs: 5 * SECOND, slowMs: 20 * SECOND };
+const PROBE = {
+  rarerWhenThin: 3,
+  answerMs: SECOND / 2,
+  firstMs: 3 * SECOND,
+  quickMs: 5 * SECOND,
+  slowMs: 20 * SECOND,
+};
 const RETRY = { quickMs: 10 * SECOND, slowMs: 40 * SECOND, mostMs: 4 * MINUTE };
+const SLOWING = { share: 0.6, jitterMs: 10 };
 const CUT_MS = 1.5 * SECOND;
 const AFTER_CUT_MS = 3 * SECOND;
 const PROVEN_MS = 30 * SECOND;
-const REPAIR_FOR_MS = 30 * SECOND;
-const REPAIR_REST_MS = 10 * SECOND;
-// Beside a picture the voice is held back on purpose, to match the lips.
-const BACKLOG = { aloneMs: 250, withPictureMs: 400 };
-const BACKLOG_REST_MS = 2 * SECOND;
 
 export const FIRST_POLICY = {
   rung: VOICE,
@@ -49,38 +51,48 @@ export const FIRST_POLICY = {
   cutAt: -Infinity,
   probedAt: -Infinity,
   strainedAt: null,
-  isRedundant: false,
-  overloadedAt: -Infinity,
-  backlogDrops: 0,
-  backlogDroppedAt: -Infinity,
+  ...FIRST_VOICE,
 };
 
 /**
- * With voice alone. Trying video on a link that is too slow for it costs seconds of speech, so a
- * doubtful link is probed first, and tried blind only when probes go unanswered.
+ * With voice alone. Trying video on a link that is too slow for it costs seconds of speech, so the
+ * link is probed first, and tried blind only when probes go unanswered.
  */
-function lookForRoom({ pauses, changedAt, probedAt }, reading) {
-  const { at, roundTripMs, queueMs, recentQueueMs, room, isQuiet } = reading;
+function lookForRoom(policy, reading) {
+  const { pauses, changedAt, probedAt } = policy;
+  const { at, roundTripMs, queueMs, room } = reading;
   if (roundTripMs === undefined || queueMs > QUEUE.calm) return {};
-  const isQuick = roundTripMs < QUICK_ROUND_TRIP_MS;
-  const pace = isQuick ? 'quickMs' : 'slowMs';
+  const pace = roundTripMs < QUICK_ROUND_TRIP_MS ? 'quickMs' : 'slowMs';
+  const isFirstTry = pace === 'quickMs' && pauses === 0;
+  const probe = { probedAt: at, probedPace: pace };
+  if (isFirstTry && probedAt < changedAt) return probe;
+
   const hasWaited = ms =>
     at - changedAt >= Math.min(ms * 2 ** Math.max(0, pauses - 1), RETRY.mostMs);
-
-  const roomKbps = room?.at > changedAt ? room.kbps : undefined;
-  const hasRoom = roomKbps >= ROOM_FOR_VIDEO_KBPS;
-  if (hasRoom || (isQuick && pauses === 0) || (roomKbps === undefined && hasWaited(RETRY[pace]))) {
-    const safeKbps = hasRoom ? Math.round(roomKbps * SAFE_SHARE) : Infinity;
-    const startKbps = Math.min(ESTIMATE.video.startKbps, safeKbps);
-    return { rung: LIGHT, changedAt: at, startKbps, estimateKbps: startKbps };
+  const startAt = kbps => ({ rung: LIGHT, changedAt: at, startKbps: kbps, estimateKbps: kbps });
+  const { leastKbps, startKbps } = ESTIMATE.video;
+  if (room?.at >= changedAt) {
+    // Jitter makes a link look thinner than it is, so a first try is refused only to a very thin one.
+    const safeKbps = Math.max(leastKbps, Math.min(startKbps, Math.round(room.kbps * SAFE_SHARE)));
+    if (room.kbps >= (isFirstTry ? leastKbps : ROOM_FOR_VIDEO_KBPS)) return startAt(safeKbps);
+  } else if (isFirstTry ? at - probedAt >= roundTripMs + PROBE.answerMs : hasWaited(RETRY[pace])) {
+    return startAt(startKbps);
   }
+  return hasWaited(PROBE.firstMs) && isProbeDue(policy, reading, pace) ? probe : {};
+}
+
+function isProbeDue(
+  { changedAt, probedAt, probedPace },
+  { at, recentQueueMs, room, isQuiet },
+  pace,
+) {
   // A slow link that has only just been full has already given its answer.
-  if (!isQuick && recentQueueMs > QUEUE.building) return {};
+  if (pace === 'slowMs' && recentQueueMs > QUEUE.building) return false;
+  const everyMs = PROBE[pace] * (room?.isThin ? PROBE.rarerWhenThin : 1);
   // Even a probe holds speech up a little, so it waits for a moment when this side is listening.
-  const isDue = isQuiet
-    ? probedAt < changedAt || at - probedAt >= PROBE[pace]
-    : at - Math.max(probedAt, changedAt) >= 1.5 * PROBE[pace];
-  return isDue && hasWaited(PROBE.firstMs) ? { probedAt: at } : {};
+  if (!isQuiet) return at - Math.max(probedAt, changedAt) >= 1.5 * everyMs;
+  const hasQuickened = pace === 'quickMs' && probedPace === 'slowMs';
+  return probedAt < changedAt || hasQuickened || at - probedAt >= everyMs;
 }
 
 const isStarved = ({ estimateKbps }) => estimateKbps < STARVED_KBPS;
@@ -88,7 +100,17 @@ const isStarved = ({ estimateKbps }) => estimateKbps < STARVED_KBPS;
 const isStrained = reading =>
   reading.queueMs > QUEUE.full || (isStarved(reading) && reading.videoLossOut > HEAVY_LOSS);
 
+/**
+ * A radio that slows does so both ways. What comes in then thins out and runs late together,
+ * seconds before the estimate falls.
+ */
+const hasSlowed = ({ inflow: { kbps, usualKbps, jitterMs, usualJitterMs } }) =>
+  usualKbps > STARVED_KBPS &&
+  kbps < Math.min(STARVED_KBPS, usualKbps * SLOWING.share) &&
+  jitterMs - usualJitterMs > Math.max(SLOWING.jitterMs, usualJitterMs / 2);
+
 const mustPauseVideo = ({ strainedAt }, reading) =>
+  hasSlowed(reading) ||
   (isStarved(reading) && (reading.hasCollapsed || reading.queueMs > QUEUE.building)) ||
   reading.at - (strainedAt ?? reading.at) >= STRAIN_LIMIT_MS;
 
@@ -111,30 +133,6 @@ function decideVideo(policy, reading) {
   };
 }
 
-/** Sending each piece of speech twice repairs loss, unless the link has no room even for that. */
-function decideRepair(policy, { at, lossAt, queueMs }) {
-  const isVoiceToBlame = policy.rung === VOICE && at - policy.changedAt > DRAINED_MS;
-  const isOverloaded = policy.isRedundant && isVoiceToBlame && queueMs > QUEUE.full;
-  const overloadedAt = isOverloaded ? at : policy.overloadedAt;
-  return {
-    overloadedAt,
-    isRedundant: at - lossAt < REPAIR_FOR_MS && at - overloadedAt > REPAIR_REST_MS,
-  };
-}
-
-/**
- * A spike of delay leaves the voice playing late long after it has passed. The backlog is dropped
- * once the last word has played, and ever more rarely on a link that keeps needing it.
- */
-function decideBacklog({ backlogDrops, backlogDroppedAt }, { at, bufferMs, speechAt, frameAt }) {
-  const sinceMs = at - backlogDroppedAt;
-  const drops = sinceMs > RETRY.mostMs ? 0 : backlogDrops;
-  const holdsNoSpeech = at - speechAt >= bufferMs;
-  const mostMs = at - frameAt < SECOND ? BACKLOG.withPictureMs : BACKLOG.aloneMs;
-  const isDue = bufferMs > mostMs && holdsNoSpeech && sinceMs > BACKLOG_REST_MS * 2 ** drops;
-  return isDue ? { backlogDrops: drops + 1, backlogDroppedAt: at } : {};
-}
-
 /** The policy after one more reading of the link: voice first, and video with what is left. Pure. */
 export function decide(before, reading) {
   // While nothing arrives, every figure is stale. Video stops, to come back on a small key frame.
@@ -154,8 +152,7 @@ export function decide(before, reading) {
   return {
     ...policy,
     ...decideVideo(policy, reading),
-    ...decideRepair(policy, reading),
-    ...decideBacklog(policy, reading),
+    ...decideVoice({ ...policy, isAlone: policy.rung === VOICE }, reading),
   };
 }
 

@@ -4,7 +4,11 @@ const FLOOR_WINDOW_MS = 15 * SECOND;
 // A voice that says nothing still sends a packet this often.
 const SILENT_PACKET_MS = 400;
 const STEADY_MS = 2.5 * SECOND;
+const LATELY_MS = 0.65 * SECOND;
+const GAP = { packets: 2, ms: 80 };
 const LOSS_WINDOW_MS = 5 * SECOND;
+
+export const QUEUE = { calm: 150, building: 300, full: 500 };
 
 export const FIRST_READING = {
   samples: [],
@@ -14,6 +18,8 @@ export const FIRST_READING = {
   voiceAt: -Infinity,
   frameAt: -Infinity,
   lossAt: -Infinity,
+  videoOutAt: -Infinity,
+  videoStoppedAt: -Infinity,
   speechAt: -Infinity,
   queueMs: 0,
   loss: 0,
@@ -29,11 +35,9 @@ export function read(before, sample) {
 
   const samples = [...before.samples.filter(within(LOSS_WINDOW_MS)), sample];
   // Reports on video come more often than pings, but echo an old delay until it has run a while.
-  const isVideoSteady = samples
-    .filter(within(STEADY_MS))
-    .every(
-      (one, index, all) => index === 0 || one.videoPacketsOut > all[index - 1].videoPacketsOut,
-    );
+  const videoOutAt = growth('videoPacketsOut') > 0 ? at : before.videoOutAt;
+  const videoStoppedAt = at - videoOutAt > SECOND ? at : before.videoStoppedAt;
+  const isVideoSteady = at - videoStoppedAt > STEADY_MS;
   const news = [
     sample.pings !== last?.pings && sample.pingMs,
     isVideoSteady && sample.videoReports !== last?.videoReports && sample.videoReportMs,
@@ -48,6 +52,8 @@ export function read(before, sample) {
   const heardAt = isHeard ? at : before.heardAt;
   const lost = growth('lostIn', samples[0]);
   const isSparse = field => growth(field) <= 1 + (at - (last?.at ?? at)) / SILENT_PACKET_MS;
+  const kbpsIn = (from, to) => (8 * (to.bytesIn - from.bytesIn)) / (to.at - from.at);
+  const [earlier, lately] = [STEADY_MS, LATELY_MS].map(ms => samples.find(within(ms)));
   const played = growth('bufferedSamples');
 
   return {
@@ -55,6 +61,7 @@ export function read(before, sample) {
     samples,
     roundTrips,
     roundTripMs,
+    roundTripAt: roundTrips.at(-1)?.at,
     /** How long packets now wait in a queue, beyond the path's own delay. */
     queueMs: roundTripMs - floorMs || 0,
     recentQueueMs: Math.max(0, ...roundTrips.map(({ ms }) => ms - floorMs)),
@@ -63,6 +70,14 @@ export function read(before, sample) {
     loss: lost / (lost + growth('packetsIn', samples[0])) || 0,
     videoLossOut: sample.videoLossOut,
     lossAt: growth('lostIn') + growth('voiceLost') > 0 ? at : before.lossAt,
+    /** Whether packets lost in a row have just left a gap in the far end's speech. */
+    hasGap: growth('voiceLostIn', lately) >= GAP.packets && growth('concealedMs', lately) >= GAP.ms,
+    inflow: {
+      kbps: kbpsIn(lately, sample),
+      usualKbps: kbpsIn(earlier, lately),
+      jitterMs: sample.videoJitterMs,
+      usualJitterMs: lately.videoJitterMs,
+    },
     heardAt,
     silentMs: at - (heardAt ?? at),
     /** Whether packets were coming thick and fast when they last came. */
@@ -73,6 +88,7 @@ export function read(before, sample) {
     frameAt: growth('framesIn') > 0 ? at : before.frameAt,
     isQuiet: isSparse('voicePacketsOut'),
     speechAt: isSparse('voicePacketsIn') ? before.speechAt : at,
+    jitterMs: sample.jitterMs ?? 0,
     bufferMs: played > 0 ? growth('bufferedMs') / played : before.bufferMs,
   };
 }

@@ -2,6 +2,7 @@ import { SECOND } from '@nogoya/rules';
 
 // IP, UDP and relay headers, which the statistics leave out and the carrier bills.
 const HEADER_BYTES = 32;
+const SAMPLES_PER_MS = 48;
 
 const sum = (entries, field) => entries.reduce((total, entry) => total + (entry[field] ?? 0), 0);
 const scaled = (value, factor) => (value === undefined ? undefined : value * factor);
@@ -29,17 +30,23 @@ export function readSample(report, at) {
     // A round trip keeps its last value for seconds, so its count tells whether it is news.
     pings: pair.responsesReceived,
     pingMs: scaled(pair.currentRoundTripTime, SECOND),
+    farIceName: report.get(pair.remoteCandidateId)?.usernameFragment,
+    voiceReports: sentVoice.roundTripTimeMeasurements ?? 0,
     videoReports: sentVideo.roundTripTimeMeasurements,
     videoReportMs: scaled(sentVideo.roundTripTime, SECOND),
     packetsIn: sum([voice, video], 'packetsReceived'),
     lostIn: sum([voice, video], 'packetsLost'),
     voiceLost: sum([voice, sentVoice], 'packetsLost'),
+    voiceLostIn: voice.packetsLost ?? 0,
+    concealedMs: (voice.concealedSamples - voice.silentConcealedSamples) / SAMPLES_PER_MS || 0,
     videoLossOut: sentVideo.fractionLost ?? 0,
     voicePacketsIn: voice.packetsReceived ?? 0,
     voicePacketsOut: one('outbound-rtp', 'audio').packetsSent ?? 0,
     videoPacketsIn: video.packetsReceived ?? 0,
     videoPacketsOut: one('outbound-rtp', 'video').packetsSent ?? 0,
     framesIn: video.framesDecoded ?? 0,
+    jitterMs: (voice.jitter ?? 0) * SECOND,
+    videoJitterMs: (video.jitter ?? 0) * SECOND,
     bufferedMs: (voice.jitterBufferTargetDelay ?? 0) * SECOND,
     bufferedSamples: voice.jitterBufferEmittedCount ?? 0,
   };

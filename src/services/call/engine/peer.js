@@ -33,10 +33,9 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
   function sendDescription() {
     if (isClosed) return;
     const { type, sdp } = connection.localDescription;
-    statedWishes = wishes;
     // A first offer that refused video would leave the far end's camera with no place in the call.
-    const refusesVideo = wishes.refusesVideo && Boolean(remote);
-    send({ description: { type, sdp: stateWishes(sdp, { ...wishes, refusesVideo }) } });
+    statedWishes = { ...wishes, refusesVideo: wishes.refusesVideo && Boolean(remote) };
+    send({ description: { type, sdp: stateWishes(sdp, statedWishes) } });
   }
 
   function setRemote({ type, sdp }) {
@@ -150,6 +149,7 @@ export function createPeer({ rtc, iceServers, stream, leads, plan, wishes, send,
 
     stats: () => connection.getStats(),
     state: () => connection.connectionState,
+    farIceName: () => remote?.sdp.match(/^a=ice-ufrag:(\S+)/m)?.[1],
     videoLimit: () => (remote ? videoLimitOf(remote.sdp) : 0),
 
     close() {

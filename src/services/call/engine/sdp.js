@@ -5,8 +5,8 @@ const KEPT_EXTENSIONS = {
   audio: /sdes:mid/,
   video: /sdes:mid|transport-wide-cc|video-orientation/,
 };
-// At 20 ms a packet's headers weigh twice as much as its speech. At 60 ms the voice comes later.
-const PACKET_MS = 40;
+// At 20 ms a packet's headers weigh twice as much as its speech. Longer ones make the voice later.
+const PACKET_MS = { usual: 40, sturdy: 120 };
 // Some stacks read a limit of 0 as no limit.
 const NO_VIDEO_KBPS = 20;
 
@@ -49,11 +49,15 @@ function withOptions(lines, codec, options) {
   return [...lines.filter(line => !line.startsWith(prefix)), prefix + merged.join(';')];
 }
 
-function askForVoice(lines, { voiceKbps, isRedundant }) {
+function askForVoice(lines, { voiceKbps, isRedundant, isSturdy }) {
   const kept = keepOnly(lines, 'audio', isRedundant ? ['red', 'opus'] : undefined);
   const options = { usedtx: 1, useinbandfec: 1, maxaveragebitrate: voiceKbps * 1000 };
-  const tuned = withOptions(kept, 'opus', options).filter(line => !line.startsWith('a=ptime:'));
-  return [...tuned, `a=ptime:${PACKET_MS}`];
+  const tuned = withOptions(kept, 'opus', options).filter(
+    line => !/^a=(ptime:|rtcp-fb:\d+ nack)/.test(line),
+  );
+  if (!isSturdy) return [...tuned, `a=ptime:${PACKET_MS.usual}`];
+  const resending = payloadsOf(lines, 'opus').map(payload => `a=rtcp-fb:${payload} nack`);
+  return [...tuned, ...resending, `a=ptime:${PACKET_MS.sturdy}`];
 }
 
 const unlimited = lines => keepOnly(lines, 'video').filter(line => !line.startsWith('b='));
