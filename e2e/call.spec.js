@@ -1,5 +1,5 @@
 import { bookingsIn } from '@nogoya/dev/testing/bookings.js';
-import { DRUG } from '@nogoya/dev/testing/history.js';
+import { conclude, DRUG } from '@nogoya/dev/testing/history.js';
 import { MINUTE } from '@nogoya/rules';
 import {
   chooseData,
@@ -167,6 +167,8 @@ test('the end of the consultation releases the phone, and leads to what the doct
   await expect(shown(app, 'Consultation completed')).toBeVisible();
   await expectReleased(app);
 
+  await conclude(appointment, { advice: 'Drink often.' });
+  await expect(shown(app, 'Drink often.')).toBeVisible();
   await appointment.doctor.post(`${clinic}/prescriptions`, { items: [DRUG] });
   await tap(app, 'See my prescription');
   await expect(shown(app, 'Verification code')).toBeVisible();

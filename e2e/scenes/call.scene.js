@@ -92,7 +92,7 @@ scene('A video consultation', async ({ world, openApp, openDoctorPage, jump, sho
   await appointment.doctor.post(`/clinic/appointments/${appointment.id}/prescriptions`, {
     items: [DRUG],
   });
-  await shootAt('results', 'call.after.seePrescription');
+  await shootAt('results', 'conclusion.seePrescription');
 });
 
 scene('A call whose doctor never comes', async ({ world, openApp, jump, shoot, t }) => {

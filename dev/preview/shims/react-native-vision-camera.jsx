@@ -41,6 +41,7 @@ export function Camera({
   photo,
   resizeMode,
   onInitialized,
+  onPreviewStarted,
   onStarted,
   onError,
 }) {
@@ -89,7 +90,8 @@ export function Camera({
       ref={video}
       autoPlay
       muted
-      onPlaying={onInitialized}
+      onLoadedData={onInitialized}
+      onPlaying={onPreviewStarted}
       style={{ ...FILL, objectFit: resizeMode ?? 'cover' }}
     />
   );

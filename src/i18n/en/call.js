@@ -185,7 +185,6 @@ export default {
     totals: 'Duration {{time}} · {{amount}}\u00a0MB of data',
     bookAgain: 'Book again',
     seeAppointment: 'See the appointment',
-    seePrescription: 'See my prescription',
     otherDoctor: 'See another doctor',
     seeNext: 'Tap to see what comes next.',
     toCome:

@@ -191,7 +191,6 @@ export default {
     totals: 'Durée {{time}} · {{amount}}\u00a0Mo de forfait',
     bookAgain: 'Reprendre rendez-vous',
     seeAppointment: 'Voir le rendez-vous',
-    seePrescription: 'Voir mon ordonnance',
     otherDoctor: 'Voir un autre médecin',
     seeNext: 'Touchez pour voir la suite.',
     toCome:

@@ -17,6 +17,7 @@ import { usePrescriptionsOf } from '@api/prescriptions';
 import { Badge, Button, IconDisc, Notice, Outcome, Stack } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatDate, formatDecimal, formatTimer } from '@i18n/format';
+import Conclusion from '@screens/appointments/Conclusion';
 import MoneyNews from '@screens/appointments/MoneyNews';
 import Story from '@screens/appointments/Story';
 import PrescriptionCard from '@screens/prescriptions/PrescriptionCard';
@@ -63,16 +64,24 @@ function MainAction({ appointment, canRejoin, isNotHeld, prescription }) {
     return leadingTo('call.after.bookAgain', mdiCalendarRefreshOutline, 'Doctor', { doctorId });
   if (!prescription)
     return leadingTo('call.after.seeAppointment', null, 'Appointment', { appointmentId });
-  return leadingTo('call.after.seePrescription', mdiPill, 'Prescription', {
+  return leadingTo('conclusion.seePrescription', mdiPill, 'Prescription', {
     prescriptionId: prescription.id,
   });
 }
 
 /** What the doctor leaves her with, as it arrives. */
-function Results({ prescriptions, isAwaited }) {
+function Results({ appointment, prescriptions, isAwaited }) {
   const { t } = useTranslation();
-  if (prescriptions.length === 0) return isAwaited && <Notice text={t('call.after.toCome')} />;
-  return prescriptions.map(one => <PrescriptionCard key={one.id} prescription={one} />);
+  if (prescriptions.length === 0 && !appointment.conclusion)
+    return isAwaited && <Notice text={t('call.after.toCome')} />;
+  return (
+    <>
+      {prescriptions.map(one => (
+        <PrescriptionCard key={one.id} prescription={one} />
+      ))}
+      <Conclusion appointment={appointment} />
+    </>
+  );
 }
 
 /** After a call, however it ended: how long it was, what it used, and what comes next. */
@@ -139,6 +148,7 @@ export default function Aftermath({ call, appointment }) {
       )}
       {!isLocked && (
         <Results
+          appointment={appointment}
           prescriptions={prescriptions}
           isAwaited={['left', 'completed'].includes(outcome)}
         />

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Cover from '@components/Cover';
+import { leaveCallFor } from '@services/call/current';
 import { ignoreRing } from '@services/call/ring';
 import { navigationRef } from '@services/navigation/navigator';
 import { isCallShown, useCurrentCall } from '@store/call';
@@ -11,6 +12,9 @@ import CallBar from './CallBar';
 import FloatingCall from './FloatingCall';
 import FullCall from './FullCall';
 import Ring from './Ring';
+
+// For the parts that the call shares with the app's screens.
+const NAVIGATION = { ...navigationRef, navigate: leaveCallFor };
 
 /** Lays the call and its ring over the whole app, lock included. They belong to no screen. */
 export default function CallLayer({ children }) {
@@ -25,7 +29,7 @@ export default function CallLayer({ children }) {
   const insetsBelow = useMemo(() => (hasBar ? { ...insets, top: 0 } : insets), [hasBar, insets]);
 
   return (
-    <NavigationContainerRefContext value={navigationRef}>
+    <NavigationContainerRefContext value={NAVIGATION}>
       <Cover
         label={t('call.ring.title')}
         by={ringingFor && <Ring appointmentId={ringingFor} onIgnore={ignoreRing} />}

@@ -79,6 +79,15 @@ export default function DeviceCheckScreen({ navigation, route }) {
   const title = t('call.check.title');
   const isNear = appointment && toMs(appointment.startsAt) - now <= HOUR;
 
+  // Left under the call, the test would open the camera again after it.
+  useEffect(
+    () =>
+      useCurrentCall.subscribe(({ isUnderWay }, before) => {
+        if (isUnderWay && !before.isUnderWay && navigation.isFocused()) navigation.goBack();
+      }),
+    [navigation],
+  );
+
   if (!permissions.hasBoth) {
     return (
       <PermissionPage head={<TopBar title={title} />} permissions={permissions}>

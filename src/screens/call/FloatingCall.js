@@ -92,7 +92,7 @@ export default function FloatingCall({ call }) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  window: { width: WINDOW.width, borderRadius: CORNERS.lg, ...SHADOWS.high },
+  window: { width: WINDOW.width, borderRadius: CORNERS.lg, ...SHADOWS.high, borderWidth: 0 },
   face: {
     flex: 1,
     overflow: 'hidden',

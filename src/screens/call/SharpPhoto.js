@@ -44,7 +44,7 @@ export default function SharpPhoto({ onPhoto, onFailure }) {
         isActive
         device={device}
         isMirrored={false}
-        onInitialized={() => setOpen(true)}
+        onPreviewStarted={() => setOpen(true)}
         onError={onFailure}
         style={StyleSheet.absoluteFill}
       />

@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { measureKeptClear } from '@hooks/useKeepClear';
 import { useKeyboardRoom } from '@hooks/useKeyboardRoom';
-import { currentScreen } from '@services/navigation/navigator';
 import { placeWindow, WINDOW } from './placeWindow';
 
 const LOOK_EVERY_MS = 200;
@@ -12,11 +11,11 @@ const useDraggedTo = create(() => null);
 
 /** What lies under the window. It is taken only at rest, so a scroll does not chase the window. */
 function useScreenBelow() {
-  const [below, setBelow] = useState(null);
+  const [below, setBelow] = useState('[]');
   useEffect(() => {
     let last = null;
     async function look() {
-      const seen = JSON.stringify([currentScreen()?.name, await measureKeptClear()]);
+      const seen = JSON.stringify(await measureKeptClear());
       if (last === null || seen === last) setBelow(seen);
       last = seen;
     }
@@ -24,16 +23,15 @@ function useScreenBelow() {
     const timer = setInterval(look, LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, []);
-  return JSON.parse(below) ?? [null, []];
+  return JSON.parse(below);
 }
 
 /** Gives the floating call's `{ x, y, height }` in a frame, and the function that moves it. */
 export function useWindowPlace({ width, height }) {
   const insets = useSafeAreaInsets();
   const bottom = height - insets.bottom - useKeyboardRoom().paddingBottom;
-  const [screen, keptClear] = useScreenBelow();
-  // A thread is read from its foot, and any other page from its head.
-  const wanted = useDraggedTo() ?? { isLeft: false, y: screen === 'Thread' ? 0 : height };
+  const keptClear = useScreenBelow();
+  const wanted = useDraggedTo() ?? { isLeft: false, y: height };
   return [
     placeWindow({ width, top: insets.top, bottom }, keptClear, wanted),
     ({ x, y }) => useDraggedTo.setState({ isLeft: x < (width - WINDOW.width) / 2, y }, true),
