@@ -8,6 +8,7 @@ import {
   expectFlowing,
   expectReleased,
   floatingCall,
+  plainOptions,
   readConnection,
   startCall,
   test,
@@ -120,12 +121,7 @@ test('a console with an untouched RTCPeerConnection holds a call, and obeys Soun
   desk,
   appointment,
 }) => {
-  await desk.evaluateHandle(plainCaller, {
-    socketUrl: `${world.url.replace('http', 'ws')}/socket`,
-    token: await appointment.doctor.token(),
-    appointmentId: appointment.id,
-    video: true,
-  });
+  await desk.evaluateHandle(plainCaller, await plainOptions(world, appointment));
   await tap(app, 'Answer');
   await expectFlowing([app, desk]);
 

@@ -138,6 +138,14 @@ export async function doctorWrites({ id, doctor }, body) {
   await socket.next('ack');
 }
 
+/** What `plainCaller` needs to play an appointment's doctor. */
+export const plainOptions = async (world, { id, doctor }) => ({
+  socketUrl: `${world.url.replace('http', 'ws')}/socket`,
+  token: await doctor.token(),
+  appointmentId: id,
+  video: true,
+});
+
 export async function startCall(app, desk) {
   await tap(app, 'Join');
   await tap(desk, 'Join the call');
