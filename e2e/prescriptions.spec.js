@@ -24,6 +24,7 @@ test('acceptance check 10: The doctor issues a prescription: open Prescriptions.
   await tap(app, new RegExp(DRUG.drugName));
   await setSwitches(app, { online: false });
   for (const text of [
+    'Treatment for 7 days',
     DRUG.drugName,
     '1 gélule · matin et soir · 7 days',
     formatVerifyCode(verifyCode),

@@ -116,6 +116,7 @@ test('numbers and addresses open, no text leaves its bubble, and a name dials no
   await tap(app, 'Open the site');
   expect(await opened()).toBe('https://www.labo.ci/rdv');
   await expect(shown(app, /Fièvre depuis deux jours/)).toBeVisible();
+  await expect(app.getByRole('button', { name: /185/ })).toHaveCount(1);
   await app.getByRole('button', { name: /^Dr Aminata Koné For you/ }).click();
   await expect(app.getByTestId('messages')).toBeHidden();
   expect(await opened()).not.toBe('tel:185');

@@ -1,10 +1,10 @@
 import { mdiVideo, mdiVideoOffOutline } from '@mdi/js';
-import { joinOpensAt, joinState, SECOND } from '@nogoya/rules';
+import { dayOf, joinOpensAt, joinState, SECOND } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { buzz } from '@device/haptics';
 import { useNow } from '@hooks/useNow';
-import { formatHour } from '@i18n/format';
+import { formatComingDay, formatHour } from '@i18n/format';
 import { noteAttempt } from '@services/booking/attempts';
 import { joinCall } from '@services/call/current';
 import { showToast } from '@services/navigation/toast';
@@ -16,7 +16,8 @@ import { Button } from './ui';
 export default function JoinButton({ appointment, ...props }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const window = joinState(appointment, useNow(SECOND));
+  const now = useNow(SECOND);
+  const window = joinState(appointment, now);
   const isJoined = useCurrentCall(
     ({ call, isUnderWay }) => isUnderWay && call.appointmentId === appointment.id,
   );
@@ -33,10 +34,16 @@ export default function JoinButton({ appointment, ...props }) {
     });
   }
 
+  const opensAt = joinOpensAt(appointment);
+  const hour = formatHour(opensAt);
+  const time =
+    dayOf(opensAt) === dayOf(now)
+      ? hour
+      : t('common.time.dayAt', { day: formatComingDay(opensAt, now), time: hour });
   const button = more => (
     <Button
       icon={state === 'offline' ? mdiVideoOffOutline : mdiVideo}
-      label={t(`call.join.${state}`, { time: formatHour(joinOpensAt(appointment)) })}
+      label={t(`call.join.${state}`, { time })}
       disabled={state !== 'open' && !isJoined}
       {...props}
       {...more}

@@ -1,6 +1,7 @@
-import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiRefresh } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiRefresh } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { explain } from '@api/ApiError';
+import Vignette from './art/Vignette';
 import { Button, Outcome, Skeleton } from './ui';
 
 /** What stands in for a query with no data yet: a skeleton, or why it failed with a retry. */
@@ -11,8 +12,7 @@ export default function NotLoaded({ query, cards }) {
   const state =
     query.error.code === 'unreachable'
       ? {
-          icon: mdiCloudOffOutline,
-          tone: 'waiting',
+          picture: <Vignette of="mast" />,
           title: t('common.offline.title'),
           hint: t('common.offline.hint'),
         }

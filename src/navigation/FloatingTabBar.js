@@ -77,26 +77,33 @@ export default function FloatingTabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View
-      ref={useKeepClear()}
-      role="tablist"
-      style={[styles.bar, { width, bottom: insets.bottom + GAPS.sm }]}
-    >
-      <Animated.View style={[styles.highlight, { width: tabWidth, transform: [{ translateX }] }]} />
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name}
-          isActive={index === state.index}
-          unread={route.name === 'Inbox' ? unread : 0}
-          onPress={() => open(route)}
+    <>
+      <View style={[styles.floor, { height: insets.bottom + GAPS.sm + SIZES.tabBar / 2 }]} />
+      <View
+        ref={useKeepClear()}
+        role="tablist"
+        style={[styles.bar, { width, bottom: insets.bottom + GAPS.sm }]}
+      >
+        <Animated.View
+          style={[styles.highlight, { width: tabWidth, transform: [{ translateX }] }]}
         />
-      ))}
-    </View>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name}
+            isActive={index === state.index}
+            unread={route.name === 'Inbox' ? unread : 0}
+            onPress={() => open(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Lists scroll behind the bar, and would show again beneath it.
+  floor: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: COLORS.page },
   bar: {
     position: 'absolute',
     alignSelf: 'center',

@@ -4,7 +4,7 @@ const timeOf = instant => instant.toISOString().slice(11, 16);
 const dateOf = instant => instant.toISOString().slice(5, 10).split('-').reverse().join('/');
 
 export const notVideo = refusal(409, 'not_video', {
-  fr: 'Cette consultation a lieu par chat, sans appel vidéo.',
+  fr: 'Cette consultation a lieu par écrit, sans appel vidéo.',
   en: 'This consultation is by chat and has no video call.',
 });
 export const callNotOpen = refusal(409, 'call_not_open', {

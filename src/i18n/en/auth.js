@@ -3,6 +3,8 @@ export default {
     'This phone cannot protect your data. You will have to sign in each time you open Nogoya.',
   welcome: {
     promise: 'A licensed doctor, wherever you are in Côte\u00a0d’Ivoire',
+    runBy: 'A service of the Ministry of Health',
+    price: 'You see the price before you pay',
     consult: 'Video that is never recorded, or chat',
     prescription: 'Prescriptions you can read offline',
     emergency: 'Emergency? Call 185 (SAMU).',

@@ -2,6 +2,7 @@ export default {
   yourDoctor: 'Your doctor',
   forPerson: 'For {{name}}',
   forMe: 'For you',
+  emergency: 'Urgent?',
   reason: 'Reason',
   openAppointment: 'See the appointment',
   joinCall: 'Join the video call',

@@ -28,27 +28,9 @@ export default {
     why: 'Réservez pour un enfant ou un parent',
     empty: 'Aucun proche pour l’instant',
     emptyHint: 'Ajoutez un enfant ou un parent : ses ordonnances seront à son nom.',
-    remove: 'Retirer ce proche',
     removalWarning:
       'Les documents, messages et conseils médicaux de {{name}} seront effacés, et ses rendez-vous à venir annulés. L’hôpital conserve ses ordonnances, comme la loi l’exige.',
     confirmRemoval: 'Retirer définitivement',
-  },
-  lock: {
-    title: 'Verrouiller l’application',
-    why: 'Utile sur un téléphone partagé',
-    choose: 'Choisissez un code',
-    repeat: 'Confirmez votre code',
-    when: 'Il sera demandé à l’ouverture et après 2 minutes d’absence. Ne reprenez pas celui de Wave ou d’Orange Money.',
-    mismatch: 'Les deux codes diffèrent. Recommencez.',
-    set: 'Verrouillage activé',
-    fingerprint: 'Ouvrir avec l’empreinte',
-    anyFinger: 'Toutes celles de ce téléphone seront acceptées',
-    enter: 'Entrez votre code Nogoya',
-    typed: 'Chiffres saisis : {{typed}} sur 4',
-    erase: 'Effacer le dernier chiffre',
-    wrong_one: 'Code incorrect. Dernier essai avant la déconnexion.',
-    wrong_other: 'Code incorrect. Il reste {{count}} essais.',
-    forgot: 'Code oublié ? Se déconnecter',
   },
   signOut: {
     action: 'Se déconnecter',
@@ -67,7 +49,7 @@ export default {
     staff: 'Assistance Nogoya',
     actions: {
       appointment: 'A ouvert la fiche d’un rendez-vous',
-      thread: 'A lu une conversation',
+      thread: 'A lu vos messages',
       document: 'A ouvert un document',
       prescription: 'A ouvert une ordonnance',
       account_found: 'A vu votre identité, sans donnée médicale',
@@ -75,6 +57,7 @@ export default {
       number_detached: 'A retiré votre numéro',
       birth_date_corrected: 'A corrigé votre date de naissance',
       block_lifted: 'A débloqué votre connexion',
+      pin_reset: 'A effacé votre code secret',
       other: 'A ouvert votre dossier',
     },
   },
@@ -86,11 +69,11 @@ export default {
     progress: '{{size}} Mo reçus',
   },
   others: {
-    title: 'Déconnecter les autres appareils',
+    title: 'Déconnecter les autres téléphones',
     summary: 'Téléphone perdu ou prêté',
     text: 'Vos données y seront effacées dès leur prochaine connexion. Ce téléphone reste connecté.',
     confirm: 'Les déconnecter',
-    done: 'Les autres appareils sont déconnectés',
+    done: 'Les autres téléphones sont déconnectés',
   },
   crashReports: {
     title: 'Rapports de panne',
@@ -102,7 +85,7 @@ export default {
     summary: 'Questions fréquentes, assistance',
     weakLink: {
       title: 'Mon réseau est faible',
-      text: 'L’appel passe tout seul en audio, et vous pouvez continuer par messages sans frais. Un message écrit sans réseau part dès son retour.',
+      text: 'L’appel garde le son seul, et vous pouvez continuer par écrit sans frais. Un message écrit sans réseau part dès son retour.',
     },
     payment: {
       title: 'J’ai payé, mais rien n’est confirmé',

@@ -7,7 +7,7 @@ import { useAppointment } from '@api/appointments';
 import JoinButton from '@components/JoinButton';
 import { Button, Notice, Row } from '@components/ui';
 import { useNow } from '@hooks/useNow';
-import { formatTime } from '@i18n/format';
+import { formatHour } from '@i18n/format';
 import { stepOf } from '@services/booking/steps';
 
 function HoldActions({ appointment, now }) {
@@ -22,7 +22,7 @@ function HoldActions({ appointment, now }) {
     <>
       <Notice
         tone={isFailed ? 'danger' : 'waiting'}
-        text={t(news, { time: formatTime(appointment.heldUntil) })}
+        text={t(news, { time: formatHour(appointment.heldUntil) })}
       />
       <Button
         icon={isFailed ? mdiRefresh : undefined}

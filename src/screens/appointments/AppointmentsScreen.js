@@ -24,7 +24,7 @@ export default function AppointmentsScreen({ navigation }) {
         header={<Segments options={options} value={when} onChange={setWhen} />}
         empty={
           <Outcome
-            picture={<Vignette of="calendar" />}
+            picture={<Vignette of={when === 'past' ? 'clock' : 'calendar'} />}
             title={t(`appointments.${when}.empty`)}
             hint={t(`appointments.${when}.hint`)}
           >

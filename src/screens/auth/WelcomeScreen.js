@@ -2,6 +2,7 @@ import {
   mdiCellphone,
   mdiEmailOutline,
   mdiFileDocumentCheckOutline,
+  mdiTagCheckOutline,
   mdiTranslate,
   mdiVideoOutline,
 } from '@mdi/js';
@@ -18,7 +19,11 @@ import { useSession } from '@store/session';
 import { useSettings } from '@store/settings';
 import { GAPS } from '@theme';
 
-const PROMISES = { consult: mdiVideoOutline, prescription: mdiFileDocumentCheckOutline };
+const PROMISES = {
+  price: mdiTagCheckOutline,
+  consult: mdiVideoOutline,
+  prescription: mdiFileDocumentCheckOutline,
+};
 
 export default function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
@@ -50,6 +55,9 @@ export default function WelcomeScreen({ navigation }) {
       <Stack gap="sm" center>
         <Text variant="figure" center>
           {t('auth.welcome.promise')}
+        </Text>
+        <Text variant="label" color="deep" center>
+          {t('auth.welcome.runBy')}
         </Text>
         {Object.entries(PROMISES).map(([key, icon]) => (
           <Row key={key} gap="sm" style={styles.promise}>

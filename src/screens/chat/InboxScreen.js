@@ -17,7 +17,7 @@ export default function InboxScreen({ navigation }) {
         renderItem={drawThread}
         empty={
           <Outcome
-            picture={<Vignette of="calendar" />}
+            picture={<Vignette of="conversation" />}
             title={t('chat.inbox.empty')}
             hint={t('chat.inbox.emptyHint')}
           >

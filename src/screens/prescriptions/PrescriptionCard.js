@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, Row, Stack, Text } from '@components/ui';
 import { formatDate, formatDoctor } from '@i18n/format';
 import { serverNow } from '@store/settings';
+import Treatment from './Treatment';
 
-const TONES = { valid: 'good', expired: 'neutral', revoked: 'danger' };
+const TONES = { expired: 'neutral', revoked: 'danger' };
 
 function PrescriptionCard({ prescription }) {
   const { t } = useTranslation();
@@ -16,12 +17,14 @@ function PrescriptionCard({ prescription }) {
 
   return (
     <Card onPress={() => navigation.navigate('Prescription', { prescriptionId: id })}>
-      <Row spread>
-        <Text variant="smallStrong">{formatDate(issuedAt)}</Text>
-        <Badge tone={TONES[state]} label={t(`prescriptions.state.${state}`)} />
-      </Row>
+      <Treatment items={items} state={state} detail={formatDate(issuedAt)} />
+      {state !== 'valid' && (
+        <Row>
+          <Badge tone={TONES[state]} label={t(`prescriptions.state.${state}`)} />
+        </Row>
+      )}
       <Stack>
-        <Text variant="strong">{items.map(item => item.drugName).join(', ')}</Text>
+        <Text variant="smallStrong">{items.map(item => item.drugName).join(', ')}</Text>
         <Text variant="small" color="soft">
           {t('prescriptions.byFor', { doctor: formatDoctor(doctor), name: person.fullName })}
         </Text>

@@ -27,6 +27,7 @@ import { formatAge, formatAgo, formatDate } from '@i18n/format';
 import { sharePdf } from '@services/files/pdf';
 import { prescriptionPrintout } from '@services/prescriptions/printout';
 import { showFailure } from '@services/navigation/toast';
+import Treatment from './Treatment';
 import VerificationCard from './VerificationCard';
 
 const exportPdf = prescription =>
@@ -108,23 +109,27 @@ export default function PrescriptionScreen({ navigation, route }) {
           text={t(`prescriptions.advice.${state}`)}
         />
       )}
-      <Card>
-        <DoctorLine doctor={doctor} />
-        <Divider />
-        <Fact
-          label={t('prescriptions.for')}
-          value={`${person.fullName}, ${formatAge(person.birthDate, issuedAt)}`}
-        />
-        <Fact label={t('prescriptions.issuedOn')} value={formatDate(issuedAt)} />
-        {!isRevoked && (
-          <Fact label={t('prescriptions.validUntil')} value={formatDate(validUntil)} />
-        )}
-      </Card>
+      <Treatment
+        items={items}
+        state={state}
+        detail={t('prescriptions.for', {
+          name: person.fullName,
+          age: formatAge(person.birthDate, issuedAt),
+        })}
+      />
       <RowGroup>
         {items.map((item, index) => (
           <DrugLine key={index} {...item} />
         ))}
       </RowGroup>
+      <Card>
+        <DoctorLine doctor={doctor} />
+        <Divider />
+        <Fact label={t('prescriptions.issuedOn')} value={formatDate(issuedAt)} />
+        {!isRevoked && (
+          <Fact label={t('prescriptions.validUntil')} value={formatDate(validUntil)} />
+        )}
+      </Card>
       {!isRevoked && <VerificationCard prescription={prescription} />}
       <Text variant="caption" color="soft" center>
         {t('prescriptions.checked', { ago: formatAgo(query.dataUpdatedAt, Date.now()) })}

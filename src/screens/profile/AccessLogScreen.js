@@ -1,6 +1,7 @@
-import { mdiHeadset, mdiShieldCheckOutline, mdiStethoscope } from '@mdi/js';
+import { mdiHeadset, mdiStethoscope } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useAccessLog } from '@api/account';
+import Vignette from '@components/art/Vignette';
 import PagedList from '@components/PagedList';
 import { ListRow, Outcome, RowGroup, Screen, TopBar } from '@components/ui';
 import { formatDoctor, formatWhen } from '@i18n/format';
@@ -30,7 +31,7 @@ export default function AccessLogScreen() {
         renderItem={drawAccess}
         empty={
           <Outcome
-            icon={mdiShieldCheckOutline}
+            picture={<Vignette of="shield" />}
             title={t('profile.accessLog.empty')}
             hint={t('profile.accessLog.emptyHint')}
           />

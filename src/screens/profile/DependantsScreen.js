@@ -1,15 +1,11 @@
-import {
-  mdiAccountChildOutline,
-  mdiAccountRemoveOutline,
-  mdiPencilOutline,
-  mdiPlus,
-} from '@mdi/js';
+import { mdiAccountRemoveOutline, mdiPencilOutline, mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explain } from '@api/ApiError';
 import { useDependants } from '@api/dependants';
+import Vignette from '@components/art/Vignette';
 import DependantSheet from '@components/DependantSheet';
 import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
@@ -101,7 +97,7 @@ export default function DependantsScreen() {
       {query.data ? <OfflineNotice query={query} /> : <NotLoaded query={query} cards={2} />}
       {query.data?.length === 0 && (
         <Outcome
-          icon={mdiAccountChildOutline}
+          picture={<Vignette of="family" />}
           title={t('profile.dependants.empty')}
           hint={t('profile.dependants.emptyHint')}
         />

@@ -1,4 +1,4 @@
-import { mdiCardAccountDetailsOutline, mdiMagnify, mdiPill, mdiPlus } from '@mdi/js';
+import { mdiCardAccountDetailsOutline, mdiPill, mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -63,7 +63,7 @@ export default function RecordScreen({ navigation }) {
     </>
   );
   const empty = Object.values(filters).some(Boolean) ? (
-    <Outcome icon={mdiMagnify} title={t('record.nothingFound')}>
+    <Outcome picture={<Vignette of="search" />} title={t('record.nothingFound')}>
       <Button variant="tinted" label={t('record.showAll')} onPress={() => setChosen({ q: '' })} />
     </Outcome>
   ) : (

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import FilePicture from '@components/FilePicture';
 import { Divider, ListRow, Sheet, Stack } from '@components/ui';
-import { formatTime } from '@i18n/format';
+import { formatHour } from '@i18n/format';
 import { setReply } from '@services/chat/replies';
 import { shareDocument } from '@services/files/downloads';
 import { showFailure } from '@services/navigation/toast';
@@ -37,7 +37,7 @@ const takeBack = entries =>
 function describe({ message, unsent }, t) {
   if (!message) return t(unsent.refusal ? 'chat.state.refused' : 'chat.actions.unsent');
   const state = message.senderRole === 'doctor' ? 'received' : message.readAt ? 'seen' : 'unseen';
-  return t(`chat.actions.${state}`, { time: formatTime(message.sentAt) });
+  return t(`chat.actions.${state}`, { time: formatHour(message.sentAt) });
 }
 
 /** What can be done with one `entry`, which may be one of an `album`. */

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { socket } from '@api/socket';
 import { Badge, Notice } from '@components/ui';
 import { useIsTyping } from '@hooks/useIsTyping';
-import { formatDate, formatTime, formatWhen } from '@i18n/format';
+import { formatDate, formatHour, formatWhen } from '@i18n/format';
 import { GAPS } from '@theme';
 
 /** What follows the latest message: the doctor typing, or when to expect an answer. */
@@ -22,7 +22,7 @@ export default function ThreadEnd({ appointment, now }) {
   }
   if (status !== 'completed') return null;
   const closesAt = threadClosesAt(appointment);
-  const when = { date: formatDate(closesAt), time: formatTime(closesAt) };
+  const when = { date: formatDate(closesAt), time: formatHour(closesAt) };
   return <Notice {...notice} text={t('chat.stage.after', when)} />;
 }
 

@@ -83,7 +83,10 @@ export default function ThreadHead({ appointment, now }) {
           onPress={() => callNumber(EMERGENCY_NUMBER)}
           style={styles.emergency}
         >
-          <Row gap="xs" style={styles.number}>
+          <Text variant="caption" color="danger" {...CAPPED}>
+            {t('chat.emergency')}
+          </Text>
+          <Row gap="xs">
             <Icon path={mdiPhone} size={16} color="danger" />
             <Text variant="label" color="danger" {...CAPPED}>
               {EMERGENCY_NUMBER}
@@ -120,11 +123,12 @@ const LINE = {
 const styles = StyleSheet.create({
   doctor: { ...LINE, marginLeft: -GAPS.xs },
   details: { columnGap: GAPS.sm, rowGap: 0 },
-  emergency: { minHeight: SIZES.target, justifyContent: 'center' },
-  number: {
-    paddingHorizontal: 10,
-    paddingVertical: GAPS.xs,
-    borderRadius: CORNERS.pill,
+  emergency: {
+    minHeight: SIZES.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: GAPS.sm,
+    borderRadius: CORNERS.md,
     backgroundColor: COLORS.dangerWash,
   },
   pinned: { justifyContent: 'flex-end', marginHorizontal: GAPS.lg, marginBottom: GAPS.xs },

@@ -1,7 +1,7 @@
-import { mdiMessageTextOutline, mdiRefresh } from '@mdi/js';
+import { mdiRefresh } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import EmergencyBanner from '@components/EmergencyBanner';
+import Vignette from '@components/art/Vignette';
 import FailureNotice from '@components/FailureNotice';
 import { Button, Outcome, Skeleton, Stack, Text } from '@components/ui';
 import { GAPS } from '@theme';
@@ -28,12 +28,15 @@ export default function ThreadStart({ query, older, invites }) {
 
   return (
     <Stack gap="md" style={styles.opening}>
-      <EmergencyBanner />
       <Text variant="caption" color="soft" center>
         {t('chat.intro')}
       </Text>
       {invites && (
-        <Outcome icon={mdiMessageTextOutline} title={t('chat.empty')} hint={t('chat.emptyHint')} />
+        <Outcome
+          picture={<Vignette of="letter" />}
+          title={t('chat.empty')}
+          hint={t('chat.emptyHint')}
+        />
       )}
     </Stack>
   );
