@@ -109,7 +109,7 @@ test('a follow-up notice opens that doctor’s slots for that child, and booking
 
   await jump(23 * HOUR);
   await tap(app.getByRole('region', { name: 'Notification' }), /Pensez à votre suivi/);
-  await tap(app, /^15.0\d$/, 'radio');
+  await tap(app, /^15\sh\s0\d$/, 'radio');
   await tap(app, 'Continuer');
   await expect(app.getByRole('radio', { name: /^Issa/ })).toBeChecked();
   await app.getByLabel(/^Motif/).fill(REASON);

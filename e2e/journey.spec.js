@@ -1,6 +1,6 @@
 import { expectFlowing, watchMedia } from './support/call.js';
 import { expect, test as base } from './support/fixtures.js';
-import { shown, tap } from './support/phone.js';
+import { shown, SLOT_TIME, tap } from './support/phone.js';
 import { field } from './support/signIn.js';
 import { write } from './support/thread.js';
 
@@ -52,10 +52,7 @@ test('a new patient goes from Welcome to a prescription', async ({ desk, app, do
   await tap(app, 'Trouver un médecin');
   await app.getByRole('searchbox').fill('cardiologue nguessan');
   await tap(app, /Paul N'Guessan/);
-  await app
-    .getByRole('radio', { name: /^\d\d:\d\d$/ })
-    .first()
-    .click();
+  await app.getByRole('radio', { name: SLOT_TIME }).first().click();
   await tap(app, 'Continuer');
   await field(app, /^Motif/).fill('Palpitations le soir depuis une semaine');
   await field(app, /^Code promo/).fill('santé 20');

@@ -107,7 +107,7 @@ test('the mode and the code outlive Back and an expiry, and a released hold leav
   const { code } = await visit.promo();
   await bookingsIn(world).slot(await world.doctor({ fullName: 'Paul Yao' }));
   await visit.openDoctor();
-  await tap(app, /^Chat/, 'radio');
+  await tap(app, /^By chat/, 'radio');
   await visit.choose('10:00');
   await reasonOn(app).fill(REASON);
   await visit.applyCode(code);

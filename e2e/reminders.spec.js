@@ -79,7 +79,7 @@ test('with notifications denied Home shows the banner, and the settings lead to 
     patient,
     switches: { notifications: false, exactAlarms: false, batterySaving: true },
   });
-  await tap(app, /^Rappel de rendez-vous · .* à 09:00/);
+  await tap(app, /^Rappel de rendez-vous · .* à 9\sh/);
   await expect(shown(app, '3 réglages à faire')).toBeVisible();
 
   await setSwitches(app, { notifications: true });

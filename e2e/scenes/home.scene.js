@@ -56,5 +56,5 @@ scene('Home', async ({ world, openApp, shoot, t }) => {
   await shoot(app, 'home-offline');
 
   await bookingsIn(world).hold({ patient });
-  await shoot(await openApp({ patient }), 'home-hold-and-banner', t('home.hold.finish'));
+  await shoot(await openApp({ patient }), 'home-hold-and-banner', t('booking.finish'));
 });

@@ -57,3 +57,6 @@ export async function restartOffline(page) {
   await setSwitches(page, { online: false });
   await page.reload();
 }
+
+/** The name of a time in a doctor's calendar, in either language. */
+export const SLOT_TIME = /^\d+(:|\sh\s)\d\d$/;

@@ -52,13 +52,15 @@ export default function CodeStep({ sent: firstSent, verify, resend, onBack }) {
       showToast(t('auth.code.resent'));
     });
 
+  const isUnfinished = code.length < SIGN_IN_CODE_LENGTH;
   return (
     <Screen
       head={<TopBar onBack={onBack} />}
+      isFooterIdle={isUnfinished}
       footer={
         <Button
           label={t('auth.code.submit')}
-          disabled={code.length < SIGN_IN_CODE_LENGTH}
+          disabled={isUnfinished}
           busy={busyWith === 'verify'}
           onPress={() => submit(code)}
         />

@@ -1,6 +1,7 @@
 import {
   ageInMonths,
   DAY,
+  dayOf,
   formatMoney,
   HOUR,
   isChild,
@@ -16,7 +17,7 @@ import { i18n } from '.';
 
 // Every time is shown as Abidjan's, which is UTC.
 const inAbidjan = instant => moment.utc(instant).locale(i18n.language);
-const capitalised = text => text[0].toUpperCase() + text.slice(1);
+export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
 const twoDigits = number => String(number).padStart(2, '0');
 const isThisYear = (instant, now) => inAbidjan(instant).isSame(now, 'year');
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -24,11 +25,18 @@ const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 /** "10:00" */
 export const formatTime = instant => inAbidjan(instant).format('HH:mm');
 
+/** A time among others: "8 h 00" in French, "08:00" in English. */
+export const formatClock = instant =>
+  inAbidjan(instant).format(i18n.language === 'fr' ? 'H[\u00a0h\u00a0]mm' : 'HH:mm');
+
 /** A time in a sentence: "21 h 30" or "8 h" in French, "21:30" in English. */
-export const formatHour = instant =>
-  i18n.language === 'fr'
-    ? inAbidjan(instant).format('H[\u00a0h\u00a0]mm').replace('\u00a000', '')
-    : formatTime(instant);
+export const formatHour = instant => formatClock(instant).replace('\u00a000', '');
+
+export function partOfDay(instant) {
+  const hour = new Date(instant).getUTCHours();
+  if (hour < 12) return hour < 5 ? 'night' : 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}
 
 /** "7 janvier 2027" */
 export const formatDate = instant => inAbidjan(instant).format(i18n.t('common.time.datePattern'));
@@ -75,11 +83,12 @@ const isPhoneInAnotherZone = () => new Date().getTimezoneOffset() !== 0;
 export const withZone = when =>
   isPhoneInAnotherZone() ? i18n.t('common.time.inAbidjan', { when }) : when;
 
-/** "Ven. 8 janv. à 10:00" */
-export const formatWhen = (instant, now) =>
-  withZone(
-    i18n.t('common.time.dayAt', { day: formatDay(instant, now), time: formatTime(instant) }),
-  );
+/** "Ven. 8 janv. à 10 h", or "Ce soir à 21 h 30" */
+export function formatWhen(instant, now) {
+  const isTonight = partOfDay(instant) === 'evening' && dayOf(instant) === dayOf(now);
+  const day = isTonight ? i18n.t('common.time.tonight') : formatDay(instant, now);
+  return withZone(i18n.t('common.time.dayAt', { day, time: formatHour(instant) }));
+}
 
 /** "12 janvier à 9 h 30" */
 export const formatDeadline = (instant, now) =>
@@ -106,6 +115,16 @@ export function formatAgo(instant, now) {
 export function formatTimer(ms) {
   const seconds = Math.max(0, Math.ceil(ms / SECOND));
   return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
+}
+
+/** "9 min pour payer". It never promises more time than is left. */
+export function formatTimeToPay({ heldUntil }, now) {
+  const ms = Math.max(0, toMs(heldUntil) - now);
+  const span =
+    ms < MINUTE
+      ? i18n.t('common.time.seconds', { seconds: Math.floor(ms / SECOND) })
+      : i18n.t('common.time.minutes', { minutes: Math.floor(ms / MINUTE) });
+  return i18n.t('booking.toPay', { span });
 }
 
 /** "4 ans", or "8 mois" under two years. */

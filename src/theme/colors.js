@@ -29,6 +29,9 @@ export const COLORS = {
   plumInk: '#553699',
   skyInk: '#1F4C9B',
 
+  wave: '#4FD1F5',
+  orangeMoney: '#FF8A1F',
+
   stage: '#0F172A',
   stageSoft: '#CBD5E1',
   glass: 'rgba(255, 255, 255, 0.14)',

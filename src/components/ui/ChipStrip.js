@@ -18,5 +18,5 @@ export default function ChipStrip({ children }) {
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -GAPS.lg },
-  chips: { gap: GAPS.sm, paddingHorizontal: GAPS.lg },
+  chips: { flexGrow: 1, gap: GAPS.sm, paddingHorizontal: GAPS.lg },
 });

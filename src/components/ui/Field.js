@@ -13,6 +13,7 @@ export default function Field({
   after,
   onChange,
   onBlur,
+  isShort,
   style,
   ...props
 }) {
@@ -36,6 +37,7 @@ export default function Field({
           style={[
             styles.input,
             props.multiline && styles.multiline,
+            isShort && styles.short,
             props.readOnly && styles.readOnly,
           ]}
           {...props}
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     color: COLORS.text,
   },
   multiline: { minHeight: 88, paddingVertical: GAPS.md, textAlignVertical: 'top' },
+  short: { minHeight: SIZES.target },
   readOnly: { color: COLORS.soft },
 });

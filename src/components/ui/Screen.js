@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeepClear } from '@hooks/useKeepClear';
 import { useKeyboardRoom } from '@hooks/useKeyboardRoom';
 import { useLargeText } from '@hooks/useLargeText';
-import { COLORS, GAPS, SIZES } from '@theme';
+import { COLORS, GAPS, SIZES, TONES } from '@theme';
 
 /** The style of a page's scrolling content, with room for the floating tab bar or the home bar. */
 export function usePagePadding() {
@@ -19,21 +19,35 @@ export function usePagePadding() {
 
 /**
  * The frame of every screen: safe areas, the keyboard, a `head`, scrolling content and a `footer`
- * for the main action. A screen that holds its own list passes `scroll={false}`.
+ * for the main action. A screen that holds its own list passes `scroll={false}`. A footer whose
+ * buttons are disabled `isFooterIdle`, and is then not worth its fixed room.
  */
-export default function Screen({ head, footer, scroll = true, dark, refreshControl, children }) {
+export default function Screen({
+  head,
+  headTone,
+  footer,
+  isFooterIdle,
+  scroll = true,
+  dark,
+  refreshControl,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
   const keyboardRoom = useKeyboardRoom();
   const [headRef, footerRef] = [useKeepClear(), useKeepClear()];
   // With large text a fixed footer would leave no room for the page, so it scrolls with it.
-  const isFooterInPage = useLargeText() && scroll;
+  const isFooterInPage = (useLargeText() || isFooterIdle) && scroll;
   const hasFixedFooter = Boolean(footer) && !isFooterInPage;
 
   return (
     <View style={[styles.screen, dark && styles.dark, keyboardRoom]}>
-      <View style={[styles.column, { paddingTop: insets.top }]}>
-        <View ref={headRef} collapsable={false}>
+      <View style={styles.column}>
+        <View
+          ref={headRef}
+          collapsable={false}
+          style={{ paddingTop: insets.top, backgroundColor: TONES[headTone]?.ground }}
+        >
           {head}
         </View>
         {scroll ? (

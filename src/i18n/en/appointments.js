@@ -14,7 +14,7 @@ export default {
     hint: 'Your consultations and their receipts will be kept here.',
   },
   status: {
-    pending_payment: 'To pay · {{timer}}',
+    pending_payment: 'To pay',
     confirmed: 'Confirmed',
     in_progress: 'In progress',
     completed: 'Completed',

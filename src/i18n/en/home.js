@@ -1,10 +1,10 @@
 export default {
   hello: 'Hello',
+  goodEvening: 'Good evening',
   welcome: 'Welcome',
   empty: {
     first: 'No appointments yet',
     again: 'No upcoming appointments',
-    hint: 'See a doctor by video or chat, without travelling.',
   },
   next: {
     title: 'Next appointment',
@@ -15,7 +15,6 @@ export default {
     DeviceCheck: 'Test camera and mic',
     Thread: 'Open chat',
   },
-  hold: { left: 'Slot held for {{timer}}', finish: 'Finish booking' },
   reminder: {
     title: 'Appointment reminder · {{when}}',
     off: 'Tap to turn notifications on.',
@@ -34,11 +33,15 @@ export default {
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',
   latestPrescription: 'Latest prescription',
-  specialties: {
-    title: 'Specialties',
-    general: 'General',
-    children: 'Paediatrics',
-    women: 'Gynaecology',
+  myDoctors: 'My doctors',
+  needs: {
+    title: 'What is it about?',
+    child: 'Child',
+    pregnancy: 'Pregnancy',
+    pressure: 'Blood pressure',
+    skin: 'Skin',
+    diabetes: 'Diabetes',
+    unsure: 'Not sure',
   },
   lock: {
     title: 'Do you share this phone?',

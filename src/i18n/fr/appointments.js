@@ -14,7 +14,7 @@ export default {
     hint: 'Vous retrouverez ici vos consultations et leurs reçus.',
   },
   status: {
-    pending_payment: 'À payer · {{timer}}',
+    pending_payment: 'À payer',
     confirmed: 'Confirmé',
     in_progress: 'En cours',
     completed: 'Terminé',

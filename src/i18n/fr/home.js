@@ -1,10 +1,10 @@
 export default {
   hello: 'Bonjour',
+  goodEvening: 'Bonsoir',
   welcome: 'Bienvenue',
   empty: {
     first: 'Aucun rendez-vous pour l’instant',
     again: 'Aucun rendez-vous à venir',
-    hint: 'Consultez un médecin en vidéo ou par messages, sans vous déplacer.',
   },
   next: {
     title: 'Prochain rendez-vous',
@@ -13,9 +13,8 @@ export default {
     for: 'Pour {{name}}',
     Appointment: 'Voir le rendez-vous',
     DeviceCheck: 'Tester caméra et micro',
-    Thread: 'Ouvrir le chat',
+    Thread: 'Ouvrir les messages',
   },
-  hold: { left: 'Créneau gardé encore {{timer}}', finish: 'Terminer la réservation' },
   reminder: {
     title: 'Rappel de rendez-vous · {{when}}',
     off: 'Touchez pour activer les notifications.',
@@ -34,11 +33,15 @@ export default {
   unread_one: '{{count}} message non lu',
   unread_other: '{{count}} messages non lus',
   latestPrescription: 'Dernière ordonnance',
-  specialties: {
-    title: 'Spécialités',
-    general: 'Généraliste',
-    children: 'Pédiatrie',
-    women: 'Gynécologie',
+  myDoctors: 'Mes médecins',
+  needs: {
+    title: 'Pour quoi consulter ?',
+    child: 'Enfant',
+    pregnancy: 'Grossesse',
+    pressure: 'Tension',
+    skin: 'Peau',
+    diabetes: 'Diabète',
+    unsure: 'Je ne sais pas',
   },
   lock: {
     title: 'Vous partagez ce téléphone ?',

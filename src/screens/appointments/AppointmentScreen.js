@@ -1,3 +1,5 @@
+import { canChange } from '@nogoya/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointment } from '@api/appointments';
 import { usePrescriptionsOf } from '@api/prescriptions';
@@ -6,11 +8,12 @@ import NotLoaded from '@components/NotLoaded';
 import OfflineNotice from '@components/OfflineNotice';
 import PullToRefresh from '@components/PullToRefresh';
 import { Screen, TopBar } from '@components/ui';
+import { useNow } from '@hooks/useNow';
 import { useOnline } from '@store/connection';
 import CalendarButton from '../reminders/CalendarButton';
 import ReminderList from '../reminders/ReminderList';
 import Actions from './Actions';
-import Changes from './Changes';
+import Changes, { CancelSheet } from './Changes';
 import Conclusion from './Conclusion';
 import Extras from './Extras';
 import MoneyNews from './MoneyNews';
@@ -23,7 +26,9 @@ import Summary from './Summary';
 export default function AppointmentScreen({ route }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const now = useNow();
   const { appointmentId } = route.params;
+  const [cancellingId, setCancellingId] = useState(null);
   const query = useAppointment(appointmentId, { staleTime: 0 });
   const issued = usePrescriptionsOf(appointmentId).data ?? [];
   const appointment = query.data;
@@ -49,13 +54,24 @@ export default function AppointmentScreen({ route }) {
     );
   }
 
+  const isConfirmed = appointment.status === 'confirmed';
+  const isFixed = !canChange(appointment, now) || !isOnline;
   return (
     <Screen
       key={appointmentId}
       head={
         <TopBar title={t('appointments.one')} end={<StatusBadge appointment={appointment} />} />
       }
-      footer={appointment.status === 'confirmed' && <Changes appointment={appointment} />}
+      isFooterIdle={isFixed}
+      footer={
+        isConfirmed && (
+          <Changes
+            appointment={appointment}
+            disabled={isFixed}
+            onCancel={() => setCancellingId(appointmentId)}
+          />
+        )
+      }
       refreshControl={refreshControl}
     >
       <OfflineNotice query={query} />
@@ -71,6 +87,13 @@ export default function AppointmentScreen({ route }) {
       <ReminderList appointment={appointment} />
       <Extras {...about} />
       <CalendarButton appointment={appointment} />
+      {isConfirmed && (
+        <CancelSheet
+          appointment={appointment}
+          open={cancellingId === appointmentId}
+          onClose={() => setCancellingId(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ function Reschedule({ appointment, onMoved }) {
   const move = useAppointmentAction(appointment.id, 'reschedule');
   const calendar = useCalendar(appointment.doctorId, { movingId: appointment.id });
   const { slot, now } = calendar;
+  const isIdle = !slot || !isOnline;
 
   const footer = (
     <>
@@ -28,7 +29,7 @@ function Reschedule({ appointment, onMoved }) {
       {slot && <ChangeRule appointment={{ ...appointment, startsAt: slot.startsAt }} />}
       <Button
         label={t(slot ? 'appointments.move.confirm' : 'doctors.chooseSlot')}
-        disabled={!slot || !isOnline}
+        disabled={isIdle}
         busy={move.isPending}
         onPress={() =>
           move.mutate({ slotId: slot.id }, { onSuccess: onMoved, onError: calendar.refresh })
@@ -38,7 +39,11 @@ function Reschedule({ appointment, onMoved }) {
   );
 
   return (
-    <Screen head={<TopBar title={t('appointments.move.title')} />} footer={footer}>
+    <Screen
+      head={<TopBar title={t('appointments.move.title')} />}
+      footer={footer}
+      isFooterIdle={isIdle && !move.error}
+    >
       <OfflineNotice query={calendar.query} />
       <Card>
         <DoctorLine doctor={appointment.doctor} />

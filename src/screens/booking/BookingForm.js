@@ -1,32 +1,27 @@
 import { mdiCheck, mdiLockOutline, mdiShareVariantOutline } from '@mdi/js';
-import {
-  countCharacters,
-  cleanText,
-  PROVIDER_NAMES,
-  PROVIDERS,
-  readReason,
-  REASON_LENGTH,
-} from '@nogoya/rules';
+import { PROVIDERS, readReason } from '@nogoya/rules';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDependants } from '@api/dependants';
 import DoctorLine from '@components/DoctorLine';
 import EmergencyBanner from '@components/EmergencyBanner';
-import { Button, Card, Choices, FormField, Notice, Text } from '@components/ui';
+import { Button, Card, FormField, Notice, Text } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useReadForm } from '@hooks/useReadForm';
-import { formatInlineMoney, formatTime, formatWhen } from '@i18n/format';
+import { formatHour, formatInlineMoney, formatWhen } from '@i18n/format';
 import { draftFor, saveDraft } from '@services/booking/draft';
 import { useOnline } from '@store/connection';
+import { GAPS } from '@theme';
 import ChangeRule from '../appointments/ChangeRule';
 import HoldFrame from './HoldFrame';
 import OrangeHint from './OrangeHint';
 import PersonChoice from './PersonChoice';
 import PriceCard from './PriceCard';
 import PromoField, { usePromoField } from './PromoField';
-
-const PROVIDER_OPTIONS = PROVIDERS.map(value => ({ value, label: PROVIDER_NAMES[value] }));
+import ReasonField from './ReasonField';
+import WalletChoice from './WalletChoice';
 
 // Null is the account holder, who is assumed only when there is nobody else.
 const personAmong = (dependants, chosenId) => (dependants?.length === 0 ? null : chosenId);
@@ -42,7 +37,9 @@ export default function BookingForm({ appointment, payment }) {
   const form = useReadForm({ reason: readReason }, { reason: draft.reason });
   const { params } = useRoute();
   const [chosenId = params.dependantId, setChosenId] = useState(draft.dependantId);
-  const [provider = appointment.lastProvider ?? PROVIDERS[0], setProvider] = useState();
+  const [provider = appointment.lastProvider ?? PROVIDERS[0], setProvider] = useState(
+    draft.provider,
+  );
 
   const { totalXof, promoCode } = appointment;
   const reason = form.watch('reason');
@@ -52,8 +49,8 @@ export default function BookingForm({ appointment, payment }) {
   const isBlocked = !isOnline || promo.isPending;
 
   useEffect(() => {
-    saveDraft({ ...draft, reason, dependantId: chosenId, code: promoCode });
-  }, [draft, reason, chosenId, promoCode]);
+    saveDraft({ ...draft, reason, provider, dependantId: chosenId, code: promoCode });
+  }, [draft, reason, provider, chosenId, promoCode]);
 
   const submitTo = start =>
     form.submit(async read => {
@@ -89,7 +86,7 @@ export default function BookingForm({ appointment, payment }) {
       error={payment.error ?? (dependants.data ? null : dependants.error)}
       footer={footer}
     >
-      <Card>
+      <Card style={styles.summary}>
         <DoctorLine
           doctor={appointment.doctor}
           detail={`${t(`common.mode.${appointment.mode}`)} · ${formatWhen(appointment.startsAt, now)}`}
@@ -100,29 +97,13 @@ export default function BookingForm({ appointment, payment }) {
       <FormField
         form={form}
         name="reason"
-        multiline
-        label={t('booking.reason.label')}
-        placeholder={t('booking.reason.example')}
-        hint={t('booking.reason.hint', {
-          length: countCharacters(cleanText(reason)),
-          max: REASON_LENGTH.max,
-        })}
+        as={ReasonField}
+        specialty={appointment.doctor.specialty}
       />
+      {totalXof > 0 && <WalletChoice value={provider} onChange={setProvider} />}
       <PromoField promo={promo} disabled={!isOnline || payment.isPending} />
-      {totalXof > 0 && (
-        <Choices
-          label={t('booking.provider')}
-          options={PROVIDER_OPTIONS}
-          value={provider}
-          onChange={setProvider}
-        />
-      )}
       {totalXof > 0 && <OrangeHint provider={provider} />}
       <PriceCard appointment={appointment} />
-      <Text variant="note" color="soft">
-        {t('booking.heldUntil', { time: formatTime(appointment.heldUntil) })}.
-      </Text>
-      <EmergencyBanner />
       {totalXof > 0 && (
         <Button
           variant="tinted"
@@ -132,6 +113,14 @@ export default function BookingForm({ appointment, payment }) {
           onPress={submitTo(payment.share)}
         />
       )}
+      <EmergencyBanner />
+      <Text variant="note" color="soft" center>
+        {t('booking.heldUntil', { time: formatHour(appointment.heldUntil) })}.
+      </Text>
     </HoldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: GAPS.sm, padding: GAPS.md },
+});

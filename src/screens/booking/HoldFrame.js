@@ -7,19 +7,19 @@ import FailureNotice from '@components/FailureNotice';
 import OfflineNotice from '@components/OfflineNotice';
 import { Badge, Button, ConfirmSheet, Screen, TopBar } from '@components/ui';
 import { useNow } from '@hooks/useNow';
-import { formatTimer } from '@i18n/format';
+import { formatTimeToPay } from '@i18n/format';
 import { forgetDraft } from '@services/booking/draft';
 import { hasOpenPayment } from '@services/booking/steps';
 import { useOnline } from '@store/connection';
 
-function Countdown({ until }) {
+function Countdown({ hold }) {
   const { t } = useTranslation();
-  const leftMs = toMs(until) - useNow(SECOND);
+  const now = useNow(SECOND);
   return (
     <Badge
-      tone={leftMs < MINUTE ? 'danger' : 'waiting'}
+      tone={toMs(hold.heldUntil) - now < MINUTE ? 'danger' : 'waiting'}
       icon={mdiTimerOutline}
-      label={t('booking.held', { timer: formatTimer(leftMs) })}
+      label={formatTimeToPay(hold, now)}
     />
   );
 }
@@ -58,19 +58,20 @@ export default function HoldFrame({ appointment, error, footer, children }) {
   const isOnline = useOnline();
   return (
     <Screen
-      head={<TopBar title={t('booking.title')} end={<Countdown until={appointment.heldUntil} />} />}
+      head={<TopBar title={t('booking.title')} end={<Countdown hold={appointment} />} />}
       footer={
-        <>
-          {isOnline ? (
+        isOnline ? (
+          <>
             <FailureNotice error={error} />
-          ) : (
-            <OfflineNotice text={t('booking.offline')} />
-          )}
-          {footer}
-        </>
+            {footer}
+          </>
+        ) : (
+          <OfflineNotice text={t('booking.offline')} />
+        )
       }
     >
       {children}
+      {!isOnline && footer}
       <ReleaseSlot appointment={appointment} />
     </Screen>
   );

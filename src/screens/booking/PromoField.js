@@ -77,8 +77,8 @@ export default function PromoField({
       <FormField
         form={form}
         name="code"
-        label={t('booking.promo.label')}
-        placeholder={t('booking.promo.optional')}
+        aria-label={t('booking.promo.label')}
+        placeholder={t('booking.promo.label')}
         hint={isApplied && t('booking.promo.saving', { amount: formatInlineMoney(discountXof) })}
         autoCapitalize="characters"
         autoCorrect={false}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePay } from '@api/appointments';
 import { shareText } from '@device/share';
-import { formatTime } from '@i18n/format';
+import { formatHour } from '@i18n/format';
 import { showFailure } from '@services/navigation/toast';
 
 /** Asks the server for a checkout, then `open`s it here or `share`s it with somebody else. */
@@ -35,7 +35,7 @@ export function usePayment({ id, totalXof, heldUntil }, onStarted) {
           url,
           provider: PROVIDER_NAMES[provider],
           amount: formatMoney(totalXof),
-          time: formatTime(heldUntil),
+          time: formatHour(heldUntil),
         }),
       ).catch(showFailure),
     ),

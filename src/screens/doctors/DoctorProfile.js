@@ -1,62 +1,77 @@
-import { mdiCheckDecagram, mdiMapMarkerOutline, mdiTranslate } from '@mdi/js';
+import { mdiCheckDecagram, mdiTranslate } from '@mdi/js';
 import { searchKey } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Portrait from '@components/Portrait';
-import { Badge, Icon, Row, Stack, Text } from '@components/ui';
+import { Icon, Row, Stack, Text } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { formatDoctor, formatSpecialty } from '@i18n/format';
-import { GAPS } from '@theme';
+import { COLORS, CORNERS, GAPS, toneOfSpecialty, TONES } from '@theme';
+import { formatLanguages, formatPlace } from './words';
 
-function Detail({ icon, text }) {
-  return (
-    <Row gap="xs" style={styles.detail}>
-      <Icon path={icon} size={16} color="soft" />
-      <Text variant="note" color="soft" style={styles.words}>
-        {text}
-      </Text>
-    </Row>
-  );
-}
+const PORTRAIT = 88;
+const FRAME = 4;
 
+/** The top of a doctor's page, which carries on the colour of the screen's head. */
 export default function DoctorProfile({ doctor }) {
   const { t } = useTranslation();
-  const languages = doctor.languages
-    .map(name => t(`doctors.language.${searchKey(name)}`, { defaultValue: '' }) || name)
-    .join(', ');
+  const isLarge = useLargeText();
+  const { specialty, licenceNo, bio, languages } = doctor;
+  const { ink, ground } = TONES[toneOfSpecialty(specialty)];
+  const caresFor = t(`doctors.caresFor.${searchKey(specialty)}`, { defaultValue: '' });
 
   return (
     <>
-      <Row>
-        {!useLargeText() && <Portrait doctor={doctor} size={72} />}
-        <Stack grow style={styles.identity}>
+      <Stack gap="md" style={[styles.band, !isLarge && styles.row, { backgroundColor: ground }]}>
+        <View style={styles.frame}>
+          <Portrait doctor={doctor} size={PORTRAIT} />
+        </View>
+        <Stack grow={!isLarge} style={styles.identity}>
           <Text variant="heading" role="heading">
             {formatDoctor(doctor)}
           </Text>
-          <Text variant="small" color="soft">
-            {`${formatSpecialty(doctor.specialty)} · ${doctor.hospitalName}`}
+          <Text variant="smallStrong" color={ink}>
+            {[formatSpecialty(specialty), caresFor].filter(Boolean).join(' · ')}
           </Text>
-          <Badge
-            tone="good"
-            icon={mdiCheckDecagram}
-            label={t('doctors.licence', { number: doctor.licenceNo })}
-            style={styles.licence}
-          />
+          <Text variant="small">{formatPlace(doctor)}</Text>
+          <Row gap="xs">
+            <Icon path={mdiCheckDecagram} size={16} color={ink} />
+            <Text variant="caption" grow>
+              {t('doctors.licence', { number: licenceNo })}
+            </Text>
+          </Row>
         </Stack>
-      </Row>
-      {doctor.bio ? <Text variant="small">{doctor.bio}</Text> : null}
-      <Row wrap style={styles.details}>
-        <Detail icon={mdiMapMarkerOutline} text={doctor.city} />
-        {languages ? <Detail icon={mdiTranslate} text={languages} /> : null}
-      </Row>
+      </Stack>
+      <Stack gap="xs">
+        {bio ? <Text variant="small">{bio}</Text> : null}
+        {languages.length > 0 && (
+          <Row gap="xs">
+            <Icon path={mdiTranslate} size={16} color="soft" />
+            <Text variant="small" color="soft" grow>
+              {formatLanguages(doctor)}
+            </Text>
+          </Row>
+        )}
+      </Stack>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  band: {
+    marginTop: -GAPS.xs,
+    marginHorizontal: -GAPS.lg,
+    paddingHorizontal: GAPS.lg,
+    paddingBottom: GAPS.lg,
+    borderBottomLeftRadius: CORNERS.xxl,
+    borderBottomRightRadius: CORNERS.xxl,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  frame: {
+    alignSelf: 'flex-start',
+    padding: FRAME,
+    borderRadius: PORTRAIT * 0.3 + FRAME,
+    backgroundColor: COLORS.card,
+  },
   identity: { gap: 2 },
-  licence: { alignSelf: 'flex-start', marginTop: 2 },
-  details: { rowGap: GAPS.xs },
-  detail: { maxWidth: '100%' },
-  words: { flexShrink: 1 },
 });

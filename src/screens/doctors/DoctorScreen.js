@@ -1,13 +1,8 @@
-import {
-  mdiAccountOffOutline,
-  mdiAccountOutline,
-  mdiMessageTextOutline,
-  mdiTimerOutline,
-  mdiVideo,
-} from '@mdi/js';
+import { mdiAccountOffOutline, mdiAccountOutline, mdiTimerOutline } from '@mdi/js';
 import { MODES } from '@nogoya/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDependants } from '@api/dependants';
 import { useDoctor } from '@api/doctors';
 import FailureNotice from '@components/FailureNotice';
@@ -26,35 +21,15 @@ import {
   Text,
   TopBar,
 } from '@components/ui';
-import { formatTime, formatWhen } from '@i18n/format';
+import { formatHour, formatWhen } from '@i18n/format';
 import { useBookingDraft } from '@services/booking/draft';
 import { useOnline } from '@store/connection';
+import { toneOfSpecialty } from '@theme';
 import DoctorProfile from './DoctorProfile';
+import ModeChoice from './ModeChoice';
 import SlotCalendar from './SlotCalendar';
 import { useCalendar } from './useCalendar';
 import { useStartBooking } from './useStartBooking';
-
-const MODE_ICONS = { video: mdiVideo, chat: mdiMessageTextOutline };
-
-function ModeChoice({ modes, value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <Row wrap gap="sm" role="radiogroup" aria-label={t('doctors.mode')}>
-      {modes.map(mode => (
-        <Button
-          key={mode}
-          grow
-          role="radio"
-          aria-checked={mode === value}
-          variant={mode === value ? 'main' : 'tinted'}
-          icon={MODE_ICONS[mode]}
-          label={t(modes.length > 1 ? `common.mode.${mode}` : `doctors.only.${mode}`)}
-          onPress={() => onChange(mode)}
-        />
-      ))}
-    </Row>
-  );
-}
 
 function ForDependant({ id }) {
   const { t } = useTranslation();
@@ -74,44 +49,59 @@ function BookableDoctor({ doctor, wanted: { mode: lastMode, day, dependantId }, 
   const mode = [chosenMode, earlier?.mode, lastMode, ...modes].find(one => modes.includes(one));
   const { start, holdSlot, question } = useStartBooking(calendar, dependantId);
 
-  const footer = (
+  const footer = (slot || holdSlot.error) && (
     <>
       <FailureNotice error={holdSlot.error} />
-      <Row wrap>
-        <Stack>
-          <Text variant="note" color="soft">
-            {slot ? formatWhen(slot.startsAt, now) : t('doctors.chooseSlot')}
-          </Text>
-          <Amount xof={doctor.feeXof} variant="heading" />
-        </Stack>
-        <Button
-          grow
-          label={t('common.continue')}
-          disabled={!slot || !isOnline}
-          busy={holdSlot.isPending}
-          onPress={() => start({ slotId: slot.id, mode })}
-        />
-      </Row>
+      {slot && (
+        <Row wrap>
+          <Stack>
+            <Text variant="note" color="soft">
+              {formatWhen(slot.startsAt, now)}
+            </Text>
+            <Amount xof={doctor.feeXof} variant="heading" />
+          </Stack>
+          <Button
+            grow
+            label={t('common.continue')}
+            disabled={!isOnline}
+            busy={holdSlot.isPending}
+            onPress={() => start({ slotId: slot.id, mode })}
+          />
+        </Row>
+      )}
     </>
   );
 
   return (
-    <Screen head={<TopBar />} footer={footer}>
-      <OfflineNotice query={calendar.query} text={t('booking.offline')} />
+    <Screen
+      head={<TopBar />}
+      headTone={toneOfSpecialty(doctor.specialty)}
+      footer={footer}
+      isFooterIdle={!isOnline && !holdSlot.error}
+    >
       <DoctorProfile doctor={doctor} />
+      <OfflineNotice query={calendar.query} text={t('booking.offline')} />
       {hold?.doctorId === doctor.id && (
         <RowGroup>
           <ListRow
             icon={mdiTimerOutline}
             tone="waiting"
             title={t('booking.finish')}
-            detail={t('booking.heldUntil', { time: formatTime(hold.heldUntil) })}
+            detail={t('booking.heldUntil', { time: formatHour(hold.heldUntil) })}
             onPress={() => navigation.navigate('Booking', { appointmentId: hold.id })}
           />
         </RowGroup>
       )}
       {dependantId && <ForDependant id={dependantId} />}
-      <ModeChoice modes={modes} value={mode} onChange={setMode} />
+      <Stack gap="sm">
+        <Row spread>
+          <Text variant="strong" role="heading" style={styles.question}>
+            {t('doctors.mode')}
+          </Text>
+          <Amount xof={doctor.feeXof} variant="smallStrong" color="soft" />
+        </Row>
+        <ModeChoice modes={modes} value={mode} onChange={setMode} />
+      </Stack>
       <SlotCalendar calendar={calendar} onChoose={holdSlot.reset} />
       {question}
     </Screen>
@@ -151,3 +141,7 @@ export default function DoctorScreen({ route, navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { maxWidth: '100%' },
+});

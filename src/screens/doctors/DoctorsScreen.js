@@ -1,4 +1,3 @@
-import { mdiAccountSearchOutline } from '@mdi/js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,38 +5,64 @@ import { StyleSheet } from 'react-native';
 import { useDoctors } from '@api/doctors';
 import { itemsOf } from '@api/queryClient';
 import PagedList from '@components/PagedList';
-import { Button, Outcome, Screen, SearchField, Stack, Text, TopBar } from '@components/ui';
+import { Button, Screen, SearchField, Stack, Text, TopBar } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
 import { useSettled } from '@hooks/useSettled';
 import { GAPS } from '@theme';
 import DoctorCard from './DoctorCard';
 import FilterBar from './FilterBar';
-
-const NO_FILTERS = { specialty: undefined, hospitalId: undefined, city: undefined };
+import FirstFree from './FirstFree';
 
 const renderDoctor = ({ item }) => <DoctorCard doctor={item} />;
 
-export default function DoctorsScreen({ route, navigation }) {
+function Nobody({ onShowAll }) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="md">
+      <Stack gap="xs">
+        <Text variant="heading" role="heading">
+          {t('doctors.none.title')}
+        </Text>
+        <Text variant="small" color="soft">
+          {t(onShowAll ? 'doctors.none.hint' : 'doctors.none.later')}
+        </Text>
+      </Stack>
+      <FirstFree />
+      {onShowAll && (
+        <Button variant="tinted" label={t('doctors.none.showAll')} onPress={onShowAll} />
+      )}
+    </Stack>
+  );
+}
+
+/** Opened with params, even empty ones, it starts a new search with them as its filters. */
+export default function DoctorsScreen({ route: { params } }) {
   const { t } = useTranslation();
   const isLarge = useLargeText();
   const list = useRef(null);
   const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState(params ?? {});
+  const [shortcut, setShortcut] = useState(params);
   const settled = useSettled(typed.trim());
   const q = (typed && settled) || undefined;
-  const { specialty, hospitalId, city } = route.params ?? NO_FILTERS;
-  const filters = { specialty, hospitalId, city };
   const query = useDoctors({ q, ...filters }, { enabled: useIsFocused() });
   const count = itemsOf(query.data).length;
-  const isNarrowed = Boolean(q || specialty || hospitalId || city);
+  const isNarrowed = Boolean(q) || Object.values(filters).some(Boolean);
+
+  function startAnew(chosen) {
+    setTyped('');
+    setFilters(chosen);
+  }
+
+  if (params && params !== shortcut) {
+    setShortcut(params);
+    startAnew(params);
+  }
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [q, specialty, hospitalId, city]);
-
-  function showAll() {
-    setTyped('');
-    navigation.setParams(NO_FILTERS);
-  }
+    const shown = list.current;
+    return () => shown.scrollToOffset({ offset: 0, animated: false });
+  }, [q, filters]);
 
   return (
     <Screen scroll={false} head={<TopBar large title={t('doctors.title')} />}>
@@ -53,10 +78,12 @@ export default function DoctorsScreen({ route, navigation }) {
         query={query}
         renderItem={renderDoctor}
         keyboardDismissMode="on-drag"
+        // Each card that is drawn fetches a portrait, so few are drawn ahead.
+        windowSize={3}
         header={
-          <Stack gap="xs">
-            <FilterBar filters={filters} onChange={navigation.setParams} />
-            {count > 0 && (
+          <Stack style={styles.header}>
+            <FilterBar filters={filters} onChange={setFilters} />
+            {count > 0 && isNarrowed && (
               <Text variant="note" color="soft" aria-live="polite">
                 {query.isPlaceholderData
                   ? t('doctors.searching')
@@ -65,17 +92,7 @@ export default function DoctorsScreen({ route, navigation }) {
             )}
           </Stack>
         }
-        empty={
-          <Outcome
-            icon={mdiAccountSearchOutline}
-            title={t('doctors.none.title')}
-            hint={t(isNarrowed ? 'doctors.none.hint' : 'doctors.none.later')}
-          >
-            {isNarrowed && (
-              <Button variant="tinted" label={t('doctors.none.showAll')} onPress={showAll} />
-            )}
-          </Outcome>
-        }
+        empty={<Nobody onShowAll={isNarrowed ? () => startAnew({}) : null} />}
       />
     </Screen>
   );
@@ -83,4 +100,5 @@ export default function DoctorsScreen({ route, navigation }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: GAPS.lg, paddingBottom: GAPS.xs },
+  header: { marginBottom: -GAPS.xs },
 });

@@ -5,38 +5,46 @@ import { useTranslation } from 'react-i18next';
 import { useDoctorFilters } from '@api/doctors';
 import NotLoaded from '@components/NotLoaded';
 import { Chip, ChipStrip, Choices, SearchField, Sheet, Text } from '@components/ui';
+import { i18n } from '@i18n';
 import { formatSpecialty } from '@i18n/format';
+import { formatLanguages } from './words';
 
 const SHORT_LIST = 8;
-const NOTHING = { specialties: [], hospitals: [] };
 
-/** Each filter's options. A hospital and a city that exclude each other are never both offered. */
-const OPTIONS = {
-  specialty: ({ specialties }) =>
-    specialties.map(value => ({ value, label: formatSpecialty(value) })),
-  hospitalId: ({ hospitals }, { city }) =>
-    hospitals
-      .filter(hospital => !city || hospital.city === city)
-      .map(({ id, name }) => ({ value: id, label: name })),
-  city: ({ hospitals }, { hospitalId }) =>
-    [
-      ...new Set(
-        hospitals.filter(({ id }) => !hospitalId || id === hospitalId).map(({ city }) => city),
-      ),
-    ].map(value => ({ value, label: value })),
+/** A hospital and a city that exclude each other are never both offered. */
+const FILTERS = {
+  specialty: { valuesIn: ({ specialties }) => specialties, labelOf: formatSpecialty },
+  language: {
+    valuesIn: ({ languages = [] }) => languages,
+    labelOf: language => formatLanguages({ languages: [language] }),
+  },
+  sex: { valuesIn: () => ['F', 'M'], labelOf: sex => i18n.t(`doctors.sex.${sex}`) },
+  city: {
+    valuesIn: ({ hospitals }, { hospitalId }) =>
+      hospitals.filter(({ id }) => !hospitalId || id === hospitalId).map(({ city }) => city),
+    labelOf: city => city,
+  },
+  hospitalId: {
+    valuesIn: ({ hospitals }, chosen) =>
+      hospitals.filter(({ city }) => !chosen.city || city === chosen.city).map(({ id }) => id),
+    labelOf: (hospitalId, known) => known?.hospitals.find(({ id }) => id === hospitalId)?.name,
+  },
 };
 
-function OptionList({ options, onChoose }) {
+function OptionList({ name, known, filters, onChoose }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const matching = options
+  const { valuesIn, labelOf } = FILTERS[name];
+  const values = [...new Set(valuesIn(known, filters))];
+  const matching = values
+    .map(value => ({ value, label: labelOf(value, known) }))
     .map(option => ({ ...option, key: searchKey(option.label) }))
     .filter(({ key }) => key.includes(searchKey(typed)))
     .sort((a, b) => (a.key < b.key ? -1 : 1));
 
   return (
     <>
-      {options.length > SHORT_LIST && (
+      {values.length > SHORT_LIST && (
         <SearchField label={t('doctors.filter.search')} value={typed} onChange={setTyped} />
       )}
       {matching.length > 0 ? (
@@ -50,49 +58,47 @@ function OptionList({ options, onChoose }) {
   );
 }
 
-function Filter({ name, filters, onChange }) {
+export default function FilterBar({ filters, onChange }) {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
-  const query = useDoctorFilters();
-  const options = OPTIONS[name](query.data ?? NOTHING, filters);
-  const title = t(`doctors.filter.${name}`);
-  const label = options.find(({ value }) => value === filters[name])?.label ?? title;
+  const [{ asked, isOpen = false }, setSheet] = useState({});
+  const query = useDoctorFilters({ enabled: isOpen });
+  const close = () => setSheet({ asked });
 
   function choose(value) {
-    setOpen(false);
-    onChange({ [name]: value });
+    close();
+    onChange({ ...filters, [asked]: value });
+  }
+
+  function chipFor([name, { labelOf }]) {
+    const title = t(`doctors.filter.${name}`);
+    const open = () => setSheet({ asked: name, isOpen: true });
+    if (!filters[name])
+      return <Chip key={name} label={title} endIcon={mdiChevronDown} onPress={open} />;
+    const label = labelOf(filters[name], query.data) ?? title;
+    return (
+      <Chip
+        key={name}
+        selected
+        label={label}
+        aria-label={t('doctors.filter.remove', { label })}
+        endIcon={mdiClose}
+        onPress={() => onChange({ ...filters, [name]: undefined })}
+      />
+    );
   }
 
   return (
     <>
-      {filters[name] ? (
-        <Chip
-          selected
-          label={label}
-          aria-label={t('doctors.filter.remove', { label })}
-          endIcon={mdiClose}
-          onPress={() => choose(undefined)}
-        />
-      ) : (
-        <Chip label={title} endIcon={mdiChevronDown} onPress={() => setOpen(true)} />
+      <ChipStrip>{Object.entries(FILTERS).map(chipFor)}</ChipStrip>
+      {asked && (
+        <Sheet open={isOpen} title={t(`doctors.filter.${asked}`)} onClose={close}>
+          {query.data ? (
+            <OptionList name={asked} known={query.data} filters={filters} onChoose={choose} />
+          ) : (
+            <NotLoaded query={query} cards={2} />
+          )}
+        </Sheet>
       )}
-      <Sheet open={isOpen} title={title} onClose={() => setOpen(false)}>
-        {query.data ? (
-          <OptionList options={options} onChoose={choose} />
-        ) : (
-          <NotLoaded query={query} cards={2} />
-        )}
-      </Sheet>
     </>
-  );
-}
-
-export default function FilterBar(props) {
-  return (
-    <ChipStrip>
-      {Object.keys(OPTIONS).map(name => (
-        <Filter key={name} name={name} {...props} />
-      ))}
-    </ChipStrip>
   );
 }

@@ -1,20 +1,24 @@
 import { mdiCalendarRemoveOutline } from '@mdi/js';
-import { CALENDAR_DAYS, DAY, dayOf } from '@nogoya/rules';
+import { CALENDAR_DAYS, DAY, dayOf, toMs } from '@nogoya/rules';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import NotLoaded from '@components/NotLoaded';
 import { Outcome, Row, Stack, Text, Touchable } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
-import { formatDay, formatMonth, formatTime, formatWeekday } from '@i18n/format';
+import {
+  formatClock,
+  formatDay,
+  formatMonth,
+  formatWeekday,
+  partOfDay,
+  withZone,
+} from '@i18n/format';
 import { COLORS, CORNERS, GAPS, SIZES } from '@theme';
 
-const PARTS = ['morning', 'afternoon', 'evening'];
+const PARTS = ['night', 'morning', 'afternoon', 'evening'];
 
-function partOf({ startsAt }) {
-  const hour = new Date(startsAt).getUTCHours();
-  return hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
-}
+const partOf = ({ startsAt }) => partOfDay(startsAt);
 
 function Tile({ above, text, isChosen, disabled, style, ...props }) {
   const ink = isChosen ? 'inverse' : disabled ? 'outline' : 'text';
@@ -38,10 +42,12 @@ function Tile({ above, text, isChosen, disabled, style, ...props }) {
   );
 }
 
-function DayStrip({ calendar: { now, slots, day: chosenDay, choose } }) {
+function DayStrip({ calendar: { now, firstDay, slots, day: chosenDay, choose } }) {
   const { t } = useTranslation();
   const strip = useRef(null);
-  const days = Array.from({ length: CALENDAR_DAYS }, (_, index) => dayOf(now + index * DAY));
+  const days = Array.from({ length: CALENDAR_DAYS }, (_, index) =>
+    dayOf(toMs(firstDay) + index * DAY),
+  );
   const bringIntoView = ({ nativeEvent: { layout } }) =>
     strip.current?.scrollTo({ x: Math.max(0, layout.x - 2 * layout.width), animated: false });
 
@@ -93,10 +99,10 @@ export default function SlotCalendar({ calendar, onChoose }) {
     <>
       <Row spread>
         <Text variant="strong" role="heading">
-          {formatMonth(day)}
+          {t('doctors.when')}
         </Text>
-        <Text variant="caption" color="soft">
-          {t('common.time.abidjan')}
+        <Text variant="note" color="soft">
+          {withZone(formatMonth(day))}
         </Text>
       </Row>
       <DayStrip calendar={calendar} />
@@ -111,7 +117,7 @@ export default function SlotCalendar({ calendar, onChoose }) {
               .map(slot => (
                 <View key={slot.id} style={[styles.cell, isLarge && styles.wideCell]}>
                   <Tile
-                    text={formatTime(slot.startsAt)}
+                    text={formatClock(slot.startsAt)}
                     isChosen={slot.id === calendar.slot?.id}
                     disabled={slot.isBusy}
                     onPress={() => choose(slot)}

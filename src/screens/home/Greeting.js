@@ -3,17 +3,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@api/profile';
 import { Avatar, IconDisc, Row, Stack, Text, Touchable } from '@components/ui';
+import { useNow } from '@hooks/useNow';
+import { partOfDay } from '@i18n/format';
 
 export default function Greeting() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useProfile().data?.fullName;
+  const isDark = ['evening', 'night'].includes(partOfDay(useNow()));
 
   return (
     <Row>
       <Stack grow>
         <Text variant="small" color="soft">
-          {t('home.hello')}
+          {t(isDark ? 'home.goodEvening' : 'home.hello')}
         </Text>
         <Text variant="title" role="heading" numberOfLines={2}>
           {name ?? t('home.welcome')}

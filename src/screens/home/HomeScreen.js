@@ -9,15 +9,18 @@ import OfflineNotice from '@components/OfflineNotice';
 import PullToRefresh from '@components/PullToRefresh';
 import { Button, Screen } from '@components/ui';
 import { useNow } from '@hooks/useNow';
+import FirstFree from '../doctors/FirstFree';
+import { useHold } from '../doctors/useCalendar';
 import AccountNews from './AccountNews';
 import Greeting from './Greeting';
 import LatestPrescription from './LatestPrescription';
 import LockOffer from './LockOffer';
+import MyDoctors from './MyDoctors';
+import Needs from './Needs';
 import NextAppointment from './NextAppointment';
 import NoAppointment from './NoAppointment';
 import { pickNext } from './pickNext';
 import ReminderBanner from './ReminderBanner';
-import Specialties from './Specialties';
 import ToDo from './ToDo';
 import UnfinishedBooking from './UnfinishedBooking';
 
@@ -26,16 +29,9 @@ const refresh = () => queryClient.refetchQueries({ type: 'active' });
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const upcoming = useAppointments('upcoming');
-  const appointments = itemsOf(upcoming.data);
-  const next = pickNext(appointments, useNow());
-  const hold = appointments.find(({ status }) => status === 'pending_payment');
-  const findDoctor = (
-    <Button
-      icon={mdiMagnify}
-      label={t('common.findDoctor')}
-      onPress={() => navigation.navigate('Doctors')}
-    />
-  );
+  const now = useNow();
+  const next = pickNext(itemsOf(upcoming.data), now);
+  const hold = useHold(now);
 
   return (
     <Screen refreshControl={<PullToRefresh onRefresh={refresh} />}>
@@ -52,9 +48,20 @@ export default function HomeScreen({ navigation }) {
       {next && <ReminderBanner appointment={next} />}
       {next && <NextAppointment appointment={next} />}
       <ToDo />
+      {upcoming.data && !next && !hold && (
+        <>
+          <NoAppointment />
+          <FirstFree />
+        </>
+      )}
       <LatestPrescription />
-      {upcoming.data && !next && <NoAppointment>{findDoctor}</NoAppointment>}
-      {next ? findDoctor : <Specialties />}
+      <MyDoctors />
+      <Needs />
+      <Button
+        icon={mdiMagnify}
+        label={t('common.findDoctor')}
+        onPress={() => navigation.navigate('Doctors', {})}
+      />
       <LockOffer />
     </Screen>
   );

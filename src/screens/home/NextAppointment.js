@@ -1,15 +1,14 @@
-import { mdiClockOutline, mdiMessageTextOutline, mdiVideoOutline } from '@mdi/js';
+import { mdiMessageTextOutline, mdiVideoOutline } from '@mdi/js';
 import { HOUR, joinOpensAt, SECOND, toMs } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import DoctorLine from '@components/DoctorLine';
 import DoctorNews from '@components/DoctorNews';
 import JoinButton from '@components/JoinButton';
-import { Badge, Button, Icon, Row, Stack, Text, Touchable } from '@components/ui';
+import { Button, Icon, Row, Stack, Text } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatSpan, formatWhen } from '@i18n/format';
-import { COLORS, CORNERS, GAPS } from '@theme';
+import Spotlight from '../doctors/Spotlight';
 
 const GET_READY_MS = HOUR;
 
@@ -42,48 +41,35 @@ export default function NextAppointment({ appointment }) {
     leftMs > 0 ? t('common.time.in', { span: formatSpan(leftMs) }) : t('home.next.now');
 
   return (
-    <Stack gap="md" style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate('Appointment', { appointmentId: id })}
-        style={styles.summary}
-      >
-        <Row spread>
-          <Text variant="small" color="mist" style={styles.words}>
-            {t('home.next.title')}
-          </Text>
-          <Badge
-            tone="onDark"
-            icon={mdiClockOutline}
-            label={status === 'in_progress' ? t('home.next.underWay') : countdown}
-          />
-        </Row>
-        <DoctorLine doctor={doctor} dark />
-        <Row gap="sm">
-          <Icon
-            path={mode === 'video' ? mdiVideoOutline : mdiMessageTextOutline}
-            size={20}
-            color="inverse"
-          />
-          <Stack grow>
-            <Text variant="smallStrong" color="inverse">
-              {`${formatWhen(startsAt, now)} · ${t('common.time.minutes', { minutes: durationMin })}`}
-            </Text>
-            {dependantId && (
-              <Text variant="note" color="mist">
-                {t('home.next.for', { name: personName })}
+    <Spotlight
+      title={t('home.next.title')}
+      badge={status === 'in_progress' ? t('home.next.underWay') : countdown}
+      onPress={() => navigation.navigate('Appointment', { appointmentId: id })}
+      summary={
+        <>
+          <DoctorLine doctor={doctor} dark />
+          <Row gap="sm">
+            <Icon
+              path={mode === 'video' ? mdiVideoOutline : mdiMessageTextOutline}
+              size={20}
+              color="inverse"
+            />
+            <Stack grow>
+              <Text variant="smallStrong" color="inverse">
+                {`${formatWhen(startsAt, now)} · ${t('common.time.minutes', { minutes: durationMin })}`}
               </Text>
-            )}
-          </Stack>
-        </Row>
-      </Touchable>
+              {dependantId && (
+                <Text variant="note" color="mist">
+                  {t('home.next.for', { name: personName })}
+                </Text>
+              )}
+            </Stack>
+          </Row>
+        </>
+      }
+    >
       <DoctorNews appointment={appointment} />
       <Action appointment={appointment} now={now} />
-    </Stack>
+    </Spotlight>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: GAPS.lg, borderRadius: CORNERS.xl, backgroundColor: COLORS.deep },
-  summary: { gap: GAPS.md },
-  words: { flexShrink: 1 },
-});

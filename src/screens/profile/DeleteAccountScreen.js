@@ -28,6 +28,7 @@ export default function DeleteAccountScreen() {
   return (
     <Screen
       head={<TopBar title={t('profile.deletion.title')} />}
+      isFooterIdle={!isOnline}
       footer={
         <Button
           variant="dangerTinted"
