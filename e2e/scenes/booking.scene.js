@@ -65,7 +65,7 @@ scene.describe(() => {
     const pay = () => app.getByRole('button', { name: /^Pay(er)? \d/ }).click();
     const checkout = name => app.frameLocator('iframe').getByRole('link', { name, exact: true });
     async function chooseSlot() {
-      await app.getByRole('radio', FIRST_TIME).last().click();
+      await app.getByRole('radio', FIRST_TIME).first().click();
       await shoot(app, 'doctor');
       await tap(app, t('common.continue'));
     }

@@ -64,6 +64,7 @@ export default {
     },
     and: ' and ',
     about: 'Consultation about {{list}}',
+    missing: 'Tap what is wrong, or write it.',
     example: 'Or write it here',
     hint: '{{length}} / {{max}} · Only the doctor will read it.',
   },

@@ -64,6 +64,7 @@ export default {
     },
     and: ' et ',
     about: 'Consultation pour {{list}}',
+    missing: 'Touchez ce qui ne va pas, ou écrivez-le.',
     example: 'Ou écrivez-le ici',
     hint: '{{length}} / {{max}} · Seul le médecin le lira.',
   },

@@ -2,16 +2,17 @@ import { changeDeadline } from '@nogoya/rules';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@components/ui';
 import { useNow } from '@hooks/useNow';
-import { formatMoment } from './formatMoment';
+import { formatDeadline } from '@i18n/format';
 
 /** The 2-hour rule, with its exact deadline for this appointment. */
 export default function ChangeRule({ appointment, center }) {
   const { t } = useTranslation();
   const deadline = changeDeadline(appointment);
-  const rule = useNow() > deadline ? 'tooLate' : appointment.totalXof > 0 ? 'refunded' : 'free';
+  const now = useNow();
+  const rule = now > deadline ? 'tooLate' : appointment.totalXof > 0 ? 'refunded' : 'free';
   return (
     <Text variant="note" color={rule === 'tooLate' ? 'waiting' : 'soft'} center={center}>
-      {t(`appointments.rule.${rule}`, { when: formatMoment(deadline) })}
+      {t(`appointments.rule.${rule}`, { when: formatDeadline(deadline, now) })}
     </Text>
   );
 }

@@ -13,7 +13,6 @@ import { hasOpenPayment } from '@services/booking/steps';
 import { useOnline } from '@store/connection';
 
 function Countdown({ hold }) {
-  const { t } = useTranslation();
   const now = useNow(SECOND);
   return (
     <Badge

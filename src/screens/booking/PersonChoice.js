@@ -1,12 +1,10 @@
 import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import DependantSheet from '@components/DependantSheet';
-import { Chip, Row, Stack, Text } from '@components/ui';
+import { Chip, ChipStrip, Stack, Text } from '@components/ui';
 import { formatAge } from '@i18n/format';
 import { serverNow } from '@store/settings';
-import { GAPS } from '@theme';
 
 /** `value` is a dependant's id, null for the account holder, or undefined until one is chosen. */
 export default function PersonChoice({ dependants, value, onChange }) {
@@ -25,24 +23,20 @@ export default function PersonChoice({ dependants, value, onChange }) {
       <Text variant="label" color="soft">
         {t('booking.person.label')}
       </Text>
-      <Row
-        wrap
-        gap={null}
-        role="radiogroup"
-        aria-label={t('booking.person.label')}
-        style={styles.chips}
-      >
-        {people.map(({ id, label }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={label}
-            selected={id === value}
-            onPress={() => onChange(id)}
-          />
-        ))}
-        <Chip icon={mdiPlus} label={t('booking.person.add')} onPress={() => setAdding(true)} />
-      </Row>
+      <Stack role="radiogroup" aria-label={t('booking.person.label')}>
+        <ChipStrip>
+          {people.map(({ id, label }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={label}
+              selected={id === value}
+              onPress={() => onChange(id)}
+            />
+          ))}
+          <Chip icon={mdiPlus} label={t('booking.person.add')} onPress={() => setAdding(true)} />
+        </ChipStrip>
+      </Stack>
       {value ? (
         <Text variant="note" color="soft">
           {t('booking.person.beside')}
@@ -56,7 +50,3 @@ export default function PersonChoice({ dependants, value, onChange }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: GAPS.sm },
-});

@@ -5,7 +5,7 @@ import { capitalised } from '@i18n/format';
 import { complaintsFor, DURATIONS, nameOfComplaint, readChips, writeReason } from './reasonWords';
 
 /** The reason for the visit, which chips write and she can edit. */
-export default function ReasonField({ specialty, ...field }) {
+export default function ReasonField({ specialty, error, ...field }) {
   const { t } = useTranslation();
   const offered = complaintsFor(specialty);
   const chips = readChips(field.value, offered);
@@ -53,6 +53,7 @@ export default function ReasonField({ specialty, ...field }) {
           length: countCharacters(cleanText(field.value)),
           max: REASON_LENGTH.max,
         })}
+        error={error && (field.value.trim() ? error : t('booking.reason.missing'))}
         {...field}
       />
     </Stack>
