@@ -5,7 +5,6 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__'],
   testMatch: ['**/*.test.js'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
   moduleNameMapper: Object.fromEntries(
     Object.entries(shims).map(([name, file]) => [`^${name}$`, file]),
   ),

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@api/queryClient';
 import CrashBoundary from '@components/CrashBoundary';
@@ -14,19 +13,17 @@ export default function App() {
   useEffect(() => launch(), []);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <QueryClientProvider client={queryClient}>
-          <CrashBoundary>
-            <CallLayer>
-              <LockGate>
-                <RootNavigator />
-              </LockGate>
-            </CallLayer>
-            <ToastHost />
-          </CrashBoundary>
-        </QueryClientProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <CrashBoundary>
+          <CallLayer>
+            <LockGate>
+              <RootNavigator />
+            </LockGate>
+          </CallLayer>
+          <ToastHost />
+        </CrashBoundary>
+      </QueryClientProvider>
+    </SafeAreaProvider>
   );
 }

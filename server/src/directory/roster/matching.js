@@ -15,7 +15,7 @@ const licenceKey = licenceNo =>
     plain(licenceNo)
       .replace(/\s/g, '')
       .replace(/^0+/, '')
-      .match(/\d+|[a-z]+/g),
+      .match(/\d+|\p{L}+/gu),
   );
 
 export const hospitalLabel = ({ name, city }) => `${name} (${city})`;
