@@ -17,10 +17,22 @@ import {
 import { expect } from './support/fixtures.js';
 import { pressBack, setSwitches, shown, tap } from './support/phone.js';
 
+// The pretend phone cannot stop its pings. On a path that is really dead, the doctor gets none.
+const hidePings = page =>
+  page.evaluate(() => {
+    const { getStats } = RTCPeerConnection.prototype;
+    RTCPeerConnection.prototype.getStats = async function () {
+      const report = new Map(await getStats.call(this));
+      for (const entry of report.values()) if (entry.type === 'transport') entry.bytesReceived = 0;
+      return report;
+    };
+  });
+
 test('a call survives a restart by the patient, by the doctor, and by both at once', async ({
   app,
   desk,
 }) => {
+  await hidePings(desk);
   await startCall(app, desk);
 
   async function expectRestart(cause) {

@@ -118,9 +118,9 @@ test('a restart that is slow to find its path keeps the connection', async () =>
   expect([state().phase, rtc.connections.length]).toEqual(['live', 1]);
 });
 
-test('a doctor who is on a phone call is not taken for lost sound', async () => {
+test.each(['interrupted', 'muted'])('a doctor who is %s is not taken for lost sound', async why => {
   const { connection, signal, state } = await liveCall();
-  await signal({ state: { interrupted: true } });
+  await signal({ state: { [why]: true } });
   connection.signs = [];
   await pass(60 * SECOND);
   expect(state().phase).toBe('live');

@@ -98,7 +98,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
       stream: get().stream,
       leads: role === 'patient',
       getChoices: () => get().choices,
-      isInterrupted: () => get().choices.interrupted || get().far.interrupted,
+      isSoundPaused: () => get().choices.interrupted || get().far.interrupted || get().far.muted,
       signalling: {
         send: fields => seat.signal({ to: peerId, ...fields }),
         socketAgeMs: seat.socketAgeMs,

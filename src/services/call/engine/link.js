@@ -23,7 +23,7 @@ const FROZEN_MS = 3 * SECOND;
  * The connection to one far end, kept in the best state that the network allows. It reads the
  * statistics, applies the policy, and repairs the path when packets stop coming.
  */
-export function openLink({ adapts, getChoices, isInterrupted, signalling, on, ...peerOptions }) {
+export function openLink({ adapts, getChoices, isSoundPaused, signalling, on, ...peerOptions }) {
   const openedAt = performance.now();
   let reading = FIRST_READING;
   let policy = FIRST_POLICY;
@@ -67,7 +67,10 @@ export function openLink({ adapts, getChoices, isInterrupted, signalling, on, ..
   function take(sample) {
     const before = policy;
     reading = read(reading, sample);
-    watch = isInterrupted() ? FIRST_WATCH : watchSound(watch, reading, peer.farIceName());
+    watch = watchSound(watch, reading, {
+      farIceName: peer.farIceName(),
+      isPaused: isSoundPaused(),
+    });
     // An estimate at its top, or with the camera off, says nothing of where the link's limit is.
     const { session, video } = settingsWithin(videoLimit()).plan;
     const isTested = video.active && reading.estimateKbps < session.mostKbps;
