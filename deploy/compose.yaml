@@ -24,28 +24,53 @@ x-kannel: &kannel
   entrypoint:
     [sh, -c, 'envsubst < /kannel.conf > /tmp/kannel.conf && exec "$$0" -v 2 /tmp/kannel.conf']
 
+x-data: &data
+  volumes:
+    - files:/var/lib/nogoya/files
+  depends_on:
+    postgres:
+      condition: service_healthy
+
 services:
-  server:
-    <<: *service
+  server: &server
+    <<: [*service, *data]
     build:
       context: ..
       dockerfile: deploy/Containerfile
-    deploy:
-      replicas: 2
     env_file: .env
     environment:
       PUBLIC_URL: https://${API_HOST:?}
-      DATABASE_URL: postgres://nogoya:${POSTGRES_PASSWORD:?}@postgres/nogoya
+      DATABASE_URL: &database postgres://nogoya:${POSTGRES_PASSWORD:?}@postgres/nogoya
+      FILES_FOLDER: &files /var/lib/nogoya/files
       KANNEL_URL: http://smsbox:13013
       KANNEL_USERNAME: nogoya
       TURN_URLS: stun:${TURN_HOST:?}:3478,turn:${TURN_HOST}:3478?transport=udp,turns:${TURN_HOST}:443?transport=tcp
       TRUSTED_PROXIES: uniquelocal
+      METRICS_HOST: 0.0.0.0
+      METRICS_PORT: 9464
+    ports: [127.0.0.1:9464:9464]
+    stop_grace_period: 40s
+
+  server-2:
+    <<: *server
+    ports: [127.0.0.1:9465:9464]
+
+  backup:
+    <<: *data
+    profiles: [tools]
+    build:
+      dockerfile_inline: |
+        FROM postgres:17
+        RUN apt-get update && apt-get install -y --no-install-recommends rsync
+    environment:
+      DATABASE_URL: *database
+      FILES_FOLDER: *files
+      S3_URL: ${S3_URL:-}
     volumes:
       - files:/var/lib/nogoya/files
-    stop_grace_period: 40s
-    depends_on:
-      postgres:
-        condition: service_healthy
+      - ${BACKUPS:?}:/backups
+      - ../server/bin/nogoya-backup:/nogoya-backup:ro
+    entrypoint: [/nogoya-backup]
 
   postgres:
     <<: *service
@@ -68,6 +93,11 @@ services:
     image: caddy:2
     environment:
       API_HOST: ${API_HOST:?}
+      SERVERS: server:4000 server-2:4000
+    networks:
+      default:
+        # Behind NAT, `check` and Kannel may not reach the machine's own public address.
+        aliases: ['${API_HOST:?}']
     ports:
       - ${API_IP:?}:80:80
       - ${API_IP:?}:443:443
@@ -77,13 +107,13 @@ services:
 
   coturn:
     <<: *service
-    # Before 4.9.0, IPv4-mapped peers slip past the denied ranges.
-    image: coturn/coturn:4.9
+    image: coturn/coturn:4.19
     network_mode: host
     cap_add: [NET_BIND_SERVICE]
     command:
       - --listening-ip=${TURN_IP:?}
       - --relay-ip=${TURN_IP:?}
+      - --external-ip=${TURN_PUBLIC_IP:-${TURN_IP}}/${TURN_IP}
       - --realm=${TURN_HOST:?}
       - --static-auth-secret=${TURN_SECRET:?}
     volumes:

@@ -1,11 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '@nogoya/dev/testing/chromium.js';
 
+const OF_THE_SERVER = ['serverPackage.spec.js', 'backup.spec.js', 'proxy.spec.js'];
+
 export default defineConfig({
   projects: [
-    { name: 'package', testMatch: 'serverPackage.spec.js' },
+    { name: 'package', testMatch: OF_THE_SERVER },
     { name: 'git', testMatch: 'serverPackage.spec.js' },
-    { name: 'app', testMatch: '*.spec.js', testIgnore: 'serverPackage.spec.js' },
+    { name: 'app', testMatch: '*.spec.js', testIgnore: OF_THE_SERVER },
   ],
   outputDir: '../test-results',
   globalSetup: './support/buildPreview.js',

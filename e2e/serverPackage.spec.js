@@ -136,18 +136,23 @@ test('check passes against real services, and names those whose secret is wrong'
     env.TURN_URLS.replace('udp', 'tcp'),
     env.TURN_URLS.replace('turn', 'stun').split('?')[0],
   ].join();
+  const stop = await start();
   const right = await nogoya(['check'], { TURN_URLS });
-  expect([right.code, right.stdout.match(/^ok/gm).length], right.stdout).toEqual([0, 8]);
+  await stop();
+  expect([right.code, right.stdout.match(/^ok/gm).length], right.stdout).toEqual([0, 12]);
 
   const wrong = await nogoya(['check'], {
     S3_SECRET_KEY: 'x',
     KANNEL_PASSWORD: 'x',
+    WAVE_API_KEY: 'x',
+    ORANGE_CLIENT_SECRET: 'x',
     TURN_SECRET: 'x',
   });
   expect([wrong.code, wrong.stdout.match(/(?<=^FAILED +)\w+/gm)]).toEqual([
     1,
-    ['Storage', 'SMS', 'TURN'],
+    ['Storage', 'SMS', 'Wave', 'Orange', 'TURN', 'PUBLIC_URL'],
   ]);
+  expect(wrong.stdout).toContain('no-matching-api-key');
 });
 
 test('import refuses a file that is not in the encoding given', async () => {

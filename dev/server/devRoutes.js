@@ -4,6 +4,8 @@ import { notFound } from '@nogoya/server/platform/refusals.js';
 import { fields, oneOf, text, uuid } from '@nogoya/server/platform/input/shapes.js';
 
 const TEN_YEARS_MS = 3.2e11;
+/** Long enough to outlive the jumps of the clock. */
+export const DEV_CREDENTIAL_DAYS = 36_500;
 
 /** A route that only the dev composition has. */
 export const devRoute = operation => ({ access: ['public'], hidden: true, ...operation });
@@ -36,6 +38,7 @@ const token = devRoute({
       role,
       doctorId: doctor?.id,
       holder: doctor?.fullName ?? (cleanLine(name) || 'Agent Nogoya'),
+      days: DEV_CREDENTIAL_DAYS,
     });
     return { accessToken: credential.token };
   },

@@ -72,11 +72,12 @@ export async function openEmbeddedDatabase(folder) {
     }),
   );
 
+  let hear;
   return {
     db: kyselyOver(pool),
-    // One process holds the database, so there is no other to tell.
-    listen: async () => {},
-    broadcast: async () => {},
+    // One process holds the database, and hears only itself.
+    listen: async ({ onPayload }) => void (hear = onPayload),
+    broadcast: async payloads => payloads.forEach(hear),
     async close() {
       await pool.end();
       await unlock?.();

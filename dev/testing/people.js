@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { DAY, shift } from '@nogoya/rules';
 import { issueCredential } from '@nogoya/server/accounts/credentials.js';
 import { openSession, tokensFor } from '@nogoya/server/accounts/sessions.js';
+import { DEV_CREDENTIAL_DAYS } from '../server/devRoutes.js';
 import { createClient } from './client.js';
 
 export const randomPhone = () => `+22505${String(randomInt(1e8)).padStart(8, '0')}`;
@@ -16,7 +17,10 @@ export function createPeople(server) {
     db.insertInto(table).values(values).returningAll().executeTakeFirstOrThrow();
 
   async function credentialClient(holder) {
-    const { id, token } = await issueCredential(server.newContext(), holder);
+    const { id, token } = await issueCredential(server.newContext(), {
+      ...holder,
+      days: DEV_CREDENTIAL_DAYS,
+    });
     return { credentialId: id, ...createClient(server.url, () => token) };
   }
 

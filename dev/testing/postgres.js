@@ -4,10 +4,10 @@ import pg from 'pg';
 /** Names a PostgreSQL server on which tests may create databases. Without it they use PGlite. */
 export const { TEST_DATABASE_URL } = process.env;
 
-async function administer(statement) {
+export async function administer(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
 
 export async function createScratchDatabase() {

@@ -39,7 +39,6 @@ const birthDateChecks = limit({
   name: 'birth date checks',
   max: 5,
   windowMs: DAY,
-  isId: true,
   refuse: tooManyChecks,
 });
 

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { Refusal } from '@nogoya/rules';
 import { readSettings } from '../platform/settings.js';
@@ -6,6 +7,7 @@ import credential from './credential.js';
 import importFiles from './import.js';
 import migrate from './migrate.js';
 import rekey from './rekey.js';
+import { parseSettingsFile } from './settingsFile.js';
 import start from './start.js';
 
 /** A command is `{ usage, options, run(settings, values, positionals) }`. */
@@ -36,8 +38,8 @@ async function dispatch(args) {
     options: { ...COMMON_OPTIONS, ...options },
     allowPositionals: true,
   });
-  if (values.settings) process.loadEnvFile(values.settings);
-  await run(readSettings(process.env), values, positionals.slice(1));
+  const inFile = values.settings && parseSettingsFile(await readFile(values.settings, 'utf8'));
+  await run(readSettings({ ...inFile, ...process.env }), values, positionals.slice(1));
 }
 
 export const runCommand = args =>

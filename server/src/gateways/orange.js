@@ -46,6 +46,9 @@ export function createOrange({ url, environment, clientId, clientSecret, merchan
   }
 
   return {
+    // Only a checkout would try the merchant key.
+    check: renewToken,
+
     async open({ orderRef, amountXof, returnUrl, failureUrl, callbackUrl, language }) {
       const answer = await call('webpayment', {
         merchant_key: merchantKey,

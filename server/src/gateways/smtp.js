@@ -4,11 +4,14 @@ import { GatewayError } from './GatewayError.js';
 
 // The first ends sooner, so that silence on the socket means a session that had begun.
 const TIMEOUTS = { connectionTimeout: 7 * SECOND, socketTimeout: 8 * SECOND };
+const ONLY_WITH_TLS = { requireTLS: true, ignoreTLS: false, opportunisticTLS: false };
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 
 export function createSmtp({ url, from }) {
   // Nodemailer reads its options from the address alone when it is given one.
   const address = new URL(url);
-  for (const [option, ms] of Object.entries(TIMEOUTS)) address.searchParams.set(option, ms);
+  const options = { ...TIMEOUTS, ...(!THIS_MACHINE.includes(address.hostname) && ONLY_WITH_TLS) };
+  for (const option of Object.entries(options)) address.searchParams.set(...option);
   const transport = nodemailer.createTransport(address.href);
 
   return {

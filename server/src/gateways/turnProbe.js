@@ -14,10 +14,12 @@ const FIELD = {
   error: 0x09,
   realm: 0x14,
   nonce: 0x15,
+  relay: 0x16,
   transport: 0x19,
 };
 const MAGIC_COOKIE = Buffer.from('2112a442', 'hex');
 const UDP_RELAY = Buffer.from([17, 0, 0, 0]);
+const PRIVATE_ADDRESS = /^(10|192\.168|172\.(1[6-9]|2\d|3[01]))\./;
 const INTEGRITY_BYTES = 24;
 const TIMEOUT_MS = 5 * SECOND;
 
@@ -106,7 +108,7 @@ export async function probeTurn(url, secret) {
     const key = createHash('md5')
       .update(`${username}:${realm}:${turnCredential(secret, username)}`)
       .digest();
-    const { [FIELD.error]: error } = await ask(
+    const { [FIELD.error]: error, [FIELD.relay]: relay } = await ask(
       METHOD.allocate,
       { transport: UDP_RELAY, username, realm, nonce },
       key,
@@ -114,6 +116,10 @@ export async function probeTurn(url, secret) {
     const code = error && error[2] * 100 + error[3];
     if (code)
       throw new Error(code === 401 ? 'TURN_SECRET is not its secret' : `it refused with ${code}`);
+    const address =
+      relay.length === 8 && MAGIC_COOKIE.map((mask, at) => mask ^ relay[4 + at]).join('.');
+    if (PRIVATE_ADDRESS.test(address))
+      throw new Error(`it relays from ${address}, which no phone can reach. Set its external-ip`);
   } finally {
     close();
   }

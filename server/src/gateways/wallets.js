@@ -4,6 +4,7 @@ import { createWave } from './wave.js';
 /**
  * The mobile money adapters, by provider. Each has:
  *
+ * - `check()`, which tries the credentials and opens nothing;
  * - `open(order)`, which gives `{ checkoutId, checkoutUrl, callbackKey, providerRef }`;
  * - `read(payment, signal)`, which gives the provider's own word: `{ state, isFinal, mismatch,
  *   transactionId }`. The state is 'pending', 'succeeded' or 'failed', and `mismatch` is what the

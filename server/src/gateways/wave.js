@@ -60,6 +60,8 @@ export function createWave({ url, apiKey, webhookSecret, signingSecret }, clock)
   }
 
   return {
+    check: () => call('GET', '/search?client_reference=check'),
+
     async open({ orderRef, amountXof, returnUrl, failureUrl }) {
       const json = {
         amount: String(amountXof),

@@ -1,7 +1,7 @@
 import { DAY, PROVIDERS, shift } from '@nogoya/rules';
-import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import { day, fields, oneOf, uuid } from '../platform/input/shapes.js';
+import { toCsv } from '../platform/toCsv.js';
 
 const COLUMNS = [
   'provider',
@@ -27,9 +27,7 @@ export default {
         .selectFrom('payments')
         .leftJoin('refunds', 'refunds.paymentId', 'payments.id')
         .innerJoin('appointments', 'appointments.id', 'payments.appointmentId')
-        .innerJoin('doctors', 'doctors.id', 'appointments.doctorId')
-        .innerJoin('hospitals', 'hospitals.id', 'doctors.hospitalId')
-        .select(['provider', 'hospitals.name as hospital', 'receiptNo', 'payments.id as paymentId'])
+        .select(['provider', 'hospitalName as hospital', 'receiptNo', 'payments.id as paymentId'])
         .select([
           sql.lit(kind).as('kind'),
           `${at} as at`,
@@ -50,16 +48,6 @@ export default {
     reply
       .type('text/csv; charset=utf-8')
       .header('Content-Disposition', `attachment; filename="nogoya-${date}.csv"`);
-    return stringify(rows, {
-      columns: COLUMNS,
-      header: true,
-      bom: true,
-      quoted_string: true,
-      escape_formulas: true,
-      cast: {
-        date: at => at.toISOString(),
-        number: amount => ({ value: String(amount), escape_formulas: false }),
-      },
-    });
+    return toCsv(rows, COLUMNS);
   },
 };

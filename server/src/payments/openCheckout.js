@@ -32,10 +32,17 @@ async function keepCheckout(tx, asked, checkout) {
   if (hold.promoCodeId) await reservePromoUse(tx, hold);
 
   const givenUp = await giveUpCheckouts(tx, hold.id);
+  const hospital = await tx.db
+    .selectFrom('doctors')
+    .innerJoin('hospitals', 'hospitals.id', 'hospitalId')
+    .select(['hospitalId', 'name as hospitalName'])
+    .where('doctors.id', '=', hold.doctorId)
+    .executeTakeFirstOrThrow();
   await tx.db
     .insertInto('payments')
     .values({
       ...checkout,
+      ...hospital,
       appointmentId: hold.id,
       promoCodeId: hold.promoCodeId,
       status: 'pending',

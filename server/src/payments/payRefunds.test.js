@@ -84,3 +84,14 @@ it('exports a day whose amounts add up and whose text stays text', async () => {
   ]);
   expect([(await linesOf('')).length, (await linesOf('&provider=wave')).length]).toEqual([4, 2]);
 });
+
+it('leaves a day’s ledger as it was when a doctor moves or a hospital is renamed', async () => {
+  const [{ doctor }, staff] = [await paid(), await world.staff()];
+  const read = () =>
+    ok(staff.get(`/staff/ledger.csv?day=${dayOf(world.now())}&hospitalId=${doctor.hospitalId}`));
+  const before = await read();
+  const { hospitalId } = await world.doctor({ hospital: { name: 'CHU de Bouaké' } });
+  await ok(staff.patch(`/staff/doctors/${doctor.id}`, { hospitalId }));
+  await ok(staff.patch(`/staff/hospitals/${doctor.hospitalId}`, { name: 'CHU d’Angré' }));
+  expect([before, await read()]).toEqual([expect.stringContaining('CHU de Cocody'), before]);
+});

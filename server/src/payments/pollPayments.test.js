@@ -18,7 +18,14 @@ it.each([PROVIDERS, PROVIDERS.toReversed()])(
       .where('appointmentId', '=', paid.id)
       .execute();
     const earlier = shift(world.now(), -MINUTE);
-    const open = { appointmentId: other.id, provider: hung, amountXof: 1, status: 'pending' };
+    const open = {
+      appointmentId: other.id,
+      hospitalId: other.doctor.hospitalId,
+      hospitalName: 'CHU',
+      provider: hung,
+      amountXof: 1,
+      status: 'pending',
+    };
     await world.db
       .insertInto('payments')
       .values(

@@ -1,19 +1,24 @@
+import { sql } from 'kysely';
 import { flag, record, text } from './input/shapes.js';
 import { forgetLapsedLimits } from './limits.js';
 import { notReady } from './refusals.js';
+
+async function isReady({ db, bus, isDraining }) {
+  if (isDraining() || bus.isDeaf()) return false;
+  return sql`select`.execute(db).then(Boolean, () => false);
+}
 
 const health = {
   method: 'GET',
   url: '/health',
   summary: 'Answers once the server and its database are ready',
   description:
-    'It answers 503 while the database is out of reach, and once the server is stopping.',
+    'It answers 503 while the database or the other processes are out of reach, and once the server is stopping.',
   access: ['public'],
   response: record({ ready: flag }),
-  async handle({ db, isDraining }) {
-    if (isDraining()) throw notReady();
-    const asking = db.selectNoFrom(eb => eb.lit(true).as('ready')).executeTakeFirst();
-    return asking.catch(() => Promise.reject(notReady()));
+  async handle(ctx) {
+    if (!(await isReady(ctx))) throw notReady();
+    return { ready: true };
   },
 };
 

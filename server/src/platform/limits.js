@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { MINUTE, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { tooManyRequests } from './refusals.js';
@@ -6,12 +7,13 @@ import { tooManyRequests } from './refusals.js';
  * Declares a limit of `max` uses per subject in `windowMs`, shared by every process. With
  * `pauseMs`, the last allowed use starts a pause of that length. `refuse` gets `{ retryAt }`.
  * A use spent in a transaction is given back when that transaction fails.
- * The count of a subject that `isId` outlives a rotation of the secrets.
  */
-export function limit({ name, max, windowMs, pauseMs, isId, refuse = tooManyRequests }) {
-  // Other subjects are phone numbers and network addresses, which the table has no need to hold.
-  const keyOf = (ctx, subject) =>
-    isId ? `${name} ${subject}` : ctx.keys.sign('limit', `${name} ${subject}`);
+export function limit({ name, max, windowMs, pauseMs, refuse = tooManyRequests }) {
+  // No secret goes into a key, or a rotation would lift every lockout. One that 1.0.0 signed runs out.
+  const keyOf = ({ keys, now }, subject) => sql`coalesce(
+    (select key from rate_limits where key = ${keys.sign('limit', `${name} ${subject}`)} and resets_at > ${now}),
+    ${hash('sha256', `${name} ${subject}`, 'base64url')}
+  )`;
   const maxOf = ctx => (typeof max === 'function' ? max(ctx.settings) : max);
 
   return {
@@ -63,7 +65,9 @@ export function limit({ name, max, windowMs, pauseMs, isId, refuse = tooManyRequ
 /** A limit on the client's network address, which a whole carrier may share. */
 export function addressLimit(definition) {
   const { check, spend } = limit(definition);
-  const onAddress = use => async ctx => ctx.settings.limitAddresses && use(ctx, ctx.address);
+  // Signed, since the database holds no network address and a plain hash of one can be reversed.
+  const onAddress = use => async ctx =>
+    ctx.settings.limitAddresses && use(ctx, ctx.keys.sign('address', String(ctx.address)));
   return { check: onAddress(check), spend: onAddress(spend) };
 }
 

@@ -24,8 +24,11 @@ const choice = (...choices) =>
   check(value => choices.includes(value), `one of ${choices.join(', ')}`);
 const url = (...schemes) =>
   check(
-    value => URL.canParse(value) && schemes.some(scheme => value.startsWith(`${scheme}://`)),
-    `an address that starts with ${schemes.map(scheme => `${scheme}://`).join(' or ')}`,
+    value =>
+      URL.canParse(value) &&
+      !value.includes('#') &&
+      schemes.some(scheme => value.startsWith(`${scheme}://`)),
+    `an address that starts with ${schemes.map(scheme => `${scheme}://`).join(' or ')}, with any # written as %23`,
     value => value.replace(/\/+$/, ''),
   );
 const webUrl = url('https', 'http');

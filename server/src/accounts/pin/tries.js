@@ -10,7 +10,6 @@ const wrongPins = limit({
   max: PIN_TRIES,
   windowMs: DAY,
   pauseMs: BLOCK_MS,
-  isId: true,
   refuse: pinBlocked,
 });
 

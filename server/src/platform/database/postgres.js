@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@nogoya/rules';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
@@ -53,10 +54,12 @@ export function openPostgres({ url, poolSize }, log) {
   let closed = false;
 
   async function connectListener(handlers) {
-    const client = new pg.Client(connection);
+    listener?.socket.destroy();
+    const socket = new Socket();
+    const client = new pg.Client({ ...connection, stream: () => socket });
     client.on('error', noteLoss);
     client.on('notification', ({ payload }) => handlers.onPayload(payload));
-    listener = client;
+    listener = { client, socket };
     await client.connect();
     await client.query(`listen ${BROADCAST_CHANNEL}`);
     client.once('end', () => listenAgain(handlers));
@@ -79,11 +82,13 @@ export function openPostgres({ url, poolSize }, log) {
     countWaiting: () => pool.waitingCount,
     /** `onGap` is called when payloads may have been missed. */
     listen: connectListener,
+    /** For a connection that has died without a word. Another is then made. */
+    dropListener: () => listener.socket.destroy(),
     broadcast: payloads =>
       sql`select pg_notify(${BROADCAST_CHANNEL}, unnest(${payloads}::text[]))`.execute(db),
     async close() {
       closed = true;
-      await listener?.end();
+      await listener?.client.end();
       await pool.end();
     },
   };

@@ -2,6 +2,8 @@ import { TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
+import { createLog } from '../log.js';
+import { openPostgres } from './postgres.js';
 import { statement } from './statement.js';
 
 const world = serverUnderTest();
@@ -27,6 +29,12 @@ describe('a statement', () => {
   });
 });
 
+it('is not ready while it does not hear the other processes', async () => {
+  vi.spyOn(world.newContext().bus, 'isDeaf').mockReturnValueOnce(true);
+  expect((await world.anonymous.get('/health')).status).toBe(503);
+  expect((await world.anonymous.get('/health')).status).toBe(200);
+});
+
 describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
   const run = text => sql.raw(text).execute(world.db);
 
@@ -47,6 +55,19 @@ describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
     await Promise.all([lockBoth(1, 2), lockBoth(2, 1)]);
     expect(tries).toBeGreaterThan(2);
     expect(frames.sort()).toEqual([1, 2]);
+  });
+
+  it('listens again once its connection is dropped', async () => {
+    const database = openPostgres(world.newContext().settings.database, createLog('silent'));
+    const [onPayload, onGap] = [vi.fn(), vi.fn()];
+    await database.listen({ onPayload, onGap });
+
+    database.dropListener();
+    await vi.waitUntil(() => onGap.mock.calls.length === 1, 20_000);
+    onPayload.mockClear();
+    world.newContext().publish('test', {});
+    await expect.poll(() => onPayload, { timeout: 20_000 }).toHaveBeenCalled();
+    await database.close();
   });
 
   it('goes on answering when a migration adds a column under it', async () => {

@@ -9,6 +9,7 @@ const MAX_WAITING_FRAMES = 10_000;
 const PULSE_CHANNEL = 'pulse';
 const PULSE_MS = 2 * SECOND;
 const MISSED_PULSES = 5;
+const MISSED_ECHOES = 3;
 
 /** Published on this process alone, when frames from the others may have been missed. */
 export const GAP_CHANNEL = 'gap';
@@ -24,6 +25,10 @@ export async function createBus(database, log) {
   let flushing = null;
   let received = '';
   let closed = false;
+  let awaitsEcho = false;
+  let missedEchoes = 0;
+  let onEcho;
+  const firstEcho = new Promise(resolve => (onEcho = resolve));
 
   const deliver = (channel, frame) =>
     subscribers.get(channel)?.forEach(listener => listener(frame));
@@ -40,7 +45,10 @@ export async function createBus(database, log) {
   // The parts of a batch are sent in one transaction, so they arrive together and in order.
   function onPayload(payload) {
     const [sender, number, count, part] = payload.split(' ');
-    if (sender === processId) return;
+    if (sender === processId) {
+      [awaitsEcho, missedEchoes] = [false, 0];
+      return onEcho();
+    }
     received = number === '1' ? part : received + part;
     if (number !== count) return;
     // A process that has just started learns of this one at once.
@@ -52,8 +60,19 @@ export async function createBus(database, log) {
     }
   }
 
+  // A process hears its own broadcasts, and nothing else tells of a connection that died silently.
+  function checkHearing() {
+    if (awaitsEcho && ++missedEchoes % MISSED_ECHOES === 0) {
+      log.error('this process no longer hears the others');
+      database.dropListener();
+      deliver(GAP_CHANNEL);
+    }
+    awaitsEcho = false;
+  }
+
   // Silence is counted in this process's own pulses, so that its own stall accuses nobody.
   function pulse() {
+    checkHearing();
     broadcast(PULSE_CHANNEL, {});
     for (const [peer, silence] of silenceOfPeers) {
       silenceOfPeers.set(peer, silence + 1);
@@ -75,6 +94,7 @@ export async function createBus(database, log) {
       waiting = [];
       try {
         await database.broadcast(toPayloads(batch));
+        awaitsEcho = true;
       } catch (err) {
         log.warn({ err }, 'broadcast failed');
         if (closed) break;
@@ -105,6 +125,8 @@ export async function createBus(database, log) {
     },
 
     flushed: () => flushing,
+    firstEcho,
+    isDeaf: () => missedEchoes >= MISSED_ECHOES,
 
     async close() {
       closed = true;

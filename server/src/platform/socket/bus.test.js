@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@nogoya/rules';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createLog } from '../log.js';
-import { createBus, PEER_LOST_CHANNEL } from './bus.js';
+import { createBus, GAP_CHANNEL, PEER_LOST_CHANNEL } from './bus.js';
 
 const opened = [];
 afterEach(async () => {
@@ -14,6 +14,7 @@ async function twoProcesses() {
   const listeners = [];
   const [database, other] = [0, 1].map(() => ({
     listen: ({ onPayload }) => listeners.push(onPayload),
+    dropListener: vi.fn(),
     broadcast: vi.fn(async payloads =>
       payloads.forEach(payload => listeners.forEach(hear => hear(payload))),
     ),
@@ -75,3 +76,25 @@ test.each([
     expect(processes.onPeerLost).toHaveBeenCalledTimes(reports);
   },
 );
+
+test('a process that stops hearing itself says so, sends its clients away and listens anew', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const { first, database } = await twoProcesses();
+  const onGap = vi.fn();
+  first.subscribe(GAP_CHANNEL, onGap);
+  const state = () => [
+    first.isDeaf(),
+    ...[onGap, database.dropListener].map(fn => fn.mock.calls.length),
+  ];
+  await pass(MINUTE);
+  expect(state()).toEqual([false, 0, 0]);
+
+  await database.broadcast.withImplementation(
+    async () => {},
+    () => pass(10 * SECOND),
+  );
+  expect(state()).toEqual([true, 1, 1]);
+  first.publish('a', {});
+  await first.flushed();
+  expect(first.isDeaf()).toBe(false);
+});
