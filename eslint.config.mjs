@@ -30,6 +30,7 @@ const SCREENS = [
   'record',
   'profile',
   'home',
+  'update',
 ];
 const SERVER_AREAS = [
   'platform',
@@ -40,7 +41,9 @@ const SERVER_AREAS = [
   'promos',
   'tasks',
   'appointments',
+  'calendar',
   'payments',
+  'support',
   'documents',
   'portraits',
   'prescriptions',

@@ -42,6 +42,7 @@ function poolOf(pglite) {
   return {
     connect: () =>
       new Promise(lend => inTurn(() => new Promise(release => lend({ query, release })))),
+    countWaiting: () => inTurn.pendingCount,
     end: () => inTurn(() => pglite.close()),
   };
 }
@@ -75,6 +76,7 @@ export async function openEmbeddedDatabase(folder) {
   let hear;
   return {
     db: kyselyOver(pool),
+    countWaiting: pool.countWaiting,
     // One process holds the database, and hears only itself.
     listen: async ({ onPayload }) => void (hear = onPayload),
     broadcast: async payloads => payloads.forEach(hear),

@@ -4,7 +4,8 @@ const ACCOUNT = { username: 'nogoya', password: 'for-development-only' };
 
 /**
  * Answers as Kannel's `sendsms` does. Setting `outage` plays a fault: 'refuse' sends nothing, while
- * 'hang' and 'cut' send the SMS and then never answer, or drop the connection.
+ * 'hang' and 'cut' send the SMS and then never answer, or drop the connection. With 'link down' it
+ * is queued, and with 'operator refuses' accepted and then reported.
  */
 export async function startKannel(deliver) {
   const app = Fastify({ forceCloseConnections: true });
@@ -17,6 +18,11 @@ export async function startKannel(deliver) {
       return answer(403, 'Authorization failed for sendsms');
     }
     if (!query.to) return answer(400, 'Missing receiver number, rejected');
+    if (standIn.outage === 'link down') return answer(202, '3: Queued for later delivery');
+    if (standIn.outage === 'operator refuses') {
+      await fetch(query['dlr-url'].replace('%A', 'NACK%2F0x00000058%2FThrottling+error'));
+      return answer(202, '0: Accepted for delivery');
+    }
     await deliver({ channel: 'sms', to: query.to.trim(), text: query.text.slice(0, 160) });
     if (standIn.outage === 'cut') reply.raw.destroy();
     if (standIn.outage) return reply.hijack();

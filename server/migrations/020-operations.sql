@@ -13,6 +13,8 @@ create index refunds_by_reference on refunds (upper(replace(reference, ' ', ''))
 -- Kept after deletion for as long as parting_contact, so that a refund by hand can still be paid.
 alter table patients add column parting_phone text;
 update patients set parting_phone = parting_contact where parting_contact not like '%@%';
+drop index patients_parting;
+create index patients_parting on patients (id) where coalesce(parting_contact, parting_phone) is not null;
 
 alter table credentials add column expires_at timestamptz not null default now() + interval '90 days';
 create index access_log_of_staff on access_log (at, id) where doctor_id is null;

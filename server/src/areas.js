@@ -1,6 +1,7 @@
 import accounts from './accounts/index.js';
 import appointments from './appointments/index.js';
 import booking from './booking/index.js';
+import calendar from './calendar/index.js';
 import calls from './calls/index.js';
 import chat from './chat/index.js';
 import consultation from './consultation/index.js';
@@ -13,9 +14,10 @@ import portraits from './portraits/index.js';
 import prescriptions from './prescriptions/index.js';
 import promos from './promos/index.js';
 import record from './record/index.js';
+import support from './support/index.js';
 
 /**
- * An area is `{ routes, frames, jobs, onSocketClose, plugin }`, each optional. They are listed in
+ * An area is `{ routes, frames, jobs, gauges, onSocketClose, plugin }`, each optional. They are in
  * the order of one pass over the jobs: money is seen before a hold expires, and notices go last.
  */
 export const AREAS = [
@@ -24,6 +26,7 @@ export const AREAS = [
   payments,
   calls,
   appointments,
+  calendar,
   consultation,
   directory,
   promos,
@@ -34,4 +37,5 @@ export const AREAS = [
   prescriptions,
   notices,
   record,
+  support,
 ];

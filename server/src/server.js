@@ -1,6 +1,7 @@
 import { logStaffAction } from './accounts/accessLog.js';
 import { authenticate } from './accounts/authenticate.js';
 import { AREAS } from './areas.js';
+import { watchGateways } from './gateways/watched.js';
 import { createContext } from './platform/context.js';
 import { createHttp } from './platform/http/createHttp.js';
 import { createJobs } from './platform/jobs/createJobs.js';
@@ -29,7 +30,8 @@ export async function createServer({ settings, database, clock, log, gateways, m
     bus,
     keys,
     isDraining: () => isDraining,
-    ...gateways,
+    metrics,
+    ...watchGateways(gateways, { metrics, log }),
   });
   const jobs = createJobs(gather('jobs'), { newContext, log, metrics });
   const app = await createHttp({
@@ -50,6 +52,11 @@ export async function createServer({ settings, database, clock, log, gateways, m
     closeHandlers: gather('onSocketClose'),
   });
   for (const plugin of gather('plugin')) await plugin(app, newContext);
+
+  metrics.watch('sockets', 'Open sockets', hub.count);
+  metrics.watch('database_waiting', 'Queries waiting for a connection', database.countWaiting);
+  for (const { name, help, read } of gather('gauges'))
+    metrics.watch(name, help, () => read(newContext()).catch(() => NaN));
 
   return {
     app,

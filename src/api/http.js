@@ -1,15 +1,19 @@
-import { SECOND } from '@nogoya/rules';
+import { APP_VERSION_HEADER, SECOND } from '@nogoya/rules';
 import axios from 'axios';
 import { SERVER_URL } from '@config';
+import { appVersion } from '@device/details';
 import { i18n } from '@i18n';
 import { noteServerReached } from '@store/connection';
-import { noteServerTime } from '@store/settings';
+import { noteServerTime, noteUpdateRequired } from '@store/settings';
 import { checkAnswer, serverTimeOf } from './ApiError';
+
+const TOO_OLD = 426;
 
 const http = axios.create({ baseURL: SERVER_URL, timeout: 10 * SECOND, validateStatus: null });
 
 export const headersFor = token => ({
   'Accept-Language': i18n.language,
+  [APP_VERSION_HEADER]: appVersion(),
   Authorization: token && `Bearer ${token}`,
 });
 
@@ -22,5 +26,6 @@ export async function send({ token, ...request }) {
   const serverTime = serverTimeOf(response);
   noteServerReached(Boolean(serverTime));
   if (serverTime) noteServerTime(serverTime);
+  if (serverTime && response.status === TOO_OLD) noteUpdateRequired(response.data);
   return checkAnswer(response).data;
 }

@@ -1,5 +1,6 @@
-import { DAY } from '@nogoya/rules';
+import { DAY, isOlderVersion } from '@nogoya/rules';
 import { useQuery } from '@tanstack/react-query';
+import { appVersion } from '@device/details';
 import { useSettings } from '@store/settings';
 import { publicApi } from './client';
 
@@ -10,12 +11,16 @@ async function fetchService() {
   return service;
 }
 
-/** `{ supportPhone, orangeUssd }`, or null until the server has been reached once. */
+export const useIsOutdated = () =>
+  useSettings(({ service }) => isOlderVersion(appVersion(), service?.minAppVersion));
+
+/** The answer of `GET /service`, or null until the server has been reached once. */
 export function useService() {
   useQuery({
     queryKey: ['service'],
     queryFn: fetchService,
-    staleTime: DAY,
+    // A minimum version that was set by mistake is soon taken back.
+    staleTime: useIsOutdated() ? 0 : DAY,
     meta: { saved: false },
   });
   return useSettings(settings => settings.service);

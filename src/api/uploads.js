@@ -1,4 +1,6 @@
+import { APP_VERSION_HEADER } from '@nogoya/rules';
 import { Buffer } from 'buffer';
+import { appVersion } from '@device/details';
 import { sendRequest } from '@device/files';
 import { checkAnswer } from './ApiError';
 
@@ -17,6 +19,7 @@ export function createUploadCalls({ serverUrl, withToken, getLanguage }) {
         headers: {
           Authorization: `Bearer ${token}`,
           'Accept-Language': getLanguage(),
+          [APP_VERSION_HEADER]: appVersion(),
           'Tus-Resumable': '1.0.0',
           ...(json && { 'Content-Type': 'application/json' }),
           ...headers,

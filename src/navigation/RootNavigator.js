@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'react-native';
+import { useIsOutdated } from '@api/service';
 import FatalError from '@components/FatalError';
 import { hideSplash } from '@device/splash';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { navigationRef, openWaitingScreen } from '@services/navigation/navigator';
 import { resumeSession } from '@services/session';
+import { useCurrentCall } from '@store/call';
 import { useSession } from '@store/session';
 import { COLORS } from '@theme';
 import { SCREEN_GROUPS } from './screenGroups';
@@ -27,6 +29,8 @@ function onReady() {
 
 export default function RootNavigator() {
   const stage = useSession(selectStage);
+  const isInCall = useCurrentCall(({ isUnderWay }) => isUnderWay);
+  const group = useIsOutdated() && !isInCall ? 'outdated' : stage;
   const isStill = useReducedMotion();
   if (stage === 'starting') return null;
   if (stage === 'unreadable') return <FatalError onRetry={resumeSession} />;
@@ -43,8 +47,8 @@ export default function RootNavigator() {
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
       >
-        {SCREEN_GROUPS[stage].map(screen => (
-          <Stack.Screen key={screen.name} {...screen} />
+        {SCREEN_GROUPS[group].map(screen => (
+          <Stack.Screen key={screen.name} navigationKey={`${group} ${stage}`} {...screen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

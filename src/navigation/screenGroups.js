@@ -9,10 +9,12 @@ import prescriptions from '@screens/prescriptions';
 import profile, { settingUp } from '@screens/profile';
 import record from '@screens/record';
 import reminders from '@screens/reminders';
+import update from '@screens/update';
 import Tabs from './Tabs';
 
 /** The stack's screens at each stage of a session. Each area lists the props of its own. */
 export const SCREEN_GROUPS = {
+  outdated: [...update, ...prescriptions],
   signedOut: auth,
   settingUp,
   signedIn: [

@@ -40,3 +40,9 @@ export function noteServerTime(instant) {
     useSettings.setState({ clockOffsetMs: toMs(instant) - Date.now() });
   }
 }
+
+export function noteUpdateRequired({ minAppVersion, androidAppUrl, iosAppUrl }) {
+  useSettings.setState(({ service }) => ({
+    service: { ...service, minAppVersion, androidAppUrl, iosAppUrl },
+  }));
+}

@@ -22,9 +22,15 @@ export class Refusal extends Error {
   }
 }
 
+const declared = {};
+
+export const listRefusals = () => Object.values(declared);
+
 /** Declares a refusal. Each wording is a sentence, or a function of the details. */
-export const refusal = (status, code, wording) => details =>
-  new Refusal(status, code, wording, details);
+export function refusal(status, code, wording) {
+  declared[`${status} ${code}`] ??= { status, code, wording };
+  return details => new Refusal(status, code, wording, details);
+}
 
 /** Declares the refusal of something that was typed. */
 export const badInput = (code, wording) => refusal(400, code, wording);

@@ -49,3 +49,16 @@ export async function findCredentialHolder(ctx, token) {
     }
   );
 }
+
+export const credentialsEnding = {
+  name: 'credentials_ending',
+  help: 'People whose last credential expires within a week',
+  async read(ctx) {
+    const people = await liveCredentials(ctx)
+      .select(eb => eb.fn.coalesce(eb.cast('doctorId', 'text'), 'holder').as('person'))
+      .groupBy('person')
+      .having(eb => eb.fn.max('expiresAt'), '<', shift(ctx.now, 7 * DAY))
+      .execute();
+    return people.length;
+  },
+};

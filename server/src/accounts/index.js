@@ -1,6 +1,8 @@
 import { changePhone, requestPhoneCode } from './changePhone.js';
+import { credentialsEnding } from './credentials.js';
 import endSession from './endSession.js';
 import forgetLapsed from './forgetLapsed.js';
+import getCredential from './getCredential.js';
 import getProfile from './getProfile.js';
 import listAccesses from './listAccesses.js';
 import listDependants from './listDependants.js';
@@ -34,8 +36,10 @@ export default {
     changePhone,
     signOutOthers,
     listAccesses,
+    getCredential,
     ...recoveryRoutes,
     ...publicPages,
   ],
   jobs: [forgetLapsed, resetForgottenPins],
+  gauges: [credentialsEnding],
 };

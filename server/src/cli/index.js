@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { Refusal } from '@nogoya/rules';
 import { readSettings } from '../platform/settings.js';
+import audit from './audit.js';
 import check from './check.js';
 import credential from './credential.js';
 import importFiles from './import.js';
@@ -11,7 +12,7 @@ import { parseSettingsFile } from './settingsFile.js';
 import start from './start.js';
 
 /** A command is `{ usage, options, run(settings, values, positionals) }`. */
-const COMMANDS = { start, migrate, check, credential, import: importFiles, rekey };
+const COMMANDS = { start, migrate, check, credential, audit, import: importFiles, rekey };
 
 const HELP = `Usage: nogoya-server [--settings FILE] COMMAND
 

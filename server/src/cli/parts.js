@@ -5,6 +5,7 @@ import { pendingMigrations } from '../platform/database/migrate.js';
 import { openPostgres } from '../platform/database/postgres.js';
 import { createKeys } from '../platform/keys.js';
 import { createLog } from '../platform/log.js';
+import { createMetrics } from '../platform/metrics.js';
 import { createBus } from '../platform/socket/bus.js';
 
 /** The server's parts in production: PostgreSQL, the real clock, and the gateways of the settings. */
@@ -33,6 +34,7 @@ export async function withContext(settings, work) {
       ...gateways,
       db: database.db,
       bus,
+      metrics: createMetrics(),
       keys: createKeys(settings.secrets),
     })(),
   );

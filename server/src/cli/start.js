@@ -8,12 +8,6 @@ const CLOSE_LIMIT_MS = 20 * SECOND;
 /** Room for the clients of a lost process, who all come at once. */
 const BACKLOG = 4096;
 
-function serveMetrics({ metrics, hub }, { settings, database }) {
-  metrics.watch('sockets', 'Open sockets', hub.count);
-  metrics.watch('database_waiting', 'Queries waiting for a connection', database.countWaiting);
-  return metrics.serve(settings.metrics);
-}
-
 export default {
   usage: { start: 'Serves the API and the socket, and runs the jobs, until SIGTERM or SIGINT' },
 
@@ -21,7 +15,7 @@ export default {
     const parts = await openParts(settings);
     await requireMigrated(parts.database.db);
     const server = await createServer(parts);
-    if (settings.metrics.port) await serveMetrics(server, parts);
+    if (settings.metrics.port) await server.metrics.serve(settings.metrics);
     await server.app.listen({ host: settings.host, port: settings.port, backlog: BACKLOG });
     server.jobs.start();
 

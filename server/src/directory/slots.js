@@ -40,12 +40,17 @@ export const takeSlot = (db, id, { status, heldUntil = null }) =>
     .where(sql`status = 'free' and not withdrawn`)
     .returningAll();
 
-const IS_IN_WEEKLY_HOURS = sql`exists(
+/** Selects the leave and public holidays that hold at the `starts_at` of a table's row. */
+export const daysOffAt = table => sql`select from days_off
+  where (days_off.doctor_id is null or days_off.doctor_id = ${sql.ref(`${table}.doctorId`)})
+    and (${sql.ref(`${table}.startsAt`)} at time zone 'UTC')::date between first_day and last_day`;
+
+const IS_IN_WEEKLY_HOURS = sql`(not exists(${daysOffAt('slots')}) and exists(
   select from weekly_hours
   where doctor_id = slots.doctor_id and weekday = extract(dow from starts_at at time zone 'UTC')
     and extract(epoch from (starts_at at time zone 'UTC')::time) / 60
       between from_min and until_min - slots.duration_min
-)`;
+))`;
 
 /** `outcome` is the status table's: 'free', 'booked' or 'withdrawn'. */
 export const setSlot = ({ db }, id, outcome) =>

@@ -10,7 +10,8 @@ import listDocuments from './listDocuments.js';
 import postDocument from './postDocument.js';
 import finishUpload from './uploads/finishUpload.js';
 import { forgetLapsedUploads } from './uploads/store.js';
-import tusRoutes, { TUS_CONTENT_TYPE } from './uploads/tusRoutes.js';
+import { TUS_CONTENT_TYPE } from './uploads/tusOpenApi.js';
+import tusRoutes from './uploads/tusRoutes.js';
 
 export default {
   routes: [

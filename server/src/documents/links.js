@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { fileNameOf, MINUTE, PDF, shift } from '@nogoya/rules';
 import parseRange from 'range-parser';
+import { refusalsWith } from '../platform/http/openApi.js';
 import { byId, fields, instant, record, text } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
 import { asDownload } from './capacity.js';
@@ -60,6 +61,11 @@ export const followLink = {
   access: ['public'],
   params: byId,
   query: fields({}, { expires: text, doctor: text, signature: text }),
+  answers: [PDF, 'image/jpeg', 'image/png'],
+  openApi: {
+    parameters: [{ name: 'Range', in: 'header', schema: text }],
+    responses: { 206: { description: 'That range' }, ...refusalsWith([403, 410, 416, 503]) },
+  },
 
   async handle(ctx, { params: { id }, query, headers }, reply) {
     const isSigned = ctx.keys.verify(PURPOSE, signedPart(id, query), query.signature ?? '');

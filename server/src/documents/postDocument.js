@@ -1,4 +1,5 @@
 import { fileTooLarge } from '@nogoya/rules';
+import { takingFile } from '../platform/http/openApi.js';
 import { compileShape, shapeRefusal } from '../platform/input/validation.js';
 import { unreadable, wrongContentType } from '../platform/refusals.js';
 import { asForm, UPLOAD_SILENCE_MS } from './capacity.js';
@@ -44,8 +45,8 @@ export default {
   method: 'POST',
   url: '/documents',
   summary: 'Adds a document in one request',
-  description:
-    'multipart/form-data with `title`, `type`, `file`, and optionally `appointmentId`, `dependantId` and `clientTempId`. On a weak link, use /uploads.',
+  description: 'A JPEG, PNG, HEIC or PDF of up to 10 MB. On a weak link, use /uploads.',
+  openApi: takingFile(DETAILS),
   access: ['patient', 'doctor'],
   response: DOCUMENT,
 

@@ -22,6 +22,7 @@ function refuseOutage(ctx, err) {
 const whenReadFails = (ctx, path) => err => {
   if (err instanceof GatewayError && err.code !== NO_SUCH_FILE) refuseOutage(ctx, err);
   ctx.log.error({ err, path }, 'stored file is lost');
+  ctx.metrics.lostFiles.inc();
   throw Object.assign(fileLost(), { cause: err });
 };
 

@@ -9,7 +9,7 @@ import { createWallets } from './wallets.js';
 export async function createGateways(settings, clock) {
   return {
     mail: createSmtp(settings.mail),
-    sms: createKannel(settings.sms),
+    sms: createKannel(settings.sms, settings.publicUrl),
     storage: settings.files.s3
       ? createS3Storage(settings.files.s3, clock)
       : createStorage(settings.files),

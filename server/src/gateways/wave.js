@@ -38,6 +38,7 @@ function toReport(session, { orderRef, amountXof }) {
     isFinal: isPaid || isDead,
     mismatch: isAsAsked ? null : `${amount} ${currency}, ${reference}`,
     transactionId: session.transaction_id,
+    providerCode: session.last_payment_error?.code,
   };
 }
 

@@ -1,4 +1,5 @@
 import { refundDueAt } from '@nogoya/rules';
+import { sql } from 'kysely';
 import { pagedList } from '../platform/database/paging.js';
 import { lineReader } from '../platform/input/readers.js';
 import {
@@ -20,6 +21,33 @@ import { refundAlreadyPaid, refundUnderWay } from './refusals.js';
 
 const readReference = lineReader('reference');
 
+/** A refund as staff see it. */
+export const OWED_REFUND = record({
+  ...REFUND.properties,
+  appointmentId: uuid,
+  patientId: uuid,
+  providerRef: { ...nullable(text), description: 'The transaction to send back' },
+  phone: {
+    ...nullable(text),
+    description: 'The account’s number, to which it is owed. Orange does not say which one paid',
+  },
+  phoneProven: { ...flag, description: 'False if she only typed it, or has lost it: ask her first' },
+  overdue: flag,
+});
+
+export const selectOwedRefunds = ctx =>
+  selectRefunds(ctx)
+    .innerJoin('appointments', 'appointments.id', 'appointmentId')
+    .innerJoin('patients', 'patients.id', 'patientId')
+    .select([
+      'patientId',
+      sql`coalesce(phone, parting_phone)`.as('phone'),
+      sql`coalesce(sign_in_phone = phone, parting_contact = parting_phone, false)`.as('phoneProven'),
+    ]);
+
+export const withOverdue = ({ now }, refunds) =>
+  refunds.map(refund => ({ ...refund, overdue: !refund.paidAt && now > refundDueAt(refund) }));
+
 const findRefund = (ctx, id) =>
   selectRefunds(ctx)
     .where('refunds.id', '=', id)
@@ -28,7 +56,7 @@ const findRefund = (ctx, id) =>
 const fetchPage = pagedList(
   { by: { requestedAt: instant, 'refunds.id': uuid }, direction: 'asc' },
   ctx =>
-    selectRefunds(ctx).where('refunds.status', '=', 'requested').where('nextTryAt', 'is', null),
+    selectOwedRefunds(ctx).where('refunds.status', '=', 'requested').where('nextTryAt', 'is', null),
 );
 
 const list = {
@@ -37,18 +65,10 @@ const list = {
   summary: 'The refunds that staff must pay, oldest first',
   access: ['staff'],
   query: pageQuery(),
-  response: listOf(
-    record({
-      ...REFUND.properties,
-      appointmentId: uuid,
-      providerRef: { ...nullable(text), description: 'The transaction to send back' },
-      overdue: flag,
-    }),
-  ),
+  response: listOf(OWED_REFUND),
   async handle(ctx, { query: { cursor } }) {
     const page = await fetchPage(ctx, { cursor });
-    const items = page.items.map(refund => ({ ...refund, overdue: ctx.now > refundDueAt(refund) }));
-    return { ...page, items };
+    return { ...page, items: withOverdue(ctx, page.items) };
   },
 };
 

@@ -1,5 +1,5 @@
 import Fastify from 'fastify';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 
 const SECONDS = [0.005, 0.025, 0.1, 0.5, 2.5, 10];
 
@@ -13,12 +13,17 @@ export function createMetrics() {
   return {
     requests: durations('request', 'Time to answer a request', ['method', 'route', 'status']),
     jobs: durations('job', 'Time of one run of a job', ['name', 'outcome']),
+    gatewayCalls: new Counter({
+      ...described('gateway_calls_total', 'Calls to SMS, mail, storage and the wallets'),
+      labelNames: ['gateway', 'call', 'outcome', 'provider_code'],
+    }),
+    lostFiles: new Counter(described('lost_files_total', 'Reads of a missing or damaged file')),
 
     watch: (name, help, read) =>
       new Gauge({
         ...described(name, help),
-        collect() {
-          this.set(read());
+        async collect() {
+          this.set(Number(await read()));
         },
       }),
 

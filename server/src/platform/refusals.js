@@ -20,6 +20,10 @@ export const wrongContentType = refusal(415, 'wrong_content_type', {
   fr: 'Le format de cette demande (Content-Type) n’est pas accepté.',
   en: 'The format of this request (Content-Type) is not accepted.',
 });
+export const updateRequired = refusal(426, 'update_required', {
+  fr: 'Cette version de Nogoya est trop ancienne. Mettez l’application à jour.',
+  en: 'This version of Nogoya is too old. Update the app.',
+});
 export const tooManyRequests = refusal(429, 'too_many_requests', {
   fr: 'Trop de demandes. Patientez un moment, puis réessayez.',
   en: 'Too many requests. Wait a moment, then try again.',

@@ -20,6 +20,7 @@ const list = value =>
     .map(item => item.trim())
     .filter(Boolean);
 const whole = check(value => /^\d+$/.test(value), 'a whole number', Number);
+const version = check(value => /^\d+\.\d+\.\d+$/.test(value), 'a version such as 1.1.0');
 const choice = (...choices) =>
   check(value => choices.includes(value), `one of ${choices.join(', ')}`);
 const url = (...schemes) =>
@@ -116,6 +117,13 @@ export function readSettings(env) {
       ussd: optional('ORANGE_USSD', String, '#144*82#'),
     },
     turn: { urls: required('TURN_URLS', iceUrls), secret: required('TURN_SECRET') },
+    app: optional('MIN_APP_VERSION')
+      ? {
+          minAppVersion: required('MIN_APP_VERSION', version),
+          androidAppUrl: required('ANDROID_APP_URL', webUrl),
+          iosAppUrl: required('IOS_APP_URL', webUrl),
+        }
+      : {},
     pushModule: optional('PUSH_MODULE'),
   };
 

@@ -1,11 +1,11 @@
 import { stringify } from 'csv-stringify/sync';
 
 /** For a spreadsheet, which must take no text for a formula. */
-export const toCsv = (rows, columns) =>
+export const toCsv = (rows, columns, { isStart = true } = {}) =>
   stringify(rows, {
     columns,
-    header: true,
-    bom: true,
+    header: isStart,
+    bom: isStart,
     quoted_string: true,
     escape_formulas: true,
     cast: {

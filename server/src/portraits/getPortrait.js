@@ -6,7 +6,7 @@ export default {
   method: 'GET',
   url: '/portraits/:id',
   summary: 'A doctor’s portrait, by its `portraitId`: a square JPEG of 144 px, or 320 when large',
-  access: ['public'],
+  answers: 'image/jpeg', access: ['public'],
   params: byId,
   query: fields({}, { size: oneOf(Object.keys(SIZES)) }),
   options: { config: { hasOwnPolicy: true } },

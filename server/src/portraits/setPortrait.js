@@ -2,6 +2,7 @@ import { fileTooLarge } from '@nogoya/rules';
 import { DOCTOR, selectDoctors } from '../directory/doctor.js';
 import { MAX_INCOMING_BYTES } from '../documents/intake/identify.js';
 import { fileMissing } from '../documents/refusals.js';
+import { takingFile } from '../platform/http/openApi.js';
 import { byId } from '../platform/input/shapes.js';
 import { unreadable, wrongContentType } from '../platform/refusals.js';
 import { preparePortrait, savePortrait } from './portrait.js';
@@ -32,7 +33,8 @@ const changingTo = portraitOf => ({
 export const setPortrait = {
   method: 'PUT',
   summary: 'Sets a doctor’s portrait',
-  description: 'multipart/form-data with a JPEG, PNG or HEIC as `file`. It is cut square.',
+  description: 'A JPEG, PNG or HEIC, which is cut square.',
+  openApi: takingFile(),
   ...changingTo(readPhoto),
 };
 

@@ -14,6 +14,7 @@ export default {
   url: '/prescriptions',
   summary: 'The prescriptions of the patient and their dependants, newest first',
   description: 'The two totals tell a client that holds a copy whether it needs the later pages.',
+  isForAnyApp: true,
   access: ['patient'],
   query: pageQuery(),
   response: listOf(PRESCRIPTION, { total: whole, revokedTotal: whole }),

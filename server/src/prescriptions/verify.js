@@ -66,7 +66,7 @@ async function answer(ctx, { params, query, body }, reply) {
   return verifyPage(ctx, view);
 }
 
-const page = { access: ['public'], handle: answer };
+const page = { answers: 'text/html', access: ['public'], handle: answer };
 const ofCode = { ...page, url: '/verify/:code', params: fields({ code: text }) };
 
 export const verifyRoutes = [

@@ -33,8 +33,8 @@ const IS_OWED_NEWS = sql`exists (
 const dropPartingContacts = ({ db }) =>
   db
     .updateTable('patients')
-    .set({ partingContact: null })
-    .where('partingContact', 'is not', null)
+    .set({ partingContact: null, partingPhone: null })
+    .where(sql`coalesce(parting_contact, parting_phone)`, 'is not', null)
     .where(sql`not (${IS_OWED_NEWS})`);
 
 const deleteAccount = (ctx, patientId) =>
@@ -55,6 +55,7 @@ const deleteAccount = (ctx, patientId) =>
     await updatePatient(tx, patientId, {
       ...Object.fromEntries(ERASED_FIELDS.map(field => [field, null])),
       partingContact: contactOf(patient),
+      partingPhone: patient.phone,
       deletedAt: tx.now,
     });
     await dropPartingContacts(tx).where('id', '=', patientId).execute();

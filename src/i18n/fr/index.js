@@ -14,3 +14,4 @@ export { default as prescriptions } from './prescriptions';
 export { default as profile } from './profile';
 export { default as record } from './record';
 export { default as reminders } from './reminders';
+export { default as update } from './update';

@@ -13,7 +13,7 @@ const PASSING_CODES = [
 export const isPassing = ({ code }) => PASSING_CODES.includes(code) || isBusy({ code });
 
 /** The server has asked for a pause, and says nothing against the item. */
-export const isBusy = ({ code }) => code === 'too_many_requests';
+export const isBusy = ({ code }) => ['too_many_requests', 'update_required'].includes(code);
 
 /** Whether a refused item has a chance at a second try. What the server has judged has none. */
 export const canRetry = ({ code }) => ['stalled', 'blocked', 'unexpected'].includes(code);

@@ -1,7 +1,7 @@
 import { calendarEndsAt, DAY, MINUTE, shift, startOfDay } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { onDueRows } from '../../platform/jobs/dueRows.js';
-import { addSlots, refreshNextSlots } from '../slots.js';
+import { addSlots, daysOffAt, refreshNextSlots } from '../slots.js';
 
 const DOCTORS_PER_BATCH = 50;
 
@@ -17,7 +17,7 @@ const slotsOfHours = (doctorIds, now) => sql`
       on extract(dow from day at time zone 'UTC') = weekday
     cross join generate_series(from_min, until_min - duration_min, duration_min) as minute
     where doctor_id = any(${doctorIds})
-  ) as planned where starts_at > ${now}`;
+  ) as planned where starts_at > ${now} and not exists (${daysOffAt('planned')})`;
 
 /** Adds the missing slots. One that the doctor or staff withdrew is not offered again. */
 async function fill(tx, doctorIds) {
@@ -37,10 +37,22 @@ async function fill(tx, doctorIds) {
   return added.length;
 }
 
+/** Holds off the filling of one doctor's calendar, or of all that have hours. Gives their ids. */
+export async function lockCalendars({ db }, doctorId) {
+  const doctors = await db
+    .selectFrom('doctors')
+    .select('id')
+    .where(...(doctorId ? ['id', '=', doctorId] : ['slotsFilledUntil', 'is not', null]))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return doctors.map(({ id }) => id);
+}
+
 /** Replaces some doctors' weekly hours, and their free slots with them. Bookings are left alone. */
-export async function replaceHours(tx, hours) {
+export async function replaceHours(tx, hours, whose = hours.map(({ doctorId }) => doctorId)) {
   const { db, now } = tx;
-  const allIds = [...new Set(hours.map(({ doctorId }) => doctorId))].sort();
+  const allIds = [...new Set(whose)].sort();
   const counts = { added: 0, withdrawn: 0 };
 
   for (let at = 0; at < allIds.length; at += DOCTORS_PER_BATCH) {

@@ -7,8 +7,7 @@ import { MAX_INCOMING_BYTES } from '../intake/identify.js';
 import { uploadLimit } from '../receive.js';
 import { badUploadRequest, wrongOffset } from '../refusals.js';
 import { UploadStore } from './store.js';
-
-export const TUS_CONTENT_TYPE = 'application/offset+octet-stream';
+import { TUS_CONTENT_TYPE, TUS_OPEN_API } from './tusOpenApi.js';
 
 const PATH = '/uploads';
 
@@ -66,6 +65,7 @@ const route = (method, url, summary) => ({
   summary: `${summary} (tus 1.0)`,
   access: ['patient', 'doctor'],
   params: url === PATH ? undefined : byId,
+  openApi: TUS_OPEN_API[method],
   handle,
 });
 

@@ -8,6 +8,7 @@ import { notFound } from '../refusals.js';
 import { toRefusal } from '../toRefusal.js';
 import { addHeaders } from './headers.js';
 import { languageOf } from './language.js';
+import { completeDocument } from './openApi.js';
 import { createRequestLimit } from './requestLimit.js';
 import { toFastifyRoute } from './routes.js';
 
@@ -27,13 +28,21 @@ const COMPRESSION = {
   syncThreshold: 64 * 1024,
 };
 
-const openApiRoute = {
-  method: 'GET',
-  url: '/openapi.json',
-  summary: 'This document',
-  access: ['public'],
-  handle: (ctx, request) => request.server.swagger(),
-};
+function withOpenApi(routes) {
+  let document;
+  const all = [
+    {
+      method: 'GET',
+      url: '/openapi.json',
+      summary: 'This document',
+      access: ['public'],
+      response: { type: 'object', additionalProperties: true },
+      handle: (ctx, request) => (document ??= completeDocument(request.server.swagger(), all)),
+    },
+    ...routes,
+  ];
+  return all;
+}
 
 function refuse(error, request, reply) {
   // A client that drops in the middle of an answer is no fault, and cannot be told anything.
@@ -88,6 +97,6 @@ export async function createHttp({ settings, clock, log, metrics, routes, ...rou
   });
 
   const parts = { ...routeParts, admit: createRequestLimit() };
-  for (const route of [openApiRoute, ...routes]) app.route(toFastifyRoute(route, parts));
+  for (const route of withOpenApi(routes)) app.route(toFastifyRoute(route, parts));
   return app;
 }

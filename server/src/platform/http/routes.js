@@ -1,8 +1,9 @@
 import { record, text } from '../input/shapes.js';
 import { forbidden } from '../refusals.js';
+import { checkAppVersion } from './appVersion.js';
 import { languageOf } from './language.js';
 
-const REFUSAL = { ...record({ code: text, message: text }), additionalProperties: true };
+const REFUSAL = { ...record({ code: text, message: text }), additionalProperties: true, description: 'Any other refusal. `components.responses` lists the codes of each status' };
 
 const bearerOf = request => request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
 
@@ -10,6 +11,7 @@ const bearerOf = request => request.headers.authorization?.match(/^Bearer (.+)$/
  * An operation is `{ method, url, summary, access, params, query, body, response, handle }`.
  * `access` lists 'public', or the roles that may call: 'patient', 'doctor', 'staff'.
  * `handle(ctx, request, reply)` gives the answer, or nothing for a 204. `options` go to Fastify.
+ * One that `isForAnyApp` also serves an app under the minimum version.
  */
 export function toFastifyRoute(operation, { newContext, admit, authenticate, logStaffAction }) {
   const {
@@ -40,7 +42,7 @@ export function toFastifyRoute(operation, { newContext, admit, authenticate, log
       ...(params && { params }),
       ...(query && { querystring: query }),
       ...(body && { body }),
-      response: { ...(response && { 200: response }), '4xx': REFUSAL },
+      response: { ...(response && { 200: response }), '4xx': REFUSAL, '5xx': REFUSAL },
     },
 
     // Before the body is read, so that a stranger cannot make the server take one in.
@@ -51,6 +53,7 @@ export function toFastifyRoute(operation, { newContext, admit, authenticate, log
       if (isPublic) return;
       ctx.caller = await authenticate(ctx, bearerOf(request));
       if (!access.includes(ctx.caller.role)) throw forbidden();
+      if (ctx.caller.role === 'patient' && !operation.isForAnyApp) checkAppVersion(ctx, request);
     },
 
     preValidation(request, reply, done) {

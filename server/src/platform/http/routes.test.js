@@ -61,7 +61,9 @@ function example(shape, name) {
 const ownedIdIn = path => ownedIds[path.match(/(\w+)\/{id}/)?.[1]];
 
 function call(caller, { method, path, shape }, body = shape && example(shape)) {
-  const address = path.replace(/{[^}]+}/g, ownedIdIn(path) ?? victim.slotId);
+  const isRead = method === 'GET' && path.startsWith('/staff/patients');
+  const id = isRead ? victim.patientId : (ownedIdIn(path) ?? victim.slotId);
+  const address = path.replace(/{[^}]+}/g, id);
   return caller.call(method, address, body, { 'tus-resumable': '1.0.0' });
 }
 
@@ -78,6 +80,7 @@ beforeAll(async () => {
     prescriptions: victim.prescription.id,
     dependants: child.id,
     slots: victim.slotId,
+    leave: (await victim.doctor.post('/clinic/leave', { firstDay: '2027-08-01' })).body.id,
   };
 
   const { paths } = (await world.anonymous.get('/openapi.json')).body;
@@ -107,6 +110,22 @@ it('states an access rule for every route', () => {
     (access?.length > 0 && access.every(role => ROLES.includes(role)));
   expect(operations.length).toBeGreaterThan(60);
   expect(operations.filter(operation => !isStated(operation))).toEqual([]);
+});
+
+it('documents each success, each refusal by its code, and the bodies of uploads', async () => {
+  const { paths, components } = (await world.anonymous.get('/openapi.json')).body;
+  const all = Object.values(paths).flatMap(Object.values);
+  const hasSuccess = ({ responses }) => Object.keys(responses).some(status => status < 300);
+  expect(all.filter(operation => !hasSuccess(operation))).toEqual([]);
+  const named = new Set(JSON.stringify(paths).match(/(?<=#\/components\/responses\/)\d+/g));
+  expect(Object.keys(components.responses)).toEqual(expect.arrayContaining([...named, '429']));
+
+  const { schema } = components.responses[409].content['application/json'];
+  expect(schema.properties.code.enum).toContain('slot_taken');
+  const form = paths['/documents'].post.requestBody.content['multipart/form-data'].schema;
+  expect(form.required).toEqual(['title', 'type', 'file']);
+  expect(paths['/uploads'].post.responses[201].headers).toHaveProperty('Location');
+  expect(paths['/uploads'].post.responses).not.toHaveProperty('204');
 });
 
 it.each(['nobody', ...ROLES])(

@@ -1,0 +1,65 @@
+import { lockCalendars, replaceHours } from '../directory/roster/calendars.js';
+import { SLOT_DURATIONS } from '../directory/slots.js';
+import { arrayOf, fields, oneOf, text } from '../platform/input/shapes.js';
+import { ofDoctor } from './ofDoctor.js';
+import { hoursOverlap, hoursTooShort } from './refusals.js';
+
+const time = {
+  ...text,
+  pattern: '^(([01]\\d|2[0-3]):[0-5]\\d|24:00)$',
+  description: 'In Abidjan, from 00:00 to 24:00',
+};
+
+const WEEK = fields({
+  hours: arrayOf(
+    fields({
+      weekday: { ...oneOf([0, 1, 2, 3, 4, 5, 6]), description: '0 is Sunday' },
+      from: time,
+      until: time,
+      durationMin: oneOf(SLOT_DURATIONS),
+    }),
+    { maxItems: 100 },
+  ),
+});
+
+const toMinutes = written => written.slice(0, 2) * 60 + Number(written.slice(3));
+const toTime = minutes =>
+  [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
+
+function readSpan(span, index, spans) {
+  const { weekday, from, until, durationMin } = span;
+  const [fromMin, untilMin] = [from, until].map(toMinutes);
+  if (untilMin - fromMin < durationMin) throw hoursTooShort(span);
+  const overlaps = other => other.weekday === weekday && other.from < until && from < other.until;
+  if (spans.slice(0, index).some(overlaps)) throw hoursOverlap(span);
+  return { weekday, fromMin, untilMin, durationMin };
+}
+
+async function weekOf({ db }, doctorId) {
+  const rows = await db
+    .selectFrom('weeklyHours')
+    .selectAll()
+    .where('doctorId', '=', doctorId)
+    .orderBy('weekday')
+    .orderBy('fromMin')
+    .execute();
+  return {
+    hours: rows.map(row => ({ ...row, from: toTime(row.fromMin), until: toTime(row.untilMin) })),
+  };
+}
+
+export default [
+  { method: 'GET', summary: 'A doctor’s weekly hours', handle: weekOf },
+  {
+    method: 'PUT',
+    summary: 'Replaces a doctor’s weekly hours, and their free slots. Bookings stay',
+    body: WEEK,
+    handle: (ctx, doctorId, { body }) =>
+      ctx.transaction(async tx => {
+        const hours = body.hours.map(readSpan).map(span => ({ ...span, doctorId }));
+        await lockCalendars(tx, doctorId);
+        await replaceHours(tx, hours, [doctorId]);
+        return weekOf(tx, doctorId);
+      }),
+  },
+].flatMap(operation => ofDoctor({ path: 'hours', response: WEEK, ...operation }));

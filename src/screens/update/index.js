@@ -1,0 +1,3 @@
+import UpdateScreen from './UpdateScreen';
+
+export default [{ name: 'Update', component: UpdateScreen }];
