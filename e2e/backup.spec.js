@@ -35,7 +35,7 @@ let folder, env;
 const shell = (steps, more) =>
   run('bash', ['--norc', '-euc', steps], {
     cwd: join(folder, 'deploy'),
-    env: { PATH: `${join(folder, 'bin')}:${process.env.PATH}`, ...more },
+    env: { PATH: `${join(folder, 'bin')}:${process.env.PATH}`, TEST_DATABASE_URL, ...more },
   });
 const start = () =>
   startWorld({ databaseUrl: env.DATABASE_URL, filesFolder: env.FILES_FOLDER, env: { SECRETS } });
@@ -53,7 +53,9 @@ test.beforeEach(async () => {
   const docker = `#!/bin/sh\nexec node '${resolve('dev/stand-ins/docker.js')}' "$@"`;
   await writeFile(join(folder, 'bin/docker'), docker, { mode: 0o755 });
 
-  const example = (await readFile('deploy/.env.example', 'utf8')).replace(/_IP=$/gm, '_IP=127.0.0.1').replace(/=$/gm, '=x');
+  const example = (await readFile('deploy/.env.example', 'utf8'))
+    .replace(/_IP=$/gm, '_IP=127.0.0.1')
+    .replace(/=$/gm, '=x');
   const filled = `${example}SECRETS=${SECRETS}\nSMTP_URL=smtp://localhost\nBACKUPS=${folder}/backups\n`;
   await writeFile(join(folder, 'deploy/.env'), filled);
   env = {

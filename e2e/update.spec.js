@@ -1,6 +1,13 @@
 import { consultationIn, DRUG } from '@nogoya/dev/testing/history.js';
 import { expect, test } from './support/fixtures.js';
-import { pressBack, readSwitches, restartOffline, setSwitches, shown, tap } from './support/phone.js';
+import {
+  pressBack,
+  readSwitches,
+  restartOffline,
+  setSwitches,
+  shown,
+  tap,
+} from './support/phone.js';
 import { requireVersion, STORE_URL } from './support/update.js';
 
 const TITLE = 'Please update Nogoya';

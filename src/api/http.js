@@ -9,7 +9,12 @@ import { checkAnswer, serverTimeOf } from './ApiError';
 
 const TOO_OLD = 426;
 
-const http = axios.create({ baseURL: SERVER_URL, timeout: 10 * SECOND, validateStatus: null });
+const http = axios.create({
+  baseURL: SERVER_URL,
+  timeout: 10 * SECOND,
+  validateStatus: null,
+  headers: { Accept: '*/*' },
+});
 
 export const headersFor = token => ({
   'Accept-Language': i18n.language,

@@ -37,7 +37,8 @@ const page = (url, summary, topicsIn) => ({
   method: 'GET',
   url,
   summary,
-  answers: 'text/html', access: ['public'],
+  answers: 'text/html',
+  access: ['public'],
   query: fields({}, { lang: oneOf(LANGUAGES) }),
 
   handle(ctx, { query: { lang: language = ctx.language } }, reply) {

@@ -51,7 +51,7 @@ export const APPOINTMENT = record({
 });
 
 // Subqueries, since PostgreSQL takes longer to plan four joins than to run them.
-export const DOCTOR_IN_BRIEF = sql`(
+export const ITS_DOCTOR = sql`(
   select json_build_object(${BRIEF_PAIRS},
     'hospitalName', (select name from hospitals where id = hospital_id))
   from doctors where id = appointments.doctor_id
@@ -61,7 +61,7 @@ const PERSON_NAME = sql`case when dependant_id is null
   else (select full_name from dependants where id = appointments.dependant_id)
 end`.as('personName');
 export const selectOwnAppointments = ctx =>
-  ctx.own('appointments').selectAll().select([DOCTOR_IN_BRIEF, PERSON_NAME]);
+  ctx.own('appointments').selectAll().select([ITS_DOCTOR, PERSON_NAME]);
 
 export const lockAppointment = ({ db }, id) =>
   db

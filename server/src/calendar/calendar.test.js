@@ -62,7 +62,10 @@ it('asks what becomes of a booking during leave, and never offers its slot again
   expect((await refunded.read()).status).toBe('confirmed');
 
   await ok(ask('cancel'));
-  expect(await refunded.read()).toMatchObject({ status: 'cancelled', refunds: [{ amountXof: 10_000 }] });
+  expect(await refunded.read()).toMatchObject({
+    status: 'cancelled',
+    refunds: [{ amountXof: 10_000 }],
+  });
   expect(await offered()).toEqual(['11T23:00', '11T23:30']);
 });
 

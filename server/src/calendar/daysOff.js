@@ -5,7 +5,18 @@ import { fillCalendars, lockCalendars } from '../directory/roster/calendars.js';
 import { daysOffAt, refreshNextSlots } from '../directory/slots.js';
 import { pagedList } from '../platform/database/paging.js';
 import { lineReader } from '../platform/input/readers.js';
-import { byId, day, fields, listOf, nullable, oneOf, pageQuery, record, text, uuid } from '../platform/input/shapes.js';
+import {
+  byId,
+  day,
+  fields,
+  listOf,
+  nullable,
+  oneOf,
+  pageQuery,
+  record,
+  text,
+  uuid,
+} from '../platform/input/shapes.js';
 import { onDueRows } from '../platform/jobs/dueRows.js';
 import { notFound } from '../platform/refusals.js';
 import { ofDoctor } from './ofDoctor.js';
@@ -42,7 +53,9 @@ export const callOffOnDaysOff = {
       appointments
         .where('status', 'in', ['pending_payment', 'confirmed'])
         .where('startsAt', '>', now)
-        .where(sql`exists(${daysOffAt('appointments')} and cancels_bookings and last_day >= ${dayOf(now)})`)
+        .where(
+          sql`exists(${daysOffAt('appointments')} and cancels_bookings and last_day >= ${dayOf(now)})`,
+        )
         .where(sql`(select from_hours from slots where id = slot_id)`),
     async settle(tx, appointments) {
       for (const appointment of appointments) await callOff(tx, appointment);
@@ -125,7 +138,12 @@ const listDaysOff = (ctx, doctorId, { query: { cursor } }) =>
   fetchPage(ctx, { cursor, doctorId, today: dayOf(ctx.now) });
 
 export default [
-  ...ofDoctor({ ...listing, path: 'leave', summary: 'A doctor’s leave to come', handle: listDaysOff }),
+  ...ofDoctor({
+    ...listing,
+    path: 'leave',
+    summary: 'A doctor’s leave to come',
+    handle: listDaysOff,
+  }),
   ...ofDoctor({
     method: 'POST',
     path: 'leave',

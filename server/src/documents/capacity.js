@@ -8,6 +8,7 @@ const MOST_FORMS = 300;
 const SHARE_OF_ONE_PERSON = 1 / 4;
 const BYTES_IN_WORK = 32 * 1024 * 1024;
 const MOST_FILES_AHEAD = 32;
+const CROWD = 10;
 
 const BUSY_RETRY_MS = 5 * SECOND;
 /** A proxy's buffers take minutes to empty into a weak link, and look stalled meanwhile. */
@@ -58,6 +59,9 @@ function admitNext() {
     line.shift().admit();
   }
 }
+
+/** Whether work that a job can do later should be left to it. */
+export const isCrowded = () => line.length >= CROWD;
 
 export function checkLineIsShort(ctx, sizeBytes) {
   if (countAhead(sizeBytes) >= MOST_FILES_AHEAD) throw busy(ctx);

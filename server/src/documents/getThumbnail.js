@@ -9,7 +9,8 @@ export default {
   url: '/documents/:id/thumbnail',
   summary: 'A JPEG of a photo or of a PDF’s first page: 400 px, or 240 when small',
   description: 'A PDF that is locked, or too heavy to render, has none.',
-  answers: 'image/jpeg', access: ['patient', 'doctor'],
+  answers: 'image/jpeg',
+  access: ['patient', 'doctor'],
   params: byId,
   query: fields({}, { size: oneOf(['small', 'large']) }),
 

@@ -18,7 +18,8 @@ export default {
   method: 'GET',
   url: '/staff/ledger.csv',
   summary: 'A day’s payments and paid refunds, by provider and hospital. A refund is negative',
-  answers: 'text/csv', access: ['staff'],
+  answers: 'text/csv',
+  access: ['staff'],
   query: fields({ day }, { provider: oneOf(PROVIDERS), hospitalId: uuid }),
 
   async handle({ db }, { query: { day: date, ...filters } }, reply) {

@@ -10,12 +10,20 @@ export default [
     name: 'payment_polls_late_seconds',
     help: 'How long ago the most overdue open payment should have been checked',
     read: ctx =>
-      ageOfOldest(ctx, ctx.db.selectFrom('payments').where('nextPollAt', 'is not', null), 'nextPollAt'),
+      ageOfOldest(
+        ctx,
+        ctx.db.selectFrom('payments').where('nextPollAt', 'is not', null),
+        'nextPollAt',
+      ),
   },
   {
     name: 'oldest_refund_seconds',
     help: 'The age of the oldest refund that is not paid',
     read: ctx =>
-      ageOfOldest(ctx, ctx.db.selectFrom('refunds').where('status', '=', 'requested'), 'requestedAt'),
+      ageOfOldest(
+        ctx,
+        ctx.db.selectFrom('refunds').where('status', '=', 'requested'),
+        'requestedAt',
+      ),
   },
 ];

@@ -31,7 +31,10 @@ export const OWED_REFUND = record({
     ...nullable(text),
     description: 'The account’s number, to which it is owed. Orange does not say which one paid',
   },
-  phoneProven: { ...flag, description: 'False if she only typed it, or has lost it: ask her first' },
+  phoneProven: {
+    ...flag,
+    description: 'False if she only typed it, or has lost it: ask her first',
+  },
   overdue: flag,
 });
 
@@ -42,7 +45,9 @@ export const selectOwedRefunds = ctx =>
     .select([
       'patientId',
       sql`coalesce(phone, parting_phone)`.as('phone'),
-      sql`coalesce(sign_in_phone = phone, parting_contact = parting_phone, false)`.as('phoneProven'),
+      sql`coalesce(sign_in_phone = phone, parting_contact = parting_phone, false)`.as(
+        'phoneProven',
+      ),
     ]);
 
 export const withOverdue = ({ now }, refunds) =>

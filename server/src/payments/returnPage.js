@@ -29,7 +29,8 @@ export default {
   method: 'GET',
   url: CHECKOUT_RETURN_PATH,
   summary: 'Where a checkout ends. It names no booking, and confirms nothing',
-  answers: 'text/html', access: ['public'],
+  answers: 'text/html',
+  access: ['public'],
   query: fields({}, { outcome: text }),
 
   handle({ language }, { query }, reply) {

@@ -29,7 +29,13 @@ const service = {
   url: '/service',
   summary: 'The numbers that the app shows, and its minimum version if there is one',
   access: ['public'],
-  response: record({ supportPhone: text, orangeUssd: text, minAppVersion: text, androidAppUrl: text, iosAppUrl: text }),
+  response: record({
+    supportPhone: text,
+    orangeUssd: text,
+    minAppVersion: text,
+    androidAppUrl: text,
+    iosAppUrl: text,
+  }),
   handle: ({ settings }) => ({
     supportPhone: settings.supportPhone,
     orangeUssd: settings.orange.ussd,
@@ -38,4 +44,7 @@ const service = {
 };
 
 export default {
- routes: [health, service], jobs: [forgetLapsedLimits], gauges: [{ name: 'ready', help: '1 while /health answers 200', read: isReady }] };
+  routes: [health, service],
+  jobs: [forgetLapsedLimits],
+  gauges: [{ name: 'ready', help: '1 while /health answers 200', read: isReady }],
+};

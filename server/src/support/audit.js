@@ -1,7 +1,17 @@
 import { DAY, isSameName, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { pagedList } from '../platform/database/paging.js';
-import { day, instant, listOf, nullable, pageQuery, record, serial, text, uuid } from '../platform/input/shapes.js';
+import {
+  day,
+  instant,
+  listOf,
+  nullable,
+  pageQuery,
+  record,
+  serial,
+  text,
+  uuid,
+} from '../platform/input/shapes.js';
 
 const fetchPage = pagedList(
   { by: { at: instant, 'accessLog.id': serial }, size: 100 },
@@ -12,7 +22,9 @@ const fetchPage = pagedList(
       .selectAll('accessLog')
       .select('holder as staff')
       .where('accessLog.doctorId', 'is', null)
-      .$if(Boolean(credentialIds), rows => rows.where('credentialId', '=', sql`any(${credentialIds})`))
+      .$if(Boolean(credentialIds), rows =>
+        rows.where('credentialId', '=', sql`any(${credentialIds})`),
+      )
       .$if(Boolean(patientId), rows => rows.where('patientId', '=', patientId))
       .$if(Boolean(from), rows => rows.where('at', '>=', from))
       .$if(Boolean(before), rows => rows.where('at', '<', before)),
@@ -20,7 +32,11 @@ const fetchPage = pagedList(
 
 /** A member of staff is a name, whatever its credentials. */
 async function credentialIdsOf({ db }, name) {
-  const all = await db.selectFrom('credentials').select(['id', 'holder']).where('role', '=', 'staff').execute();
+  const all = await db
+    .selectFrom('credentials')
+    .select(['id', 'holder'])
+    .where('role', '=', 'staff')
+    .execute();
   return all.filter(({ holder }) => isSameName(holder, name)).map(({ id }) => id);
 }
 

@@ -1,18 +1,31 @@
 import { sql } from 'kysely';
 import { logAccess } from '../accounts/accessLog.js';
 import { selectAccount } from '../accounts/patient.js';
-import { APPOINTMENT, DOCTOR_IN_BRIEF } from '../appointments/appointment.js';
+import { APPOINTMENT, ITS_DOCTOR } from '../appointments/appointment.js';
 import { PAYMENT_FIELDS, paymentsOf } from '../payments/payment.js';
 import { OWED_REFUND, selectOwedRefunds, withOverdue } from '../payments/refundQueue.js';
 import { pagedList } from '../platform/database/paging.js';
 import { lineReader } from '../platform/input/readers.js';
-import { arrayOf, byId, fields, instant, listOf, nullable, pageQuery, record, text, uuid, whole } from '../platform/input/shapes.js';
+import {
+  arrayOf,
+  byId,
+  fields,
+  instant,
+  listOf,
+  nullable,
+  pageQuery,
+  record,
+  text,
+  uuid,
+  whole,
+} from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
 
 const readReference = lineReader('reference');
 
 // Named one by one, so that a field added to an appointment is not shown to staff by accident.
-const NOT_MEDICAL = `id patientId doctorId doctor slotId startsAt durationMin mode status statusEvent
+const NOT_MEDICAL =
+  `id patientId doctorId doctor slotId startsAt durationMin mode status statusEvent
   statusBy promoCodeId priceXof discountXof totalXof createdAt heldUntil confirmedAt startedAt
   completedAt`.split(/\s+/);
 
@@ -25,7 +38,7 @@ const BOOKINGS = listOf(
   }),
 );
 
-const selectBookings = ({ db }) => db.selectFrom('appointments').selectAll().select(DOCTOR_IN_BRIEF);
+const selectBookings = ({ db }) => db.selectFrom('appointments').selectAll().select(ITS_DOCTOR);
 
 async function withMoney(ctx, booking) {
   const refunds = await selectOwedRefunds(ctx).where('appointmentId', '=', booking.id).execute();

@@ -10,7 +10,8 @@ const { paid } = bookingsIn(world);
 let staff;
 beforeEach(async () => void (staff = await world.staff()));
 
-const search = async reference => (await ok(staff.post('/staff/payments/search', { reference }))).items;
+const search = async reference =>
+  (await ok(staff.post('/staff/payments/search', { reference }))).items;
 
 it('goes from a number to her payments and refunds, shows nothing medical, and tells her', async () => {
   const { patient, act } = await paid({ provider: 'orange_money' });
@@ -25,7 +26,9 @@ it('goes from a number to her payments and refunds, shows nothing medical, and t
       refunds: [{ status: 'requested', phone: patient.phone, phoneProven: true }],
     },
   ]);
-  expect(JSON.stringify(items)).not.toMatch(new RegExp(`${REASON}|reason|person|dependant|conclusion`));
+  expect(JSON.stringify(items)).not.toMatch(
+    new RegExp(`${REASON}|reason|person|dependant|conclusion`),
+  );
   expect((await ok(patient.get('/me/access-log'))).items[0].action).toBe('bookings_read');
 });
 
@@ -61,9 +64,13 @@ it('lists what one member of staff did, under any of her credentials', async () 
   await world.advance(DAY);
   await ok(later.post(`/staff/patients/${patient.id}/lift-block`));
   const actionsOf = async query =>
-    (await ok(staff.get(`/staff/audit?staff=adjoua+yao&${query}`))).items.map(({ action }) => action);
+    (await ok(staff.get(`/staff/audit?staff=adjoua+yao&${query}`))).items.map(
+      ({ action }) => action,
+    );
 
-  expect(await actionsOf(`until=${dayOf(shift(world.now(), -DAY))}`)).toEqual(['GET /staff/refunds']);
+  expect(await actionsOf(`until=${dayOf(shift(world.now(), -DAY))}`)).toEqual([
+    'GET /staff/refunds',
+  ]);
   expect(await actionsOf(`patientId=${patient.id}`)).toEqual(['block_lifted']);
   expect(await actionsOf(`from=${dayOf(world.now())}`)).toEqual([
     'POST /staff/patients/:id/lift-block',
@@ -78,7 +85,10 @@ it('ends a credential, and its socket, after 90 days', async () => {
   const doctor = createClient(world.url, () => token);
   await world.advance(90 * DAY - 1);
   const socket = await doctor.socket();
-  expect(await ok(doctor.get('/credential'))).toEqual({ ...terms, expiresAt: expiresAt.toISOString() });
+  expect(await ok(doctor.get('/credential'))).toEqual({
+    ...terms,
+    expiresAt: expiresAt.toISOString(),
+  });
 
   await world.advance(1);
   expect([(await doctor.get('/threads')).status, await socket.closed]).toEqual([401, 4401]);

@@ -114,6 +114,21 @@ const DRAWINGS = {
       </G>
     ),
   ],
+  update: [
+    'teal',
+    ({ ink, paper, lines }) => (
+      <G>
+        <Rect x={55} y={16} width={50} height={88} rx={11} {...paper} />
+        <Path d="M80 36v28m-12-11 12 12 12-12" {...STROKE} stroke={ink} strokeWidth={6} />
+        <Path d="M67 84h26" {...lines} />
+        <Path d="M67 84h15" {...STROKE} stroke={ink} />
+        <Path
+          d="M112 18q2 15 17 17-15 2-17 17-2-15-17-17 15-2 17-17ZM40 66q1 8 9 9-8 1-9 9-1-8-9-9 8-1 9-9Z"
+          fill={COLORS.sun}
+        />
+      </G>
+    ),
+  ],
   mast: [
     'sun',
     ({ ink, paper }) => (

@@ -53,6 +53,7 @@ export default {
       document: 'Opened a document',
       prescription: 'Opened a prescription',
       account_found: 'Saw your identity, and nothing medical',
+      bookings_read: 'Saw your appointments and payments, without their reasons',
       number_moved: 'Changed your number',
       number_detached: 'Removed your number',
       birth_date_corrected: 'Corrected your date of birth',

@@ -53,6 +53,7 @@ export default {
       document: 'A ouvert un document',
       prescription: 'A ouvert une ordonnance',
       account_found: 'A vu votre identité, sans donnée médicale',
+      bookings_read: 'A vu vos rendez-vous et paiements, sans leur motif',
       number_moved: 'A changé votre numéro',
       number_detached: 'A retiré votre numéro',
       birth_date_corrected: 'A corrigé votre date de naissance',

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePrescriptions } from '@api/prescriptions';
+import { useIsOutdated } from '@api/service';
 import Vignette from '@components/art/Vignette';
 import DoctorLine from '@components/DoctorLine';
 import NotLoaded from '@components/NotLoaded';
@@ -55,6 +56,7 @@ export default function PrescriptionScreen({ navigation, route }) {
   const { t } = useTranslation();
   const now = useNow();
   const query = usePrescriptions();
+  const asking = useIsOutdated() ? 'Update' : 'Thread';
   const share = useMutation({ mutationFn: exportPdf, onError: showFailure });
   const prescription = query.data?.find(({ id }) => id === route.params.prescriptionId);
   const title = t('prescriptions.one');
@@ -89,7 +91,7 @@ export default function PrescriptionScreen({ navigation, route }) {
           <Button
             variant="tinted"
             label={t('prescriptions.askDoctor')}
-            onPress={() => navigation.navigate('Thread', { appointmentId }, { pop: true })}
+            onPress={() => navigation.navigate(asking, { appointmentId }, { pop: true })}
           />
         ) : (
           <Button

@@ -58,10 +58,8 @@ export async function replaceHours(tx, hours, whose = hours.map(({ doctorId }) =
   for (let at = 0; at < allIds.length; at += DOCTORS_PER_BATCH) {
     const doctorIds = allIds.slice(at, at + DOCTORS_PER_BATCH);
     await db.deleteFrom('weeklyHours').where('doctorId', 'in', doctorIds).execute();
-    await db
-      .insertInto('weeklyHours')
-      .values(hours.filter(({ doctorId }) => doctorIds.includes(doctorId)))
-      .execute();
+    const theirs = hours.filter(({ doctorId }) => doctorIds.includes(doctorId));
+    if (theirs.length > 0) await db.insertInto('weeklyHours').values(theirs).execute();
     const { rows: withdrawn } = await sql`update slots set withdrawn = true, from_hours = false
       where doctor_id = any(${doctorIds}) and starts_at > ${now} and from_hours and not withdrawn and status = 'free'
         and (doctor_id, duration_min, starts_at) not in (${slotsOfHours(doctorIds, now)})

@@ -13,6 +13,13 @@ async function decode(bytes) {
   for await (const picture of inWorker('heicWorker.js', job)) return picture;
 }
 
+/** The collector would leave these pixels in memory while the next photo is decoded. */
+function release({ buffer }) {
+  const { port1: nowhere } = new MessageChannel();
+  nowhere.postMessage(null, [buffer]);
+  nowhere.close();
+}
+
 async function p3Profile() {
   const dot = sharp({ create: { width: 1, height: 1, channels: 3, background: 'white' } });
   return (await sharp(await dot.withIccProfile('p3').png().toBuffer()).metadata()).icc;
@@ -36,6 +43,7 @@ export async function heicToPng(bytes, { icc, size }) {
     .resize({ ...size, fit: 'fill' })
     .png({ compressionLevel: 0 })
     .toBuffer();
+  release(data);
   const profile = icc ?? (bytes.includes(NAMES_P3) && (await p3Profile()));
   return profile ? withProfile(png, profile) : png;
 }

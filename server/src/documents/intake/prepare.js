@@ -10,6 +10,7 @@ import {
   tooManyPages,
   wrongFileType,
 } from '@nogoya/rules';
+import { isCrowded } from '../capacity.js';
 import { identify } from './identify.js';
 import { bindPages, previewPdf } from './pdf.js';
 import { drawThumbnail, fromPixels, redraw, toPixels } from './pictures.js';
@@ -77,7 +78,7 @@ export async function prepareFile(bytes) {
   if (Array.isArray(bytes)) return bindPictures(bytes);
   const kind = await identify(bytes);
   if (kind === 'pdf') {
-    const preview = await previewPdf(bytes, PREVIEW_WAIT_MS);
+    const preview = !isCrowded() && (await previewPdf(bytes, PREVIEW_WAIT_MS));
     return { bytes, mimeType: PDF, ...preview, awaitsPreview: !preview };
   }
   return redraw({ bytes, kind }, pixels => {

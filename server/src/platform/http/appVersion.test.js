@@ -20,7 +20,8 @@ it.each([
 it('tells an old app where to update, and still gives it her prescriptions', async () => {
   const { patient, doctor } = await world.appointment();
   const update = { minAppVersion: '1.9.0', androidAppUrl: STORE, iosAppUrl: STORE };
-  for (const path of ['/me', '/service']) expect((await patient.get(path)).body).toMatchObject(update);
+  for (const path of ['/me', '/service'])
+    expect((await patient.get(path)).body).toMatchObject(update);
   expect((await patient.get('/prescriptions')).status).toBe(200);
   expect((await doctor.get('/appointments')).status).toBe(200);
 });

@@ -69,10 +69,13 @@ export async function createHttp({ settings, clock, log, metrics, routes, ...rou
   });
 
   await app.register(compress, COMPRESSION);
+  // A phone sends no origin, and is spared these headers.
   await app.register(cors, {
-    origin: settings.corsOrigins,
-    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Nogoya-Time', 'Retry-After'],
+    delegator: async ({ headers }) => ({
+      origin: settings.corsOrigins.includes(headers.origin),
+      methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['Nogoya-Time', 'Retry-After'],
+    }),
   });
   await app.register(swagger, { openapi: OPENAPI });
 

@@ -21,7 +21,9 @@ export const contentOf = (types, schema = BYTES) =>
   Object.fromEntries([types].flat().map(type => [type, { schema }]));
 
 export const refusalsWith = statuses =>
-  Object.fromEntries(statuses.map(status => [status, { $ref: `#/components/responses/${status}` }]));
+  Object.fromEntries(
+    statuses.map(status => [status, { $ref: `#/components/responses/${status}` }]),
+  );
 
 function describeStatus(status) {
   const refusals = listRefusals().filter(one => one.status === status);

@@ -3,7 +3,11 @@ import { forbidden } from '../refusals.js';
 import { checkAppVersion } from './appVersion.js';
 import { languageOf } from './language.js';
 
-const REFUSAL = { ...record({ code: text, message: text }), additionalProperties: true, description: 'Any other refusal. `components.responses` lists the codes of each status' };
+const REFUSAL = {
+  ...record({ code: text, message: text }),
+  additionalProperties: true,
+  description: 'Any other refusal. `components.responses` lists the codes of each status',
+};
 
 const bearerOf = request => request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
 
@@ -33,6 +37,7 @@ export function toFastifyRoute(operation, { newContext, admit, authenticate, log
   return {
     method,
     url,
+    config: { swagger: { exposeHeadRoute: method === 'HEAD' } },
     schema: {
       summary,
       description,

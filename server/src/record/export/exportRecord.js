@@ -51,7 +51,8 @@ export default {
   method: 'GET',
   url: '/me/export',
   summary: 'The whole record as a zip: a page to read, a FHIR R4 bundle and the documents',
-  answers: 'application/zip', access: ['patient'],
+  answers: 'application/zip',
+  access: ['patient'],
 
   async handle(ctx, request, reply) {
     checkStorageIsUp(ctx);
