@@ -16,3 +16,15 @@ it('tries a failed engine again by itself, and holds up no other', async () => {
   await jest.runAllTimersAsync();
   expect([failing.mock.calls.length, sound.mock.calls.length]).toEqual([2, 1]);
 });
+
+it.each([
+  ['before the time that the server gave', { waitMs: 61_000 }],
+  ['while the app is too old', { code: 'update_required' }],
+])('does not try again %s', async (name, refusal) => {
+  const { onCatchUp, stop } = createCatchUp({ on: () => () => {}, isReady: () => true });
+  const work = jest.fn().mockRejectedValue(refusal);
+  await onCatchUp(work)();
+  await jest.advanceTimersByTimeAsync(60_000);
+  stop();
+  expect(work).toHaveBeenCalledTimes(1);
+});

@@ -27,7 +27,7 @@ const ACTIONS = {
     function onThisMachine(text) {
       const volume = volumes.find(({ target }) => text.startsWith(target));
       if (volume) return resolve(volume.source) + text.slice(volume.target.length);
-      if (text.startsWith('/')) throw new Error(`${text} is in no volume of ${name}`);
+      if (text.startsWith('/')) return resolve('inside-the-container') + text;
       return text.replace('@postgres/', `@${host}/`);
     }
     const env = Object.entries(environment).map(([key, value]) => [key, onThisMachine(value)]);

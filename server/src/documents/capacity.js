@@ -6,7 +6,7 @@ import { tooManyFiles } from './refusals.js';
 const MOST_DOWNLOADS = 1000;
 const MOST_FORMS = 300;
 const SHARE_OF_ONE_PERSON = 1 / 4;
-const BYTES_IN_WORK = 32 * 1024 * 1024;
+const BYTES_IN_WORK = 24 * 1024 * 1024;
 const MOST_FILES_AHEAD = 32;
 const CROWD = 10;
 

@@ -24,10 +24,10 @@ export function createCatchUp(socket) {
         try {
           await work();
           failures = 0;
-        } catch {
+        } catch ({ code, waitMs = 0 }) {
           clearTimeout(retryTimers.get(run));
-          if (retryTimers.has(run) && socket.isReady())
-            retryTimers.set(run, setTimeout(run, backoffMs(failures++, RETRY)));
+          if (retryTimers.has(run) && socket.isReady() && code !== 'update_required')
+            retryTimers.set(run, setTimeout(run, Math.max(waitMs, backoffMs(failures++, RETRY))));
         }
       }
       retryTimers.set(run, undefined);
