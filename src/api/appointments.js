@@ -1,3 +1,4 @@
+import { toMs, UPCOMING_STATUSES } from '@nogoya/rules';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { findInLists } from './findInLists';
@@ -6,11 +7,26 @@ import { inbox } from './threads';
 
 const ALL = ['appointments'];
 const LISTS = [...ALL, 'list'];
+const UPCOMING = [...LISTS, 'upcoming'];
 const keyOf = id => [...ALL, 'one', id];
 
 /** Reads the lists again, with one appointment or with all. */
 export const refreshAppointments = id =>
   Promise.all((id ? [LISTS, keyOf(id)] : [ALL]).map(refresh));
+
+// Holding and paying each end with the appointment as it then is.
+const HOLDING = { mutationKey: ['holding'] };
+
+const isBeingBooked = id =>
+  findInLists(UPCOMING, id)?.status === 'pending_payment' &&
+  queryClient.getQueryCache().find({ queryKey: keyOf(id) })?.isActive();
+
+/** Follows a change that the server has announced, with the fewest reads that show it everywhere. */
+export function followChange({ appointmentId: id, status }) {
+  if (status === 'pending_payment' && queryClient.isMutating(HOLDING) > 0) return;
+  if (isBeingBooked(id)) refresh(keyOf(id));
+  else refreshAppointments(id);
+}
 
 /** `when` is 'upcoming', soonest first, or 'past', latest first. */
 export const appointmentsQuery = when => ({
@@ -36,6 +52,10 @@ const appointmentsIn = data => (data?.id ? [data] : itemsOf(data));
 
 const fieldsOf = (copy, latest) =>
   Object.fromEntries(Object.entries(latest).filter(([field]) => field in copy));
+
+const isUpcoming = ({ status }) => UPCOMING_STATUSES.includes(status);
+const hasSamePlace = (one, other) =>
+  one.startsAt === other.startsAt && isUpcoming(one) === isUpcoming(other);
 
 const watchers = new Set();
 const tellWatchers = appointment => watchers.forEach(watcher => watcher(appointment));
@@ -64,8 +84,9 @@ export function noteAppointment(latest) {
       queryKey,
       data.pages ? { ...data, pages: data.pages.map(updatePage) } : update(data),
     );
-    // Its place in a list, or its payments, may have changed with it.
-    refresh(queryKey);
+    // Its payments, or its place in the lists, may have changed with it.
+    if (!data.pages) refresh(queryKey);
+    else if (itemsOf(data).some(copy => isOlder(copy) && !hasSamePlace(copy, latest))) refresh(LISTS);
   }
 }
 
@@ -120,7 +141,17 @@ function keepAnswer(appointment) {
 export const reportAttempt = (id, at) =>
   api.post(`/appointments/${id}/attempt`, { at }).then(keepAnswer);
 
-const useChange = mutationFn =>
+/** A new hold takes the place of the account's other one, in a list that the phone has whole. */
+function listHold({ payments, refunds, reminders, ...hold }) {
+  const data = queryClient.getQueryData(UPCOMING);
+  if (data?.pages[0].nextCursor !== null || queryClient.isFetching({ queryKey: UPCOMING })) return;
+  const items = [...itemsOf(data).filter(({ status }) => status !== 'pending_payment'), hold].sort(
+    (a, b) => toMs(a.startsAt) - toMs(b.startsAt),
+  );
+  queryClient.setQueryData(UPCOMING, { ...data, pages: [{ items, nextCursor: null }] });
+}
+
+const useChange = (mutationFn, options) =>
   useMutation({
     mutationFn,
     onSuccess: keepAnswer,
@@ -128,9 +159,15 @@ const useChange = mutationFn =>
     onError(error) {
       if (error.status !== 400) refreshAppointments();
     },
+    ...options,
   });
 
-export const useHoldSlot = () => useChange(choice => api.post('/appointments', choice));
+export const useHoldSlot = () => useChange(choice => api.post('/appointments', choice), {
+...HOLDING,
+ onSuccess(hold) {
+ listHold(hold);
+ keepAnswer(hold);
+ } });
 
 /** `action` is 'visit', 'release', 'cancel', 'reschedule' or 'problem'. */
 export const useAppointmentAction = (id, action) =>
@@ -146,6 +183,7 @@ export const usePromo = id =>
 
 export const usePay = id =>
   useMutation({
+    ...HOLDING,
     mutationFn: order => api.post(`/appointments/${id}/pay`, order),
     onSettled: () => void refresh(keyOf(id)),
   });

@@ -1,16 +1,17 @@
 import { HOUR } from '@nogoya/rules';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { findInLists } from './findInLists';
-import { pagesOf, queryClient } from './queryClient';
+import { itemsOf, pagesOf, queryClient } from './queryClient';
 
 const SEARCHES = ['doctors', 'search'];
 const SUGGESTED = ['doctors', 'suggested'];
+// Most patients choose among the first few.
+const PAGE_LENGTH = 10;
 
 export const useDoctors = (search, options) =>
   useInfiniteQuery({
     queryKey: [...SEARCHES, search],
-    ...pagesOf('/doctors', search),
+    ...pagesOf('/doctors', { ...search, limit: PAGE_LENGTH }),
     placeholderData: keepPreviousData,
     meta: search.q ? { saved: false } : undefined,
     ...options,
@@ -33,18 +34,25 @@ export const useSuggestedDoctors = options =>
     ...options,
   });
 
-function findSuggested(id) {
-  const { firstFree, seen = [] } = queryClient.getQueryData(SUGGESTED) ?? {};
-  return [firstFree?.doctor, ...seen].find(doctor => doctor?.id === id);
-}
+const doctorsIn = data => (data?.seen ? [data.firstFree?.doctor, ...data.seen] : itemsOf(data));
 
-export function useDoctor(id) {
-  const query = useQuery({
+/** The newest copy that a list has of a doctor, which spares a read while it is fresh. */
+const listedCopyOf = id =>
+  [SEARCHES, SUGGESTED]
+    .flatMap(queryKey => queryClient.getQueryCache().findAll({ queryKey }))
+    .map(({ state }) => ({
+      initialData: doctorsIn(state.data).find(doctor => doctor?.id === id),
+      initialDataUpdatedAt: state.dataUpdatedAt,
+    }))
+    .filter(({ initialData }) => initialData)
+    .sort((a, b) => b.initialDataUpdatedAt - a.initialDataUpdatedAt)[0];
+
+export const useDoctor = id =>
+  useQuery({
     queryKey: ['doctors', 'one', id],
     queryFn: () => api.get(`/doctors/${id}`),
+    ...listedCopyOf(id),
   });
-  return query.data ? query : { ...query, data: findInLists(SEARCHES, id) ?? findSuggested(id) };
-}
 
 /** Its `data` is an array, soonest first. */
 export const useFreeSlots = (doctorId, options) =>

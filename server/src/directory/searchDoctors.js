@@ -1,7 +1,7 @@
 import { PAGE_SIZE, searchKey, specialtyKey } from '@nogoya/rules';
 import { readDoctorSearch } from '@nogoya/rules/doctorSearch';
 import { pagingBy } from '../platform/database/paging.js';
-import { listOf, oneOf, pageQuery, serial, text, uuid } from '../platform/input/shapes.js';
+import { listOf, oneOf, pageQuery, serial, text, uuid, whole } from '../platform/input/shapes.js';
 import { DOCTOR, DOCTOR_SEXES } from './doctor.js';
 import { bySoonest, readListing } from './listing.js';
 
@@ -63,11 +63,13 @@ export default {
     hospitalId: { anyOf: [uuid, { const: '' }] },
     language: filter,
     sex: oneOf([...DOCTOR_SEXES, '']),
+    limit: { ...whole, minimum: 1, maximum: PAGE_SIZE },
   }),
   response: listOf(DOCTOR),
 
   async handle(ctx, { query }) {
-    const { items, nextCursor } = toPage(findDoctors(await readListing(ctx), query));
+    const found = findDoctors(await readListing(ctx), query);
+    const { items, nextCursor } = toPage(found, query.limit);
     return { items: items.map(({ row }) => row), nextCursor };
   },
 };

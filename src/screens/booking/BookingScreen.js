@@ -1,4 +1,5 @@
 import { readReason, SECOND } from '@nogoya/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointment } from '@api/appointments';
@@ -15,11 +16,8 @@ import { usePayment } from './usePayment';
 
 const POLL_MS = { pending_payment: 3 * SECOND, expired: 15 * SECOND };
 
-const POLLING = {
-  staleTime: 0,
-  refetchInterval: ({ state: { data } }) =>
-    (data && hasOpenPayment(data) && POLL_MS[data.status]) || false,
-};
+const pollMs = ({ state: { data } }) =>
+  (data && hasOpenPayment(data) && POLL_MS[data.status]) || false;
 
 /** The person and the reason that she last saw, unless she left them unfinished. */
 function visitOf(appointment) {
@@ -51,7 +49,8 @@ function HeldBooking({ appointment, step }) {
 function Booking({ id }) {
   const { t } = useTranslation();
   const now = useNow(2 * SECOND);
-  const query = useAppointment(id, POLLING);
+  // She may spend minutes in the wallet's page, and nothing is asked meanwhile.
+  const query = useAppointment(id, { staleTime: 3 * SECOND, refetchInterval: useIsFocused() && pollMs });
   const appointment = query.data;
 
   if (!appointment?.payments) {

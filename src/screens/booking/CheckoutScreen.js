@@ -4,7 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { refreshAppointments, useAppointment } from '@api/appointments';
+import { useAppointment } from '@api/appointments';
 import OfflineNotice from '@components/OfflineNotice';
 import {
   Button,
@@ -64,14 +64,14 @@ export default function CheckoutScreen({ route, navigation }) {
   const [hasReturned, setReturned] = useState(false);
   const [hasFailed, setFailed] = useState(false);
   const [isWaveMissing, setWaveMissing] = useState(false);
-  const isOver = useIsOver(appointmentId, url) || hasReturned;
+  const isOver = useIsOver(appointmentId, url);
+  const { refetch } = useAppointment(appointmentId);
 
   useFocusEffect(
     useCallback(() => {
-      if (!isOver) return;
-      refreshAppointments(appointmentId);
-      navigation.goBack();
-    }, [isOver, appointmentId, navigation]),
+      if (hasReturned && !isOver) refetch({ cancelRefetch: false });
+      if (hasReturned || isOver) navigation.goBack();
+    }, [hasReturned, isOver, refetch, navigation]),
   );
 
   function mayLoad(link) {

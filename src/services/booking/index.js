@@ -1,4 +1,4 @@
-import { noteAppointment, refreshAppointments, watchAppointments } from '@api/appointments';
+import { followChange, noteAppointment, refreshAppointments, watchAppointments } from '@api/appointments';
 import { socket } from '@api/socket';
 import { forgetConfirmedDraft } from './draft';
 
@@ -6,7 +6,7 @@ import { forgetConfirmedDraft } from './draft';
 export function startAppointments({ onCatchUp }) {
   onCatchUp(refreshAppointments);
   return [
-    socket.on('status', ({ appointmentId }) => refreshAppointments(appointmentId)),
+    socket.on('status', followChange),
     watchAppointments(noteAppointment),
     watchAppointments(forgetConfirmedDraft),
   ];

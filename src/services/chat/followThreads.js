@@ -72,7 +72,7 @@ export function followThreads({
     socket.on('message', receive),
     socket.on('read', receiveRead),
     socket.on('withdrawn', receiveWithdrawn),
-    socket.on('status', catchUp),
+    socket.on('status', ({ status }) => status === 'pending_payment' || catchUp()),
     socket.on('prescription', catchUp),
   ];
   return { ...timelines, stops };

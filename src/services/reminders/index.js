@@ -34,7 +34,8 @@ export function startReminders({ onCatchUp }) {
   onCatchUp(() => isRegistered || registerPush().then(() => (isRegistered = true)));
 
   return [
-    ...['status', 'notice', 'tasks'].map(type => socket.on(type, sync)),
+    socket.on('status', ({ status }) => status === 'pending_payment' || sync()),
+    ...['notice', 'tasks'].map(type => socket.on(type, sync)),
     socket.on('notice.withdrawn', ({ ids }) => withdrawNotices(ids)),
     watchAppointments(followAppointment),
     useLocked.subscribe(isLocked => isLocked || updateNotices()),

@@ -26,9 +26,9 @@ export function pagingBy(by, size = PAGE_SIZE) {
     },
 
     /** `rows` holds more than a page when there is more. */
-    toPage(rows) {
-      const items = rows.slice(0, size);
-      if (rows.length <= size) return { items, nextCursor: null };
+    toPage(rows, length = size) {
+      const items = rows.slice(0, length);
+      if (rows.length <= length) return { items, nextCursor: null };
       const key = JSON.stringify(names.map(name => items.at(-1)[name]));
       return { items, nextCursor: Buffer.from(key).toString('base64url') };
     },
