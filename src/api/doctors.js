@@ -17,6 +17,13 @@ export const useDoctors = (search, options) =>
     ...options,
   });
 
+/** Reads the search on screen again, if it is stale. */
+export const renewSearch = () =>
+  void queryClient.refetchQueries(
+    { queryKey: SEARCHES, type: 'active', predicate: query => query.isStaleByTime(query.options.staleTime) },
+    { cancelRefetch: false },
+  );
+
 export const useDoctorFilters = options =>
   useQuery({
     queryKey: ['doctors', 'filters'],

@@ -5,14 +5,16 @@ import DoctorsScreen from '@screens/doctors/DoctorsScreen';
 import HomeScreen from '@screens/home/HomeScreen';
 import RecordScreen from '@screens/record/RecordScreen';
 import FloatingTabBar from './FloatingTabBar';
+import PreparedTab from './PreparedTab';
 
 const Tab = createBottomTabNavigator();
 
 const drawBar = props => <FloatingTabBar {...props} />;
+const drawTab = ({ children }) => <PreparedTab>{children}</PreparedTab>;
 
 export default function Tabs() {
   return (
-    <Tab.Navigator tabBar={drawBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={drawBar} screenLayout={drawTab} screenOptions={{ headerShown: false, lazy: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Doctors" component={DoctorsScreen} />
       <Tab.Screen name="Appointments" component={AppointmentsScreen} />

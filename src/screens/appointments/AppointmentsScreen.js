@@ -21,6 +21,7 @@ export default function AppointmentsScreen({ navigation }) {
       <PagedList
         query={useAppointments(when)}
         renderItem={renderAppointment}
+        initialNumToRender={3}
         header={<Segments options={options} value={when} onChange={setWhen} />}
         empty={
           <Outcome

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDoctors } from '@api/doctors';
+import { renewSearch, useDoctors } from '@api/doctors';
 import { itemsOf } from '@api/queryClient';
 import PagedList from '@components/PagedList';
 import { Button, Screen, SearchField, Stack, Text, TopBar } from '@components/ui';
@@ -36,7 +36,7 @@ function Nobody({ onShowAll }) {
 }
 
 /** Opened with params, even empty ones, it starts a new search with them as its filters. */
-export default function DoctorsScreen({ route: { params } }) {
+export default function DoctorsScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
   const isLarge = useLargeText();
   const list = useRef(null);
@@ -45,7 +45,9 @@ export default function DoctorsScreen({ route: { params } }) {
   const [shortcut, setShortcut] = useState(params);
   const settled = useSettled(typed.trim());
   const q = (typed && settled) || undefined;
-  const query = useDoctors({ q, ...filters }, { enabled: useIsFocused() });
+  // Asked and not watched, so that leaving the tab does not draw it again.
+  const query = useDoctors({ q, ...filters }, { enabled: () => navigation.isFocused() });
+  useFocusEffect(renewSearch);
   const count = itemsOf(query.data).length;
   const isNarrowed = Boolean(q) || Object.values(filters).some(Boolean);
 
@@ -79,6 +81,7 @@ export default function DoctorsScreen({ route: { params } }) {
         renderItem={renderDoctor}
         keyboardDismissMode="on-drag"
         // Each card that is drawn fetches a portrait, so few are drawn ahead.
+        initialNumToRender={4}
         windowSize={3}
         header={
           <Stack style={styles.header}>

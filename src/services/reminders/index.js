@@ -21,10 +21,10 @@ async function registerPush() {
 }
 
 /** Keeps the phone's alarms and notifications in step with the server while signed in. */
-export function startReminders({ onCatchUp }) {
+export function startReminders({ onCatchUp, isNew }) {
   let isRegistered = false;
   checkReadiness();
-  syncNotices();
+  if (!isNew) syncNotices();
   takeLaunchNotification().then(openTapped);
 
   onCatchUp(checkReadiness);
