@@ -11,7 +11,7 @@ const idOf = item => item.id;
 
 /** The list of an infinite query, with its loading, empty, failed and offline states. */
 export default function PagedList({ query, header, empty, ...props }) {
-  const { data, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
+  const { data, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
   const items = useMemo(() => itemsOf(data), [data]);
   const showsCopy = !useOnline() && Boolean(data);
   const top = (
@@ -39,7 +39,7 @@ export default function PagedList({ query, header, empty, ...props }) {
         isFetchingNextPage || isFetchNextPageError ? (
           <NotLoaded
             cards={1}
-            query={{ isError: !isFetching, error: query.error, refetch: query.fetchNextPage }}
+            query={{ isError: !query.isFetching, error: query.error, refetch: query.fetchNextPage }}
           />
         ) : null
       }

@@ -9,7 +9,7 @@ import {
   mdiMessageTextOutline,
   mdiStethoscope,
 } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUnreadCount } from '@api/threads';
@@ -27,17 +27,23 @@ const ICONS = {
   Record: { idle: mdiFolderHeartOutline, active: mdiFolderHeart },
 };
 
-function TabButton({ name, isActive, unread, onPress }) {
+const TabButton = memo(function TabButton({ name, routeKey, navigation, isActive, unread }) {
   const { t } = useTranslation();
   const label = t(`common.tabs.${name}`);
   const color = isActive ? 'deep' : 'soft';
+
+  function open() {
+    buzz.tap();
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
 
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
       label={unread ? t('common.tabs.unread', { label, count: unread }) : label}
-      onPress={onPress}
+      onPress={open}
       style={styles.tab}
     >
       <View>
@@ -49,7 +55,7 @@ function TabButton({ name, isActive, unread, onPress }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export default function FloatingTabBar({ state, navigation, insets }) {
   const unread = useUnreadCount();
@@ -70,12 +76,6 @@ export default function FloatingTabBar({ state, navigation, insets }) {
       }).start();
   }, [isStill, position, translateX]);
 
-  function open({ key, name }) {
-    buzz.tap();
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
-  }
-
   return (
     <>
       <View style={[styles.floor, { height: insets.bottom + GAPS.sm + SIZES.tabBar / 2 }]} />
@@ -93,7 +93,8 @@ export default function FloatingTabBar({ state, navigation, insets }) {
             name={route.name}
             isActive={index === state.index}
             unread={route.name === 'Inbox' ? unread : 0}
-            onPress={() => open(route)}
+            routeKey={route.key}
+ navigation={navigation}
           />
         ))}
       </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { renewSearch, useDoctors } from '@api/doctors';
 import { itemsOf } from '@api/queryClient';
+import Vignette from '@components/art/Vignette';
 import PagedList from '@components/PagedList';
 import { Button, Screen, SearchField, Stack, Text, TopBar } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
@@ -19,11 +20,12 @@ function Nobody({ onShowAll }) {
   const { t } = useTranslation();
   return (
     <Stack gap="md">
-      <Stack gap="xs">
-        <Text variant="heading" role="heading">
+      <Stack gap="xs" center>
+        {!onShowAll && <Vignette of="search" />}
+        <Text variant="heading" role="heading" center>
           {t('doctors.none.title')}
         </Text>
-        <Text variant="small" color="soft">
+        <Text variant="small" color="soft" center>
           {t(onShowAll ? 'doctors.none.hint' : 'doctors.none.later')}
         </Text>
       </Stack>

@@ -1,8 +1,8 @@
-import { mdiCalendarRemoveOutline } from '@mdi/js';
 import { CALENDAR_DAYS, DAY, dayOf, toMs } from '@nogoya/rules';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Vignette from '@components/art/Vignette';
 import NotLoaded from '@components/NotLoaded';
 import { Outcome, Row, Stack, Text, Touchable } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
@@ -83,8 +83,7 @@ export default function SlotCalendar({ calendar, onChoose }) {
   if (!day)
     return (
       <Outcome
-        icon={mdiCalendarRemoveOutline}
-        tone="neutral"
+        picture={<Vignette of="calendar" />}
         title={t('doctors.noSlots.title')}
         hint={t('doctors.noSlots.hint')}
       />
