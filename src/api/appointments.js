@@ -19,7 +19,10 @@ const HOLDING = { mutationKey: ['holding'] };
 
 const isBeingBooked = id =>
   findInLists(UPCOMING, id)?.status === 'pending_payment' &&
-  queryClient.getQueryCache().find({ queryKey: keyOf(id) })?.isActive();
+  queryClient
+    .getQueryCache()
+    .find({ queryKey: keyOf(id) })
+    ?.isActive();
 
 /** Follows a change that the server has announced, with the fewest reads that show it everywhere. */
 export function followChange({ appointmentId: id, status }) {
@@ -86,7 +89,8 @@ export function noteAppointment(latest) {
     );
     // Its payments, or its place in the lists, may have changed with it.
     if (!data.pages) refresh(queryKey);
-    else if (itemsOf(data).some(copy => isOlder(copy) && !hasSamePlace(copy, latest))) refresh(LISTS);
+    else if (itemsOf(data).some(copy => isOlder(copy) && !hasSamePlace(copy, latest)))
+      refresh(LISTS);
   }
 }
 
@@ -162,12 +166,14 @@ const useChange = (mutationFn, options) =>
     ...options,
   });
 
-export const useHoldSlot = () => useChange(choice => api.post('/appointments', choice), {
-...HOLDING,
- onSuccess(hold) {
- listHold(hold);
- keepAnswer(hold);
- } });
+export const useHoldSlot = () =>
+  useChange(choice => api.post('/appointments', choice), {
+    ...HOLDING,
+    onSuccess(hold) {
+      listHold(hold);
+      keepAnswer(hold);
+    },
+  });
 
 /** `action` is 'visit', 'release', 'cancel', 'reschedule' or 'problem'. */
 export const useAppointmentAction = (id, action) =>

@@ -20,7 +20,11 @@ export const useDoctors = (search, options) =>
 /** Reads the search on screen again, if it is stale. */
 export const renewSearch = () =>
   void queryClient.refetchQueries(
-    { queryKey: SEARCHES, type: 'active', predicate: query => query.isStaleByTime(query.options.staleTime) },
+    {
+      queryKey: SEARCHES,
+      type: 'active',
+      predicate: query => query.isStaleByTime(query.options.staleTime),
+    },
     { cancelRefetch: false },
   );
 

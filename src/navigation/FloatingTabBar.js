@@ -94,7 +94,7 @@ export default function FloatingTabBar({ state, navigation, insets }) {
             isActive={index === state.index}
             unread={route.name === 'Inbox' ? unread : 0}
             routeKey={route.key}
- navigation={navigation}
+            navigation={navigation}
           />
         ))}
       </View>

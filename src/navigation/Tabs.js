@@ -14,7 +14,11 @@ const drawTab = ({ children }) => <PreparedTab>{children}</PreparedTab>;
 
 export default function Tabs() {
   return (
-    <Tab.Navigator tabBar={drawBar} screenLayout={drawTab} screenOptions={{ headerShown: false, lazy: false }}>
+    <Tab.Navigator
+      tabBar={drawBar}
+      screenLayout={drawTab}
+      screenOptions={{ headerShown: false, lazy: false }}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Doctors" component={DoctorsScreen} />
       <Tab.Screen name="Appointments" component={AppointmentsScreen} />

@@ -97,7 +97,7 @@ const WORDING = {
     en: ['Prescription revoked', 'Do not use it. Open the app to see which one.'],
   },
   slot_withdrawn: {
-    fr: ['Créneau retiré', 'Le créneau du {when} n’est plus proposé.'],
+    fr: ['Place retirée', 'La place du {when} n’est plus proposée.'],
     en: ['Slot withdrawn', 'The slot of {when} is no longer offered.'],
   },
   doctor_cancelled: {
@@ -127,7 +127,7 @@ const WORDING = {
     en: ['Appointment confirmed', 'Your payment arrived. Your appointment is on {when}.'],
   },
   paid_too_late: {
-    fr: ['Remboursement demandé', 'Votre paiement est arrivé trop tard pour garder le créneau.'],
+    fr: ['Remboursement demandé', 'Votre paiement est arrivé trop tard pour garder la place.'],
     en: ['Refund requested', 'Your payment arrived too late to keep the slot.'],
   },
   paid_when_closed: {

@@ -9,7 +9,7 @@ export const modeNotOffered = badInput('mode_not_offered', {
   en: 'This doctor does not offer that kind of consultation.',
 });
 export const tooManyHolds = refusal(429, 'too_many_holds', {
-  fr: 'Vous avez retenu 10 créneaux sans payer en une heure. Réessayez plus tard.',
+  fr: 'Vous avez retenu 10 places sans payer en une heure. Réessayez plus tard.',
   en: 'You have held 10 slots without paying in an hour. Try again later.',
 });
 export const tooLateToChange = refusal(409, 'too_late_to_change', {

@@ -6,7 +6,7 @@ export const providerRequired = badInput('provider_required', {
 });
 export const providerDown = refusal(503, 'provider_down', {
   fr: ({ provider }) =>
-    `${PROVIDER_NAMES[provider]} ne répond pas. Votre créneau reste gardé : réessayez, ou choisissez l’autre moyen de paiement.`,
+    `${PROVIDER_NAMES[provider]} ne répond pas. Votre place reste gardée : réessayez, ou choisissez l’autre moyen de paiement.`,
   en: ({ provider }) =>
     `${PROVIDER_NAMES[provider]} is not answering. Your slot is still held: try again, or choose the other way to pay.`,
 });

@@ -6,7 +6,7 @@ export default {
   upcoming: {
     tab: 'À venir',
     empty: 'Aucun rendez-vous à venir',
-    hint: 'Consultez un médecin en vidéo ou par messages, sans vous déplacer.',
+    hint: 'Consultez un médecin en vidéo ou par écrit, sans vous déplacer.',
   },
   past: {
     tab: 'Passés',
@@ -28,8 +28,8 @@ export default {
   forPerson: 'pour {{name}}',
   reason: 'Motif',
   reference: 'Référence',
-  chat: 'Chat',
-  openChat: 'Ouvrir le chat',
+  chat: 'Messages',
+  openChat: 'Ouvrir les messages',
   bookAgain: 'Revoir ce médecin',
   prescription: 'Ordonnance',
   deviceCheck: 'Tester ma caméra et mon micro',
@@ -41,9 +41,9 @@ export default {
   story: {
     free: 'Confirmé. Rien à payer.',
     paid_late: 'Votre paiement est arrivé. Confirmé.',
-    hold_lapsed: 'Le créneau n’a pas été payé dans les 10 minutes.',
-    released: 'Créneau libéré',
-    slot_withdrawn: 'Ce créneau n’est plus proposé',
+    hold_lapsed: 'Le rendez-vous n’a pas été payé dans les 10 minutes.',
+    released: 'Place libérée',
+    slot_withdrawn: 'Cette heure n’est plus proposée',
     rescheduled: 'Déplacé au {{when}}',
     patient_cancelled: 'Annulé.',
     doctor_cancelled: 'Le médecin a dû annuler.',
@@ -70,7 +70,7 @@ export default {
     title: 'Annuler ce rendez-vous ?',
     refund:
       'Les {{amount}} seront rendus en entier sur le compte qui a payé, sous {{days}} jours ouvrés.',
-    free: 'Le créneau sera proposé à un autre patient.',
+    free: 'Votre place sera proposée à un autre patient.',
     confirm: 'Annuler le rendez-vous',
     keep: 'Garder le rendez-vous',
   },

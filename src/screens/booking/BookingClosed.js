@@ -1,6 +1,6 @@
-import { mdiCalendarRemoveOutline, mdiTimerOffOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import Vignette from '@components/art/Vignette';
 import { Button, Outcome, Screen, TopBar } from '@components/ui';
 import MoneyNews from '../appointments/MoneyNews';
 import Summary from '../appointments/Summary';
@@ -28,8 +28,7 @@ export default function BookingClosed({ appointment }) {
       }
     >
       <Outcome
-        tone="neutral"
-        icon={isExpired ? mdiTimerOffOutline : mdiCalendarRemoveOutline}
+        picture={<Vignette of={isExpired ? 'clock' : 'calendar'} />}
         title={t(`appointments.${title}`)}
         hint={isExpired && t('booking.closed.expired')}
       />

@@ -50,7 +50,10 @@ function Booking({ id }) {
   const { t } = useTranslation();
   const now = useNow(2 * SECOND);
   // She may spend minutes in the wallet's page, and nothing is asked meanwhile.
-  const query = useAppointment(id, { staleTime: 3 * SECOND, refetchInterval: useIsFocused() && pollMs });
+  const query = useAppointment(id, {
+    staleTime: 3 * SECOND,
+    refetchInterval: useIsFocused() && pollMs,
+  });
   const appointment = query.data;
 
   if (!appointment?.payments) {

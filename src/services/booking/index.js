@@ -1,4 +1,9 @@
-import { followChange, noteAppointment, refreshAppointments, watchAppointments } from '@api/appointments';
+import {
+  followChange,
+  noteAppointment,
+  refreshAppointments,
+  watchAppointments,
+} from '@api/appointments';
 import { socket } from '@api/socket';
 import { forgetConfirmedDraft } from './draft';
 
