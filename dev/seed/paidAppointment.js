@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { DAY, MINUTE, shift } from '@nogoya/rules';
+import { selectDoctors } from '@nogoya/server/directory/doctor.js';
 import { refreshNextSlots } from '@nogoya/server/directory/slots.js';
 import { scheduleReminders } from '@nogoya/server/appointments/reminders.js';
 import { sql } from 'kysely';
@@ -9,9 +10,7 @@ export const insertOne = ({ db }, table, values) =>
 
 /** An appointment paid by Orange Money: confirmed when it is ahead, completed when it is past. */
 export async function addPaidAppointment(ctx, { doctorName, startsAt, ...fields }) {
-  const doctor = await ctx.db
-    .selectFrom('doctors')
-    .selectAll()
+  const doctor = await selectDoctors(ctx)
     .where('fullName', '=', doctorName)
     .executeTakeFirstOrThrow();
   const isPast = startsAt < ctx.now;
@@ -40,6 +39,8 @@ export async function addPaidAppointment(ctx, { doctorName, startsAt, ...fields 
   });
   await insertOne(ctx, 'payments', {
     appointmentId: appointment.id,
+    hospitalId: doctor.hospitalId,
+    hospitalName: doctor.hospitalName,
     provider: 'orange_money',
     amountXof: doctor.feeXof,
     providerRef: `MP${randomInt(1e9, 1e10)}`,
