@@ -1,8 +1,9 @@
 import { SECOND } from '@nogoya/rules';
 
 const FLOOR_WINDOW_MS = 15 * SECOND;
-// A voice that says nothing still sends a packet this often.
-const SILENT_PACKET_MS = 400;
+// A voice that says nothing still sends a pair of packets every 400 ms. Speech sends one every 120
+// at least, so telling them apart takes a while.
+const SILENCE = { windowMs: 700, msPerPacket: 160 };
 const STEADY_MS = 2.5 * SECOND;
 const LATELY_MS = 0.65 * SECOND;
 const GAP = { packets: 2, ms: 80 };
@@ -51,7 +52,8 @@ export function read(before, sample) {
   const isHeard = growth('bytesIn') > 0 || growth('packetsIn') > 0;
   const heardAt = isHeard ? at : before.heardAt;
   const lost = growth('lostIn', samples[0]);
-  const isSparse = field => growth(field) <= 1 + (at - (last?.at ?? at)) / SILENT_PACKET_MS;
+  const prior = samples.findLast(entry => at - entry.at >= SILENCE.windowMs) ?? samples[0];
+  const isSparse = field => growth(field, prior) < (at - prior.at) / SILENCE.msPerPacket;
   const kbpsIn = (from, to) => (8 * (to.bytesIn - from.bytesIn)) / (to.at - from.at);
   const [earlier, lately] = [STEADY_MS, LATELY_MS].map(ms => samples.find(within(ms)));
   const played = growth('bufferedSamples');
