@@ -20,7 +20,7 @@ test('a French reminder and a sign-in code cross a real Kannel whole, each in on
   await expect
     .poll(kannel.received)
     .toEqual([
-      `Nogoya ${to} text Nogoya : Votre rendez-vous approche. Il commence le 01/03/2027 à 10:00 (heure d'Abidjan). Ouvrez l'application pour vous préparer.`,
+      `Nogoya ${to} text Nogoya : Votre rendez-vous approche. Il commence le 01/03/2027 à 10 h (heure d'Abidjan). Ouvrez l'application pour vous préparer.`,
     ]);
 
   await world.anonymous.post('/auth/code', { to });

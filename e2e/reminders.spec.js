@@ -36,9 +36,7 @@ for (const [state, tapReminder] of Object.entries(TAPS)) {
     const app = await openApp({ patient, switches: ALLOWED });
     await expect.poll(() => alarmCount(app)).toBe(3);
     await jump(HOUR);
-    await expect(notificationOn(app)).toHaveText(
-      /Rappel de rendez-vous.*\d\d\/\d\d\/\d{4} à 10:00/,
-    );
+    await expect(notificationOn(app)).toHaveText(/Rappel de rendez-vous.*\d\d\/\d\d\/\d{4} à 10 h/);
 
     await tapReminder(app, world);
     await expect(shown(app, 'Affiché')).toBeVisible();

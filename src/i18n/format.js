@@ -4,6 +4,7 @@ import {
   dayOf,
   formatMoney,
   HOUR,
+  hourOf,
   isChild,
   MINUTE,
   SECOND,
@@ -22,15 +23,17 @@ const twoDigits = number => String(number).padStart(2, '0');
 const isThisYear = (instant, now) => inAbidjan(instant).isSame(now, 'year');
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
+/** Keeps a text on one line. */
+export const unbroken = text => text.replace(/ /g, '\u00a0');
+
 /** "10:00" */
 export const formatTime = instant => inAbidjan(instant).format('HH:mm');
 
-/** A time among others: "8 h 00" in French, "08:00" in English. */
-export const formatClock = instant =>
-  inAbidjan(instant).format(i18n.language === 'fr' ? 'H[\u00a0h\u00a0]mm' : 'HH:mm');
+/** A time in a sentence. */
+export const formatHour = instant => unbroken(hourOf(instant, i18n.language));
 
-/** A time in a sentence: "21 h 30" or "8 h" in French, "21:30" in English. */
-export const formatHour = instant => formatClock(instant).replace('\u00a000', '');
+/** A time among others: "8 h 00" in French, "08:00" in English. */
+export const formatClock = instant => formatHour(instant).replace(/h$/, 'h\u00a000');
 
 export function partOfDay(instant) {
   const hour = new Date(instant).getUTCHours();
@@ -137,7 +140,7 @@ export function formatAge(birthDate, now) {
 }
 
 /** An amount inside a sentence, where a line must not break it. Alone, it is an <Amount>. */
-export const formatInlineMoney = xof => formatMoney(xof).replace(/ /g, '\u00a0');
+export const formatInlineMoney = xof => unbroken(formatMoney(xof));
 
 export const formatSpecialty = specialty => specialtyName(specialty, i18n.language);
 

@@ -1,5 +1,5 @@
 import { formatMoney } from './money.js';
-import { dayFirst, HOUR, MINUTE, SECOND, timeOf, toMs } from './time.js';
+import { dayFirst, HOUR, hourOf, MINUTE, SECOND, toMs } from './time.js';
 import { JOIN_EARLY_MS } from './windows.js';
 
 export const RING_MS = 45 * SECOND;
@@ -46,8 +46,8 @@ const WORDING = {
     ],
   },
   starting: {
-    fr: ['C’est l’heure', 'Ouvrez l’application pour votre rendez-vous du {when}.'],
-    en: ['It is time', 'Open the app for your appointment of {when}.'],
+    fr: ['C’est l’heure', 'Votre rendez-vous du {when} commence.'],
+    en: ['It is time', 'Your appointment of {when} is starting.'],
   },
   follow_up: {
     fr: [
@@ -93,7 +93,7 @@ const WORDING = {
     en: ['The doctor’s advice', 'It is waiting in your record.'],
   },
   prescription_revoked: {
-    fr: ['Ordonnance révoquée', 'Ne l’utilisez plus. Ouvrez l’application pour savoir laquelle.'],
+    fr: ['Ordonnance annulée', 'Ne l’utilisez plus. Ouvrez l’application pour savoir laquelle.'],
     en: ['Prescription revoked', 'Do not use it. Open the app to see which one.'],
   },
   slot_withdrawn: {
@@ -201,13 +201,14 @@ const PHRASES = {
   en: { at: 'at', refund: ' Refund requested.', sender: 'Nogoya:' },
 };
 
-const dayAndTime = (instant, phrases) => `${dayFirst(instant)} ${phrases.at} ${timeOf(instant)}`;
+const dayAndTime = (instant, language) =>
+  `${dayFirst(instant)} ${PHRASES[language].at} ${hourOf(instant, language)}`;
 
 const BLANKS = {
-  when: ({ startsAt }, phrases) => dayAndTime(startsAt, phrases),
-  reset: ({ resetAt }, phrases) => dayAndTime(resetAt, phrases),
-  expected: ({ expectedAt }) => timeOf(expectedAt),
-  refund: ({ refund }, phrases) => (refund ? phrases.refund : ''),
+  when: ({ startsAt }, language) => dayAndTime(startsAt, language),
+  reset: ({ resetAt }, language) => dayAndTime(resetAt, language),
+  expected: ({ expectedAt }, language) => hourOf(expectedAt, language),
+  refund: ({ refund }, language) => (refund ? PHRASES[language].refund : ''),
   day: ({ dueOn }) => dayFirst(dueOn),
   amount: ({ amountXof }) => formatMoney(amountXof),
 };
@@ -219,7 +220,7 @@ export function wordNotice({ kind, details }, language) {
   const [title, body] = WORDING[kind][language];
   return {
     title,
-    body: body.replace(/{(\w+)}/g, (blank, name) => BLANKS[name](details, PHRASES[language])),
+    body: body.replace(/{(\w+)}/g, (blank, name) => BLANKS[name](details, language)),
   };
 }
 

@@ -23,7 +23,7 @@ export const RECORD_WORDS = {
     },
     advice: 'Conseils du médecin',
     prescription: 'Ordonnance',
-    revoked: 'Révoquée, ne pas utiliser',
+    revoked: 'Annulée, ne pas utiliser',
     treatment: days => `${counted(days, 'jour')} de traitement`,
   },
   en: {

@@ -30,3 +30,9 @@ export const dayFirst = instant => dayOf(instant).split('-').reverse().join('/')
 
 /** "10:00" in Abidjan. */
 export const timeOf = instant => new Date(instant).toISOString().slice(11, 16);
+
+/** A time in a sentence: "21 h 30" or "8 h" in French, "21:30" in English. */
+export const hourOf = (instant, language) =>
+  language === 'fr'
+    ? timeOf(instant).replace(/^0/, '').replace(':', ' h ').replace(' 00', '')
+    : timeOf(instant);

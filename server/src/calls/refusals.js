@@ -1,15 +1,16 @@
-import { refusal } from '@nogoya/rules';
+import { dayFirst, hourOf, refusal } from '@nogoya/rules';
 
-const timeOf = instant => instant.toISOString().slice(11, 16);
-const dateOf = instant => instant.toISOString().slice(5, 10).split('-').reverse().join('/');
+const dateOf = instant => dayFirst(instant).slice(0, 5);
 
 export const notVideo = refusal(409, 'not_video', {
   fr: 'Cette consultation a lieu par écrit, sans appel vidéo.',
   en: 'This consultation is by chat and has no video call.',
 });
 export const callNotOpen = refusal(409, 'call_not_open', {
-  fr: ({ opensAt }) => `L’appel ouvre le ${dateOf(opensAt)} à ${timeOf(opensAt)}, heure d’Abidjan.`,
-  en: ({ opensAt }) => `The call opens on ${dateOf(opensAt)} at ${timeOf(opensAt)}, Abidjan time.`,
+  fr: ({ opensAt }) =>
+    `L’appel ouvre le ${dateOf(opensAt)} à ${hourOf(opensAt, 'fr')}, heure d’Abidjan.`,
+  en: ({ opensAt }) =>
+    `The call opens on ${dateOf(opensAt)} at ${hourOf(opensAt, 'en')}, Abidjan time.`,
 });
 export const callClosed = refusal(409, 'call_closed', {
   fr: 'L’appel de ce rendez-vous est fermé.',

@@ -71,6 +71,6 @@ it('is revoked by its doctor or by staff, stays listed, and sends one SMS', asyn
     items: [byStaff.body],
   });
   expect(await world.inbox(patient.phone, 'sms')).toMatchObject([
-    { text: expect.stringContaining('révoquée') },
+    { text: expect.stringContaining('Ordonnance annulée') },
   ]);
 });

@@ -1,10 +1,10 @@
 import {
   canChange,
   dayFirst,
+  hourOf,
   MINUTE,
   refusal,
   shift,
-  timeOf,
   UPCOMING_STATUSES,
 } from '@nogoya/rules';
 import { releaseHold } from '../appointments/holds.js';
@@ -14,9 +14,9 @@ import { announceTasks } from '../tasks/task.js';
 
 const appointmentTooNear = refusal(409, 'appointment_too_near', {
   fr: ({ until }) =>
-    `Un rendez-vous est en cours ou commence dans moins de 2 heures. Réessayez quand il sera terminé, le ${dayFirst(until)} vers ${timeOf(until)}.`,
+    `Un rendez-vous est en cours ou commence dans moins de 2 heures. Réessayez quand il sera terminé, le ${dayFirst(until)} vers ${hourOf(until, 'fr')}.`,
   en: ({ until }) =>
-    `An appointment is in progress or under 2 hours away. Try again once it has ended, on ${dayFirst(until)} around ${timeOf(until)}.`,
+    `An appointment is in progress or under 2 hours away. Try again once it has ended, on ${dayFirst(until)} around ${hourOf(until, 'en')}.`,
 });
 
 async function closeAppointments(ctx, isTheirs) {

@@ -156,7 +156,7 @@ export default {
     connecting: { title: 'Le médecin est là', hint: 'Connexion en cours…' },
     reconnecting: { title: 'Reconnexion', hint: 'Restez ici\u00a0: l’appel reprendra tout seul.' },
     weakLink: {
-      title: 'La consultation continue en audio',
+      title: 'La consultation continue sans image',
       hint: 'La vidéo reviendra d’elle-même dès que le réseau le permettra.',
     },
     soundOnly: { title: 'Son seul', hint: 'Aucune image n’est envoyée ni reçue.' },
@@ -189,7 +189,7 @@ export default {
   service: { title: 'Appel en cours', body: 'Touchez pour revenir à Nogoya.' },
   after: {
     totals: 'Durée {{time}} · {{amount}}\u00a0Mo de forfait',
-    bookAgain: 'Reprendre rendez-vous',
+    bookAgain: 'Revoir ce médecin',
     seeAppointment: 'Voir le rendez-vous',
     otherDoctor: 'Voir un autre médecin',
     seeNext: 'Touchez pour voir la suite.',
