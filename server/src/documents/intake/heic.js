@@ -16,8 +16,8 @@ async function decode(bytes) {
 /** The collector would leave these pixels in memory while the next photo is decoded. */
 function release({ buffer }) {
   const { port1: nowhere } = new MessageChannel();
-  nowhere.postMessage(null, [buffer]);
   nowhere.close();
+  nowhere.postMessage(null, [buffer]);
 }
 
 async function p3Profile() {
