@@ -56,10 +56,6 @@ const appointmentsIn = data => (data?.id ? [data] : itemsOf(data));
 const fieldsOf = (copy, latest) =>
   Object.fromEntries(Object.entries(latest).filter(([field]) => field in copy));
 
-const isUpcoming = ({ status }) => UPCOMING_STATUSES.includes(status);
-const hasSamePlace = (one, other) =>
-  one.startsAt === other.startsAt && isUpcoming(one) === isUpcoming(other);
-
 const watchers = new Set();
 const tellWatchers = appointment => watchers.forEach(watcher => watcher(appointment));
 
@@ -87,10 +83,10 @@ export function noteAppointment(latest) {
       queryKey,
       data.pages ? { ...data, pages: data.pages.map(updatePage) } : update(data),
     );
-    // Its payments, or its place in the lists, may have changed with it.
+    // Its place in the lists, or its payments, may have changed with it. A paid hold keeps its place.
+    const wasHold = appointmentsIn(data).find(isOlder).status === 'pending_payment';
     if (!data.pages) refresh(queryKey);
-    else if (itemsOf(data).some(copy => isOlder(copy) && !hasSamePlace(copy, latest)))
-      refresh(LISTS);
+    else if (!wasHold || !UPCOMING_STATUSES.includes(latest.status)) refresh(LISTS);
   }
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import Portrait from '@components/Portrait';
 import { Amount, Card, Row, Stack, Text } from '@components/ui';
 import { useLargeText } from '@hooks/useLargeText';
@@ -9,6 +10,8 @@ import NextSlot from './NextSlot';
 import { formatLanguages, formatPlace } from './words';
 
 export default memo(function DoctorCard({ doctor }) {
+  // Its words follow a change of language.
+  useTranslation();
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Doctor', { doctorId: doctor.id })}>

@@ -1,4 +1,4 @@
-import { earliestBookableAt, MODES, toMs } from '@nogoya/rules';
+import { earliestBookableAt, MINUTE, MODES, toMs } from '@nogoya/rules';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,9 +64,10 @@ export default function FirstFree() {
   });
   const offer = data?.firstFree;
   const hasPassed = Boolean(offer) && toMs(offer.slot.startsAt) < earliestBookableAt(now);
+  const minute = Math.floor(now / MINUTE);
   useEffect(() => {
     if (hasPassed && isFocused) refetch({ cancelRefetch: false });
-  }, [hasPassed, isFocused, refetch]);
+  }, [hasPassed, isFocused, minute, refetch]);
 
   return (
     <>
