@@ -30,6 +30,7 @@ export default function PagedList({ query, header, empty, ...props }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={usePagePadding()}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      onEndReachedThreshold={0.5}
       onEndReached={() =>
         hasNextPage && !isFetchingNextPage && !isFetchNextPageError && query.fetchNextPage()
       }
