@@ -70,13 +70,11 @@ it.for(RELEASES)(
   },
 );
 
+const LONG_TREATMENT = `update public.prescriptions
+  set issued_at = '2099-01-01 15:00Z', items = jsonb_set(items, '{0,durationDays}', '30');`;
+
 it('gives the bookings of 1.0.0 their alarm at the start, and its treatments their renewal', async () => {
-  const world = await upgradeFrom(
-    '1.0.0',
-    '2027-03-01T09:00:00Z',
-    `update public.prescriptions
-     set issued_at = '2099-01-01 15:00Z', items = jsonb_set(items, '{0,durationDays}', '30')`,
-  );
+  const world = await upgradeFrom('1.0.0', '2027-03-01T09:00:00Z', LONG_TREATMENT);
   const added = await world.db
     .selectFrom('notices')
     .select(['kind', 'sendAt'])
@@ -88,6 +86,21 @@ it('gives the bookings of 1.0.0 their alarm at the start, and its treatments the
     { kind: 'renewal', sendAt: new Date('2099-01-24T09:00Z') },
   ]);
 });
+
+it.each(['patients', 'dependants'])(
+  'plans no renewal for the %s that 1.0.0 deleted',
+  async table => {
+    const world = await upgradeFrom(
+      '1.0.0',
+      '2027-03-01T09:00:00Z',
+      `${LONG_TREATMENT} update public.${table} set deleted_at = '2027-03-01 09:00Z'`,
+    );
+    for (const planned of ['tasks', 'notices'])
+      expect(
+        await world.db.selectFrom(planned).selectAll().where('kind', '=', 'renewal').execute(),
+      ).toEqual([]);
+  },
+);
 
 it('gives the PDFs of 1.0.0 their page count and their thumbnail', async () => {
   const world = await upgradeFrom(

@@ -77,7 +77,9 @@ insert into tasks (patient_id, dependant_id, doctor_id, appointment_id, kind, pr
     select (issued_at at time zone 'UTC')::date + min(days::integer) as due_on
     from jsonb_path_query(items, '$[*].durationDays ? (@ >= 28)') as days
   ) as shortest
-  where revoked_at is null and due_on >= (now() at time zone 'UTC')::date;
+  where revoked_at is null and due_on >= (now() at time zone 'UTC')::date
+    and patient_id not in (select id from patients where deleted_at is not null)
+    and not exists (select from dependants where id = dependant_id and deleted_at is not null);
 
 with planned as (
   update tasks
