@@ -13,7 +13,7 @@ const FORMAT = [
   { videoResolution: { width: 1280, height: 960 } },
 ];
 // After each of these Android opens the camera again by itself.
-const PASSING_CODES = [
+const RECOVERABLE_CODES = [
   'session/recoverable-error',
   'device/camera-already-in-use',
   'system/max-cameras-in-use',
@@ -50,7 +50,7 @@ export function Camera({ onError, ...props }) {
   }
 
   function fail(error) {
-    if (PASSING_CODES.includes(error.code))
+    if (RECOVERABLE_CODES.includes(error.code))
       recovery.current ??= setTimeout(onError, RECOVERY_MS, error);
     else if (error.code !== RESTARTED_CODE || !hasStarted.current) onError(error);
   }

@@ -1,7 +1,7 @@
 import { explain } from '@api/ApiError';
 import { i18n } from '@i18n';
 
-const PASSING_CODES = [
+const TEMPORARY_CODES = [
   'unreachable',
   'server_fault',
   'files_unavailable',
@@ -10,7 +10,7 @@ const PASSING_CODES = [
 ];
 
 /** The outbox tries these again by itself. */
-export const isPassing = ({ code }) => PASSING_CODES.includes(code) || isBusy({ code });
+export const isTemporary = ({ code }) => TEMPORARY_CODES.includes(code) || isBusy({ code });
 
 /** The server has asked for a pause, and says nothing against the item. */
 export const isBusy = ({ code }) => ['too_many_requests', 'update_required'].includes(code);

@@ -1,6 +1,6 @@
 import { SECOND } from '@nogoya/rules';
 import { backoffMs } from '@api/backoff';
-import { isBusy, isPassing, refusalOf, stalled } from './failures';
+import { isBusy, isTemporary, refusalOf, stalled } from './failures';
 import { openQueue } from './queue';
 
 const RETRY = { firstMs: SECOND, mostMs: 30 * SECOND };
@@ -94,7 +94,7 @@ export async function openOutbox({ vault, socket, upload, retry = RETRY, ...list
 
   /** A file that keeps failing while the server is within reach stops holding up its thread. */
   function failUpload(item, refusal) {
-    const isVain = isPassing(refusal) && !isBusy(refusal) && socket.isReady();
+    const isVain = isTemporary(refusal) && !isBusy(refusal) && socket.isReady();
     vainTries.set(item.id, isVain ? (vainTries.get(item.id) ?? 0) + 1 : 0);
     if (isVain) socket.wake();
     fail(item, vainTries.get(item.id) < MOST_VAIN_TRIES ? refusal : stalled(refusal));
@@ -103,7 +103,7 @@ export async function openOutbox({ vault, socket, upload, retry = RETRY, ...list
   function fail(item, refusal) {
     const { id, appointmentId } = item;
     awaitingAck.delete(id);
-    if (!isPassing(refusal)) {
+    if (!isTemporary(refusal)) {
       vainTries.delete(id);
       queue.update(id, { refusal });
       return onRefused(item, refusal);
