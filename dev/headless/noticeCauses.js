@@ -5,7 +5,7 @@ import { applyEvent, notifyPatient } from '@nogoya/server/appointments/transitio
 import { endWaiting, startWaiting } from '@nogoya/server/calls/waiting.js';
 import { ok } from '../testing/bookings.js';
 import { say } from '../testing/chat.js';
-import { conclude, DRUG, prescribe } from '../testing/history.js';
+import { conclude, DRUG, noticesOf, prescribe } from '../testing/history.js';
 
 /** The treatment's notice comes this long after its prescription. */
 export const PLANNED_AHEAD_MS = 21 * DAY;
@@ -44,7 +44,7 @@ export function noticeCauses(world, dueAt) {
   }
 
   async function open({ id, patient }) {
-    const { items } = await ok(patient.get('/notices'));
+    const items = await noticesOf(patient);
     const ids = items.filter(notice => notice.appointmentId === id).map(notice => notice.id);
     await ok(patient.post('/notices/opened', { ids }));
   }

@@ -74,3 +74,6 @@ export const addChild = patient =>
       notes: 'Arachide',
     }),
   );
+
+export const noticesOf = async patient =>
+  (await ok(patient.get('/notices', { 'nogoya-app': '1.1.0' }))).items;

@@ -1,5 +1,12 @@
 import { bookingsIn, checkoutIdOf, ok } from '@nogoya/dev/testing/bookings.js';
-import { addChild, conclude, DRUG, prescribe, tasksOf } from '@nogoya/dev/testing/history.js';
+import {
+  addChild,
+  conclude,
+  DRUG,
+  noticesOf,
+  prescribe,
+  tasksOf,
+} from '@nogoya/dev/testing/history.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { DAY, dayOf, HOUR, MINUTE, shift, startOfDay } from '@nogoya/rules';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -15,7 +22,7 @@ const revoke = ({ id }) => ok(visit.doctor.post(`/clinic/prescriptions/${id}/rev
 
 /** The days, counted from the consultation, on whose morning a notice of that kind stands. */
 const noticeDays = async kind =>
-  (await ok(patient.get('/notices'))).items
+  (await noticesOf(patient))
     .filter(notice => notice.kind === kind)
     .map(({ sendAt }) => (new Date(sendAt) - at(0)) / DAY);
 

@@ -1,4 +1,5 @@
 import { ok } from '@nogoya/dev/testing/bookings.js';
+import { noticesOf } from '@nogoya/dev/testing/history.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { codeFor } from '@nogoya/dev/testing/signIn.js';
 import { paidVisit } from '@nogoya/dev/testing/visits.js';
@@ -118,7 +119,7 @@ describe('a forgotten PIN', () => {
     await type(patient, relative);
 
     expect(await smsTitlesOf(patient)).toEqual(['Code secret conservé', 'Code secret oublié']);
-    expect((await patient.get('/notices')).body.items).toMatchObject([{ kind: 'pin_kept' }]);
+    expect(await noticesOf(patient)).toMatchObject([{ kind: 'pin_kept' }]);
     await world.advance(4 * DAY);
     expect((await patient.get('/me')).body).toMatchObject({ hasPin: true, pinResetAt: null });
   });
