@@ -10,11 +10,12 @@ export async function admit(ctx, appointment) {
   if (state === 'early') throw callNotOpen({ opensAt: joinOpensAt(appointment) });
   if (state === 'closed') throw callClosed();
 
-  if (caller.role !== 'patient' || appointment.joinAttemptedAt) return;
+  if (caller.role !== 'patient') return;
   await db
     .updateTable('appointments')
     .set({ joinAttemptedAt: now })
     .where('id', '=', appointment.id)
+    .where('joinAttemptedAt', 'is', null)
     .execute();
   await withdrawNotices(ctx, appointment, ['starting']);
 }
