@@ -37,6 +37,10 @@ it.each([
   ['Rhumatologie', 'genoux', 'joint pain'],
   ['Urologie', 'urologue', 'urology', 'mal à la vessie', 'kidneys'],
   ['Dermatologie, Ophtalmologie', 'peau et yeux'],
+  ['Urologie', 'brûlure en urinant', 'urinating a lot'],
+  ['Médecine générale', 'mon corps chauffe', 'mal partout', 'je saigne', 'I feel weak'],
+  ['Gastro-entérologie, Médecine générale', 'diarhée', 'throwing up'],
+  ['Rhumatologie', 'mal à la main', 'swollen fingers'],
 ])('leads to %s from “%s” and its like', async (specialties, ...searches) => {
   for (const q of searches) expect.soft((await specialtiesFor(q)).join(', '), q).toBe(specialties);
 });
@@ -63,4 +67,17 @@ it('matches a name from its start, even one that starts as a patient’s word do
 it('lists everybody for filler words alone, and nobody for a need that it does not know', async () => {
   expect(await find('un médecin')).toHaveLength(SPECIALTIES.length + 2);
   expect(await find('dentiste')).toEqual([]);
+});
+
+it('does not take the words of a complaint for a name or a place', async () => {
+  const hospital = { name: 'Centre de santé Mère-Enfant', city: 'Grand-Bassam' };
+  await world.doctor({ fullName: 'Awa Bamba', specialty: 'ORL', hospital });
+  for (const [q, specialties] of [
+    ['mon enfant', 'Pédiatrie'],
+    ['la santé de mon bébé', 'Pédiatrie'],
+    ['mal de dos', 'Médecine générale, Rhumatologie'],
+    ['ma grand-mère est diabétique', 'Diabétologie'],
+  ])
+    expect.soft((await specialtiesFor(q)).join(', '), q).toBe(specialties);
+  expect(await namesFor('centre de santé mère-enfant')).toEqual(['Awa Bamba']);
 });

@@ -22,7 +22,7 @@ const readSearch = ({ q, specialty, city, hospitalId, language, sex, cursor }, i
 });
 
 function matcherOf({ filters, sex, parts, lastSeen }) {
-  const typed = parts.map(({ term, specialties }) => ({ start: ` ${term}`, specialties }));
+  const typed = parts.map(({ term, specialties }) => ({ start: term && ` ${term}`, specialties }));
   return doctor =>
     (!filters.specialtyKey || doctor.specialtyKey === filters.specialtyKey) &&
     (!filters.cityKey || doctor.cityKey === filters.cityKey) &&
@@ -32,7 +32,7 @@ function matcherOf({ filters, sex, parts, lastSeen }) {
     (!lastSeen || bySoonest(doctor, lastSeen) > 0) &&
     typed.every(
       ({ start, specialties }) =>
-        specialties.includes(doctor.specialtyKey) || doctor.words.includes(start),
+        specialties.includes(doctor.specialtyKey) || (start && doctor.words.includes(start)),
     );
 }
 

@@ -25,6 +25,7 @@ export function createSearchIndex() {
 
   function* groupsFor({ term, specialties }) {
     for (const key of specialties) yield shelf('specialtyKey').get(key);
+    if (!term) return;
     for (const [word, doctors] of shelf(shelfOf(term))) if (word.startsWith(term)) yield doctors;
   }
 
@@ -65,7 +66,7 @@ export function createSearchIndex() {
         ...Object.entries(filters)
           .filter(([, key]) => key)
           .map(([name, key]) => [shelf(name).get(key)]),
-        ...parts.filter(({ term }) => term.length >= SHELF_LETTERS).map(groupsFor),
+        ...parts.filter(({ term }) => !term || term.length >= SHELF_LETTERS).map(groupsFor),
       ]
         .flatMap(uniteFew)
         .sort((a, b) => a.length - b.length)[0],

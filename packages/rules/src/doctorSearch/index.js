@@ -2,7 +2,7 @@
 import { cleanText, withPlainDashes } from '../input/text.js';
 import { searchKey, specialtyKey } from '../search.js';
 import { SPECIALTIES } from '../specialties.js';
-import { COMPLAINTS, FILLERS, PEOPLE } from './vocabulary.js';
+import { ASIDES, COMPLAINTS, FILLERS, PEOPLE, TELLING } from './vocabulary.js';
 
 // A shorter start of a patient's word is too often the start of a name.
 const SHORTEST_START = 4;
@@ -26,13 +26,16 @@ export function searchWordsOf(name) {
   return [...new Set(words.flatMap((word, at) => [word, words.slice(at).join('')]))];
 }
 
-const FILLER_KEYS = new Set(FILLERS.map(searchKey).flatMap(key => [key, `${key}s`]));
+const [FILLER_KEYS, TELLING_KEYS, ASIDE_KEYS] = [FILLERS, TELLING, ASIDES].map(
+  words => new Set(words.map(searchKey).flatMap(key => [key, `${key}s`])),
+);
 
-const termsOf = typed =>
+const wordsOf = typed =>
   keysOf(
     cleanText(typed).replace(ELISION, '$1').replace(LONE_NASAL, '$1$2').replace(SON, 'boy'),
     /[\s.,;:!?/()&+-]+/,
-  ).filter(key => !FILLER_KEYS.has(key));
+  );
+const termsOf = typed => wordsOf(typed).filter(key => !FILLER_KEYS.has(key));
 
 const phraseOf = terms => terms.map(singular).join('');
 
@@ -85,17 +88,20 @@ function specialtiesFor(needs) {
 
 /**
  * Reads a typed search as a list of `{ term, specialties }`. A doctor is found when, for each, one
- * of their search words starts with the term or their specialty's key is listed. `isSearchWord`
- * tells whether any doctor has a word: in a patient's sentence, the others are passed over.
+ * of their search words starts with the term, if there is one, or their specialty's key is listed.
+ * `isSearchWord` tells whether any doctor has a word: in a patient's sentence, the others are
+ * passed over.
  */
 export function readDoctorSearch(typed, isSearchWord) {
   const phrases = readPhrases(termsOf(typed));
   const needs = phrases.filter(({ specialties }) => specialties);
   const isSentence = needs.some(({ rank }) => rank > RANKS.title);
+  const isTelling = wordsOf(typed).some(key => TELLING_KEYS.has(key));
+  const isName = term => isSearchWord(term) && !(isTelling && ASIDE_KEYS.has(term));
   const wanted = specialtiesFor(needs);
   return phrases.flatMap(({ term, specialties }) => {
-    if (specialties) return { term, specialties: wanted };
-    if (isSentence) return isSearchWord(term) ? { term, specialties: [] } : [];
+    if (specialties) return { term: isTelling ? null : term, specialties: wanted };
+    if (isSentence) return isName(term) ? { term, specialties: [] } : [];
     return { term, specialties: [...(BEGUN.get(term)?.specialties ?? [])] };
   });
 }

@@ -21,7 +21,9 @@ export const COMPLAINTS = {
     nausée, tension, hypertension, anémie, drépanocytose, allergie, blessure, plaie, piqûre, morsure,
     infection urinaire, appétit, poids, bilan, analyse, prise de sang, résultat, ordonnance,
     renouvellement, médicament, certificat, vaccin, vaccination, adulte, famille, personne âgée,
-    je ne sais pas, fever, chills, malaria, typhoid, flu, cold, cough, coughing, throat, head,
+    corps chauffe, fiévreux, fiévreuse, faible, partout, saigne, diarhée, diarrée, diarée,
+    je ne sais pas, arrêt de travail, feverish, weak, bleeding, throwing up, sick note,
+    fever, chills, malaria, typhoid, flu, cold, cough, coughing, throat, head,
     headache, stomach, stomachache, belly, tummy, back, tired, tiredness, weakness, dizzy, dizziness,
     diarrhoea, diarrhea, vomiting, nausea, blood pressure, anaemia, anemia, sickle cell, allergy,
     injury, wound, bite, appetite, weight, check-up, blood test, result, prescription, refill,
@@ -60,6 +62,7 @@ export const COMPLAINTS = {
     plaie de ventre, intestin, côlon, foie, vésicule, pancréas, anus, digestion, indigestion, diarrhée,
     constipation, constipé, constipée, selles, vomissement, vomit, vomir, nausée, ballonnement, gaz,
     reflux, ulcère, gastrite, gastro-entérite, colopathie, hémorroïde, koko, hépatite, jaunisse,
+    diarhée, diarrée, diarée, hémoroïde, throwing up,
     cirrhose, belly, tummy, stomach, stomachache, gut, bowel, intestine, liver, gallbladder,
     diarrhoea, diarrhea, constipated, stool, vomiting, nausea, bloating, heartburn, ulcer, gastritis,
     piles, haemorrhoid, hemorrhoid, hepatitis, jaundice`),
@@ -69,9 +72,9 @@ export const COMPLAINTS = {
     dépistage, voyage, fever, malaria, typhoid, yellow fever, HIV, AIDS, STI, STD, gonorrhoea,
     hepatitis, tuberculosis, TB, worms, bilharzia, travel`),
   Neurologie: list(`tête, migraine, céphalée, cerveau, nerf, épilepsie, convulsion, AVC, paralysie,
-    tremblement, fourmillement, engourdissement, vertige, évanouissement, mémoire, sciatique,
-    Parkinson, Alzheimer, head, headache, brain, nerve, epilepsy, seizure, stroke, paralysis, tremor,
-    tingling, numbness, dizzy, dizziness, fainting, memory, dementia, sciatica`),
+    tremblement, fourmillement, engourdissement, vertige, évanouissement, évanoui, évanouie, mémoire,
+    sciatique, Parkinson, Alzheimer, head, headache, brain, nerve, epilepsy, seizure, stroke,
+    paralysis, tremor, tingling, numbness, dizzy, dizziness, fainting, memory, dementia, sciatica`),
   Ophtalmologie: list(`œil, yeux, vue, vision, flou, floue, paupière, lunettes, lentille, myope,
     myopie, presbytie, strabisme, conjonctivite, apollo, orgelet, cataracte, glaucome, aveugle,
     ophtamologue, eye, sight, eyesight, blurry, blurred, eyelid, glasses, squint, conjunctivitis, stye,
@@ -95,22 +98,33 @@ export const COMPLAINTS = {
     list(`dos, colonne vertébrale, lombaire, lombalgie, lumbago, sciatique, hernie discale,
     rein, cou, nuque, torticolis, os, articulation, articulaire, genou, hanche, épaule, coude, poignet,
     cheville, jambe, pied, bras, muscle, musculaire, tendinite, entorse, arthrose, arthrite,
+    main, doigt, orteil, talon, hand, finger, toe, heel,
     rhumatisme, goutte, ostéoporose, back, backache, spine, sciatica, neck, bone, joint, knee, hip,
     shoulder, elbow, wrist, ankle, leg, foot, feet, arm, sprain, arthritis, rheumatism, gout`),
   Urologie: list(`urine, uriner, urinaire, infection urinaire, pipi, vessie, rein, rénal, rénale,
     calcul, colique néphrétique, cystite, incontinence, prostate, testicule, pénis, verge, érection,
     éjaculation, impuissance, faiblesse sexuelle, circoncision, stérilité, infertilité, pee, urinary,
     urinary infection, UTI, bladder, kidney, kidney stone, cystitis, testicle, erectile, impotence,
-    circumcision, infertility`),
+    circumcision, infertility, urinant, brûlure en urinant, brûlure urinaire, urinating, urinate`),
 };
 
+/** Fillers that show her to be telling of a trouble: "mal au cou" is not after Dr Coulibaly. */
+export const TELLING = list(`mal, maux, malade, douleur, douloureux, douloureuse, problème, souci,
+  trouble, souffre, depuis, mon, ma, mes, son, sa, ses, il, elle, ai, jai, suis, pain, painful, ache,
+  hurt, sore, sick, ill, problem, since, my, his, her, he, she, am, has, have`);
+
+/** While she tells of a trouble, these name no place: "ma mère" is not the Hôpital Mère-Enfant. */
+export const ASIDES = list(`mère, maman, père, papa, frère, sœur, mari, ami, amie, grand, grande,
+  petit, petite, bon, bonne, belle, bien, santé, vie, deux, trois, jour, nuit, état, général,
+  mother, father, good, health, day`);
+
 /** Words that say nothing of which doctor is wanted. */
-export const FILLERS = list(`dr, dre, docteur, docteure, doctoresse, pr, professeur, médecin,
-  spécialiste, consultation, consulter, rendez, vous, rdv, cherche, veux, voudrais, besoin, voir,
-  mal, maux, malade, maladie, douleur, douloureux, douloureuse, problème, souci, trouble, souffre,
-  soin, suivi, traitement, pour, de, du, des, d, le, la, les, l, un, une, à, au, aux, en, dans, sur,
-  chez, avec, et, ou, qui, que, depuis, mon, ma, mes, son, sa, ses, notre, je, j, me, moi, il, elle, ai,
-  est, suis, fait, très, doctor, physician, specialist, appointment, need, want, see, looking, pain,
-  painful, ache, hurt, sore, sick, ill, illness, disease, problem, care, treatment, high, low, for,
-  of, the, an, at, in, on, to, with, and, or, who, since, my, his, her, our, i, he, she, am, is,
-  has, have, very`);
+export const FILLERS = [
+  ...TELLING,
+  ...list(`dr, dre, docteur, docteure, doctoresse, pr, professeur, médecin, spécialiste,
+    consultation, consulter, rendez, vous, rdv, cherche, veux, voudrais, besoin, voir, maladie, soin,
+    suivi, traitement, pour, de, du, des, d, le, la, les, l, un, une, à, au, aux, en, dans, sur, chez,
+    avec, et, ou, qui, que, notre, je, j, me, moi, est, fait, très, doctor, physician, specialist,
+    appointment, need, want, see, looking, illness, disease, care, treatment, high, low, for, of, the,
+    an, at, in, on, to, with, and, or, who, our, i, is, very`),
+];
