@@ -25,10 +25,10 @@ export const holdExpired = refusal(409, 'hold_expired', {
   en: 'The 10 minutes are over. Choose a slot again.',
 });
 export const threadNotOpen = refusal(409, 'thread_not_open', {
-  fr: 'La conversation s’ouvre quand le rendez-vous est confirmé.',
+  fr: 'Les messages s’ouvrent quand le rendez-vous est confirmé.',
   en: 'The chat opens once the appointment is confirmed.',
 });
 export const threadClosed = refusal(409, 'thread_closed', {
-  fr: 'Cette conversation est fermée.',
+  fr: 'Les messages de cette consultation sont fermés.',
   en: 'This chat is closed.',
 });
