@@ -46,20 +46,13 @@ function outcomeOf({ phase, ending }, { status }) {
   return ending === 'chat' ? 'left' : ending;
 }
 
-function MainAction({ appointment, canRejoin, isNotHeld, prescription }) {
+function NextStep({ appointment, isNotHeld, prescription }) {
   const { t } = useTranslation();
-  const isOnline = useOnline();
   const { id: appointmentId, doctorId } = appointment;
   const leadingTo = (label, icon, ...screen) => (
     <Button label={t(label)} icon={icon} onPress={() => leaveCallFor(...screen)} />
   );
 
-  if (canRejoin) {
-    const rejoin = () => joinCall(appointmentId);
-    return (
-      <Button label={t('call.rejoin')} icon={mdiVideo} disabled={!isOnline} onPress={rejoin} />
-    );
-  }
   if (isNotHeld)
     return leadingTo('call.after.bookAgain', mdiCalendarRefreshOutline, 'Doctor', { doctorId });
   if (!prescription)
@@ -97,14 +90,22 @@ export default function Aftermath({ call, appointment }) {
   const isNotHeld = outcome === 'closed';
   const canRejoin = !isNotHeld && outcome !== 'completed' && joinState(appointment, now) === 'open';
 
+  const rejoin = (
+    <Button
+      label={t('call.rejoin')}
+      icon={mdiVideo}
+      disabled={!isOnline}
+      onPress={() => joinCall(appointment.id)}
+    />
+  );
+  // Writing works offline, so it keeps the footer when Rejoin leaves it.
   const footer = (
     <>
-      <MainAction
-        appointment={appointment}
-        canRejoin={canRejoin}
-        isNotHeld={isNotHeld}
-        prescription={prescriptions[0]}
-      />
+      {canRejoin ? (
+        isOnline && rejoin
+      ) : (
+        <NextStep appointment={appointment} isNotHeld={isNotHeld} prescription={prescriptions[0]} />
+      )}
       {isNotHeld ? (
         <Button
           variant="tinted"
@@ -139,7 +140,12 @@ export default function Aftermath({ call, appointment }) {
           </Stack>
         )}
       </Outcome>
-      {canRejoin && !isOnline && <Notice tone="waiting" text={t('call.obstacle.offline.hint')} />}
+      {canRejoin && !isOnline && (
+        <>
+          <Notice tone="waiting" text={t('call.obstacle.offline.hint')} />
+          {rejoin}
+        </>
+      )}
       {!isLocked && isNotHeld && (
         <>
           <Story appointment={appointment} />
