@@ -185,6 +185,24 @@ test('a slot that was just taken leaves the calendar, and a second choice asks f
   await expect(app.getByRole('heading', { name: 'Slot released' })).toBeVisible();
 });
 
+test('her reason follows her to another slot, and goes with a hold that another phone releases', async ({
+  visit,
+}) => {
+  const { app, patient } = visit;
+  const reason = app.getByLabel('Reason for the visit');
+  await visit.fillBooking();
+  await pressBack(app);
+  await visit.choose('11:00');
+  await tap(app, 'Take this slot');
+  await expect(reason).toHaveValue(REASON);
+
+  const { items } = await ok(patient.get('/appointments?when=upcoming'));
+  await ok(patient.post(`/appointments/${items[0].id}/release`));
+  await tap(app, 'Choose a slot');
+  await visit.choose('10:00');
+  await expect(reason).toHaveValue('');
+});
+
 test('a free booking for a dependant skips payment, even when Apply was not tapped', async ({
   visit,
 }) => {

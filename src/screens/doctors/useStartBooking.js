@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppointment, useHoldSlot } from '@api/appointments';
 import { ConfirmSheet, Notice } from '@components/ui';
 import { formatDoctor, formatWhen } from '@i18n/format';
-import { forgetDraft, useBookingDraft } from '@services/booking/draft';
+import { carryDraftOver, forgetDraft, useBookingDraft } from '@services/booking/draft';
 import { hasOpenPayment } from '@services/booking/steps';
 
 /**
@@ -17,8 +17,8 @@ export function useStartBooking({ hold, now, refresh }, dependantId) {
   const navigation = useNavigation();
   const holdSlot = useHoldSlot();
   const [asked, setAsked] = useState(null);
-  const draftId = useBookingDraft()?.appointmentId;
-  const before = useAppointment(hold?.id ?? draftId).data;
+  const draft = useBookingDraft();
+  const before = useAppointment(hold?.id ?? draft?.appointmentId).data;
   const isPaying = before && !before.confirmedAt && hasOpenPayment(before);
 
   function book(choice) {
@@ -26,7 +26,8 @@ export function useStartBooking({ hold, now, refresh }, dependantId) {
     holdSlot.mutate(choice, {
       onError: refresh,
       onSuccess({ id, doctorId }) {
-        if (hold && hold.doctorId !== doctorId) forgetDraft();
+        if (hold?.doctorId === doctorId) carryDraftOver(draft);
+        else if (hold) forgetDraft();
         navigation.navigate('Booking', { appointmentId: id, dependantId });
       },
     });

@@ -25,7 +25,10 @@ export const saveDraft = bookingDraft => savePreferences({ bookingDraft }).catch
 
 export const forgetDraft = () => saveDraft(null);
 
-export function forgetConfirmedDraft({ id, confirmedAt, replacedById }) {
+/** Keeps what she typed for a hold that another has replaced, which its release would erase. */
+export const carryDraftOver = draft => saveDraft(draft && { ...draft, appointmentId: null });
+
+export function forgetSettledDraft({ id, confirmedAt, replacedById, statusEvent }) {
   const isDrafted = usePreferences.getState().bookingDraft?.appointmentId === id;
-  if (isDrafted && (confirmedAt || replacedById)) forgetDraft();
+  if (isDrafted && (confirmedAt || replacedById || statusEvent === 'released')) forgetDraft();
 }

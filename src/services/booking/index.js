@@ -5,7 +5,7 @@ import {
   watchAppointments,
 } from '@api/appointments';
 import { socket } from '@api/socket';
-import { forgetConfirmedDraft } from './draft';
+import { forgetSettledDraft } from './draft';
 
 /** Follows changes as the server announces them, and catches up on those missed while away. */
 export function startAppointments({ onCatchUp }) {
@@ -13,6 +13,6 @@ export function startAppointments({ onCatchUp }) {
   return [
     socket.on('status', followChange),
     watchAppointments(noteAppointment),
-    watchAppointments(forgetConfirmedDraft),
+    watchAppointments(forgetSettledDraft),
   ];
 }
