@@ -1,3 +1,4 @@
+import { makeJpeg } from '@nogoya/dev/testing/files.js';
 import { consultationIn, DRUG, prescribe } from '@nogoya/dev/testing/history.js';
 import { formatVerifyCode } from '@nogoya/rules';
 import { run } from './support/files.js';
@@ -39,6 +40,20 @@ test('acceptance check 10: The doctor issues a prescription: open Prescriptions.
   await setSwitches(app, { online: true });
   await expect(shown(app, 'Revoked, do not use')).toBeVisible();
   await expect(app.getByRole('button', { name: 'Share as PDF' })).toHaveCount(0);
+});
+
+test('a prescription shows its doctor’s portrait', async ({ world, openApp }) => {
+  const { patient, doctor } = await consultationIn(world);
+  const form = new FormData();
+  form.set('file', new Blob([await makeJpeg({ width: 300, height: 300 })]));
+  const staff = await world.staff();
+  const { body } = await staff.put(`/staff/doctors/${doctor.id}/portrait`, form);
+  const app = await openApp({ patient, language: 'en' });
+  await tap(app, 'Record', 'tab');
+  await tap(app, /^My prescriptions/);
+  await tap(app, new RegExp(DRUG.drugName));
+  await expect(shown(app, 'Share as PDF')).toBeVisible();
+  await expect(app.locator(`img[src$="${body.portraitId}"]:visible`)).toHaveCount(1);
 });
 
 test('a PDF of 25 lines keeps all its text, and its QR leads to a page that verifies it', async ({

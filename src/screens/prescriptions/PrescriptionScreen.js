@@ -3,6 +3,7 @@ import { prescriptionState } from '@nogoya/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { findAppointment, useAppointment } from '@api/appointments';
 import { usePrescriptions } from '@api/prescriptions';
 import { useIsOutdated } from '@api/service';
 import Vignette from '@components/art/Vignette';
@@ -50,6 +51,13 @@ function DrugLine({ drugName, dosage, frequency, durationDays, instructions }) {
       ) : null}
     </Stack>
   );
+}
+
+/** A prescription keeps its doctor as they were, and only the appointment has today's portrait. */
+function Prescriber({ doctor, appointmentId }) {
+  const known = findAppointment(appointmentId);
+  const { data = known } = useAppointment(appointmentId, { enabled: !known });
+  return <DoctorLine doctor={{ ...doctor, portraitId: data?.doctor.portraitId }} />;
 }
 
 export default function PrescriptionScreen({ navigation, route }) {
@@ -125,7 +133,7 @@ export default function PrescriptionScreen({ navigation, route }) {
         ))}
       </RowGroup>
       <Card>
-        <DoctorLine doctor={doctor} />
+        <Prescriber doctor={doctor} appointmentId={appointmentId} />
         <Divider />
         <Fact label={t('prescriptions.issuedOn')} value={formatDate(issuedAt)} />
         {!isRevoked && (
