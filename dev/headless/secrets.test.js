@@ -24,3 +24,18 @@ it('keeps secrets in memory alone on an Android whose Keystore fails', async () 
   await phone.signIn(patient);
   expect([(await phone.app.api.get('/me')).id, inClearOn(phone)]).toEqual([patient.id, []]);
 });
+
+it('keeps her session through a passing Keystore failure, unless somebody signed in meanwhile', async () => {
+  const phone = await phoneOf(await world.patient());
+  async function openWith(switches) {
+    phone.set(switches);
+    await phone.open();
+    return phone.status();
+  }
+  expect(await openWith({ keystore: false })).toBe('signedOut');
+  expect(await openWith({ keystore: true })).toBe('signedIn');
+
+  await openWith({ keystore: false });
+  await phone.signIn(await world.patient());
+  expect(await openWith({ keystore: true })).toBe('signedOut');
+});

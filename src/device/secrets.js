@@ -34,7 +34,8 @@ async function read(name) {
 
 async function write(name, text) {
   unwritten.set(name, text);
-  if (!(await canKeepSecrets())) return;
+  // What was encrypted before is now out of date, and would come back if the Keystore did.
+  if (!(await canKeepSecrets())) return EncryptedStorage.clear();
   try {
     // A write first deletes the old value, which is all that a locked Keychain lets it do.
     await EncryptedStorage.getItem(name);

@@ -1,8 +1,9 @@
 import { flash } from '../phone/flash.js';
 import { phone } from '../phone/phone.js';
 
-// On Android the library chooses once, as it starts, and says nothing.
-const keystore = flash(phone.getState().keystore ? 'keystore' : 'clear-text');
+// On Android both are one file. The library chooses once, as it starts, and says nothing.
+const parts = [flash('keystore'), flash('clear-text')];
+const keystore = parts[phone.getState().keystore ? 0 : 1];
 
 export default {
   getItem: async key => keystore.getItem(key),
@@ -16,5 +17,5 @@ export default {
       throw Object.assign(new Error('An error occured while removing value'), { code: '-25300' });
     keystore.removeItem(key);
   },
-  clear: async () => keystore.keys().forEach(keystore.removeItem),
+  clear: async () => parts.forEach(part => part.keys().forEach(part.removeItem)),
 };
