@@ -54,9 +54,11 @@ export const BRIEF_PAIRS = sql`'id', id, 'fullName', full_name, 'specialty', spe
 const readName = lineReader('fullName');
 const readBio = proseReader({ name: 'bio', label: { fr: 'La bio', en: 'The bio' }, max: 2000 });
 
+const TITLES =
+  /^((dre?|docteure?|doctor|(pre?|prof|professeure?|professor)(\.? ag(r[ée]g[ée]e?)?)?)(\. ?| ))+(?=.)/i;
+
 // The app puts the title back, so a stored one would show twice.
-export const withoutTitle = name =>
-  name.replace(/^((dre?|docteure?|doctor|pre?|prof|professeure?|professor)(\. ?| ))+(?=.)/i, '');
+export const withoutTitle = name => name.replace(TITLES, '');
 
 const READERS = {
   fullName: typed => withoutTitle(readName(typed)),

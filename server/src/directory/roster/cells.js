@@ -13,6 +13,8 @@ import { SLOT_DURATIONS } from '../slots.js';
 export class RowProblem extends Error {}
 
 const MAX_FEE_XOF = 10_000_000;
+const NO_VALUE =
+  /^(n[ ./]*[acdr]\.?|s\/o|null|none|neant|aucune?|inconnue?|non (renseignee?|disponible)|[-?./_]+)$/;
 const WEEKDAYS = [
   'dimanche sunday',
   'lundi monday',
@@ -31,17 +33,17 @@ const plain = cell => withPlainDashes(withoutAccents(cell)).toLowerCase();
 
 const readList = cell =>
   cell
-    .replace(/#?\bn\/a\b/gi, '')
-    .split(/ ?[,;/+|&] ?| et | and /i)
+    .replace(/#?(?<!\p{L})n\/[ad]\b/giu, '')
+    .split(/[,;/+|&]| et | and /i)
+    .map(item => contentOf(item.trim()))
     .filter(Boolean);
 
 /** What a cell holds: nothing where a mark stands for "no value", and no quotes typed around it. */
 export function contentOf(cell = '') {
   if (/^#(n\/[ad]|[a-z/0]+[!?]|#+)$/.test(plain(cell)))
     refuse(cell, 'a value, but the error of a formula');
-  if (/^(n[ ./]*[acdr]\.?|s\/o|null|none|neant|aucune?|inconnue?|[-?./_]+)$/.test(plain(cell)))
-    return '';
-  return cell.replace(/^['"“«] ?([^"“”«»]*?) ?['"”»]?$/, '$1');
+  if (NO_VALUE.test(plain(cell))) return '';
+  return cell.replace(/^['"“«] ?([^"“”«»]*?) ?['"”»]?$|^([^"“”«»]*?) ?["”»]$/, '$1$2');
 }
 
 export function readSex(cell) {
@@ -121,8 +123,10 @@ export function readModes(cell) {
   return [...new Set(readList(plain(cell)).map(modeOf))].sort().reverse();
 }
 
-export const readLanguages = cell =>
-  readList(cell).map(name => name[0].toUpperCase() + name.slice(1).toLowerCase());
+export function readLanguages(cell) {
+  const names = readList(cell).map(name => name[0].toUpperCase() + name.slice(1).toLowerCase());
+  return names.length > 0 ? names : undefined;
+}
 
 export const readSpecialty = cell =>
   SPECIALTIES.find(({ fr }) => specialtyKey(fr) === specialtyKey(cell))?.fr ?? cell;

@@ -13,7 +13,7 @@ const hospitalKey = name =>
 const licenceKey = licenceNo =>
   String(
     plain(licenceNo)
-      .replace(/\s/g, '')
+      .replace(/\s(?=\D|\d{3}(?!\d))/g, '')
       .replace(/^0+/, '')
       .match(/\d+|\p{L}+/gu),
   );

@@ -121,7 +121,8 @@ function readRow(line, { found, width }, delimiter) {
   for (const { field, index, heading, read, isOptional } of found) {
     try {
       const content = contentOf(cells[index]);
-      if (content) values[field] = read(content);
+      const value = content ? read(content) : undefined;
+      if (value !== undefined) values[field] = value;
       else if (!isOptional) throw new RowProblem('it is empty');
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
