@@ -68,7 +68,7 @@ services:
       S3_URL: ${S3_URL:-}
     volumes:
       - files:/var/lib/nogoya/files
-      - ${BACKUPS:?}:/backups
+      - ${BACKUPS:-/var/backups/nogoya}:/backups
       - ../server/bin/nogoya-backup:/nogoya-backup:ro
     entrypoint: [/nogoya-backup]
 
