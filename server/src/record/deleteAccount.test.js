@@ -86,7 +86,7 @@ it('waits for an appointment under 2 hours away, and says until when', async () 
   const until = new Date(startsAt.getTime() + 15 * MINUTE).toISOString();
   expect(await patient.delete('/me')).toMatchObject({
     status: 409,
-    body: { until, message: expect.stringContaining(until.slice(11, 16)) },
+    body: { until, message: expect.stringContaining('vers 10 h 16') },
   });
   expect((await patient.get('/me')).status).toBe(200);
 });

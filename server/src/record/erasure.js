@@ -3,6 +3,7 @@ import {
   dayFirst,
   hourOf,
   MINUTE,
+  NOTICE_KINDS,
   refusal,
   shift,
   UPCOMING_STATUSES,
@@ -10,6 +11,7 @@ import {
 import { releaseHold } from '../appointments/holds.js';
 import { applyEvent } from '../appointments/transition.js';
 import { removeDocuments } from '../documents/files.js';
+import { withdrawNotices } from '../notices/queue.js';
 import { announceTasks } from '../tasks/task.js';
 
 const appointmentTooNear = refusal(409, 'appointment_too_near', {
@@ -65,8 +67,9 @@ export async function eraseRecord(ctx, whose) {
   await theirRowsOf('messages').execute();
   await theirRowsOf('callStays').execute();
   await theirRowsOf('conclusions').execute();
-  for (const table of ['notices', 'tasks'])
-    await theirRowsOf(table).where('patientId', '=', whose.patientId).execute();
+  await theirRowsOf('tasks').where('patientId', '=', whose.patientId).execute();
+  for (const { id } of await appointmentIds.execute())
+    await withdrawNotices(ctx, { id, patientId: whose.patientId }, NOTICE_KINDS);
   announceTasks(ctx, whose.patientId);
   const documents = await db.selectFrom('documents').select('id').where(isTheirs).execute();
   await removeDocuments(
