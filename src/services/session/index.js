@@ -13,6 +13,7 @@ import { ENGINES } from './engines';
 import { queueSignOut, sendPendingSignOuts } from './pendingSignOuts';
 
 let stops = [];
+let started = 0;
 let signal;
 let resuming = null;
 let isBeingDeleted = false;
@@ -22,14 +23,15 @@ export const catchUpSession = () => signal.catchUp();
 
 async function startEngines({ isNew }) {
   const { vault } = useSession.getState();
-  signal = createCatchUp(socket);
-  const { catchUp, onCatchUp, stop } = signal;
-  whenSessionRefused(cutOff);
-  stops.push(
-    stop,
-    watchAppState(state => state === 'active' && catchUp()),
-  );
-  for (const start of ENGINES) stops.push(...(await start({ vault, onCatchUp, isNew })));
+  if (stops.length === 0) {
+    signal = createCatchUp(socket);
+    whenSessionRefused(cutOff);
+    stops = [signal.stop, watchAppState(state => state === 'active' && signal.catchUp())];
+    started = 0;
+  }
+  // A retry goes on from the engine that failed.
+  for (; started < ENGINES.length; started++)
+    stops.push(...(await ENGINES[started]({ vault, onCatchUp: signal.onCatchUp, isNew })));
   socket.start();
   useSession.setState({ status: 'signedIn', wasCutOff: false });
 }
