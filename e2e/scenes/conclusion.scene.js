@@ -69,7 +69,7 @@ scene('What happens next', async ({ world, openApp, shoot, t }) => {
     const { patient, pay } = await bookings.hold(booking);
     const { checkoutUrl } = await ok(pay('wave', { dependantId: (await addChild(patient)).id }));
     const app = await openApp({ patient, switches });
-    await tap(app, new RegExp(t('home.hold.finish')));
+    await tap(app, new RegExp(t('booking.finish')));
     await bookings.settle(checkoutIdOf(checkoutUrl));
     await shoot(app, name, t('reminders.next.after'));
   }

@@ -12,7 +12,6 @@ const screensOf = ({ id: appointmentId, doctorId, document, prescription }) => (
   doctor: ['Doctor', { doctorId }],
   booking: ['Booking', { appointmentId }],
   appointment: ['Appointment', { appointmentId }],
-  call: ['Call', { appointmentId }],
   thread: ['Thread', { appointmentId }],
   document: ['Document', { documentId: document.id }],
   prescriptions: ['Prescriptions'],
