@@ -36,7 +36,12 @@ it.for(RELEASES)(
   'opens the database, the files and the phone of release %s whole, still locked',
   async release => {
     const saved = name => join(import.meta.dirname, release, name);
-    const { savedAt, unsent, answers } = JSON.parse(await readFile(saved('expected.json')));
+    const {
+      savedAt,
+      unsent,
+      answers,
+      record = answers['/record'],
+    } = JSON.parse(await readFile(saved('expected.json')));
 
     const world = await upgradeFrom(release, savedAt);
 
@@ -44,14 +49,12 @@ it.for(RELEASES)(
     onTestFinished(phone.kill);
     for (const [key, value] of JSON.parse(await readFile(saved('phone.json'))))
       phone.storage.set(key, value);
-    phone.lockAsVersion1('2580');
+    if (!answers['/me'].hasPin) phone.lockAsVersion1('2580');
     await phone.open();
     expect(phone.app.useLocked.getState()).toBe(true);
     expect([await phone.app.tryPin('0000'), await phone.app.tryPin('2580')]).toEqual([4, null]);
     await phone.app.whenCacheRestored();
-    expect(phone.app.queryClient.getQueryData(['record', 'all']).pages[0]).toMatchObject(
-      answers['/record'],
-    );
+    expect(phone.app.queryClient.getQueryData(['record', 'all']).pages[0]).toMatchObject(record);
 
     const patient = createClient(
       world.url,

@@ -5,7 +5,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { headlessPhone } from '../headless/headlessPhone.js';
 import { bookingsIn } from '../testing/bookings.js';
-import { addChild, consultationIn } from '../testing/history.js';
+import { addChild, conclude, consultationIn } from '../testing/history.js';
 import { createScratchDatabase } from '../testing/postgres.js';
 import { startWorld } from '../testing/world.js';
 import { readEverything } from './readEverything.js';
@@ -22,6 +22,7 @@ const world = await startWorld({
 });
 const patient = await world.patient({ notes: 'Pénicilline' });
 const past = await consultationIn(world, { patient, dependantId: (await addChild(patient)).id });
+await conclude(past, { followUpOn: '2027-03-20' });
 await past.complete();
 const bookings = bookingsIn(world);
 await bookings.paid({ patient, code: (await bookings.promo()).code, provider: 'orange_money' });
@@ -29,6 +30,9 @@ await bookings.paid({ patient, code: (await bookings.promo()).code, provider: 'o
 const unsent = { appointmentId: past.id, body: 'Les boutons ont séché' };
 const phone = headlessPhone(world);
 await phone.signIn(patient);
+await phone.app.setPin('2580', false);
+await phone.settle();
+const [record] = phone.app.queryClient.getQueryData(['record', 'all']).pages;
 phone.set({ online: false });
 await phone.app.sendText(unsent.appointmentId, unsent.body);
 phone.set({ inFront: false });
@@ -44,6 +48,7 @@ await saveJson(
 await saveJson('expected', {
   savedAt: world.now(),
   unsent,
+  record,
   answers: await readEverything(patient),
 });
 

@@ -1,3 +1,5 @@
+import { version } from '../../../package.json';
+
 export const getBrand = () => 'TECNO';
 export const getModel = () => 'TECNO KG5';
-export const getVersion = () => '1.0.0';
+export const getVersion = () => version;
