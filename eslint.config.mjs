@@ -165,6 +165,7 @@ export default [
       'no-restricted-imports': ['error', RAW_TEXT, ...NATIVE_LIBRARIES],
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
       'react-native/no-color-literals': 'error',
+      'react-native/no-raw-text': 'error',
       'react-native/no-unused-styles': 'error',
     },
   },

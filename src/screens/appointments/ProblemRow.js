@@ -44,7 +44,6 @@ export default function ProblemRow({ appointment: { id, problem } }) {
       <Sheet
         footer={
           <>
-            {' '}
             <FailureNotice error={report.error} />
             <Button
               label={t('appointments.problem.send')}

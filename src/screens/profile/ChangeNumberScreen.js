@@ -41,7 +41,6 @@ export default function ChangeNumberScreen({ navigation, route: { params: offere
       head={<TopBar />}
       footer={
         <>
-          {' '}
           <Button
             label={t('auth.sendCode')}
             busy={request.isPending}
