@@ -92,7 +92,7 @@ function selectKind({ db, caller }, kind, { isSelf, dependantId, type, isGrouped
     isSelf && sql`dependant_id is null`,
     dependantId && sql`dependant_id = ${dependantId}`,
     type && sql`type = ${type}`,
-    isGrouped && kind === 'document' && IS_LONE,
+    isGrouped && kind !== 'consultation' && IS_LONE,
   ];
   const entries = sql`(
     select ${sql.lit(kind)} as kind, entry.id, dependant_id, dependants.full_name as person_name,
@@ -119,11 +119,11 @@ const PARTS = sql`case when kind = 'consultation'
 export function selectEntries(ctx, size, { kinds, after, ...filters }) {
   const inPage = query => selectPage(query, { by: ORDER, size, after });
   const shareOf = kind => inPage(selectKind(ctx, kind, filters));
-  // Lone documents may be rare, so they are looked for no further back than the page can reach.
+  // Lone entries may be rare, so they are looked for no further back than the page can reach.
   const times = shareOf('consultation').clearSelect().select('at');
   const reach = sql`coalesce((array${times})[${sql.lit(size + 1)}], '-infinity')`;
   const shares = RECORD_KINDS.filter(kind => kinds[kind]).map(kind =>
-    shareOf(kind).$if(filters.isGrouped && kind === 'document', lone =>
+    shareOf(kind).$if(filters.isGrouped && kind !== 'consultation', lone =>
       lone.where('at', '>=', reach),
     ),
   );

@@ -41,7 +41,7 @@ export default {
 
   async handle(ctx, { query: { cursor, kind, type, person, q, grouped = false } }) {
     const only = type ? 'document' : kind;
-    const isListed = each => (only ? each === only : !grouped || each !== 'prescription');
+    const isListed = each => !only || each === only;
     const entries = await findEntries(ctx, {
       q,
       type,

@@ -110,6 +110,15 @@ describe('by consultation', () => {
     expect(ids).toEqual(expected);
   });
 
+  it('keeps the revoked prescription of a visit that was then not held', async () => {
+    const { patient: owner, doctor, prescription } = await consultationIn(world);
+    await doctor.post(`/clinic/prescriptions/${prescription.id}/revoke`);
+    await world.advance(DAY);
+
+    const { items } = await read(owner);
+    expect(items.map(({ kind }) => kind).sort()).toEqual(['document', 'prescription']);
+  });
+
   it('is found by its types, specialty, reason, advice and date, in both languages', async () => {
     const visit = await consultationIn(world, { startsAt: '2026-08-14T10:00Z' });
     await conclude(visit);
