@@ -4,7 +4,7 @@ import { fields, nullable, oneOf, text, uuid, verbatim } from '../platform/input
 import { limit } from '../platform/limits.js';
 import { addDocument, findByUploadKey } from './addDocument.js';
 import { whenRoomFor } from './capacity.js';
-import { threadMissing } from './refusals.js';
+import { personGone, threadMissing } from './refusals.js';
 import { checkStorageIsUp } from './sealedFiles.js';
 
 export const uploadLimit = limit({ name: 'upload', max: 300, windowMs: HOUR });
@@ -32,7 +32,7 @@ async function findRecord(ctx, { appointmentId, dependantId }) {
     };
   }
   if (ctx.caller.role === 'doctor') throw threadMissing();
-  if (dependantId) await ctx.findOwn('dependants', dependantId);
+  if (dependantId && (await ctx.findOwn('dependants', dependantId)).deletedAt) throw personGone();
   return { patientId: ctx.caller.id, dependantId };
 }
 

@@ -1,5 +1,6 @@
 import { request } from 'node:http';
 import { fetchBytes, makeJpeg, makePdf } from '@nogoya/dev/testing/files.js';
+import { addChild } from '@nogoya/dev/testing/history.js';
 import { TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { DAY, MAX_FILE_BYTES } from '@nogoya/rules';
@@ -118,6 +119,18 @@ test('an upload that is refused, given up or left for a week is removed', async 
   expect(await statuses()).toEqual([404, 404, 200]);
   await world.advance(7 * DAY);
   expect(await statuses()).toEqual([404, 404, 404]);
+});
+
+test('an upload for a dependant who was removed can go to another person, with no byte sent again', async () => {
+  const { id: dependantId } = await addChild(patient);
+  const address = await open();
+  await patient.patch(address, PDF, from(0));
+  await patient.delete(`/dependants/${dependantId}`);
+  const finish = async whose =>
+    (await patient.post(`${address}/document`, { ...DETAILS, ...whose })).body;
+
+  expect((await finish({ dependantId })).code).toBe('person_gone');
+  expect(await finish()).toMatchObject({ dependantId: null, sizeBytes: PDF.length });
 });
 
 test('pages sent end to end become one document, if their sizes add up', async () => {
