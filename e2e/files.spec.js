@@ -12,7 +12,14 @@ import { MINUTE } from '@nogoya/rules';
 import { endSessions } from '@nogoya/server/accounts/sessions.js';
 import { choose, filesOnPhone } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
-import { pressBack, readSwitches, setSwitches, shown, tap } from './support/phone.js';
+import {
+  pressBack,
+  readSwitches,
+  restartOffline,
+  setSwitches,
+  shown,
+  tap,
+} from './support/phone.js';
 import {
   attach,
   bubbles,
@@ -215,6 +222,26 @@ test('a doctor’s photo shows as a thumbnail, zooms, and forms an album with th
   await expect(desk.getByRole('region', { name: 'Chat' }).getByRole('listitem')).toHaveText([
     /Read/,
   ]);
+});
+
+test('a photo that was opened in its thread also opens from the record, offline', async ({
+  world,
+  openApp,
+}) => {
+  const { appointment, app } = await inThread({ world, openApp });
+  const { id: appointmentId, doctor } = appointment;
+  const photo = await makeJpeg({ width: 1600, height: 1200 });
+  const details = { title: 'Radio', type: 'imaging', appointmentId };
+  const { body } = await postDocument(doctor, photo, details);
+  await say(await doctor.socket(), appointment, { attachmentId: body.id });
+  const picture = app.getByRole('img', { name: 'Radio' }).locator('img');
+  await app.getByRole('button', { name: /^Radio, Photo/ }).click();
+  await expect(picture).toHaveJSProperty('naturalWidth', 1600);
+
+  await restartOffline(app);
+  await tap(app, 'Record', 'tab');
+  await app.getByRole('button', { name: /^Radio/ }).click();
+  await expect(picture).toHaveJSProperty('naturalWidth', 1600);
 });
 
 test('a patient renames an upload from its viewer, then deletes it from record and phone', async ({

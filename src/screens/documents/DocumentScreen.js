@@ -11,11 +11,12 @@ import OwnerButton from './OwnerButton';
 import PdfReader from './PdfReader';
 import PhotoViewer from './PhotoViewer';
 
+/** Offline, what a list `listed` of the document may be all that the phone knows of it. */
 export default function DocumentScreen({ route }) {
   const { t } = useTranslation();
   const people = usePeople();
   const query = useDocument(route.params.documentId);
-  const { data: document, error } = query;
+  const { data: document = route.params.listed, error } = query;
   const isGone = document?.isDeleted || error?.status === 404;
 
   if (isGone || !document) {
@@ -42,7 +43,7 @@ export default function DocumentScreen({ route }) {
   return (
     <Viewer
       file={document}
-      detail={t(`documents.viewer.by.${uploadedBy}`, { date: formatDate(createdAt) })}
+      detail={uploadedBy && t(`documents.viewer.by.${uploadedBy}`, { date: formatDate(createdAt) })}
       foot={(canMove || canChange) && foot}
     />
   );

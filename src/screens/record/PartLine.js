@@ -43,7 +43,7 @@ export default function PartLine({ part, who, when }) {
       tone={revokedAt ? 'danger' : 'soft'}
       onPress={() =>
         isDocument
-          ? navigation.navigate('Document', { documentId: id })
+          ? navigation.navigate('Document', { documentId: id, listed: part })
           : navigation.navigate('Prescription', { prescriptionId: id })
       }
     />
