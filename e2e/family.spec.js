@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { say } from '@nogoya/dev/testing/chat.js';
+import { say, withdraw } from '@nogoya/dev/testing/chat.js';
 import { makeJpeg, makePdf, postDocument } from '@nogoya/dev/testing/files.js';
 import {
   addChild,
@@ -73,6 +73,8 @@ test('a visit is one card, search finds its every word, and a child’s page ope
   await setSwitches(app, { online: true });
   await tap(app, 'Voir les 2 autres photos');
   await expect(shown(app, /5 sur 6/)).toBeVisible();
+  await withdraw(patient, (await patient.get(`/appointments/${visit.id}/messages`)).body.items[0]);
+  await expect(shown(app, /5 sur 5/)).toBeVisible();
 });
 
 test('an edit keeps what another phone added, and adding a child again opens him', async ({

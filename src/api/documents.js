@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQueries, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { itemsOf, pagesOf, queryClient, refresh } from './queryClient';
 import { RECORD, refreshRecord } from './record';
@@ -8,8 +8,16 @@ const keyOf = id => ['documents', 'one', id];
 
 export const useDocuments = () => useInfiniteQuery({ queryKey: LIST, ...pagesOf('/documents') });
 
-export const useDocument = id =>
-  useQuery({ queryKey: keyOf(id), queryFn: () => api.get(`/documents/${id}`), staleTime: 0 });
+const documentQuery = id => ({ queryKey: keyOf(id), queryFn: () => api.get(`/documents/${id}`) });
+
+export const useDocument = id => useQuery({ ...documentQuery(id), staleTime: 0 });
+
+/** These documents, less those that are deleted while they are on screen. */
+export function useRemaining(documents) {
+  const queries = documents.map(({ id }) => ({ ...documentQuery(id), enabled: false }));
+  const known = useQueries({ queries });
+  return documents.filter((document, index) => !known[index].data?.isDeleted);
+}
 
 /** Lets the viewer open, even offline, a document that was met in a list or a message. */
 export function rememberDocument(document) {
@@ -39,7 +47,7 @@ export async function deleteDocument(id) {
 
 /** Takes a deleted document out of every saved list. A viewer that is open on it finds `isDeleted`. */
 export function forgetDocument(id) {
-  queryClient.setQueryData(keyOf(id), known => known && { id, isDeleted: true });
+  queryClient.setQueriesData({ queryKey: keyOf(id) }, { id, isDeleted: true });
   const holdsIt = items => items.some(item => item.id === id || holdsIt(item.parts ?? []));
   const without = items =>
     items

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useRemaining } from '@api/documents';
 import FilePicture from '@components/FilePicture';
 import { Row, Text, Touchable } from '@components/ui';
 import PhotoViewer from '@screens/documents/PhotoViewer';
@@ -45,7 +47,14 @@ export default function Photos({ photos }) {
 
 export function PhotosScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { photos, index: chosen } = route.params;
+  const photos = useRemaining(route.params.photos);
+  const isEmpty = photos.length === 0;
+  useEffect(() => {
+    if (isEmpty) navigation.goBack();
+  }, [isEmpty, navigation]);
+  if (isEmpty) return null;
+
+  const chosen = Math.min(route.params.index, photos.length - 1);
   const onChoose = index => navigation.setParams({ index });
   return (
     <PhotoViewer
