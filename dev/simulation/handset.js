@@ -130,7 +130,7 @@ export async function openHandset({
         vault: disk,
         retry,
         onRefused: (item, refusal) => handset.refusals.push(refusal.code),
-        onUnwanted: ({ id }) => http.delete(`/documents/${id}`),
+        onUnwanted: ({ id }) => http.delete(`/documents/${id}`).catch(() => {}),
         onChange: items => (handset.unsent = items),
         onUploaded: (item, document, markUploaded) => markUploaded(),
       });

@@ -129,6 +129,16 @@ test('a file cancelled after its last byte reaches neither the doctor nor the re
   expect([await stored(), await documents()]).toEqual([[], []]);
 });
 
+test('a file cancelled between its upload and its message does not stay in the record', async () => {
+  phone.socket.stop();
+  await phone.attach(id, await makeJpeg());
+  await until(() => phone.unsent[0].attachment);
+  await phone.outbox.discard(phone.unsent[0].id);
+
+  await expect.poll(documents, { timeout: 10_000 }).toEqual([]);
+  expect([await stored(), phone.unsent]).toEqual([[], []]);
+});
+
 test('a proxy’s page about a request that is too large is a refusal', async () => {
   const proxy = createServer((request, reply) =>
     reply.writeHead(413).end('<html>Too large</html>'),

@@ -186,6 +186,7 @@ export async function openOutbox({ vault, socket, upload, retry = RETRY, ...list
       if (item.checkpoint?.offset !== item.file?.sizeBytes) uploads.get(id)?.abort();
       awaitingAck.delete(id);
       const uploaded = item.file && item.attachment && { id: item.attachment.id };
+      if (uploaded && !mayBeStored.has(id)) onUnwanted(uploaded);
       const emptied = { body: null, file: null, details: null, attachment: uploaded };
       const saving =
         mayBeStored.has(id) && !item.refusal
