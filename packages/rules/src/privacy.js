@@ -13,7 +13,7 @@ export const PRIVACY = {
       },
       seenBy: {
         title: 'Qui les voit',
-        text: 'Le médecin que vous réservez voit l’identité, les allergies et les ordonnances de la personne qui consulte, jusqu’à la fermeture de la conversation. Il ne voit que les documents que vous lui envoyez. L’assistance ne voit aucune donnée médicale, Wave et Orange Money non plus.',
+        text: 'Le médecin que vous réservez voit l’identité, les allergies et les ordonnances de la personne qui consulte, jusqu’à la fermeture des messages. Il ne voit que les documents que vous lui envoyez. L’assistance ne voit aucune donnée médicale, Wave et Orange Money non plus.',
       },
       calls: {
         title: 'Les appels',
@@ -22,6 +22,10 @@ export const PRIVACY = {
       phone: {
         title: 'Sur ce téléphone',
         text: 'Une copie de votre dossier reste lisible sans réseau, dans Nogoya seulement. Elle est effacée quand vous vous déconnectez.',
+      },
+      crashes: {
+        title: 'Les rapports de panne',
+        text: 'Si vous les activez, ils vont à Google avec le modèle du téléphone et un identifiant de l’installation, sans nom ni donnée médicale.',
       },
       rights: {
         title: 'Vos droits',
@@ -66,6 +70,10 @@ export const PRIVACY = {
       phone: {
         title: 'On this phone',
         text: 'A copy of your record stays readable offline, inside Nogoya only. It is erased when you sign out.',
+      },
+      crashes: {
+        title: 'Crash reports',
+        text: 'If you turn them on, they go to Google with the phone’s model and an identifier of the installation, and with no name or medical data.',
       },
       rights: {
         title: 'Your rights',

@@ -9,7 +9,7 @@ export default function PrivacyNoticeScreen() {
     <Screen head={<TopBar title={t('profile.notice.title')} />}>
       <Topics
         under="profile.notice"
-        topics={['remoteCare', 'kept', 'seenBy', 'calls', 'phone', 'rights']}
+        topics={['remoteCare', 'kept', 'seenBy', 'calls', 'phone', 'crashes', 'rights']}
       />
       <SupportLink />
     </Screen>

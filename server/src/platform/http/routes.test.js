@@ -39,6 +39,7 @@ const ODD = [
   [],
   {},
 ];
+const THOUSANDS_OF_CALLS = { timeout: 240_000 };
 let operations, callers, victim, ownedIds;
 
 function example(shape, name) {
@@ -163,7 +164,7 @@ it.each(['nobody', ...ROLES])(
   },
 );
 
-it('answers odd values in any field without a server fault', async () => {
+it('answers odd values in any field without a server fault', THOUSANDS_OF_CALLS, async () => {
   const faults = [];
 
   for (const operation of operations.filter(({ shape }) => shape?.properties)) {
@@ -183,24 +184,28 @@ it('answers odd values in any field without a server fault', async () => {
   expect(faults).toEqual([]);
 });
 
-it('answers odd values in any address or cursor without a server fault', async () => {
-  const cursors = ODD.flatMap(odd => [[odd], [odd, victim.id], [victim.startsAt, odd]]).map(key =>
-    Buffer.from(JSON.stringify(key)).toString('base64url'),
-  );
-  const faults = [];
+it(
+  'answers odd values in any address or cursor without a server fault',
+  THOUSANDS_OF_CALLS,
+  async () => {
+    const cursors = ODD.flatMap(odd => [[odd], [odd, victim.id], [victim.startsAt, odd]]).map(key =>
+      Buffer.from(JSON.stringify(key)).toString('base64url'),
+    );
+    const faults = [];
 
-  for (const operation of operations.filter(({ queried }) => queried.length > 0)) {
-    const role = operation.access[0];
-    const caller = victim[role] ?? (await (callers[role] ?? callers.nobody)());
-    for (const name of operation.queried) {
-      for (const odd of name === 'cursor' ? cursors : ODD) {
-        const path = `${operation.path}?${new URLSearchParams({ [name]: odd })}`.slice(0, 2000);
-        if ((await call(caller, { ...operation, path })).status >= 500) faults.push(path);
+    for (const operation of operations.filter(({ queried }) => queried.length > 0)) {
+      const role = operation.access[0];
+      const caller = victim[role] ?? (await (callers[role] ?? callers.nobody)());
+      for (const name of operation.queried) {
+        for (const odd of name === 'cursor' ? cursors : ODD) {
+          const path = `${operation.path}?${new URLSearchParams({ [name]: odd })}`.slice(0, 2000);
+          if ((await call(caller, { ...operation, path })).status >= 500) faults.push(path);
+        }
       }
     }
-  }
-  expect(faults).toEqual([]);
-});
+    expect(faults).toEqual([]);
+  },
+);
 
 it('logs a value that the database refuses as a fault of the server’s own', async () => {
   const log = { error: vi.fn() };
