@@ -12,7 +12,6 @@ import IconButton from './IconButton';
 import { Row, Stack } from './Stack';
 import Text from './Text';
 
-const SWIPE_START = 8;
 const SWIPE_TO_CLOSE = 48;
 
 /**
@@ -38,7 +37,8 @@ export default function Sheet({
   const swipe = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (event, { dy }) => dy > SWIPE_START,
+        // A phone's Modal takes any touch that nothing claims at its start, and keeps the moves.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderRelease: (event, { dy }) => dy > SWIPE_TO_CLOSE && onClose(),
       }),
     [onClose],
