@@ -45,7 +45,12 @@ export default function RootNavigator() {
       <StatusBar barStyle="dark-content" />
 
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isStill ? 'none' : 'default',
+          // iOS 26 would take any drag to the right for Back, also one that moves a photo.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {SCREEN_GROUPS[group].map(screen => (
           <Stack.Screen key={screen.name} navigationKey={`${group} ${stage}`} {...screen} />
