@@ -35,6 +35,7 @@ const HARMLESS = {
   '@noble/ciphers: TextDecoder': 'only in bytesToUtf8, which the app does not call',
   '@react-navigation/native: REACT_NAVIGATION_DEVTOOLS': 'it defines this itself',
   'axios: ReadableStream': 'only in its fetch adapter',
+  'crypto-js: crypto': 'read after a test, and react-native-pdf only hashes with it',
   'debug: localStorage': 'inside a try',
   'i18next: Intl.ListFormat': 'only in a format that no string uses',
   'i18next: Intl.Locale': 'inside a try',

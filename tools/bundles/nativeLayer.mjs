@@ -34,6 +34,7 @@ export function createNativeLayer({ platform, hasFirebase }) {
       reactNativeVersion: { major: 0, minor: 86, patch: 3 },
     }),
     DeviceInfo: withConstants({ Dimensions: { window: SCREEN, screen: SCREEN } }),
+    RNDeviceInfo: withConstants({ appVersion: '1.2.3' }),
     SourceCode: withConstants({ scriptURL: 'file:///index.bundle' }),
     AppState: withConstants({ initialAppState: 'active' }),
     ExceptionsManager: { reportException: crash => crashes.push(crash) },
