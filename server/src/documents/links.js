@@ -27,7 +27,9 @@ const findLinked = (ctx, id, doctor) =>
 /** The one range of bytes that is asked for. Anything else gets the whole file, as HTTP allows. */
 function rangeOf({ range, 'if-range': version }, { sizeBytes }, reply) {
   if (!range || (version && version !== reply.getHeader('ETag'))) return undefined;
-  const ranges = parseRange(sizeBytes, range, { combine: true });
+  // HTTP reads a tail longer than the file as all of it, where the parser would refuse it.
+  const asked = range.replace(/(?<==-)\d+$/, tail => Math.min(tail, sizeBytes));
+  const ranges = parseRange(sizeBytes, asked, { combine: true });
   if (ranges === -1) {
     reply.header('Content-Range', `bytes */${sizeBytes}`);
     throw wrongRange();

@@ -144,6 +144,7 @@ test.each([
   [{ range: 'bytes=1500-' }, 206, 'bytes 1500-1999/2000', [1500]],
   [{ range: 'bytes=10-19' }, 206, 'bytes 10-19/2000', [10, 20]],
   [{ range: 'bytes=-5' }, 206, 'bytes 1995-1999/2000', [1995]],
+  [{ range: 'bytes=-5000' }, 206, 'bytes 0-1999/2000', [0]],
   [{ range: 'bytes=0-9,500-509' }, 200, null, [0]],
   [{ range: 'pages' }, 200, null, [0]],
   [{ range: 'bytes=1500-', 'if-range': '"another"' }, 200, null, [0]],
