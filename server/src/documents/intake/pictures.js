@@ -6,6 +6,7 @@ import { heicToPng } from './heic.js';
 export const THUMBNAIL_LONG_SIDE = 400;
 const SMALL_THUMBNAIL_LONG_SIDE = 240;
 const THUMBNAIL_JPEG = { quality: 55, mozjpeg: true };
+const JPEG_SCAN = Buffer.from([0xff, 0xda]);
 const JPEG_END = Buffer.from([0xff, 0xd9]);
 // A HEIC is decoded whole, at 14 bytes a pixel. A phone's "50 megapixels" is a little over 50.
 const MOST_MEGAPIXELS = { heic: 52 };
@@ -43,15 +44,24 @@ const decode = (bytes, size, failOn = 'truncated') =>
       .toColourspace('srgb'),
   );
 
+async function decodeJpeg(bytes, { size }) {
+  // Once it has an end marker, only a warning tells that pixels are missing. Others are harmless.
+  const pixels = await decode(Buffer.concat([bytes, JPEG_END]), size, 'warning').catch(error => {
+    if (error.message.includes('premature end')) throw error;
+    return decode(bytes, size);
+  });
+  if (bytes.lastIndexOf(JPEG_END) > bytes.lastIndexOf(JPEG_SCAN)) return pixels;
+  // A cut in the last rows raises no warning, but only a whole picture ignores what follows it.
+  const scan = bytes.at(-1) === JPEG_END[0] ? bytes.subarray(0, -1) : bytes;
+  const padded = await decode(Buffer.concat([scan, Buffer.alloc(64, 0x55), JPEG_END]), size);
+  if (!padded.data.equals(pixels.data)) throw fileDamaged();
+  return pixels;
+}
+
 const DECODERS = {
   png: (bytes, { size }) => decode(bytes, size),
   heic: async (bytes, header) => decode(await heicToPng(bytes, header), header.size),
-  // Once it has an end marker, only a warning tells that pixels are missing. Others are harmless.
-  jpeg: (bytes, { size }) =>
-    decode(Buffer.concat([bytes, JPEG_END]), size, 'warning').catch(error => {
-      if (error.message.includes('premature end')) throw error;
-      return decode(bytes, size);
-    }),
+  jpeg: decodeJpeg,
 };
 
 /**
