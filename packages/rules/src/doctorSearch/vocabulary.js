@@ -23,6 +23,7 @@ export const COMPLAINTS = {
     renouvellement, médicament, certificat, vaccin, vaccination, adulte, famille, personne âgée,
     corps chauffe, fiévreux, fiévreuse, faible, partout, saigne, diarhée, diarrée, diarée,
     je ne sais pas, arrêt de travail, feverish, weak, bleeding, throwing up, sick note,
+    corps, dent, évanoui, évanouie, évanouir, fracture, body, tooth, teeth, toothache, fainting,
     fever, chills, malaria, typhoid, flu, cold, cough, coughing, throat, head,
     headache, stomach, stomachache, belly, tummy, back, tired, tiredness, weakness, dizzy, dizziness,
     diarrhoea, diarrhea, vomiting, nausea, blood pressure, anaemia, anemia, sickle cell, allergy,
