@@ -19,8 +19,9 @@ test('the search forgives typing, filters by city and loads more as it scrolls',
 
   await tap(app, 'Doctors', 'tab');
   await expect(cards.first()).toContainText('Aminata Koné');
+  await cards.first().hover();
   await expect(async () => {
-    await cards.last().scrollIntoViewIfNeeded();
+    await app.mouse.wheel(0, 600);
     expect(await cards.last().textContent()).toContain("N'Guessan");
   }).toPass();
 

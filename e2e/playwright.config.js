@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '@nogoya/dev/testing/chromium.js';
 
@@ -12,7 +13,7 @@ export default defineConfig({
   outputDir: '../test-results',
   globalSetup: './support/buildPreview.js',
   reporter: 'list',
-  workers: 2,
+  workers: availableParallelism() < 4 ? 2 : 3,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

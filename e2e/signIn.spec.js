@@ -118,7 +118,7 @@ test('a session that the server has ended leads back to Welcome', async ({ world
   const app = await openApp({ patient });
   await expect(app.getByRole('heading', { name: 'Awa Traoré' })).toBeVisible();
   await endSessions(world.newContext(), patient.id);
-  await expect(shown(app, /Votre session a pris fin/)).toBeVisible();
+  await expect(shown(app, /Ce téléphone a été déconnecté/)).toBeVisible();
 });
 
 test('a server that does not answer is given up on, and the number stays typed', async ({
