@@ -79,36 +79,48 @@ export default function ProfileScreen({ navigation }) {
       {profile.data && <Identity profile={profile.data} onPress={opens('EditProfile')} />}
       <RowGroup>
         <ListRow
+          square
+          tone="rose"
           icon={mdiAccountChildOutline}
           title={t('profile.dependants.title')}
           detail={dependantNames || t('profile.dependants.why')}
           onPress={opens('Dependants')}
         />
         <ListRow
+          square
+          tone="sun"
           icon={mdiBellOutline}
           title={t('reminders.title')}
           detail={count ? t('reminders.toFix', { count }) : t('reminders.allSet')}
           onPress={opens('Notifications')}
         />
         <ListRow
+          square
+          tone="sky"
           icon={mdiTranslate}
           title={t('profile.language')}
           detail={LANGUAGE_NAMES[i18n.language]}
           onPress={() => setChoosingLanguage(true)}
         />
         <ListRow
+          square
+          tone="plum"
           icon={mdiLockOutline}
           title={t('lock.title')}
           detail={t(hasLock ? 'lock.isOn' : 'lock.why')}
           onPress={opens(hasLock ? 'LockSettings' : 'LockSetup')}
         />
         <ListRow
+          square
+          tone="leaf"
           icon={mdiShieldLockOutline}
           title={t('profile.privacy.title')}
           detail={t('profile.privacy.summary')}
           onPress={opens('Privacy')}
         />
         <ListRow
+          square
+          tone="teal"
           icon={mdiHelpCircleOutline}
           title={t('profile.help.title')}
           detail={t('profile.help.summary')}
