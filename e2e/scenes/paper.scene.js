@@ -62,7 +62,7 @@ scene('Albums, replies and withdrawals', async ({ world, openApp, shoot, t }) =>
   await shoot(app, 'attach-other-person', t('chat.record.anyway'));
 });
 
-scene('Photographing and reading a document', async ({ world, openApp, shoot, t }) => {
+scene('Photographing and reading a document', async ({ world, openApp, shoot, t, look }) => {
   const { patient } = await world.appointment();
   await postDocument(patient, await makeReport({ password: '0304' }), { title: 'Sérologie' });
   const [sheet, shutter] = [await makeLabSheet(), t('documents.camera.shoot')];
@@ -92,7 +92,9 @@ scene('Photographing and reading a document', async ({ world, openApp, shoot, t 
 
   await pressBack(app);
   await tap(app, t('common.tabs.Record'), 'tab');
-  await expect(app.getByRole('button', { name: /3.pages/ }).locator('img')).toBeAttached();
+  // Large text takes a thumbnail's room.
+  if (look.fontScale === 1)
+    await expect(app.getByRole('button', { name: /3.pages/ }).locator('img')).toBeAttached();
   await shoot(app, 'record-pages');
   await shown(app, 'Sérologie').click();
   await app.getByLabel(t('documents.reader.password')).fill('0304');

@@ -1,7 +1,6 @@
 import { mdiHeadset } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useService } from '@api/service';
-import { unbroken } from '@i18n/format';
 import { callNumber } from '@services/navigation/phoneCall';
 import { Button } from './ui';
 
@@ -13,7 +12,7 @@ export default function SupportLink() {
     <Button
       variant="link"
       icon={mdiHeadset}
-      label={t('common.support.label', { phone: unbroken(phone) })}
+      label={t('common.support.label', { phone })}
       onPress={() => callNumber(phone)}
     />
   );

@@ -24,7 +24,7 @@ const isThisYear = (instant, now) => inAbidjan(instant).isSame(now, 'year');
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** Keeps a text on one line. */
-export const unbroken = text => text.replace(/ /g, '\u00a0');
+const unbroken = text => text.replace(/ /g, '\u00a0');
 
 /** "10:00" */
 export const formatTime = instant => inAbidjan(instant).format('HH:mm');

@@ -45,8 +45,9 @@ export default function HomeScreen({ navigation }) {
         <NotLoaded query={upcoming} cards={1} />
       )}
       {hold && <UnfinishedBooking appointment={hold} />}
-      {next && <ReminderBanner appointment={next} />}
       {next && <NextAppointment appointment={next} />}
+      {/* It comes late, and above the card it would move Join from under her thumb. */}
+      {next && <ReminderBanner appointment={next} />}
       <ToDo />
       {upcoming.data && !next && !hold && (
         <>

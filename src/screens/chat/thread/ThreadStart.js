@@ -27,7 +27,7 @@ export default function ThreadStart({ query, older, invites }) {
   }
 
   return (
-    <Stack gap="md" style={styles.opening}>
+    <Stack gap="md" tabIndex={0} style={styles.opening}>
       <Text variant="caption" color="soft" center>
         {t('chat.intro')}
       </Text>
