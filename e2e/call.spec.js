@@ -37,7 +37,7 @@ test('acceptance check 7: A confirmed video appointment starting in 3 minutes: t
 
   await tap(desk, 'Mute');
   await tap(desk, 'Camera off');
-  await expect(shown(app, 'The doctor’s microphone is off')).toBeVisible();
+  await expect(shown(app, 'The doctor’s mic is off')).toBeVisible();
   await expect(shown(app, 'The doctor’s camera is off')).toBeVisible();
 
   await tap(app, 'Leave');

@@ -35,15 +35,14 @@ export default function JoinButton({ appointment, ...props }) {
   }
 
   const opensAt = joinOpensAt(appointment);
-  const hour = formatHour(opensAt);
-  const time =
-    dayOf(opensAt) === dayOf(now)
-      ? hour
-      : t('common.time.dayAt', { day: formatComingDay(opensAt, now), time: hour });
+  const wording = state === 'early' && dayOf(opensAt) !== dayOf(now) ? 'anotherDay' : state;
   const button = more => (
     <Button
       icon={state === 'offline' ? mdiVideoOffOutline : mdiVideo}
-      label={t(`call.join.${state}`, { time })}
+      label={t(`call.join.${wording}`, {
+        day: formatComingDay(opensAt, now),
+        time: formatHour(opensAt),
+      })}
       disabled={state !== 'open' && !isJoined}
       {...props}
       {...more}

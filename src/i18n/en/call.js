@@ -17,11 +17,12 @@ export default {
   ownPictureHeld: 'Your picture is paused',
   moveOwnPicture: 'Move your picture',
   farPicture: 'The doctor’s picture',
-  farMuted: 'The doctor’s microphone is off',
+  farMuted: 'The doctor’s mic is off',
   join: {
     open: 'Join',
     joined: 'Back to the call',
     early: 'Join from {{time}}',
+    anotherDay: 'Join {{day}} from {{time}}',
     closed: 'The call has closed',
     offline: 'No video while offline',
   },

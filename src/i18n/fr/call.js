@@ -22,6 +22,7 @@ export default {
     open: 'Rejoindre',
     joined: 'Revenir à l’appel',
     early: 'Rejoindre dès {{time}}',
+    anotherDay: 'Rejoindre dès {{day}} à {{time}}',
     closed: 'L’appel est fermé',
     offline: 'Pas de vidéo hors ligne',
   },
