@@ -57,6 +57,19 @@ function refuse(error, request, reply) {
     .send(refusal.bodyIn(languageOf(request)));
 }
 
+/** Node's own stop waits for a connection that has said nothing yet, or whose answer ends meanwhile. */
+function releaseIdleAtStop(app) {
+  const open = new Set();
+  app.server.on('connection', socket => {
+    open.add(socket);
+    socket.once('close', () => open.delete(socket));
+  });
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+    for (const socket of open) if (socket.bytesRead === 0) socket.destroy();
+  });
+}
+
 export async function createHttp({ settings, clock, log, metrics, routes, ...routeParts }) {
   const app = Fastify({
     loggerInstance: log,
@@ -89,8 +102,7 @@ export async function createHttp({ settings, clock, log, metrics, routes, ...rou
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
   app.decorateRequest('ctx', null);
-  // A connection whose answer ends during a stop would be kept alive, and hold the stop up.
-  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
+  releaseIdleAtStop(app);
   app.addHook('onSend', addHeaders(clock));
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
     const labels = { method, route: routeOptions.url ?? 'unknown', status: statusCode };

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { startWorld } from '@nogoya/dev/testing/world.js';
 import { freePort } from '@nogoya/dev/server/freePort.js';
 import { createClient } from '@nogoya/dev/testing/client.js';
 import { TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
@@ -71,4 +74,13 @@ it('is no longer ready while it drains, and still serves', async () => {
   world.drain();
   expect(await patient.get('/health')).toMatchObject({ status: 503, body: { code: 'not_ready' } });
   expect((await patient.get('/me')).status).toBe(200);
+});
+
+it('stops without waiting for a connection that has said nothing', async () => {
+  const server = await startWorld();
+  const silent = connect(new URL(server.url).port, '127.0.0.1');
+  await server.anonymous.get('/health');
+
+  await Promise.all([server.close(), once(silent.resume(), 'close')]);
+  expect(silent.bytesRead).toBe(0);
 });
