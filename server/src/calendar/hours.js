@@ -1,4 +1,9 @@
-import { lockCalendars, replaceHours } from '../directory/roster/calendars.js';
+import {
+  lockCalendars,
+  replaceHours,
+  toTime,
+  weeklyHoursOf,
+} from '../directory/roster/calendars.js';
 import { SLOT_DURATIONS } from '../directory/slots.js';
 import { arrayOf, fields, oneOf, text } from '../platform/input/shapes.js';
 import { ofDoctor } from './ofDoctor.js';
@@ -23,8 +28,6 @@ const WEEK = fields({
 });
 
 const toMinutes = written => written.slice(0, 2) * 60 + Number(written.slice(3));
-const toTime = minutes =>
-  [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
 
 function readSpan(span, index, spans) {
   const { weekday, from, until, durationMin } = span;
@@ -35,14 +38,8 @@ function readSpan(span, index, spans) {
   return { weekday, fromMin, untilMin, durationMin };
 }
 
-async function weekOf({ db }, doctorId) {
-  const rows = await db
-    .selectFrom('weeklyHours')
-    .selectAll()
-    .where('doctorId', '=', doctorId)
-    .orderBy('weekday')
-    .orderBy('fromMin')
-    .execute();
+async function weekOf(ctx, doctorId) {
+  const rows = await weeklyHoursOf(ctx, doctorId);
   return {
     hours: rows.map(row => ({ ...row, from: toTime(row.fromMin), until: toTime(row.untilMin) })),
   };

@@ -35,7 +35,7 @@ const wordsOf = typed =>
     cleanText(typed).replace(ELISION, '$1').replace(LONE_NASAL, '$1$2').replace(SON, 'boy'),
     /[\s.,;:!?/()&+-]+/,
   );
-const termsOf = typed => wordsOf(typed).filter(key => !FILLER_KEYS.has(key));
+const termsOf = words => words.filter(key => !FILLER_KEYS.has(key));
 
 const phraseOf = terms => terms.map(singular).join('');
 
@@ -56,7 +56,7 @@ for (const [rank, lists] of [
 ]) {
   const isTitle = rank === RANKS.title;
   for (const [specialty, phrases] of lists) {
-    for (const terms of phrases.map(termsOf)) {
+    for (const terms of phrases.map(wordsOf).map(termsOf)) {
       addTo(WHOLE, phraseOf(terms), rank, specialty);
       for (const word of isTitle ? searchWordsOf(terms.join(' ')) : [terms.join('')]) {
         for (let end = isTitle ? 1 : SHORTEST_START; end <= word.length; end++)
@@ -93,10 +93,11 @@ function specialtiesFor(needs) {
  * passed over.
  */
 export function readDoctorSearch(typed, isSearchWord) {
-  const phrases = readPhrases(termsOf(typed));
+  const words = wordsOf(typed);
+  const phrases = readPhrases(termsOf(words));
   const needs = phrases.filter(({ specialties }) => specialties);
   const isSentence = needs.some(({ rank }) => rank > RANKS.title);
-  const isTelling = wordsOf(typed).some(key => TELLING_KEYS.has(key));
+  const isTelling = words.some(key => TELLING_KEYS.has(key));
   const isName = term => isSearchWord(term) && !(isTelling && ASIDE_KEYS.has(term));
   const wanted = specialtiesFor(needs);
   return phrases.flatMap(({ term, specialties }) => {

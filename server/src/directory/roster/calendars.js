@@ -37,6 +37,19 @@ async function fill(tx, doctorIds) {
   return added.length;
 }
 
+/** Minutes since midnight as "08:30", up to "24:00". */
+export const toTime = minutes =>
+  [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
+
+export const weeklyHoursOf = ({ db }, doctorId) =>
+  db
+    .selectFrom('weeklyHours')
+    .selectAll()
+    .where('doctorId', '=', doctorId)
+    .orderBy('weekday')
+    .orderBy('fromMin')
+    .execute();
+
 /** Holds off the filling of one doctor's calendar, or of all that have hours. Gives their ids. */
 export async function lockCalendars({ db }, doctorId) {
   const doctors = await db

@@ -1,13 +1,12 @@
 import {
-  MINUTE,
   searchKey,
   SPECIALTIES,
   specialtyKey,
-  timeOf,
   withoutAccents,
   withPlainDashes,
 } from '@nogoya/rules';
 import { SLOT_DURATIONS } from '../slots.js';
+import { toTime } from './calendars.js';
 
 /** What is wrong with a cell or a row, for the operator to read. */
 export class RowProblem extends Error {}
@@ -75,12 +74,11 @@ export function readTime(cell) {
 
 /** Weekly hours as the operator would write them. */
 export function writeHours(spans) {
-  const time = minutes => (minutes === 24 * 60 ? '24:00' : timeOf(minutes * MINUTE));
   return spans
     .toSorted((one, other) => one.weekday - other.weekday || one.fromMin - other.fromMin)
     .map(
       ({ weekday, fromMin, untilMin, durationMin }) =>
-        `${WEEKDAYS[weekday].split(' ')[0]} ${time(fromMin)}-${time(untilMin)} by ${durationMin}`,
+        `${WEEKDAYS[weekday].split(' ')[0]} ${toTime(fromMin)}-${toTime(untilMin)} by ${durationMin}`,
     )
     .join(', ');
 }

@@ -2,7 +2,7 @@ import { MODES, Refusal } from '@nogoya/rules';
 import { addDoctors } from '../doctor.js';
 import { changeDoctor } from '../manageDoctors.js';
 import { addHospital, changeHospital } from '../manageHospitals.js';
-import { replaceHours } from './calendars.js';
+import { replaceHours, weeklyHoursOf } from './calendars.js';
 import { joinNames, RowProblem, writeHours } from './cells.js';
 import { doctorLabel, doctorsAmong, hospitalLabel, hospitalsAmong } from './matching.js';
 import { readSheet } from './sheets.js';
@@ -63,11 +63,7 @@ function collectHours(doctors, byDoctor, { licenceNo, weekdays, ...span }, place
 
 async function saveHours(tx, byDoctor, outcome) {
   for (const [doctor, spans] of byDoctor) {
-    const stored = await tx.db
-      .selectFrom('weeklyHours')
-      .selectAll()
-      .where('doctorId', '=', doctor.id)
-      .execute();
+    const stored = await weeklyHoursOf(tx, doctor.id);
     const [before, after] = [stored, spans].map(week => ({ hours: writeHours(week) }));
     noteChange(outcome, doctorLabel(doctor), ['hours'], before, after);
   }

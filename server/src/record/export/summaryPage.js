@@ -4,11 +4,10 @@ import {
   formatMoney,
   formatVerifyCode,
   html,
+  PROVIDER_NAMES,
   timeOf,
 } from '@nogoya/rules';
 import { WORDS } from './words.js';
-
-const PROVIDERS = { wave: 'Wave', orange_money: 'Orange Money' };
 
 const line = (...parts) => html`<p>${parts.filter(Boolean).join(' · ')}</p>`;
 
@@ -97,7 +96,7 @@ function appointmentPart(words, record, appointment) {
     ),
     its(record.payments).map(payment =>
       line(
-        PROVIDERS[payment.provider],
+        PROVIDER_NAMES[payment.provider],
         formatMoney(payment.amountXof),
         payment.providerRef,
         words[payment.refundStatus],
