@@ -43,7 +43,7 @@ test('acceptance check 1: A fresh install with no account: sign in and complete 
   await tap(app, 'Call the SAMU on 185');
   expect((await readSwitches(app)).opened).toBe('tel:185');
   expect(await world.db.selectFrom('patients').selectAll().execute()).toMatchObject([
-    { birthDate: '1990-01-01', phone: '+2250700000012', language: 'en', consentVersion: '2027-01' },
+    { birthDate: '1990-01-01', phone: '+2250700000012', language: 'en', consentVersion: '2027-01-09' },
   ]);
 });
 
@@ -110,7 +110,7 @@ test('she signed up by e-mail, tries her number, and is led to her one account',
   await expect(shown(app, 'We still need your agreement')).toHaveCount(0);
   expect(
     await world.db.selectFrom('patients').selectAll().where('signInPhone', '=', phone).execute(),
-  ).toMatchObject([{ id, consentVersion: '2027-01' }]);
+  ).toMatchObject([{ id, consentVersion: '2027-01-09' }]);
 });
 
 test('a session that the server has ended leads back to Welcome', async ({ world, openApp }) => {
