@@ -1,4 +1,6 @@
 import {
+  findOverlap,
+  holdsASlot,
   lockCalendars,
   replaceHours,
   toTime,
@@ -29,13 +31,17 @@ const WEEK = fields({
 
 const toMinutes = written => written.slice(0, 2) * 60 + Number(written.slice(3));
 
-function readSpan(span, index, spans) {
-  const { weekday, from, until, durationMin } = span;
-  const [fromMin, untilMin] = [from, until].map(toMinutes);
-  if (untilMin - fromMin < durationMin) throw hoursTooShort(span);
-  const overlaps = other => other.weekday === weekday && other.from < until && from < other.until;
-  if (spans.slice(0, index).some(overlaps)) throw hoursOverlap(span);
-  return { weekday, fromMin, untilMin, durationMin };
+function readWeek(doctorId, hours) {
+  const spans = [];
+  for (const written of hours) {
+    const { weekday, from, until, durationMin } = written;
+    const [fromMin, untilMin] = [from, until].map(toMinutes);
+    const span = { doctorId, weekday, fromMin, untilMin, durationMin };
+    if (!holdsASlot(span)) throw hoursTooShort(written);
+    if (findOverlap(spans, span)) throw hoursOverlap(written);
+    spans.push(span);
+  }
+  return spans;
 }
 
 async function weekOf(ctx, doctorId) {
@@ -53,7 +59,7 @@ export default [
     body: WEEK,
     handle: (ctx, doctorId, { body }) =>
       ctx.transaction(async tx => {
-        const hours = body.hours.map(readSpan).map(span => ({ ...span, doctorId }));
+        const hours = readWeek(doctorId, body.hours);
         await lockCalendars(tx, doctorId);
         await replaceHours(tx, hours, [doctorId]);
         return weekOf(tx, doctorId);

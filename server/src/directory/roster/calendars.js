@@ -41,6 +41,11 @@ async function fill(tx, doctorIds) {
 export const toTime = minutes =>
   [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
 
+export const holdsASlot = ({ fromMin, untilMin, durationMin }) => untilMin - fromMin >= durationMin;
+
+export const findOverlap = (spans, { weekday, fromMin, untilMin }) =>
+  spans.find(span => span.weekday === weekday && span.fromMin < untilMin && fromMin < span.untilMin);
+
 export const weeklyHoursOf = ({ db }, doctorId) =>
   db
     .selectFrom('weeklyHours')

@@ -28,7 +28,7 @@ function refuse(cell, expected) {
   throw new RowProblem(`"${cell}" is not ${expected}`);
 }
 
-const plain = cell => withPlainDashes(withoutAccents(cell)).toLowerCase();
+export const plain = cell => withPlainDashes(withoutAccents(cell)).toLowerCase();
 
 const readList = cell =>
   cell

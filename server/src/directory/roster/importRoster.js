@@ -2,7 +2,7 @@ import { MODES, Refusal } from '@nogoya/rules';
 import { addDoctors } from '../doctor.js';
 import { changeDoctor } from '../manageDoctors.js';
 import { addHospital, changeHospital } from '../manageHospitals.js';
-import { replaceHours, weeklyHoursOf } from './calendars.js';
+import { findOverlap, holdsASlot, replaceHours, weeklyHoursOf } from './calendars.js';
 import { joinNames, RowProblem, writeHours } from './cells.js';
 import { doctorLabel, doctorsAmong, hospitalLabel, hospitalsAmong } from './matching.js';
 import { readSheet } from './sheets.js';
@@ -40,23 +40,19 @@ function saverOf(known, outcome, kind, { labelOf, add, change }) {
   };
 }
 
-function collectHours(doctors, byDoctor, { licenceNo, weekdays, ...span }, place) {
+function collectHours(doctors, byDoctor, { licenceNo, weekdays, ...hours }, place) {
   const doctor = doctors.find({ licenceNo });
   if (!doctor) throw new RowProblem(`no doctor has the licence number "${licenceNo}"`);
-  const { fromMin, durationMin } = span;
-  if (fromMin === 0 && span.untilMin === 0)
+  if (hours.fromMin === 0 && hours.untilMin === 0)
     throw new RowProblem('it could mean all day or no hours: write 0h to 24h, or remove it');
-  const untilMin = span.untilMin || 24 * 60;
-  if (untilMin - fromMin < durationMin)
-    throw new RowProblem('it must end at least one slot after it starts');
+  const span = { ...hours, doctorId: doctor.id, untilMin: hours.untilMin || 24 * 60, place };
+  if (!holdsASlot(span)) throw new RowProblem('it must end at least one slot after it starts');
 
   const spans = byDoctor.get(doctor) ?? [];
   for (const weekday of weekdays) {
-    const clash = spans.find(
-      other => other.weekday === weekday && other.fromMin < untilMin && fromMin < other.untilMin,
-    );
+    const clash = findOverlap(spans, { ...span, weekday });
     if (clash) throw new RowProblem(`it overlaps ${clash.place}`);
-    spans.push({ doctorId: doctor.id, weekday, fromMin, untilMin, durationMin, place });
+    spans.push({ ...span, weekday });
   }
   byDoctor.set(doctor, spans);
 }

@@ -1,7 +1,5 @@
-import { searchKey, withoutAccents } from '@nogoya/rules';
-import { RowProblem } from './cells.js';
-
-const plain = text => withoutAccents(text).toLowerCase();
+import { searchKey } from '@nogoya/rules';
+import { plain, RowProblem } from './cells.js';
 
 const hospitalKey = name =>
   searchKey(plain(name).replace(/\b(de|du|des|la|le|les|et) |\b[dl]['’]/g, ''))
