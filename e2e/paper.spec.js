@@ -55,6 +55,26 @@ test('pages are cropped, turned, retaken and moved, outlive a kill, and arrive a
   await expect.poll(() => filesOnPhone(app)).toEqual([]);
 });
 
+test('pages left by a kill go to the record once their thread has closed', async ({
+  world,
+  openApp,
+}) => {
+  const { appointment, app } = await inThread({ world, openApp });
+  await tap(app, 'Attach a file');
+  await photograph(app, 'Photograph a document', await makeJpeg());
+  await expect(shown(app, 'Page 1 of 1')).toBeVisible();
+  await appointment.doctor.post(`/clinic/appointments/${appointment.id}/cancel`);
+
+  await app.reload();
+  await tap(app, 'Record', 'tab');
+  await shown(app, 'One page not sent').click();
+  await nameIt(app, 'Add to my record');
+  await expect
+    .poll(async () => (await appointment.patient.get('/documents')).body.items)
+    .toMatchObject([{ title: 'Bilan', pageCount: 1, appointmentId: null }]);
+  await expect(shown(app, 'One page not sent')).toBeHidden();
+});
+
 test('the record takes a photographed page, and Back asks before losing one', async ({
   world,
   openApp,

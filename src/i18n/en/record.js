@@ -36,5 +36,8 @@ export default {
     unfiled: 'For a dependant. It is waiting on this phone.',
     choosePerson: 'Choose who it is for',
     cancel: 'Cancel the upload',
+    pages_one: 'One page not sent',
+    pages_other: '{{count}} pages not sent',
+    keepPages: 'Review, then add to the record',
   },
 };

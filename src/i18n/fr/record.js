@@ -36,5 +36,8 @@ export default {
     unfiled: 'Pour un proche. Il attend sur ce téléphone.',
     choosePerson: 'Choisir pour qui',
     cancel: 'Annuler l’envoi',
+    pages_one: 'Une page non envoyée',
+    pages_other: '{{count}} pages non envoyées',
+    keepPages: 'Revoir, puis ajouter au dossier',
   },
 };

@@ -20,7 +20,13 @@ import LeaveSheet from './LeaveSheet';
 export default function AddDocumentScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { file, source, preset } = route.params;
-  const { title = file.title ?? '', type = null, person: presetPerson, ...destination } = preset;
+  const {
+    title = file.title ?? '',
+    type = null,
+    person: presetPerson,
+    scanKey,
+    ...destination
+  } = preset;
   const place = destination.appointmentId ? 'thread' : 'record';
   const known = usePeople();
   const people = useDependants().data

@@ -1,10 +1,11 @@
-import { mdiAlertCircleOutline, mdiClose, mdiRefresh, mdiTrayArrowUp } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiClose, mdiLineScan, mdiRefresh, mdiTrayArrowUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependants } from '@api/dependants';
 import { Button, IconButton, ListRow, Row, RowGroup, Stack } from '@components/ui';
 import { usePeople } from '@hooks/usePeople';
+import { useUnsentScans } from '@services/files/scans';
 import { discardUnsent, redirectUpload, retryUnsent, usePendingUploads } from '@services/outbox';
 import { canRetry } from '@services/outbox/failures';
 import { dependantIdOf, needsPerson } from '@services/record/filing';
@@ -72,16 +73,36 @@ function PendingUpload({ upload }) {
   );
 }
 
+/** The thread or the task that the pages were for may have closed, and the record never does. */
+function UnsentScan({ scanKey, count }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={mdiLineScan}
+      tone="waiting"
+      title={t('record.pending.pages', { count })}
+      detail={t('record.pending.keepPages')}
+      onPress={() => navigation.navigate('Scan', { preset: { scanKey } })}
+    />
+  );
+}
+
 export default function PendingUploads({ person }) {
+  const allScans = useUnsentScans();
+  const scans = person ? [] : allScans;
   const uploads = usePendingUploads().filter(
     upload =>
       !person || (!needsPerson(upload) && (upload.details.dependantId ?? 'self') === person),
   );
-  if (uploads.length === 0) return null;
+  if (uploads.length + scans.length === 0) return null;
   return (
     <RowGroup>
       {uploads.map(upload => (
         <PendingUpload key={upload.id} upload={upload} />
+      ))}
+      {scans.map(scan => (
+        <UnsentScan key={scan.scanKey} {...scan} />
       ))}
     </RowGroup>
   );

@@ -26,10 +26,15 @@ const useScans = create(() => ({}));
 const inTurn = pLimit(1);
 let store;
 
-const keyOf = ({ taskId, appointmentId }) => taskId ?? appointmentId ?? 'record';
+const keyOf = ({ scanKey, taskId, appointmentId }) =>
+  scanKey ?? taskId ?? appointmentId ?? 'record';
 const pagesOf = preset => useScans.getState()[keyOf(preset)] ?? NONE;
 
 export const usePages = preset => useScans(scans => scans[keyOf(preset)] ?? NONE);
+
+/** Every set of pages. Its `scanKey`, in a preset, takes it elsewhere than it was meant to go. */
+export const useUnsentScans = () =>
+  Object.entries(useScans()).map(([scanKey, pages]) => ({ scanKey, count: pages.length }));
 
 /** A page holds no path, because iOS moves the app's folder at each update. */
 export const withPath = picture => ({ ...picture, path: `${store.folder}/${picture.name}` });
