@@ -57,9 +57,12 @@ async function lookUp({ db }, table, messages, column) {
 /** Adds its `attachment`, and the `replyTo` that it quotes, to each message that has one. */
 export async function withDetails(ctx, messages) {
   const quotedBy = await lookUp(ctx, 'messages', messages, 'replyToId');
-  const all = [...messages, ...messages.map(quotedBy).filter(Boolean)];
-  const attachmentOf = await lookUp(ctx, 'documents', all, 'attachmentId');
-  const withFile = message => ({ ...message, attachment: attachmentOf(message) });
+  const lacking = [...messages, ...messages.map(quotedBy)].filter(one => one && !one.attachment);
+  const attachmentOf = await lookUp(ctx, 'documents', lacking, 'attachmentId');
+  const withFile = message => ({
+    ...message,
+    attachment: message.attachment ?? attachmentOf(message),
+  });
   return messages.map(message => ({
     ...withFile(message),
     replyTo: quotedBy(message) && quoteOf(withFile(quotedBy(message))),

@@ -34,7 +34,7 @@ async function insert(tx, appointment, { clientTempId, body, attachmentId, reply
     replyToId,
     sentAt: tx.clock.now(),
   });
-  return message && toFrameMessage(tx, message);
+  return message && toFrameMessage(tx, { ...message, attachment });
 }
 
 async function findRepeat(tx, { appointmentId, clientTempId }) {

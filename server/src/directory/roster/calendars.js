@@ -44,7 +44,9 @@ export const toTime = minutes =>
 export const holdsASlot = ({ fromMin, untilMin, durationMin }) => untilMin - fromMin >= durationMin;
 
 export const findOverlap = (spans, { weekday, fromMin, untilMin }) =>
-  spans.find(span => span.weekday === weekday && span.fromMin < untilMin && fromMin < span.untilMin);
+  spans.find(
+    span => span.weekday === weekday && span.fromMin < untilMin && fromMin < span.untilMin,
+  );
 
 export const weeklyHoursOf = ({ db }, doctorId) =>
   db
