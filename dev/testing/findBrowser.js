@@ -7,7 +7,6 @@ export function findBrowser(variable, names) {
     names.map(name => join(folder, name)),
   );
   const found = process.env[variable] ?? onPath.find(existsSync);
-  if (!found)
-    throw new Error(`${names[0]} was not found. Install it, or set ${variable} to its path.`);
+  if (!found) throw new Error(`Install ${names.join(' or ')}, or set ${variable} to its path.`);
   return found;
 }
