@@ -86,6 +86,8 @@ const PHONE_GLOBALS = Object.fromEntries(
     'AbortController',
     'ErrorUtils',
     'WebSocket',
+    'atob',
+    'btoa',
     'clearInterval',
     'clearTimeout',
     'console',

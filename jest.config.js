@@ -10,7 +10,7 @@ module.exports = {
   ),
   transform: { '\\.(js|jsx|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@noble|expo|p-limit|yocto-queue))',
+    'node_modules/(?!(@?react-native|@react-navigation|@noble|@stablelib|expo|p-limit|yocto-queue))',
   ],
   testTimeout: 30_000,
 };

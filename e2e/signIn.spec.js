@@ -43,7 +43,12 @@ test('acceptance check 1: A fresh install with no account: sign in and complete 
   await tap(app, 'Call the SAMU on 185');
   expect((await readSwitches(app)).opened).toBe('tel:185');
   expect(await world.db.selectFrom('patients').selectAll().execute()).toMatchObject([
-    { birthDate: '1990-01-01', phone: '+2250700000012', language: 'en', consentVersion: '2027-01-09' },
+    {
+      birthDate: '1990-01-01',
+      phone: '+2250700000012',
+      language: 'en',
+      consentVersion: '2027-01-09',
+    },
   ]);
 });
 

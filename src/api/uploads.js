@@ -1,5 +1,4 @@
 import { APP_VERSION_HEADER } from '@nogoya/rules';
-import { Buffer } from 'buffer';
 import { appVersion } from '@device/details';
 import { sendRequest } from '@device/files';
 import { checkAnswer } from './ApiError';
@@ -35,7 +34,7 @@ export function createUploadCalls({ serverUrl, withToken, getLanguage }) {
     async open({ sizeBytes, mimeType }, options) {
       const headers = {
         'Upload-Length': String(sizeBytes),
-        'Upload-Metadata': `filetype ${Buffer.from(mimeType).toString('base64')}`,
+        'Upload-Metadata': `filetype ${btoa(mimeType)}`,
       };
       return (await call('POST', '/uploads', { ...options, headers, json: {} })).headers.location;
     },

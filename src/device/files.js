@@ -1,5 +1,4 @@
 import { SECOND } from '@nogoya/rules';
-import { Buffer } from 'buffer';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -43,7 +42,7 @@ export async function readStart(path, count) {
   const start = `${path}.start`;
   try {
     await sliceFile(path, start, 0, count);
-    return Buffer.from(await fs.readFile(start, 'base64'), 'base64').toString('latin1');
+    return atob(await fs.readFile(start, 'base64'));
   } finally {
     await removeFile(start);
   }

@@ -1,4 +1,3 @@
-import { Buffer } from 'buffer';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { removeFile, toPath, toUri } from './files';
 
@@ -30,7 +29,7 @@ async function hasTransparency(image) {
   const saving = sample.saveAsync({ format: SaveFormat.WEBP, compress: 0, base64: true });
   const { uri, base64 } = await saving.finally(() => sample.release());
   await removeFile(toPath(uri));
-  return Buffer.from(base64, 'base64').includes('ALPH');
+  return atob(base64).includes('ALPH');
 }
 
 /**

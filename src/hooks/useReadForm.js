@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { mixed, object } from 'yup';
 import { explain } from '@api/ApiError';
@@ -19,6 +18,17 @@ const ruleOf = read =>
       }
     });
 
+const resolverOf = schema => typed =>
+  schema.validate(typed, { abortEarly: false }).then(
+    values => ({ values, errors: {} }),
+    ({ inner }) => ({
+      values: {},
+      errors: Object.fromEntries(
+        inner.map(({ path, message }) => [path, { type: 'read', message }]),
+      ),
+    }),
+  );
+
 /**
  * A form whose fields are checked by the readers that the server uses too, as in
  * `useReadForm({ phone: readPhone }, { phone: '' })`. `submit(handler)` hands over what they read.
@@ -26,7 +36,7 @@ const ruleOf = read =>
 export function useReadForm(readers, defaultValues) {
   const form = useForm({
     defaultValues,
-    resolver: yupResolver(object(mapReaders(readers, ruleOf))),
+    resolver: resolverOf(object(mapReaders(readers, ruleOf))),
   });
   const submit = handler =>
     form.handleSubmit(typed =>

@@ -1,6 +1,7 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { managedNonce, randomBytes } from '@noble/ciphers/utils.js';
-import { Buffer } from 'buffer';
+import { managedNonce, randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { decode as bytesToUtf8 } from '@stablelib/utf8';
+import { fromByteArray as toBase64, toByteArray as fromBase64 } from 'base64-js';
 import { disk } from '@device/disk';
 import { secrets } from '@device/secrets';
 
@@ -11,9 +12,9 @@ export const UNSENT = 'unsent:';
 
 async function loadKey(keyName) {
   const stored = await secrets.get(keyName);
-  if (stored) return Buffer.from(stored, 'base64');
-  const key = Buffer.from(randomBytes(32));
-  await secrets.set(keyName, key.toString('base64'));
+  if (stored) return fromBase64(stored);
+  const key = randomBytes(32);
+  await secrets.set(keyName, toBase64(key));
   return key;
 }
 
@@ -35,16 +36,14 @@ export async function openVault(patientId) {
     async get(name) {
       const stored = await disk.get(root + name);
       try {
-        return JSON.parse(Buffer.from(cipher.decrypt(Buffer.from(stored, 'base64'))).toString());
+        return JSON.parse(bytesToUtf8(cipher.decrypt(fromBase64(stored))));
       } catch {
         return null;
       }
     },
 
     async set(name, value) {
-      const sealed = Buffer.from(cipher.encrypt(Buffer.from(JSON.stringify(value)))).toString(
-        'base64',
-      );
+      const sealed = toBase64(cipher.encrypt(utf8ToBytes(JSON.stringify(value))));
       const write = async () => isClosed || disk.set(root + name, sealed);
       await write().catch(async error => {
         if (name.startsWith(CACHE)) throw error;
