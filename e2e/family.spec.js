@@ -10,8 +10,9 @@ import {
   prescribe,
 } from '@nogoya/dev/testing/history.js';
 import { DAY } from '@nogoya/rules';
-import { choose } from './support/files.js';
+import { choose, filesOnPhone } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
+import { photograph } from './support/paper.js';
 import { pressBack, restartOffline, setSwitches, shown, tap } from './support/phone.js';
 import { enterPin } from './support/pin.js';
 import { field } from './support/signIn.js';
@@ -198,4 +199,37 @@ test('a phone saved by 1.0.0 opens locked, and shows its record before any conne
     /^Amoxicilline/,
     /Consultation vidéo/,
   ]);
+});
+
+test('a child’s unsent pages are offered for nobody else, count at sign-out, and go with him', async ({
+  world,
+  openApp,
+}) => {
+  const { patient } = await motherAndSon(world);
+  const app = await openApp({ patient, language: 'en' });
+  async function uploadFor(name) {
+    await tap(app, 'Record', 'tab');
+    await tap(app, 'Health pages');
+    await tap(app, name, 'radio');
+    await tap(app, 'Upload document');
+  }
+
+  await uploadFor('Issa Traoré');
+  await photograph(app, 'Photograph a document', await makeJpeg());
+  await expect(shown(app, 'Page 1 of 1')).toBeVisible();
+
+  await app.reload();
+  await uploadFor('Me');
+  await expect(shown(app, 'Photograph a document')).toBeVisible();
+  await expect(shown(app, /^Resume/)).toBeHidden();
+
+  await app.reload();
+  await tap(app, 'Profile');
+  await tap(app, 'Sign out');
+  await expect(shown(app, /has not been sent yet/)).toBeVisible();
+
+  await app.reload();
+  for (const name of ['Profile', /^My dependants/, 'Remove', 'Remove for good'])
+    await tap(app, name);
+  await expect.poll(() => filesOnPhone(app)).toEqual([]);
 });

@@ -2,13 +2,14 @@ import { mdiLockOutline, mdiLogout } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Notice } from '@components/ui';
+import { useUnsentScans } from '@services/files/scans';
 import { useUnsentCount } from '@services/outbox';
 import { signOut } from '@services/session';
 import { useSession } from '@store/session';
 
 export default function SignOutButton() {
   const { t } = useTranslation();
-  const count = useUnsentCount();
+  const count = useUnsentCount() + useUnsentScans().length;
   const hasLock = useSession(session => Boolean(session.account?.lock));
   const [isAsking, setAsking] = useState(false);
 

@@ -40,6 +40,7 @@ export async function removeDependant(id) {
   await Promise.allSettled([
     forgetRemovedPeople(left),
     discardWhere(({ details }) => details?.dependantId === id),
+    discardPages({ scanKey: id }),
     usePreferences.getState().bookingDraft?.dependantId === id && forgetDraft(),
     eraseGoneFiles(),
   ]);

@@ -90,7 +90,7 @@ export default function PersonScreen({ navigation, route }) {
       <AddDocumentSheet
         open={sheet === 'add'}
         title={t('record.upload')}
-        preset={{ person }}
+        preset={{ person, scanKey: person }}
         onClose={close}
       />
     </Screen>
