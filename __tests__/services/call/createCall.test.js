@@ -223,6 +223,7 @@ test.each([
   ['call.replaced', {}, 'replaced'],
   ['status', { status: 'cancelled' }, 'closed'],
   ['error', { refused: 'call.enter', code: 'call_closed' }, 'closed'],
+  ['error', { refused: 'call.enter', code: 'call_closed', status: 'completed' }, 'completed'],
 ])('a %s frame ends the call and leaves nothing running', async (type, fields, ending) => {
   const { hear, state, connection, rtc } = await liveCall();
   await hear(type, { ...fields, appointmentId: 'another' });

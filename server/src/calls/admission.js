@@ -8,7 +8,7 @@ export async function admit(ctx, appointment) {
   const state = joinState(appointment, now);
   if (state === 'none') throw notVideo();
   if (state === 'early') throw callNotOpen({ opensAt: joinOpensAt(appointment) });
-  if (state === 'closed') throw callClosed();
+  if (state === 'closed') throw callClosed({ status: appointment.status });
 
   if (caller.role !== 'patient') return;
   await db

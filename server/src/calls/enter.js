@@ -29,6 +29,9 @@ async function startStay(ctx, appointmentId) {
   return id;
 }
 
+const forgetChatChosen = ({ db }, id) =>
+  db.updateTable('appointments').set({ choseChatAt: null }).where('id', '=', id).execute();
+
 async function awaitPatient(tx, appointment, { mine, theirs, resume }) {
   const isWriting = appointment.choseChatAt && !theirs;
   if (isWriting) tx.publish(socketChannel(tx.socket.id), presenceFrame(appointment, 'chat'));
@@ -61,6 +64,8 @@ export default {
         if (resume) return;
       }
 
+      if (role === 'patient' && !resume && appointment.choseChatAt)
+        await forgetChatChosen(tx, appointmentId);
       if (mine && mine.peerId !== peerId) await endSound(tx, mine, tx.now);
       const stayId = mine?.stayId ?? (await startStay(tx, appointmentId));
       const seat = {

@@ -141,6 +141,26 @@ test('a doctor who comes after the patient switched to chat is told so', async (
   expect((await doctor.settled()).map(({ event }) => event)).toEqual(['absent', 'chat']);
 });
 
+test('a patient who comes back to the call has no longer switched to chat', async () => {
+  const appointment = await dueNow();
+  const patient = await enter(appointment, 'patient');
+  patient.say('leave', { reason: 'chat' });
+  patient.say('enter', { peerId: 'again' });
+  await patient.settled();
+  const doctor = await enter(appointment, 'doctor');
+  await patient.close();
+  await doctor.hears('dropped');
+
+  const back = await enter(appointment, 'doctor', 'back');
+  expect((await back.settled()).map(({ event }) => event)).toEqual(['absent']);
+});
+
+test('a phone that missed the end of the consultation learns how it ended', async () => {
+  const appointment = await world.appointment({ startsInMs: 0, status: 'completed' });
+  const patient = await enter(appointment, 'patient');
+  expect(await patient.settled()).toMatchObject([{ code: 'call_closed', status: 'completed' }]);
+});
+
 test('a seat that only rings starts nothing, carries nothing and counts no sound', async () => {
   const appointment = await dueNow();
   const patient = await connect(appointment, appointment.patient);

@@ -18,6 +18,8 @@ import {
 const GIVE_UP_MS = 30 * SECOND;
 const START_OVER_MS = SECOND;
 
+const endingFor = status => (status === 'completed' ? 'completed' : 'closed');
+
 /**
  * One person's side of an appointment's call. `rtc` is the platform's WebRTC, `socket` a
  * signed-in socket, and `requestJoin` gives the server's `{ iceServers }`. `totals` are the
@@ -191,7 +193,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
     refused(error) {
       if (error.code === 'server_fault')
         startOverTimer = setTimeout(socket.reconnect, START_OVER_MS);
-      else end(error.code === 'call_closed' ? 'closed' : 'refused', error);
+      else end(error.code === 'call_closed' ? endingFor(error.status) : 'refused', error);
     },
     signal({ from, state, ...negotiation }) {
       if (from !== farId) return;
@@ -201,7 +203,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
   };
 
   function follow({ status }) {
-    if (!UPCOMING_STATUSES.includes(status)) end(status === 'completed' ? 'completed' : 'closed');
+    if (!UPCOMING_STATUSES.includes(status)) end(endingFor(status));
   }
 
   async function join() {
