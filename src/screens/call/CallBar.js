@@ -2,6 +2,7 @@ import { mdiChevronRight, mdiMicrophoneOff, mdiPhoneInTalk } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppointment } from '@api/appointments';
 import { Icon, Row, Text, Touchable } from '@components/ui';
 import { expandCall } from '@services/call/current';
 import { COLORS, GAPS, SIZES } from '@theme';
@@ -13,6 +14,8 @@ export default function CallBar({ call }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { phase, choices } = useCallState(call, 'phase', 'choices');
+  // A lost call has left the socket, and learns of the end only from a read of its appointment.
+  useAppointment(call.appointmentId);
   const isBroken = phase === 'reconnecting' || phase === 'lost';
   return (
     <Touchable

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Stack, Text, TopBar, Touchable } from '@components/ui';
 import { stepOutFor } from '@services/call/current';
+import { useLocked } from '@store/lock';
 import { COLORS, CORNERS, GAPS } from '@theme';
 import { DoctorFace } from './CallDoctor';
+import DoctorWrites from './DoctorWrites';
 import FarPicture from './FarPicture';
 import OwnPicture from './OwnPicture';
 import { INSET } from './SelfView';
@@ -18,9 +20,11 @@ import { useCallState } from './useCallState';
 export default function Show({ call, appointment }) {
   const { t } = useTranslation();
   const { phase, stream, isVideoHeld } = useCallState(call, 'phase', 'stream', 'isVideoHeld');
+  const isLocked = useLocked();
   const [step, setStep] = useState('aiming');
   const isShooting = step === 'shooting';
   const audience = phase !== 'live' ? 'alone' : isVideoHeld || isShooting ? 'heard' : 'seen';
+  const detail = phase === 'reconnecting' ? 'call.phase.reconnecting' : `call.show.${audience}`;
   const hint = step === 'aiming' && isVideoHeld ? 'weak' : step;
 
   function preview(photo) {
@@ -36,7 +40,7 @@ export default function Show({ call, appointment }) {
     <StageFrame
       head={
         <TopBar dark back={close}>
-          <HeadWords title={t('call.show.title')} detail={t(`call.show.${audience}`)} />
+          <HeadWords title={t('call.show.title')} detail={t(detail)} />
         </TopBar>
       }
       picture={
@@ -47,31 +51,34 @@ export default function Show({ call, appointment }) {
         )
       }
       foot={
-        <Tray center gap="sm">
-          <Text
-            variant="small"
-            color="inverse"
-            center
-            aria-live="polite"
-            maxFontSizeMultiplier={1.4}
-          >
-            {t(`call.show.hint.${hint}`)}
-          </Text>
-          <Touchable
-            disabled={isShooting}
-            onPress={() => setStep('shooting')}
-            style={styles.button}
-          >
-            <View style={styles.ring}>
-              <View style={styles.shutter}>
-                {isShooting && <ActivityIndicator aria-hidden color={COLORS.action} />}
-              </View>
-            </View>
-            <Text variant="smallStrong" color="inverse" center maxFontSizeMultiplier={1.4}>
-              {t('call.show.shoot')}
+        <>
+          {!isLocked && <DoctorWrites appointment={appointment} />}
+          <Tray center gap="sm">
+            <Text
+              variant="small"
+              color="inverse"
+              center
+              aria-live="polite"
+              maxFontSizeMultiplier={1.4}
+            >
+              {t(`call.show.hint.${hint}`)}
             </Text>
-          </Touchable>
-        </Tray>
+            <Touchable
+              disabled={isShooting}
+              onPress={() => setStep('shooting')}
+              style={styles.button}
+            >
+              <View style={styles.ring}>
+                <View style={styles.shutter}>
+                  {isShooting && <ActivityIndicator aria-hidden color={COLORS.action} />}
+                </View>
+              </View>
+              <Text variant="smallStrong" color="inverse" center maxFontSizeMultiplier={1.4}>
+                {t('call.show.shoot')}
+              </Text>
+            </Touchable>
+          </Tray>
+        </>
       }
     >
       {phase === 'live' && (

@@ -43,7 +43,7 @@ export function answerRing(appointmentId, choices) {
   stopRing();
   noteAttempt(appointmentId);
   const call = callUnderWay(appointmentId) ?? openCall(appointmentId);
-  call.choose(choices);
+  call.choose({ showing: false, ...choices });
   expandCall();
   call.answer();
 }
