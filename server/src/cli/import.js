@@ -4,7 +4,7 @@ import { importRoster } from '../directory/roster/importRoster.js';
 import { withContext } from './parts.js';
 
 // What is left of bytes that are no such text, and of French in UTF-8 read as a Western code page.
-const GARBLED = /[\ufffd\0]|[ÂÃ][\xa0-\xbf‰]|â€|ï»¿/;
+const GARBLED = /[\ufffd\0]|Â[\xa0-\xbf]|[ÃÅ][\xa0-\xbfŒ-™]|â€|ï»¿/;
 
 async function readText(name, encoding) {
   const text = iconv.decode(await readFile(name), encoding);
