@@ -1,4 +1,4 @@
-import { DAY, isSameName, shift } from '@nogoya/rules';
+import { badInput, DAY, isSameName, shift } from '@nogoya/rules';
 import { sql } from 'kysely';
 import { pagedList } from '../platform/database/paging.js';
 import {
@@ -12,6 +12,11 @@ import {
   text,
   uuid,
 } from '../platform/input/shapes.js';
+
+const unknownStaff = badInput('unknown_staff', {
+  fr: 'Aucun membre du personnel n’a porté ce nom (staff). Écrivez-le en entier.',
+  en: 'No member of staff has had this name (staff). Write it in full.',
+});
 
 const fetchPage = pagedList(
   { by: { at: instant, 'accessLog.id': serial }, size: 100 },
@@ -37,7 +42,9 @@ async function credentialIdsOf({ db }, name) {
     .select(['id', 'holder'])
     .where('role', '=', 'staff')
     .execute();
-  return all.filter(({ holder }) => isSameName(holder, name)).map(({ id }) => id);
+  const held = all.filter(({ holder }) => isSameName(holder, name));
+  if (held.length === 0) throw unknownStaff();
+  return held.map(({ id }) => id);
 }
 
 export const readAudit = {

@@ -78,6 +78,15 @@ it('lists what one member of staff did, under any of her credentials', async () 
   ]);
 });
 
+it('does not answer that a misspelt member of staff did nothing', async () => {
+  await world.staff('Awa Cissé');
+  expect(await staff.get('/staff/audit?staff=Cisse')).toMatchObject({
+    status: 400,
+    body: { code: 'unknown_staff' },
+  });
+  expect((await ok(staff.get('/staff/audit?staff=awa+cisse'))).items).toEqual([]);
+});
+
 it('ends a credential, and its socket, after 90 days', async () => {
   const { id: doctorId } = await world.doctor();
   const terms = { role: 'doctor', doctorId, holder: 'Aminata Koné' };
