@@ -2,6 +2,7 @@ import { freePort } from '@nogoya/dev/server/freePort.js';
 import { bookingsIn } from '@nogoya/dev/testing/bookings.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { readFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import { beforeAll, expect, it } from 'vitest';
 import { createLog } from '../platform/log.js';
 
@@ -19,6 +20,7 @@ beforeAll(async () => {
   await settle(await (await hold()).checkout(), { outcome: 'failed' });
   wallets.providers.wave.outage = 'refuse';
   await (await hold()).pay();
+  await buffer(world.newContext().storage.stream('documents/none')).catch(() => {});
 
   const port = await freePort();
   const serving = await world.metrics.serve({ host: '127.0.0.1', port });
@@ -39,6 +41,9 @@ it.each([
   expect(lines.join()).toContain(`"providerCode":"${code}"`);
   expect(lines.join() + metrics).not.toContain('070000001');
 });
+
+it('counts a download that the storage fails', () =>
+  expect(metrics).toContain('{gateway="storage",call="stream",outcome="no_such_file"'));
 
 it('believes no report of a refused SMS but Kannel’s', async () =>
   expect((await world.anonymous.get('/sms/refused?key=x&answer=NACK')).status).toBe(404));
