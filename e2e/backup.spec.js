@@ -13,7 +13,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { ok } from '@nogoya/dev/testing/bookings.js';
+import { bookingsIn, ok } from '@nogoya/dev/testing/bookings.js';
 import { createClient } from '@nogoya/dev/testing/client.js';
 import { fetchBytes, makePdf, postDocument } from '@nogoya/dev/testing/files.js';
 import { administer, TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
@@ -80,6 +80,9 @@ test.afterEach(async () => {
   folder = null;
 });
 
+const nextReceiptNo = async (world, parties) =>
+  (await (await bookingsIn(world).paid(parties)).read()).receiptNo;
+
 async function expectToRestore({ save, restore }) {
   const before = await start();
   const [patient, doctor] = [await before.patient(), await before.doctor()];
@@ -92,6 +95,7 @@ async function expectToRestore({ save, restore }) {
     await save();
   }
   expect((await readdir(env.BACKUPS)).filter(name => name.endsWith('Z'))).toHaveLength(2);
+  const lostReceiptNo = await nextReceiptNo(before);
   await revokeCredential(before.newContext(), doctor.credentialId);
   await endSessions(before.newContext(), patient.id);
   await before.close();
@@ -112,6 +116,7 @@ async function expectToRestore({ save, restore }) {
   ];
   const answers = await Promise.all(callers.map(caller => caller.get('/threads')));
   expect(answers.map(({ status }) => status)).toEqual([401, 401, 200]);
+  expect(await nextReceiptNo(after, { patient: again, doctor })).toBeGreaterThan(lostReceiptNo);
   await after.close();
 }
 
