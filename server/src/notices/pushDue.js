@@ -10,18 +10,21 @@ import { isCurrent } from './queue.js';
 const LANES = 3;
 const PUSH_TIMEOUT_MS = 8 * SECOND;
 
-/** Those of the notices that a phone should show or take back, as the gateway takes them. */
-async function messagesOf({ db, now }, noticeIds) {
-  const { rows } = await sql`
-    select notices.id, kind, patient_id, appointment_id, details, is_withdrawn, language,
-      ${isoText('sendAt')} as send_at, ${isoText('expiresAt')} as expires_at,
-      to_json(array(
+/** Those of a batch's notices that a phone should show or take back, as the gateway takes them. */
+async function messagesOf({ db, now }, batchId) {
+  // A thousand rows are read much faster as one piece of JSON.
+  const { rows } = await sql`select coalesce(json_agg(due), '[]') as notices from (
+    select notices.id, kind, patient_id as "patientId", appointment_id as "appointmentId", details,
+      is_withdrawn as "isWithdrawn", language,
+      ${isoText('sendAt')} as "sendAt", ${isoText('expiresAt')} as "expiresAt",
+      array(
         select push_token from sessions where patient_id = patients.id and push_token is not null
-      )) as tokens
+      ) as tokens
     from notices join patients on patients.id = patient_id
-    where notices.id = any(${noticeIds}) and deleted_at is null
-      and (is_withdrawn or ${isCurrent(now)})`.execute(db);
-  return rows
+    where notices.id = any((select notice_ids from push_batches where id = ${batchId})::uuid[])
+      and deleted_at is null and (is_withdrawn or ${isCurrent(now)})
+  ) as due`.execute(db);
+  return rows[0].notices
     .filter(({ isWithdrawn, tokens }) => !isWithdrawn || tokens.length > 0)
     .map(({ tokens, language, ...notice }) => ({
       tokens,
@@ -49,8 +52,8 @@ const announceDue = onDueRows({
   },
 });
 
-async function handOver(ctx, [{ id, noticeIds }]) {
-  const messages = await messagesOf(ctx, noticeIds);
+async function handOver(ctx, [{ id }]) {
+  const messages = await messagesOf(ctx, id);
   let timer;
   const tooSlow = new Promise((resolve, reject) => {
     timer = setTimeout(() => reject(new GatewayError('push_timeout')), PUSH_TIMEOUT_MS);
@@ -72,6 +75,7 @@ async function handOver(ctx, [{ id, noticeIds }]) {
 
 const pushBatches = onDueRows({
   table: 'pushBatches',
+  select: ['id'],
   due: (batches, now) =>
     batches
       .where('acceptedAt', 'is', null)
