@@ -110,12 +110,19 @@ services:
     image: coturn/coturn:4.19
     network_mode: host
     cap_add: [NET_BIND_SERVICE]
+    environment:
+      SECRET_LINE: static-auth-secret=${TURN_SECRET:?}
+    # Any user of the machine can read a command's arguments, so the secret goes in a file.
+    entrypoint:
+      - sh
+      - -c
+      - printenv SECRET_LINE | cat - /etc/coturn/turnserver.conf > /tmp/turn.conf && exec "$$0" -c /tmp/turn.conf "$$@"
+      - turnserver
     command:
       - --listening-ip=${TURN_IP:?}
       - --relay-ip=${TURN_IP:?}
       - --external-ip=${TURN_PUBLIC_IP:-${TURN_IP}}/${TURN_IP}
       - --realm=${TURN_HOST:?}
-      - --static-auth-secret=${TURN_SECRET:?}
     volumes:
       - ./turnserver.conf:/etc/coturn/turnserver.conf:ro
       - ${TURN_CERTIFICATES:?}:/certificates:ro
