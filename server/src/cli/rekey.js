@@ -26,8 +26,13 @@ async function reseal(ctx, { id, storagePath, thumbnailPath }) {
   }
   return outcomes.flatMap(({ reason }, index) => {
     if (reason && !isLost(reason)) throw reason;
-    return reason ? `LOST  document ${id}, ${paths[index]}: ${reason.cause.message}` : [];
+    return reason ? `document ${id}, ${paths[index]}: ${reason.cause.message}` : [];
   });
+}
+
+function reportLoss(what) {
+  console.error(`LOST  ${what}`);
+  process.exitCode = 1;
 }
 
 export default {
@@ -40,14 +45,13 @@ export default {
       do {
         const page = await fetchPage(ctx, { cursor });
         const losses = await Promise.all(page.items.map(document => reseal(ctx, document)));
-        for (const line of losses.flat()) {
-          console.error(line);
-          process.exitCode = 1;
-        }
+        losses.flat().forEach(reportLoss);
         count += losses.filter(lines => lines.length === 0).length;
         cursor = page.nextCursor;
       } while (cursor);
       console.log(`Documents under the first secret: ${count}`);
-      console.log(`PINs under the first secret: ${await resealPins(ctx)}`);
+      const pins = await resealPins(ctx);
+      for (const id of pins.lostIds) reportLoss(`PIN of patient ${id}: no secret opens it`);
+      console.log(`PINs under the first secret: ${pins.count}`);
     }),
 };

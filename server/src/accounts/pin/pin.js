@@ -44,14 +44,23 @@ const fetchKeys = pagedList({ by: { id: uuid }, size: 500 }, ({ db }) =>
   db.selectFrom('patients').select(['id', 'pinKey']).where('pinKey', 'is not', null),
 );
 
-/** Seals every PIN's key again with the first secret, and gives their number. */
-export async function resealPins(ctx, cursor) {
+/** Seals every PIN's key again with the first secret. Gives their `count`, and the `lostIds`. */
+export async function resealPins(ctx, cursor, outcome = { count: 0, lostIds: [] }) {
   const { items, nextCursor } = await fetchKeys(ctx, { cursor });
-  for (const unchanged of items)
+  for (const unchanged of items) {
+    let pinKey;
+    try {
+      pinKey = seal(ctx, keyOf(ctx, unchanged));
+    } catch {
+      outcome.lostIds.push(unchanged.id);
+      continue;
+    }
     await ctx.db
       .updateTable('patients')
-      .set({ pinKey: seal(ctx, keyOf(ctx, unchanged)) })
+      .set({ pinKey })
       .where(eb => eb.and(unchanged))
       .execute();
-  return items.length + (nextCursor ? await resealPins(ctx, nextCursor) : 0);
+    outcome.count++;
+  }
+  return nextCursor ? resealPins(ctx, nextCursor, outcome) : outcome;
 }

@@ -81,7 +81,8 @@ it('keeps its hash and its count of wrong tries through a rotation of the secret
   expect(await pinRefusal(under(next), row, PIN)).toBeNull();
   expect((await pinRefusal(under(next), row, '0000')).details.triesLeft).toBe(3);
   await expect(pinRefusal(under(...secrets), row, PIN)).rejects.toThrow(/No secret/);
-  await resealPins(under(...secrets, next));
+  expect((await resealPins(under(...secrets))).lostIds).toContain(patient.id);
+  expect((await resealPins(under(...secrets, next))).lostIds).toEqual([]);
 });
 
 describe('a forgotten PIN', () => {
