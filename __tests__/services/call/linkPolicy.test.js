@@ -96,6 +96,13 @@ test('a buffer that the present jitter needs is not dropped', () => {
   expect(watchLink().run(10, { ...EDGE, jitterMs: 40, grows }).backlogDrops).toBe(0);
 });
 
+test('a backlog is dropped although the spike that left it has raised the jitter', () => {
+  const link = watchLink();
+  link.run(10, { ...EDGE, jitterMs: 5, grows: { bufferedSamples: 1, bufferedMs: 80 } });
+  const late = { ...EDGE, jitterMs: 40, grows: { bufferedSamples: 1, bufferedMs: 400 } };
+  expect(link.run(1, late).backlogDrops).toBe(1);
+});
+
 test('a full queue stops video even while the estimate looks fine', () => {
   const link = watchLink();
   link.run(10, THREE_G);

@@ -90,7 +90,8 @@ export function read(before, sample) {
     frameAt: growth('framesIn') > 0 ? at : before.frameAt,
     isQuiet: isSparse('voicePacketsOut'),
     speechAt: isSparse('voicePacketsIn') ? before.speechAt : at,
-    jitterMs: sample.jitterMs ?? 0,
+    /** The jitter that has lasted: one spike raises the latest figure for seconds. */
+    jitterMs: Math.min(...samples.map(({ jitterMs = 0 }) => jitterMs)),
     bufferMs: played > 0 ? growth('bufferedMs') / played : before.bufferMs,
   };
 }

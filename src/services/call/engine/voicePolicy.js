@@ -7,8 +7,8 @@ const STURDY_FOR_MS = 2 * MINUTE;
 const COPIES_COME_MS = 2 * SECOND;
 const REPAIR_FOR_MS = 30 * SECOND;
 const REPAIR_REST_MS = 10 * SECOND;
-// Beside a picture the voice is held back on purpose, to match the lips.
-const BACKLOG = { aloneMs: 250, withPictureMs: 400 };
+// The voice is held back on purpose to wait for a lost packet's copy, and to match the lips.
+const BACKLOG = { cleanMs: 150, lossyMs: 250, withPictureMs: 400 };
 // A buffer that the present jitter calls for is no backlog.
 const BUFFER_PER_JITTER = 8;
 const BACKLOG_REST_MS = 2 * SECOND;
@@ -53,13 +53,14 @@ function decideSturdiness(policy, { at, hasGap, queueMs, room }) {
  * once the last word has played, and ever more rarely on a link that keeps needing it.
  */
 function decideBacklog(
-  { backlogDrops, backlogDroppedAt },
+  { backlogDrops, backlogDroppedAt, isRedundant },
   { at, bufferMs, jitterMs, speechAt, frameAt },
 ) {
   const sinceMs = at - backlogDroppedAt;
   const drops = sinceMs > BACKLOG_FORGOTTEN_MS ? 0 : backlogDrops;
   const holdsNoSpeech = at - speechAt >= bufferMs;
-  const mostMs = at - frameAt < SECOND ? BACKLOG.withPictureMs : BACKLOG.aloneMs;
+  const aloneMs = isRedundant ? BACKLOG.lossyMs : BACKLOG.cleanMs;
+  const mostMs = at - frameAt < SECOND ? BACKLOG.withPictureMs : aloneMs;
   const isDue =
     bufferMs > mostMs + BUFFER_PER_JITTER * jitterMs &&
     holdsNoSpeech &&
