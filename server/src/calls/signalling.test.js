@@ -184,6 +184,17 @@ test('a seat that only rings starts nothing, carries nothing and counts no sound
   expect(await statusOf(appointment)).toBe('in_progress');
 });
 
+test('a ring stops for the doctor when the app that was ringing is killed', async () => {
+  const appointment = await dueNow();
+  const doctor = await enter(appointment, 'doctor');
+  const patient = await connect(appointment, appointment.patient);
+  patient.say('ring', { ringing: true });
+  await doctor.hears('ringing');
+
+  await patient.close();
+  expect(await doctor.hears('unanswered')).toMatchObject({ appointmentId: appointment.id });
+});
+
 test('every phone hears that the doctor is waiting, until one of them answers in writing', async () => {
   const appointment = await dueNow();
   const [waiting, other] = [
