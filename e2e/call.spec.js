@@ -109,7 +109,10 @@ test('Save my data and Sound only also hold back what the doctor sends', async (
   await expectFlowing([app, desk]);
 });
 
-test('the call goes on in the background and after a phone call', async ({ app, desk }) => {
+test('the call goes on in the background and after a phone call or music', async ({
+  app,
+  desk,
+}) => {
   await startCall(app, desk);
 
   await setSwitches(app, { inFront: false });
@@ -122,6 +125,11 @@ test('the call goes on in the background and after a phone call', async ({ app, 
   await expect(shown(desk, 'Patient on a phone call')).toBeVisible();
   await expectCapturing(app, []);
   await setSwitches(app, { onPhoneCall: false });
+  await expectCapturing(app, ['audio', 'video']);
+
+  await setSwitches(app, { playsMusic: true });
+  await expectCapturing(app, []);
+  await tap(app, 'Resume the consultation');
   await expectCapturing(app, ['audio', 'video']);
 
   await tap(app, 'Mic', 'switch');

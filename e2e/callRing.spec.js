@@ -89,6 +89,14 @@ test('a waiting room that is shrunk or in the background sends nothing until she
   await setSwitches(app, { inFront: true });
   await tap(app, 'Answer');
   await expectFlowing([app, desk]);
+
+  await tap(desk, 'Hang up');
+  await expect(shown(app, 'The doctor has left the call')).toBeVisible();
+  await pressBack(app);
+  await expectOnlyRinging();
+  await tap(app, 'Leave the waiting room');
+  await expect(floatingCall(app)).toBeHidden();
+  await expectPhone(app, { ringing: false, screenKeptOn: false });
 });
 
 test('over the lock, the ring names nobody and opens the call alone', async ({

@@ -67,6 +67,9 @@ scene('A video consultation', async ({ world, openApp, openDoctorPage, jump, sho
   await shoot(app, 'call-floating');
   await expand();
 
+  await setSwitches(app, { playsMusic: true });
+  await shootAt('interrupted', 'call.resume');
+  await tap(app, t('call.resume'));
   await tap(desk, 'Mute');
   await tap(desk, 'Camera off');
   await tap(app, t('call.control.microphone'), 'switch');

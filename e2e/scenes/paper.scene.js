@@ -103,3 +103,16 @@ scene('Photographing and reading a document', async ({ world, openApp, shoot, t,
   await expect(app.locator('canvas').first()).toHaveAttribute('width');
   await shoot(app, 'reader');
 });
+
+scene('Pages that a kill left unsent', async ({ world, openApp, shoot, t }) => {
+  const { patient } = await world.appointment();
+  const app = await openApp({ patient });
+  await openThread(app);
+  await tap(app, t('documents.attach.title'));
+  const sheet = await makeLabSheet();
+  await photograph(app, t('documents.attach.scan'), sheet, t('documents.camera.shoot'));
+  await expect(shown(app, t('documents.pageOf', { number: 1, count: 1 }))).toBeVisible();
+  await app.reload();
+  await tap(app, t('common.tabs.Record'), 'tab');
+  await shoot(app, 'record-unsent-pages', t('record.pending.keepPages'));
+});

@@ -1,8 +1,8 @@
 import { DeviceEventEmitter } from 'react-native';
 import { phone, watchSwitch } from '../phone/phone.js';
 
-// It obeys the switches `headset`, `onPhoneCall` and `silent`, and shows what it does in
-// `audioRoute`, `screenKeptOn` and `ringing`. It plays a phone with no proximity sensor.
+// It obeys the switches `headset`, `onPhoneCall`, `playsMusic` and `silent`, and shows what it does
+// in `audioRoute`, `screenKeptOn` and `ringing`. It plays a phone with no proximity sensor.
 let stops = null;
 let forced = null;
 let ringTimer;
@@ -22,10 +22,12 @@ function route() {
   });
 }
 
-const tellFocus = isLost =>
+const FOCUS_CODES = { GAIN: 1, LOSS: -1, LOSS_TRANSIENT: -2 };
+
+const tellFocus = change =>
   DeviceEventEmitter.emit('onAudioFocusChange', {
-    eventText: isLost ? 'AUDIOFOCUS_LOSS_TRANSIENT' : 'AUDIOFOCUS_GAIN',
-    eventCode: isLost ? -2 : 1,
+    eventText: `AUDIOFOCUS_${change}`,
+    eventCode: FOCUS_CODES[change],
   });
 
 function stopRinging() {
@@ -37,7 +39,11 @@ function start() {
   if (stops) return;
   stopRinging();
   forced = null;
-  stops = [watchSwitch('headset', route), watchSwitch('onPhoneCall', tellFocus)];
+  stops = [
+    watchSwitch('headset', route),
+    watchSwitch('onPhoneCall', isOn => tellFocus(isOn ? 'LOSS_TRANSIENT' : 'GAIN')),
+    watchSwitch('playsMusic', isOn => isOn && tellFocus('LOSS')),
+  ];
   keepScreenOn(true);
   route();
 }

@@ -1,10 +1,17 @@
-import { mdiClose, mdiMessageTextOutline, mdiPhoneOutline, mdiVideo } from '@mdi/js';
+import {
+  mdiClose,
+  mdiMessageTextOutline,
+  mdiPhoneHangup,
+  mdiPhoneOutline,
+  mdiVideo,
+} from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppointment } from '@api/appointments';
-import { Button, Screen, Stack, Text, TopBar } from '@components/ui';
+import { Button, IconButton, Screen, Stack, Text, TopBar } from '@components/ui';
 import { useBackButton } from '@hooks/useBackButton';
 import { useLargeText } from '@hooks/useLargeText';
+import { callUnderWay, closeCall } from '@services/call/current';
 import { answerInWriting, answerRing } from '@services/call/ring';
 import { GAPS, SIZES } from '@theme';
 import { HaloedFace, useDoctorName } from './CallDoctor';
@@ -43,8 +50,16 @@ export default function Ring({ appointmentId, onIgnore }) {
     </>
   );
   const ignore = { icon: mdiClose, label: t('call.ring.ignore'), onPress: onIgnore };
+  const leave = callUnderWay(appointmentId) && (
+    <IconButton
+      icon={mdiPhoneHangup}
+      variant="onDark"
+      label={t('call.ring.leave')}
+      onPress={closeCall}
+    />
+  );
   return (
-    <Screen dark head={<TopBar dark back={ignore} />} footer={footer}>
+    <Screen dark head={<TopBar dark back={ignore} end={leave} />} footer={footer}>
       <CallStatusBar />
       <Stack center gap="sm" role="alert" style={styles.middle}>
         {!isLarge && <HaloedFace doctor={doctor} size={isCramped ? 88 : 124} />}

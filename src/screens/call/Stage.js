@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, Row, Sheet, ToggleRow } from '@components/ui';
+import { isAndroid } from '@device/notifications';
 import { leaveCallFor } from '@services/call/current';
 import { cameraStateOf } from '@services/call/engine/capture';
+import { reclaimSound } from '@services/call/phone';
 import { useLocked } from '@store/lock';
 import { COLORS, GAPS } from '@theme';
 import Controls from './Controls';
@@ -18,6 +20,23 @@ import StageMessage from './StageMessage';
 import StageTags from './StageTags';
 import SwitchToChat from './SwitchToChat';
 import { useCallState } from './useCallState';
+
+function Remedy({ call, phase, reason }) {
+  const { t } = useTranslation();
+  if (phase !== 'live') return <SwitchToChat call={call} variant="onDark" />;
+  if (reason === 'interrupted' && isAndroid)
+    return <Button variant="onDark" label={t('call.resume')} onPress={() => reclaimSound(call)} />;
+  return (
+    <Button
+      variant="onDark"
+      icon={mdiCameraOutline}
+      label={t('call.sendPhoto')}
+      onPress={() =>
+        leaveCallFor('Thread', { appointmentId: call.appointmentId, attach: 'camera' })
+      }
+    />
+  );
+}
 
 export default function Stage({ call, appointment }) {
   const { t } = useTranslation();
@@ -53,18 +72,7 @@ export default function Stage({ call, appointment }) {
       </Row>
       {reason && (
         <StageMessage reason={reason} doctor={appointment.doctor}>
-          {phase === 'live' ? (
-            <Button
-              variant="onDark"
-              icon={mdiCameraOutline}
-              label={t('call.sendPhoto')}
-              onPress={() =>
-                leaveCallFor('Thread', { appointmentId: appointment.id, attach: 'camera' })
-              }
-            />
-          ) : (
-            <SwitchToChat call={call} variant="onDark" />
-          )}
+          <Remedy call={call} phase={phase} reason={reason} />
         </StageMessage>
       )}
       {isFilming && <SelfView call={call} stream={stream} facing={choices.facing} />}

@@ -40,15 +40,19 @@ function keepSoundRunning(call, stream) {
   return () => (unsubscribe(), stop?.());
 }
 
+/** An Android app that took the sound for good, such as a music player, never hands it back. */
+export async function reclaimSound(call) {
+  if (call.store.getState().choices.interrupted && (await regainFocus()))
+    call.choose({ interrupted: false });
+}
+
 /** Sets the phone up for as long as a call holds `stream`. Gives the function that undoes it all. */
 export function takeOverPhone(call, stream) {
   const interrupt = interrupted => call.choose({ interrupted });
 
-  async function onAppState(state) {
+  function onAppState(state) {
     call.choose({ inBackground: state === 'background' });
-    if (state !== 'active') return;
-    // An app that took the sound for good, such as a music player, never hands it back.
-    if (call.store.getState().choices.interrupted && (await regainFocus())) interrupt(false);
+    if (state === 'active') reclaimSound(call);
   }
 
   useCurrentCall.setState({ isSpeakerOn: true, hasHeadset: false });
