@@ -8,6 +8,7 @@ const LOOKS = {
   soft: { ink: 'soft', ground: COLORS.clear },
   plainOnDark: { ink: 'inverse', ground: COLORS.clear },
   main: { ink: 'inverse', ground: COLORS.action },
+  danger: { ink: 'inverse', ground: COLORS.danger },
   tinted: TONES.info,
   onDark: TONES.onDark,
 };

@@ -1,7 +1,7 @@
 import { mdiArrowLeft } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAPS } from '@theme';
 import IconButton from './IconButton';
 import { Row } from './Stack';
@@ -35,7 +35,9 @@ export default function TopBar({ title, end, large, dark, onBack, back, children
             >
               {title}
             </Text>
-          ) : null}
+          ) : (
+            <View />
+          )}
           {end}
         </Row>
       )}

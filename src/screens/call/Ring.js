@@ -53,7 +53,7 @@ export default function Ring({ appointmentId, onIgnore }) {
   const leave = callUnderWay(appointmentId) && (
     <IconButton
       icon={mdiPhoneHangup}
-      variant="onDark"
+      variant="danger"
       label={t('call.ring.leave')}
       onPress={closeCall}
     />

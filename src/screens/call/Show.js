@@ -2,7 +2,7 @@ import { mdiClose } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Stack, Text, TopBar, Touchable } from '@components/ui';
+import { Row, Stack, Text, TopBar, Touchable } from '@components/ui';
 import { stepOutFor } from '@services/call/current';
 import { useLocked } from '@store/lock';
 import { COLORS, CORNERS, GAPS } from '@theme';
@@ -51,49 +51,50 @@ export default function Show({ call, appointment }) {
         )
       }
       foot={
-        <>
-          {!isLocked && <DoctorWrites appointment={appointment} />}
-          <Tray center gap="sm">
-            <Text
-              variant="small"
-              color="inverse"
-              center
-              aria-live="polite"
-              maxFontSizeMultiplier={1.4}
-            >
-              {t(`call.show.hint.${hint}`)}
-            </Text>
-            <Touchable
-              disabled={isShooting}
-              onPress={() => setStep('shooting')}
-              style={styles.button}
-            >
-              <View style={styles.ring}>
-                <View style={styles.shutter}>
-                  {isShooting && <ActivityIndicator aria-hidden color={COLORS.action} />}
-                </View>
+        <Tray center gap="sm">
+          <Text
+            variant="small"
+            color="inverse"
+            center
+            aria-live="polite"
+            maxFontSizeMultiplier={1.4}
+          >
+            {t(`call.show.hint.${hint}`)}
+          </Text>
+          <Touchable
+            disabled={isShooting}
+            onPress={() => setStep('shooting')}
+            style={styles.button}
+          >
+            <View style={styles.ring}>
+              <View style={styles.shutter}>
+                {isShooting && <ActivityIndicator aria-hidden color={COLORS.action} />}
               </View>
-              <Text variant="smallStrong" color="inverse" center maxFontSizeMultiplier={1.4}>
-                {t('call.show.shoot')}
-              </Text>
-            </Touchable>
-          </Tray>
-        </>
+            </View>
+            <Text variant="smallStrong" color="inverse" center maxFontSizeMultiplier={1.4}>
+              {t('call.show.shoot')}
+            </Text>
+          </Touchable>
+        </Tray>
       }
     >
-      {phase === 'live' && (
-        <Stack center style={[INSET, styles.doctor]}>
-          <DoctorFace doctor={appointment.doctor} size={56} />
-          <FarPicture call={call} layer={1} />
-        </Stack>
-      )}
+      <Row gap="sm" style={styles.top}>
+        <Stack grow>{!isLocked && <DoctorWrites appointment={appointment} />}</Stack>
+        {phase === 'live' && (
+          <Stack center style={[INSET, styles.doctor]}>
+            <DoctorFace doctor={appointment.doctor} size={56} />
+            <FarPicture call={call} layer={1} />
+          </Stack>
+        )}
+      </Row>
     </StageFrame>
   );
 }
 
 const styles = StyleSheet.create({
   picture: { borderRadius: 0 },
-  doctor: { alignSelf: 'flex-end', justifyContent: 'center', backgroundColor: COLORS.stage },
+  top: { alignItems: 'flex-start' },
+  doctor: { justifyContent: 'center', backgroundColor: COLORS.stage },
   button: { alignItems: 'center', gap: GAPS.sm },
   ring: { padding: 3, borderRadius: CORNERS.pill, borderWidth: 3, borderColor: COLORS.inverse },
   shutter: {
