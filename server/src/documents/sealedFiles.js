@@ -7,7 +7,7 @@ import { inTurns, mapInTurns, piecesOf } from './inTurns.js';
 import { fileLost, filesUnavailable } from './refusals.js';
 
 const PURPOSE = 'document';
-const DOWNLOAD_PIECE_BYTES = 32 * 1024;
+const DOWNLOAD_PIECE_BYTES = 64 * 1024;
 const OUTAGE_RETRY_MS = 15 * SECOND;
 
 export const isLost = error => error.code === 'file_lost';
