@@ -38,45 +38,54 @@ function createPlaces(count) {
   };
 }
 
+/** Smallest first, so that a photo in a consultation never waits behind a pile of scans. */
+function createLine() {
+  const line = [];
+  let bytesInWork = 0;
+  const countAhead = sizeBytes => line.filter(other => other.sizeBytes <= sizeBytes).length;
+
+  function admitNext() {
+    while (line.length > 0 && (!bytesInWork || bytesInWork + line[0].sizeBytes <= BYTES_IN_WORK)) {
+      bytesInWork += line[0].sizeBytes;
+      line.shift().admit();
+    }
+  }
+
+  async function run(sizeBytes, work) {
+    await new Promise(admit => {
+      line.splice(countAhead(sizeBytes), 0, { sizeBytes, admit });
+      admitNext();
+    });
+    try {
+      return await work();
+    } finally {
+      bytesInWork -= sizeBytes;
+      admitNext();
+    }
+  }
+
+  return { countAhead, run };
+}
+
 export const asForm = createPlaces(MOST_FORMS);
 
 const inDownloadPlace = createPlaces(MOST_DOWNLOADS);
+const openings = createLine();
 
-export function asDownload(ctx, download, work) {
+/** Runs `open`, which reads the whole file once. Many at a time would leave a heap of garbage. */
+export function asDownload(ctx, download, open) {
   download.reply.raw.setTimeout(DOWNLOAD_SILENCE_MS);
-  return inDownloadPlace(ctx, download, work);
+  return inDownloadPlace(ctx, download, () => openings.run(download.sizeBytes, open));
 }
 
-/** Smallest first, so that a photo in a consultation never waits behind a pile of scans. */
-const line = [];
-let bytesInWork = 0;
-
-const countAhead = sizeBytes => line.filter(other => other.sizeBytes <= sizeBytes).length;
-
-function admitNext() {
-  while (line.length > 0 && (!bytesInWork || bytesInWork + line[0].sizeBytes <= BYTES_IN_WORK)) {
-    bytesInWork += line[0].sizeBytes;
-    line.shift().admit();
-  }
-}
-
-/** Whether work that a job can do later should be left to it. */
-export const isCrowded = () => line.length >= CROWD;
-
-export function checkLineIsShort(ctx, sizeBytes) {
-  if (countAhead(sizeBytes) >= MOST_FILES_AHEAD) throw busy(ctx);
-}
+const intake = createLine();
 
 /** Runs `work`, which holds a file of that size in memory, once there is room for it. */
-export async function whenRoomFor(sizeBytes, work) {
-  await new Promise(admit => {
-    line.splice(countAhead(sizeBytes), 0, { sizeBytes, admit });
-    admitNext();
-  });
-  try {
-    return await work();
-  } finally {
-    bytesInWork -= sizeBytes;
-    admitNext();
-  }
+export const whenRoomFor = intake.run;
+
+/** Whether work that a job can do later should be left to it. */
+export const isCrowded = () => intake.countAhead(Infinity) >= CROWD;
+
+export function checkLineIsShort(ctx, sizeBytes) {
+  if (intake.countAhead(sizeBytes) >= MOST_FILES_AHEAD) throw busy(ctx);
 }

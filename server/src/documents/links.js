@@ -76,7 +76,8 @@ export const followLink = {
     // A document's bytes never change.
     reply.headers({ 'Accept-Ranges': 'bytes', ETag: `"${document.id}"` });
     const range = rangeOf(headers, document, reply);
-    const read = await asDownload(ctx, { personId: document.patientId, reply }, () =>
+    const { patientId: personId, sizeBytes } = document;
+    const read = await asDownload(ctx, { personId, sizeBytes, reply }, () =>
       openStoredFile(ctx, document.storagePath),
     );
 
@@ -85,9 +86,8 @@ export const followLink = {
     reply
       .type(document.mimeType)
       .header('Content-Disposition', `${disposition}; filename="${fileNameOf(document)}"`);
-    const { start, end } = range ?? { start: 0, end: document.sizeBytes - 1 };
-    if (range)
-      reply.code(206).header('Content-Range', `bytes ${start}-${end}/${document.sizeBytes}`);
+    const { start, end } = range ?? { start: 0, end: sizeBytes - 1 };
+    if (range) reply.code(206).header('Content-Range', `bytes ${start}-${end}/${sizeBytes}`);
     reply.header('Content-Length', end + 1 - start);
     return Readable.from(read({ start, end }), { objectMode: false });
   },
