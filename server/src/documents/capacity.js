@@ -70,13 +70,14 @@ function createLine() {
 export const asForm = createPlaces(MOST_FORMS);
 
 const inDownloadPlace = createPlaces(MOST_DOWNLOADS);
-const openings = createLine();
 
-/** Runs `open`, which reads the whole file once. Many at a time would leave a heap of garbage. */
-export function asDownload(ctx, download, open) {
+export function asDownload(ctx, download, work) {
   download.reply.raw.setTimeout(DOWNLOAD_SILENCE_MS);
-  return inDownloadPlace(ctx, download, () => openings.run(download.sizeBytes, open));
+  return inDownloadPlace(ctx, download, work);
 }
+
+/** Runs `work`, which reads a file of that size through. Many at once would pile up garbage. */
+export const whenTurnToRead = createLine().run;
 
 const intake = createLine();
 

@@ -4,7 +4,7 @@ import parseRange from 'range-parser';
 import { refusalsWith } from '../platform/http/openApi.js';
 import { byId, fields, instant, record, text } from '../platform/input/shapes.js';
 import { notFound } from '../platform/refusals.js';
-import { asDownload } from './capacity.js';
+import { asDownload, whenTurnToRead } from './capacity.js';
 import { findDocument, openDocument } from './document.js';
 import { linkExpired, wrongRange } from './refusals.js';
 import { openStoredFile } from './sealedFiles.js';
@@ -77,8 +77,8 @@ export const followLink = {
     reply.headers({ 'Accept-Ranges': 'bytes', ETag: `"${document.id}"` });
     const range = rangeOf(headers, document, reply);
     const { patientId: personId, sizeBytes } = document;
-    const read = await asDownload(ctx, { personId, sizeBytes, reply }, () =>
-      openStoredFile(ctx, document.storagePath),
+    const read = await asDownload(ctx, { personId, reply }, () =>
+      whenTurnToRead(sizeBytes, () => openStoredFile(ctx, document.storagePath)),
     );
 
     // A PDF is kept as it came and may hold scripts, so a browser never shows it on this origin.
