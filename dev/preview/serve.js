@@ -24,7 +24,11 @@ export async function livePreview() {
   };
 }
 
-export const buildPreview = outDir => build({ configFile, build: { outDir, emptyOutDir: true } });
+export function buildPreview(outDir) {
+  // Vite leaves "development" here once it has loaded a module, and would build React's slow checks in.
+  process.env.NODE_ENV = 'production';
+  return build({ configFile, build: { outDir, emptyOutDir: true } });
+}
 
 /** A dev area that serves what `buildPreview` made. */
 export const builtPreview = root => ({

@@ -1,6 +1,7 @@
 import { mdiLockOutline } from '@mdi/js';
 import { dayOf, MINUTE, threadState } from '@nogoya/rules';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Portrait from '@components/Portrait';
 import { Card, Count, Icon, Row, Stack, Text } from '@components/ui';
@@ -28,7 +29,7 @@ function usePreview({ id, lastMessage, activeAt, prescribedAt, unreadCount }, is
   return [lastMessage.senderRole === 'patient' ? t('chat.inbox.you', { text }) : text];
 }
 
-export default function ThreadCard({ thread }) {
+export default memo(function ThreadCard({ thread }) {
   const { id, doctor, personName, activeAt, unreadCount } = thread;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -84,4 +85,4 @@ export default function ThreadCard({ thread }) {
       </Row>
     </Card>
   );
-}
+});
