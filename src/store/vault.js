@@ -1,6 +1,6 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { managedNonce, randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
-import { decode as bytesToUtf8 } from '@stablelib/utf8';
+import { managedNonce, randomBytes } from '@noble/ciphers/utils.js';
+import { decode as bytesToUtf8, encode as utf8ToBytes } from '@stablelib/utf8';
 import { fromByteArray as toBase64, toByteArray as fromBase64 } from 'base64-js';
 import { disk } from '@device/disk';
 import { secrets } from '@device/secrets';
