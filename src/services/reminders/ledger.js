@@ -8,8 +8,8 @@ const ledgers = new WeakMap();
 
 /**
  * Lends out the signed-in account's ledger, one turn at a time, and saves it after. It maps a
- * notice's id to `{ notice, hasAlarm, isShown, isReported, isOpened, isWithdrawn }`, which is how each
- * is shown only once, whether an alarm, a push or the socket brings it.
+ * notice's id to `{ notice, hasAlarm, isShown, isReported, isOpened, isWithdrawn, isSpent }`, which
+ * is how each is shown only once, whether an alarm, a push or the socket brings it.
  */
 export function withLedger(work) {
   const { vault } = useSession.getState();

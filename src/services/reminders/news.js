@@ -5,11 +5,11 @@ import { serverNow } from '@store/settings';
 // A newer server may have more kinds. Their SMS tells of them.
 const isWorded = ({ kind }) => NOTICE_KINDS.includes(kind);
 
-/** The server's list is the truth: what it leaves out is withdrawn, and forgotten at the next. */
+/** The server's list is the truth: what it leaves out is withdrawn, and spent at the next. */
 export async function adoptList(ledger, { items, listedAt }) {
   for (const [id, entry] of Object.entries(ledger)) {
     const isListed = items.some(notice => notice.id === id);
-    if (entry.isWithdrawn && !isListed) delete ledger[id];
+    entry.isSpent = entry.isWithdrawn && !isListed;
     entry.isWithdrawn = !isListed;
   }
   for (const { shownAt, ...notice } of items.filter(isWorded)) {

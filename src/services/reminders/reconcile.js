@@ -69,7 +69,7 @@ export async function noteRung(entry) {
 
 /**
  * Brings the phone in line with the ledger: shows what is due, sets alarms for the rest, and takes
- * away what is over. Gives the time until the next notice falls due.
+ * away what is over, which alone lets an entry go. Gives the time until the next notice falls due.
  */
 export async function reconcile(ledger) {
   const unrung = await unrungAlarmIds();
@@ -84,6 +84,7 @@ export async function reconcile(ledger) {
     if (entry.isWithdrawn || entry.isOpened || toMs(notice.expiresAt) <= serverNow()) {
       entry.hasAlarm = false;
       await withdrawNotification(notice.id);
+      if (entry.isSpent) delete ledger[notice.id];
       continue;
     }
 
