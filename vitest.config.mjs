@@ -9,6 +9,8 @@ export default defineConfig({
     globalSetup: 'dev/testing/prepareImage.js',
     // Each file starts its own server, so files can share a worker and its compiled PGlite.
     isolate: false,
+    // Optimising PGlite's WebAssembly costs more than a test file's queries win back.
+    execArgv: ['--liftoff-only'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // Far from Abidjan, so that any use of local time shows.

@@ -4,7 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { freePort } from '../server/freePort.js';
-import { createScratchDatabase, TEST_DATABASE_URL } from '../testing/postgres.js';
+import { createTestDatabase } from '../testing/postgres.js';
 import { startWorld } from '../testing/world.js';
 
 async function startProcess(options) {
@@ -37,19 +37,19 @@ async function startProcess(options) {
  * one on PGlite. `prepare(world)` fills the database first, and its result is `prepared`.
  */
 export async function startCluster(prepare) {
-  const database = TEST_DATABASE_URL ? await createScratchDatabase() : undefined;
-  const options = { folder: await mkdtemp(join(tmpdir(), 'nogoya-')), databaseUrl: database?.url };
+  const database = await createTestDatabase();
+  const options = { folder: await mkdtemp(join(tmpdir(), 'nogoya-')), databaseUrl: database.url };
   const world = await startWorld(options);
   const prepared = await prepare(world);
   await world.close();
   const servers = await Promise.all(
-    Array.from({ length: database ? 2 : 1 }, () => startProcess(options)),
+    Array.from({ length: database.url ? 2 : 1 }, () => startProcess(options)),
   );
 
   return {
     prepared,
     servers,
-    description: database ? 'two processes on PostgreSQL' : 'one process on PGlite',
+    description: database.url ? 'two processes on PostgreSQL' : 'one process on PGlite',
     /** Nobody is told of what is stored during `work`, until every socket gets a `resync`. */
     async withFramesLost(work) {
       await Promise.all(servers.map(server => server.order('loseFrames')));
@@ -62,7 +62,7 @@ export async function startCluster(prepare) {
     },
     async close() {
       await Promise.all(servers.map(server => server.end()));
-      await database?.drop();
+      await database.drop();
       await rm(options.folder, { recursive: true });
     },
   };

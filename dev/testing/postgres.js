@@ -19,3 +19,7 @@ export async function createScratchDatabase() {
     drop: () => administer(`drop database ${name} with (force)`),
   };
 }
+
+/** With no PostgreSQL it has no `url`, and a server then starts on PGlite. */
+export const createTestDatabase = async () =>
+  TEST_DATABASE_URL ? createScratchDatabase() : { drop() {} };

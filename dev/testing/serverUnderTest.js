@@ -1,5 +1,5 @@
 import { afterAll, beforeAll } from 'vitest';
-import { createScratchDatabase, TEST_DATABASE_URL } from './postgres.js';
+import { createTestDatabase } from './postgres.js';
 import { startWorld } from './world.js';
 
 /** A Monday morning. Time moves only when a test advances it. */
@@ -16,20 +16,20 @@ export function serverUnderTest(options) {
 
   async function start(more) {
     started.push(
-      await startWorld({ frozenAt: FROZEN_AT, databaseUrl: database?.url, ...options, ...more }),
+      await startWorld({ frozenAt: FROZEN_AT, databaseUrl: database.url, ...options, ...more }),
     );
     return started.at(-1);
   }
 
   beforeAll(async () => {
-    database = TEST_DATABASE_URL ? await createScratchDatabase() : undefined;
+    database = await createTestDatabase();
     Object.assign(world, await start());
     world.startTwin = () => start({ filesFolder: world.newContext().settings.files.folder });
   });
 
   afterAll(async () => {
     await Promise.all(started.map(server => server.close()));
-    await database?.drop();
+    await database.drop();
   });
 
   return world;

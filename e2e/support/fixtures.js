@@ -1,6 +1,6 @@
 import { builtPreview } from '@nogoya/dev/preview/serve.js';
 import { seedArea } from '@nogoya/dev/seed/index.js';
-import { createScratchDatabase, TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
+import { createTestDatabase } from '@nogoya/dev/testing/postgres.js';
 import { startWorld } from '@nogoya/dev/testing/world.js';
 import { DAY, HOUR, startOfDay } from '@nogoya/rules';
 import { test as base, expect } from '@playwright/test';
@@ -17,17 +17,17 @@ export const test = base.extend({
   /** The test's own server, with its clock moved on to 09:00. Its log must stay clean. */
   async world({ seeded }, provide) {
     const { log, findLeaks, faults } = watchLog();
-    const database = TEST_DATABASE_URL ? await createScratchDatabase() : undefined;
+    const database = await createTestDatabase();
     const world = await startWorld({
       log,
-      databaseUrl: database?.url,
+      databaseUrl: database.url,
       areas: [builtPreview(PREVIEW_FOLDER), ...(seeded ? [seedArea] : [])],
     });
     await world.advance(startOfDay(world.now()) - world.now() + DAY + 9 * HOUR);
     await provide(world);
     const leaks = await findLeaks(world.db);
     await world.close();
-    await database?.drop();
+    await database.drop();
     expect({ leaks, faults: faults() }, 'the server’s log').toEqual({ leaks: [], faults: [] });
   },
 
