@@ -49,6 +49,8 @@ export const TONES = {
   danger: { ink: 'danger', ground: COLORS.dangerWash },
   neutral: { ink: 'soft', ground: COLORS.line },
   onDark: { ink: 'inverse', ground: COLORS.glass },
+  main: { ink: 'inverse', ground: COLORS.action },
+  alarm: { ink: 'inverse', ground: COLORS.danger },
 
   // For specialties and kinds of document.
   teal: { ink: 'deep', ground: '#D3EFF5' },

@@ -6,12 +6,12 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const LOOKS = {
-  main: { ink: 'inverse', ground: COLORS.action },
+  main: TONES.main,
   tinted: { ink: 'action', ground: COLORS.tint },
   light: { ink: 'action', ground: COLORS.card },
   link: { ink: 'action', ground: COLORS.clear },
   answer: { ink: 'inverse', ground: COLORS.good },
-  danger: { ink: 'inverse', ground: COLORS.danger },
+  danger: TONES.alarm,
   dangerTinted: TONES.danger,
   dangerLink: { ink: 'danger', ground: COLORS.clear },
   onDark: TONES.onDark,

@@ -7,8 +7,8 @@ const LOOKS = {
   plain: { ink: 'text', ground: COLORS.clear },
   soft: { ink: 'soft', ground: COLORS.clear },
   plainOnDark: { ink: 'inverse', ground: COLORS.clear },
-  main: { ink: 'inverse', ground: COLORS.action },
-  danger: { ink: 'inverse', ground: COLORS.danger },
+  main: TONES.main,
+  danger: TONES.alarm,
   tinted: TONES.info,
   onDark: TONES.onDark,
 };

@@ -21,7 +21,6 @@ import { COLORS, CORNERS, GAPS, SIZES, TONES } from '@theme';
 import { useCallState } from './useCallState';
 
 const OFF = { ink: 'stage', ground: COLORS.card };
-const DANGER = { ink: 'inverse', ground: COLORS.danger };
 
 function Control({ icon, label, look = TONES.onDark, count = 0, ...props }) {
   const { t } = useTranslation();
@@ -106,7 +105,7 @@ export default function Controls({ call }) {
       <Control
         label={t('call.control.hangUp')}
         icon={mdiPhoneHangup}
-        look={DANGER}
+        look={TONES.alarm}
         onPress={leave}
       />
     </View>
