@@ -84,6 +84,21 @@ test('with the camera denied, a patient can switch to chat or go on by sound', a
   await expectCapturing(app, ['audio']);
 });
 
+test('a cut during Show offers the chat, and the doctor hears of her choice even after a kill', async ({
+  app,
+  desk,
+}) => {
+  await startCall(app, desk);
+  await tap(app, 'Show');
+  await setSwitches(app, { online: false });
+  await tap(app, 'Switch to chat');
+  await expect(app.getByRole('textbox')).toBeVisible();
+
+  await app.reload();
+  await setSwitches(app, { online: true });
+  await expect(shown(desk, 'The patient switched to chat.')).toBeVisible();
+});
+
 test('a computer with no webcam still gets a live call', async ({ app, desk }) => {
   await Promise.all([app, desk].map(removeWebcam));
   await startCall(app, desk);

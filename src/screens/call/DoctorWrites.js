@@ -11,6 +11,7 @@ import { formatDoctor } from '@i18n/format';
 import { isUnread } from '@screens/chat/thread/useReading';
 import { leaveCallFor } from '@services/call/current';
 import { catchUpThread, markThreadRead } from '@services/chat';
+import { useLocked } from '@store/lock';
 import { CORNERS } from '@theme';
 import { Tray } from './StageFrame';
 import { useIsCramped } from './useIsCramped';
@@ -18,8 +19,7 @@ import { useIsCramped } from './useIsCramped';
 const SHOWN_FOR_MS = 15 * SECOND;
 const WHOLE_LENGTH = { usual: 100, large: 40 };
 
-/** The doctor's latest messages, over the picture. Those that it showed whole count as read. */
-export default function DoctorWrites({ appointment: { id, doctor } }) {
+function LatestMessages({ appointment: { id, doctor } }) {
   const { t } = useTranslation();
   const isSeen = useIsSeen();
   const mostLength = WHOLE_LENGTH[useLargeText() ? 'large' : 'usual'];
@@ -64,6 +64,14 @@ export default function DoctorWrites({ appointment: { id, doctor } }) {
       </Tray>
     </Touchable>
   );
+}
+
+/**
+ * The doctor's latest messages, over the picture, unless the app is locked. Those that it showed
+ * whole count as read.
+ */
+export default function DoctorWrites({ appointment }) {
+  return useLocked() ? null : <LatestMessages appointment={appointment} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Row, Stack, Text, TopBar, Touchable } from '@components/ui';
 import { stepOutFor } from '@services/call/current';
-import { useLocked } from '@store/lock';
 import { COLORS, CORNERS, GAPS } from '@theme';
 import { DoctorFace } from './CallDoctor';
 import DoctorWrites from './DoctorWrites';
@@ -14,13 +13,13 @@ import { INSET } from './SelfView';
 import SharpPhoto from './SharpPhoto';
 import StageFrame, { Tray } from './StageFrame';
 import { HeadWords } from './StageHead';
+import SwitchToChat from './SwitchToChat';
 import { useCallState } from './useCallState';
 
 /** The back camera in detail, for a rash or a medicine box, with a button for a full photo. */
 export default function Show({ call, appointment }) {
   const { t } = useTranslation();
   const { phase, stream, isVideoHeld } = useCallState(call, 'phase', 'stream', 'isVideoHeld');
-  const isLocked = useLocked();
   const [step, setStep] = useState('aiming');
   const isShooting = step === 'shooting';
   const audience = phase !== 'live' ? 'alone' : isVideoHeld || isShooting ? 'heard' : 'seen';
@@ -79,7 +78,10 @@ export default function Show({ call, appointment }) {
       }
     >
       <Row gap="sm" style={styles.top}>
-        <Stack grow>{!isLocked && <DoctorWrites appointment={appointment} />}</Stack>
+        <Stack grow gap="sm">
+          {phase === 'reconnecting' && <SwitchToChat call={call} variant="light" />}
+          <DoctorWrites appointment={appointment} />
+        </Stack>
         {phase === 'live' && (
           <Stack center style={[INSET, styles.doctor]}>
             <DoctorFace doctor={appointment.doctor} size={56} />

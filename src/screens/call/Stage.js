@@ -7,7 +7,6 @@ import { isAndroid } from '@device/notifications';
 import { leaveCallFor } from '@services/call/current';
 import { cameraStateOf } from '@services/call/engine/capture';
 import { reclaimSound } from '@services/call/phone';
-import { useLocked } from '@store/lock';
 import { COLORS, GAPS } from '@theme';
 import Controls from './Controls';
 import DataChoice from './DataChoice';
@@ -41,7 +40,6 @@ function Remedy({ call, phase, reason }) {
 export default function Stage({ call, appointment }) {
   const { t } = useTranslation();
   const { phase, choices, stream } = useCallState(call, 'phase', 'choices', 'stream');
-  const isLocked = useLocked();
   const reason = useWhyNoPicture(call);
   const [areOptionsOpen, setOptionsOpen] = useState(false);
   const [isWhole, setWhole] = useState(false);
@@ -53,7 +51,7 @@ export default function Stage({ call, appointment }) {
       picture={<FarPicture call={call} isWhole={isWhole} />}
       foot={
         <>
-          {!isLocked && <DoctorWrites appointment={appointment} />}
+          <DoctorWrites appointment={appointment} />
           <Tray style={styles.controls}>
             <Controls call={call} />
           </Tray>

@@ -8,7 +8,7 @@ import { navigationRef, openScreen } from '../navigation/navigator';
 import { createCall } from './engine/createCall';
 import { isUnderWay } from './engine/phases';
 import { sayGoodbye } from './engine/room';
-import { recall, remember } from './memory';
+import { recall, remember, rememberChat } from './memory';
 import { takeOverPhone } from './phone';
 
 const { getState: get, setState: set } = useCurrentCall;
@@ -88,6 +88,7 @@ export function stepOutFor(name, params) {
 /** Goes on in writing, and tells the doctor, whether or not this phone was in the call. */
 export function switchToChat(appointmentId) {
   noteAttempt(appointmentId);
+  rememberChat(appointmentId);
   if (get().call?.appointmentId === appointmentId) {
     get().call.switchToChat();
     closeCall();

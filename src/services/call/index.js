@@ -9,6 +9,7 @@ import { openings, openScreen } from '../navigation/navigator';
 import { showToast } from '../navigation/toast';
 import { closeCall, shrinkCall } from './current';
 import { isAnswered } from './engine/phases';
+import { tellRememberedChat } from './memory';
 import { startRings } from './ring';
 
 export { closeCall };
@@ -55,5 +56,6 @@ export const startCalls = () => [
   openings.subscribe(() => get().isFull && shrinkCall()),
   watchAppointments(latest => latest.id === get().call?.appointmentId && get().call.follow(latest)),
   ...startRings(),
+  tellRememberedChat(),
   closeCall,
 ];

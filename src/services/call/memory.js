@@ -1,13 +1,17 @@
 import { SECOND } from '@nogoya/rules';
 import { shallow } from 'zustand/vanilla/shallow';
+import { socket } from '@api/socket';
 import { savePreferences, usePreferences } from '@store/preferences';
 import { useSettings } from '@store/settings';
+import { sayGoodbye } from './engine/room';
 
 const CALLS_KEPT = 3;
 const SAVE_EVERY_MS = 3 * SECOND;
 
 const recentCalls = () => usePreferences.getState().recentCalls ?? [];
 const lasting = ({ muted, cameraOff }) => ({ muted, cameraOff });
+// A full phone still remembers until it is killed.
+const save = changes => savePreferences(changes).catch(() => {});
 
 /** The `{ choices, totals }` that an appointment's call starts from. */
 export function recall(appointmentId) {
@@ -25,7 +29,16 @@ export function remember({ appointmentId, store }) {
     savedMs = talkedMs;
     const latest = { appointmentId, choices: lasting(choices), totals: { talkedMs, bytes } };
     const others = recentCalls().filter(one => one.appointmentId !== appointmentId);
-    // A full phone loses only the count.
-    savePreferences({ recentCalls: [latest, ...others].slice(0, CALLS_KEPT) }).catch(() => {});
+    save({ recentCalls: [latest, ...others].slice(0, CALLS_KEPT) });
   });
+}
+
+/** Keeps her switch to chat while the doctor cannot be told of it. */
+export const rememberChat = untoldChatId => socket.isReady() || save({ untoldChatId });
+
+/** Tells of one that a kill has left untold. Gives the function that stops. */
+export function tellRememberedChat() {
+  const untold = () => usePreferences.getState().untoldChatId;
+  if (untold()) sayGoodbye(socket, { appointmentId: untold(), reason: 'chat' });
+  return socket.on('ready', () => untold() && save({ untoldChatId: null }));
 }
