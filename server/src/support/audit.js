@@ -63,7 +63,11 @@ export const readAudit = {
       at: instant,
       staff: text,
       credentialId: uuid,
-      action: { ...text, description: 'A route, or a step on a patient’s account' },
+      action: {
+        ...text,
+        description:
+          'A route, with `refused:` and its code if it was, or a step on a patient’s account',
+      },
       subjectId: { ...nullable(uuid), description: 'The record that the route named or made' },
       patientId: nullable(uuid),
     }),

@@ -78,6 +78,21 @@ it('lists what one member of staff did, under any of her credentials', async () 
   ]);
 });
 
+it('lists what a member of staff tried and was refused', async () => {
+  const prying = await world.staff('Moussa Bamba');
+  const { id } = await world.appointment();
+  await prying.get(`/appointments/${id}/messages`);
+  await prying.post(`/staff/patients/${id}/lift-block`);
+  await prying.post('/staff/patients/Awa/lift-block');
+
+  const { items } = await ok(staff.get('/staff/audit?staff=moussa+bamba'));
+  expect(items.reverse()).toMatchObject([
+    { action: 'GET /appointments/:id/messages refused: forbidden', subjectId: id },
+    { action: 'POST /staff/patients/:id/lift-block refused: not_found', subjectId: id },
+    { action: 'POST /staff/patients/:id/lift-block refused: not_found', subjectId: null },
+  ]);
+});
+
 it('does not answer that a misspelt member of staff did nothing', async () => {
   await world.staff('Awa Cissé');
   expect(await staff.get('/staff/audit?staff=Cisse')).toMatchObject({

@@ -1,4 +1,6 @@
-import { record, text } from '../input/shapes.js';
+import { Refusal } from '@nogoya/rules';
+import { record, text, uuid } from '../input/shapes.js';
+import { compileShape } from '../input/validation.js';
 import { forbidden } from '../refusals.js';
 import { checkAppVersion } from './appVersion.js';
 import { languageOf } from './language.js';
@@ -8,6 +10,8 @@ const REFUSAL = {
   additionalProperties: true,
   description: 'Any other refusal. `components.responses` lists the codes of each status',
 };
+
+const isId = compileShape(uuid);
 
 const bearerOf = request => request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
 
@@ -33,6 +37,10 @@ export function toFastifyRoute(operation, { newContext, admit, authenticate, log
     options,
   } = operation;
   const isPublic = access.includes('public');
+
+  const audit = ({ ctx }, subjectId, outcome = '') =>
+    ctx?.caller?.role === 'staff' &&
+    logStaffAction(ctx, `${method} ${url}${outcome}`, isId(subjectId) ? subjectId : null);
 
   return {
     method,
@@ -71,10 +79,13 @@ export function toFastifyRoute(operation, { newContext, admit, authenticate, log
       // A body can be slow to arrive, and a deadline is judged when the request is whole.
       ctx.now = ctx.clock.now();
       const answer = await handle(ctx, request, reply);
-      if (ctx.caller?.role === 'staff') {
-        await logStaffAction(ctx, `${method} ${url}`, request.params.id ?? answer?.id);
-      }
+      await audit(request, request.params.id ?? answer?.id);
       return answer === undefined && !reply.sent ? reply.code(204).send() : answer;
+    },
+
+    async onError(request, reply, error) {
+      if (error instanceof Refusal)
+        await audit(request, request.params.id, ` refused: ${error.code}`);
     },
 
     ...options,
