@@ -99,6 +99,22 @@ test('a cut during Show offers the chat, and the doctor hears of her choice even
   await expect(shown(desk, 'The patient switched to chat.')).toBeVisible();
 });
 
+test('her switch to chat reaches the doctor though her socket had died unnoticed', async ({
+  app,
+  desk,
+}) => {
+  await tap(desk, 'Join the call');
+  await expect(button(app, 'Write to the doctor')).toBeVisible();
+  await app.evaluate(() => {
+    WebSocket.prototype.send = function () {
+      this.send = this.onmessage = () => {};
+      delete WebSocket.prototype.send;
+    };
+  });
+  await tap(app, 'Write to the doctor');
+  await expect(shown(desk, 'The patient switched to chat.')).toBeVisible({ timeout: MINUTE });
+});
+
 test('a computer with no webcam still gets a live call', async ({ app, desk }) => {
   await Promise.all([app, desk].map(removeWebcam));
   await startCall(app, desk);
@@ -142,6 +158,7 @@ test('the call goes on in the background and after a phone call or music', async
   await setSwitches(app, { onPhoneCall: false });
   await expectCapturing(app, ['audio', 'video']);
 
+  await tap(app, 'Show');
   await setSwitches(app, { playsMusic: true });
   await expectCapturing(app, []);
   await tap(app, 'Resume the consultation');

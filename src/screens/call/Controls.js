@@ -94,6 +94,7 @@ export default function Controls({ call }) {
       <Control
         label={t('call.control.show')}
         icon={mdiMagnifyScan}
+        disabled={choices.interrupted}
         onPress={() => film({ showing: true })}
       />
       <Control

@@ -33,12 +33,12 @@ export function remember({ appointmentId, store }) {
   });
 }
 
-/** Keeps her switch to chat while the doctor cannot be told of it. */
-export const rememberChat = untoldChatId => socket.isReady() || save({ untoldChatId });
+/** Keeps her switch to chat until the server has heard of it. */
+export const rememberChat = untoldChatId => save({ untoldChatId });
 
 /** Tells of one that a kill has left untold. Gives the function that stops. */
 export function tellRememberedChat() {
   const untold = () => usePreferences.getState().untoldChatId;
   if (untold()) sayGoodbye(socket, { appointmentId: untold(), reason: 'chat' });
-  return socket.on('ready', () => untold() && save({ untoldChatId: null }));
+  return socket.on('pong', () => untold() && save({ untoldChatId: null }));
 }

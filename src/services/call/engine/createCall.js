@@ -123,9 +123,10 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
   }
 
   function goOnAlone() {
+    const wasTogether = isAnswered(get().phase);
     closeLink();
     raise('peerLeft');
-    choose();
+    choose(wasTogether && { showing: false });
   }
 
   function onPresence(frame) {
@@ -177,6 +178,7 @@ export function createCall({ appointmentId, role, rtc, socket, requestJoin, choi
   function choose(changes) {
     const { farAudio, choices: before } = get();
     const chosen = { ...before, ...changes };
+    chosen.showing &&= !chosen.interrupted;
     if (!shallow(chosen, before)) set({ choices: chosen });
     if (farAudio) farAudio.enabled = !chosen.interrupted;
     capture?.apply(get().choices, { isOnStandby: isOnStandby() });

@@ -71,12 +71,12 @@ export function takeSeat({ socket, appointmentId, standby, on }) {
   };
 }
 
-/** Tells the other side why this one went, now or as soon as the socket is back. */
+/**
+ * Tells the other side why this one went. A socket may be down, or dead unnoticed, so each new one
+ * says it again until the server has answered the ping behind it.
+ */
 export function sayGoodbye(socket, fields) {
-  const send = () => socket.send({ type: 'call.leave', ...fields });
-  if (send()) return;
-  const stop = socket.on('ready', () => {
-    stop();
-    send();
-  });
+  const send = () => socket.send({ type: 'call.leave', ...fields }) && socket.wake();
+  const stops = [socket.on('ready', send), socket.on('pong', () => stops.forEach(stop => stop()))];
+  send();
 }
