@@ -10,6 +10,7 @@ import {
 } from '@device/notifications';
 import { i18n } from '@i18n';
 import { savePreferences, usePreferences } from '@store/preferences';
+import { TRIAL } from './reconcile';
 import { syncNotices } from './sync';
 
 export const TEST_DELAY_MS = 10 * SECOND;
@@ -43,7 +44,7 @@ export async function allowNotifications() {
 export const testReminder = () =>
   setAlarm(
     {
-      id: `test-${Date.now()}`,
+      id: TRIAL + Date.now(),
       channel: 'reminders',
       title: i18n.t('reminders.test.title'),
       body: i18n.t('reminders.test.body'),

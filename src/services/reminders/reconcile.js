@@ -23,6 +23,9 @@ const MOST_ALARMS = 40;
 const DUE_MARGIN_MS = 5 * SECOND;
 const ALARM_KINDS = [...REMINDER_KINDS, 'starting', 'follow_up', 'renewal'];
 
+/** Begins the id of an alarm that only tries out the phone. */
+export const TRIAL = 'test-';
+
 const isAppSeen = () => isInFront() && !useLocked.getState();
 
 /** An open app tells of a message itself, and so does a thread of its prescription. */
@@ -73,6 +76,8 @@ export async function noteRung(entry) {
  */
 export async function reconcile(ledger) {
   const unrung = await unrungAlarmIds();
+  // A kill may have come between setting an alarm and saving the ledger.
+  await Promise.all(unrung.filter(id => !ledger[id] && !id.startsWith(TRIAL)).map(cancelAlarm));
   const bySendTime = Object.values(ledger).sort(
     (a, b) => toMs(a.notice.sendAt) - toMs(b.notice.sendAt),
   );
