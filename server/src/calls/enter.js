@@ -29,11 +29,16 @@ async function startStay(ctx, appointmentId) {
   return id;
 }
 
-const forgetChatChosen = ({ db }, id) =>
-  db.updateTable('appointments').set({ choseChatAt: null }).where('id', '=', id).execute();
+const hasComeBack = ({ db }, { id, choseChatAt }) =>
+  db
+    .selectFrom('callStays')
+    .select('id')
+    .where(eb => eb.and({ appointmentId: id, role: 'patient' }))
+    .where('startedAt', '>', choseChatAt)
+    .executeTakeFirst();
 
 async function awaitPatient(tx, appointment, { mine, theirs, resume }) {
-  const isWriting = appointment.choseChatAt && !theirs;
+  const isWriting = appointment.choseChatAt && !theirs && !(await hasComeBack(tx, appointment));
   if (isWriting) tx.publish(socketChannel(tx.socket.id), presenceFrame(appointment, 'chat'));
   // A socket that comes back is no new call to a patient who has already answered the first.
   if (resume && isWriting) return;
@@ -64,8 +69,6 @@ export default {
         if (resume) return;
       }
 
-      if (role === 'patient' && !resume && appointment.choseChatAt)
-        await forgetChatChosen(tx, appointmentId);
       if (mine && mine.peerId !== peerId) await endSound(tx, mine, tx.now);
       const stayId = mine?.stayId ?? (await startStay(tx, appointmentId));
       const seat = {

@@ -2,7 +2,7 @@ import enter from './enter.js';
 import join from './join.js';
 import leave, { leaveOnClose } from './leave.js';
 import media from './media.js';
-import ring, { stopRingOnClose } from './ring.js';
+import ring, { stopRing } from './ring.js';
 import rollCall, { answerRollCalls } from './rollCall.js';
 import signal from './signal.js';
 
@@ -10,6 +10,6 @@ export default {
   routes: [join],
   frames: [enter, ring, signal, media, leave],
   jobs: [rollCall],
-  onSocketClose: ctx => stopRingOnClose(ctx).finally(() => leaveOnClose(ctx)),
+  onSocketClose: ctx => stopRing(ctx).finally(() => leaveOnClose(ctx)),
   plugin: answerRollCalls,
 };

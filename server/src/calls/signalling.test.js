@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_DATABASE_URL } from '@nogoya/dev/testing/postgres.js';
+import { say } from '@nogoya/dev/testing/chat.js';
 import { serverUnderTest } from '@nogoya/dev/testing/serverUnderTest.js';
 import { MINUTE, RING_MS, shift } from '@nogoya/rules';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 const world = serverUnderTest();
 const OFFER = { type: 'offer', sdp: 'v=0\r\n' };
@@ -145,6 +146,8 @@ test('a patient who comes back to the call has no longer switched to chat', asyn
   const appointment = await dueNow();
   const patient = await enter(appointment, 'patient');
   patient.say('leave', { reason: 'chat' });
+  await patient.settled();
+  await world.advance(1);
   patient.say('enter', { peerId: 'again' });
   await patient.settled();
   const doctor = await enter(appointment, 'doctor');
@@ -153,6 +156,19 @@ test('a patient who comes back to the call has no longer switched to chat', asyn
 
   const back = await enter(appointment, 'doctor', 'back');
   expect((await back.settled()).map(({ event }) => event)).toEqual(['absent']);
+});
+
+test('the doctor’s message starts the consultation though she looked into the waiting room again', async () => {
+  const appointment = await dueNow();
+  const patient = await enter(appointment, 'patient');
+  patient.say('leave', { reason: 'chat' });
+  patient.say('enter', { peerId: 'again' });
+  patient.say('leave');
+  await patient.settled();
+
+  await say(await appointment.doctor.socket(), appointment, 'Je vous lis');
+  const { body } = await appointment.patient.get(`/appointments/${appointment.id}`);
+  expect(body.status).toBe('in_progress');
 });
 
 test('a phone that missed the end of the consultation learns how it ended', async () => {
@@ -184,14 +200,19 @@ test('a seat that only rings starts nothing, carries nothing and counts no sound
   expect(await statusOf(appointment)).toBe('in_progress');
 });
 
-test('a ring stops for the doctor when the app that was ringing is killed', async () => {
+test.each([
+  ['killed', patient => patient.close()],
+  ['put to sleep', () => vi.advanceTimersByTime(RING_MS)],
+])('a ring stops for the doctor when the app that was ringing is %s', async (_, silence) => {
   const appointment = await dueNow();
   const doctor = await enter(appointment, 'doctor');
   const patient = await connect(appointment, appointment.patient);
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  onTestFinished(vi.useRealTimers);
   patient.say('ring', { ringing: true });
   await doctor.hears('ringing');
 
-  await patient.close();
+  await silence(patient);
   expect(await doctor.hears('unanswered')).toMatchObject({ appointmentId: appointment.id });
 });
 
