@@ -11,6 +11,7 @@ const MOST_FILES_AHEAD = 32;
 const CROWD = 10;
 
 const BUSY_RETRY_MS = 5 * SECOND;
+const DOWNLOAD_WAIT_MS = 30 * SECOND;
 /** A proxy's buffers take minutes to empty into a weak link, and look stalled meanwhile. */
 const DOWNLOAD_SILENCE_MS = 5 * MINUTE;
 export const UPLOAD_SILENCE_MS = MINUTE;
@@ -40,7 +41,7 @@ function createPlaces(count) {
 
 /** Smallest first, so that a photo in a consultation never waits behind a pile of scans. */
 function createLine() {
-  const line = [];
+  let line = [];
   let bytesInWork = 0;
   const countAhead = sizeBytes => line.filter(other => other.sizeBytes <= sizeBytes).length;
 
@@ -51,9 +52,13 @@ function createLine() {
     }
   }
 
-  async function run(sizeBytes, work) {
-    await new Promise(admit => {
+  async function run(sizeBytes, work, signal) {
+    await new Promise((admit, refuse) => {
       line.splice(countAhead(sizeBytes), 0, { sizeBytes, admit });
+      signal?.addEventListener('abort', () => {
+        line = line.filter(other => other.admit !== admit);
+        refuse(signal.reason);
+      });
       admitNext();
     });
     try {
@@ -76,8 +81,22 @@ export function asDownload(ctx, download, work) {
   return inDownloadPlace(ctx, download, work);
 }
 
-/** Runs `work`, which reads a file of that size through. Many at once would pile up garbage. */
-export const whenTurnToRead = createLine().run;
+const reading = createLine();
+
+/**
+ * Runs `work`, which reads a file of that size through. Many at once would pile up garbage. It
+ * refuses after a long wait, and reads nothing for a client who has left.
+ */
+export function whenTurnToRead(ctx, { sizeBytes, reply }, work) {
+  const waiting = new AbortController();
+  const giveUp = () => waiting.abort(busy(ctx));
+  const timer = setTimeout(giveUp, DOWNLOAD_WAIT_MS);
+  reply.raw.once('close', giveUp);
+  return reading.run(sizeBytes, work, waiting.signal).finally(() => {
+    clearTimeout(timer);
+    reply.raw.off('close', giveUp);
+  });
+}
 
 const intake = createLine();
 

@@ -78,7 +78,7 @@ export const followLink = {
     const range = rangeOf(headers, document, reply);
     const { patientId: personId, sizeBytes } = document;
     const read = await asDownload(ctx, { personId, reply }, () =>
-      whenTurnToRead(sizeBytes, () => openStoredFile(ctx, document.storagePath)),
+      whenTurnToRead(ctx, { sizeBytes, reply }, () => openStoredFile(ctx, document.storagePath)),
     );
 
     // A PDF is kept as it came and may hold scripts, so a browser never shows it on this origin.
