@@ -30,7 +30,7 @@ const fetchPage = pagedList(
       .$if(Boolean(credentialIds), rows =>
         rows.where('credentialId', '=', sql`any(${credentialIds})`),
       )
-      .$if(Boolean(patientId), rows => rows.where('patientId', '=', patientId))
+      .$if(Boolean(patientId), rows => rows.where(eb => eb.or({ patientId, subjectId: patientId })))
       .$if(Boolean(from), rows => rows.where('at', '>=', from))
       .$if(Boolean(before), rows => rows.where('at', '<', before)),
 );

@@ -71,7 +71,10 @@ it('lists what one member of staff did, under any of her credentials', async () 
   expect(await actionsOf(`until=${dayOf(shift(world.now(), -DAY))}`)).toEqual([
     'GET /staff/refunds',
   ]);
-  expect(await actionsOf(`patientId=${patient.id}`)).toEqual(['block_lifted']);
+  expect(await actionsOf(`patientId=${patient.id}`)).toEqual([
+    'POST /staff/patients/:id/lift-block',
+    'block_lifted',
+  ]);
   expect(await actionsOf(`from=${dayOf(world.now())}`)).toEqual([
     'POST /staff/patients/:id/lift-block',
     'block_lifted',
