@@ -13,6 +13,7 @@ export default defineConfig({
     execArgv: ['--liftoff-only'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
     // Far from Abidjan, so that any use of local time shows.
     env: { TZ: 'Pacific/Kiritimati' },
   },

@@ -24,7 +24,7 @@ test('pages are cropped, turned, retaken and moved, outlive a kill, and arrive a
   await crop(app, { across: 0.3, down: 0.1 });
   await photograph(app, 'Add a page', await makeJpeg({ width: 400, height: 800 }));
   await tap(app, 'Turn');
-  await whenPagesDrawn(app);
+  await app.locator('[style*="rotate(90deg)"]').waitFor();
 
   await app.reload();
   await openThread(app);

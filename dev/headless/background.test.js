@@ -24,7 +24,7 @@ it('goes on sending after the app is left, then lets it rest', async () => {
   await expect.poll(() => phone.tray().service?.title).toBe('Envoi en cours');
 
   phone.set({ online: true });
-  await expect.poll(() => phone.tray().service, { timeout: 20_000 }).toBeNull();
+  await expect.poll(() => phone.tray().service).toBeNull();
   expect(await storedBodies(world, appointment)).toEqual(['Il a vomi']);
 });
 
@@ -50,7 +50,7 @@ it('uploads after the app is left, and says so when the file is refused', async 
   }
   phone.set({ inFront: false });
 
-  await expect.poll(phone.tray, { timeout: 20_000 }).toMatchObject({
+  await expect.poll(phone.tray).toMatchObject({
     service: null,
     shown: { refused: { title: 'Un fichier n’a pas été envoyé' } },
   });

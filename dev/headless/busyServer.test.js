@@ -44,7 +44,7 @@ it('sends a refused file again at the time that the server gave, and not before'
   await phone.settle();
   expect(put).toHaveBeenCalledTimes(2);
   waits[0]();
-  await expect.poll(() => storedBodies(world, appointment), { timeout: 10_000 }).toEqual(['Voici']);
+  await expect.poll(() => storedBodies(world, appointment)).toEqual(['Voici']);
 });
 
 it('says why a document cannot be fetched, and holds her next try until that time', async () => {

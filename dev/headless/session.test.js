@@ -57,7 +57,7 @@ it('keeps unsent messages through a session that is cut off, for that account al
   await write();
   await endSessions(world.newContext(), appointment.patientId);
   phone.set({ online: true });
-  await expect.poll(phone.status, { timeout: 20_000 }).toBe('signedOut');
+  await expect.poll(phone.status).toBe('signedOut');
   expect(keysOf(phone, 'cache:')).toEqual([]);
 
   await phone.signIn(await world.patient());
@@ -68,9 +68,7 @@ it('keeps unsent messages through a session that is cut off, for that account al
   await phone.signIn({
     tokens: async () => tokensFor(ctx, await openSession(ctx, appointment.patientId)),
   });
-  await expect
-    .poll(() => storedBodies(world, appointment), { timeout: 20_000 })
-    .toEqual(['Il a 39 de fièvre']);
+  await expect.poll(() => storedBodies(world, appointment)).toEqual(['Il a 39 de fièvre']);
 });
 
 it('keeps unsent messages through a forced sign-out that follows a failed deletion', async () => {
@@ -79,7 +77,7 @@ it('keeps unsent messages through a forced sign-out that follows a failed deleti
   await expect(phone.app.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
   await endSessions(world.newContext(), appointment.patientId);
   phone.set({ online: true });
-  await expect.poll(phone.status, { timeout: 20_000 }).toBe('signedOut');
+  await expect.poll(phone.status).toBe('signedOut');
   expect(keysOf(phone, 'unsent:outbox:')).toHaveLength(1);
 });
 
@@ -92,7 +90,7 @@ it('drops the alarms of a missed cancellation at a resync', async () => {
   const unheard = world.newContext({ bus: { publish() {} } });
   await unheard.transaction(async tx => callOff(tx, await lockAppointment(tx, id)));
   world.newContext().bus.publish(PEER_LOST_CHANNEL);
-  await expect.poll(alarms, { timeout: 20_000 }).toEqual([]);
+  await expect.poll(alarms).toEqual([]);
 });
 
 it('ignores the tokens that the Keychain kept through an uninstall', async () => {
@@ -143,8 +141,6 @@ it.each(['full', 'damaged'])(
     await phone.open();
     phone.set({ online: true });
     expect(phone.status()).toBe('signedIn');
-    await expect
-      .poll(() => storedBodies(world, appointment), { timeout: 20_000 })
-      .toEqual(['Il a 39 de fièvre']);
+    await expect.poll(() => storedBodies(world, appointment)).toEqual(['Il a 39 de fièvre']);
   },
 );

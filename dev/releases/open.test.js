@@ -66,7 +66,7 @@ it.for(RELEASES)(
 
     phone.set({ online: true });
     await expect
-      .poll(() => storedBodies(world, { id: unsent.appointmentId }), { timeout: 20_000 })
+      .poll(() => storedBodies(world, { id: unsent.appointmentId }))
       .toContain(unsent.body);
     await phone.settle();
     expect((await patient.get('/me')).body.hasPin).toBe(true);

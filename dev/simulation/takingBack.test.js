@@ -135,7 +135,7 @@ test('a file cancelled between its upload and its message does not stay in the r
   await until(() => phone.unsent[0].attachment);
   await phone.outbox.discard(phone.unsent[0].id);
 
-  await expect.poll(documents, { timeout: 10_000 }).toEqual([]);
+  await expect.poll(documents).toEqual([]);
   expect([await stored(), phone.unsent]).toEqual([[], []]);
 });
 

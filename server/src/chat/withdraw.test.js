@@ -27,16 +27,16 @@ async function readAll(caller) {
 }
 
 test('a withdrawn message keeps its place, and loses its text there and in replies', async () => {
-  const wrong = await write(patient, 'Code Wave 1234');
+  const wrong = await write(patient, 'Code Wave ZXQK');
   const reply = await write(doctor, { body: 'Pardon ?', replyToId: wrong.id });
-  expect(reply).toMatchObject({ replyToId: wrong.id, replyTo: { seq: 1, body: 'Code Wave 1234' } });
+  expect(reply).toMatchObject({ replyToId: wrong.id, replyTo: { seq: 1, body: 'Code Wave ZXQK' } });
 
   const listener = await doctor.socket();
   const marker = await ok(withdraw(patient, wrong));
   const withdrawal = { seq: 1, readAt: null, withdrawnAt: world.now().toISOString() };
   expect(marker).toMatchObject({ ...withdrawal, body: null, attachmentId: null });
   expect((await listener.next('withdrawn')).message).toEqual(marker);
-  expect(JSON.stringify(await pageOf(doctor))).not.toContain('1234');
+  expect(JSON.stringify(await pageOf(doctor))).not.toContain('ZXQK');
   expect(await pageOf(doctor, '?after=2')).toMatchObject({ items: [], withdrawals: [withdrawal] });
   expect((await ok(doctor.get('/threads'))).items[0].withdrawals).toMatchObject([withdrawal]);
 });

@@ -37,7 +37,7 @@ it.each([PROVIDERS, PROVIDERS.toReversed()])(
     const read = vi.spyOn(world.newContext().wallets[hung], 'read');
     read.mockReturnValue(new Promise(resolve => (answer = resolve)));
     const polls = Promise.all(pollPayments.map(job => job.run(world.newContext())));
-    await expect.poll(paid.read, { timeout: 10_000 }).toMatchObject({ status: 'confirmed' });
+    await expect.poll(paid.read).toMatchObject({ status: 'confirmed' });
 
     answer({ state: 'pending' });
     await polls;

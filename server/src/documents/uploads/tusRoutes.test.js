@@ -30,9 +30,7 @@ async function sendAndStall(address) {
   const headers = { ...from(0), authorization, 'content-length': PDF.length };
   const sending = request(world.url + address, { method: 'PATCH', headers }).on('error', () => {});
   sending.write(PDF.subarray(0, 100_000));
-  await expect
-    .poll(() => offsetOf(address), { timeout: 20_000 })
-    .toBeGreaterThan(100_000 - 32 * 1024);
+  await expect.poll(() => offsetOf(address)).toBeGreaterThan(100_000 - 32 * 1024);
   return sending;
 }
 
@@ -46,7 +44,7 @@ async function expectToFinish(caller, address, offset) {
 test('an upload that is cut resumes from the very byte that it reached', async () => {
   const address = await open();
   (await sendAndStall(address)).socket.end();
-  await expect.poll(() => offsetOf(address), { timeout: 20_000 }).toBe(100_000);
+  await expect.poll(() => offsetOf(address)).toBe(100_000);
 
   const parts = await world.db.selectFrom('uploadParts').select('sealed').execute();
   expect(parts.some(({ sealed }) => Buffer.from(sealed).includes('%PDF-1.4'))).toBe(false);

@@ -66,7 +66,7 @@ describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
     await vi.waitUntil(() => onGap.mock.calls.length === 1, 20_000);
     onPayload.mockClear();
     world.newContext().publish('test', {});
-    await expect.poll(() => onPayload, { timeout: 20_000 }).toHaveBeenCalled();
+    await expect.poll(() => onPayload).toHaveBeenCalled();
     await database.close();
   });
 
