@@ -4,7 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppointment } from '@api/appointments';
+import { findAppointment, useAppointment } from '@api/appointments';
 import OfflineNotice from '@components/OfflineNotice';
 import {
   Button,
@@ -69,9 +69,11 @@ export default function CheckoutScreen({ route, navigation }) {
 
   useFocusEffect(
     useCallback(() => {
-      if (hasReturned && !isOver) refetch({ cancelRefetch: false });
+      // The socket's news of the payment may have come since this was drawn.
+      const isUnpaid = findAppointment(appointmentId)?.status === 'pending_payment';
+      if (hasReturned && isUnpaid) refetch({ cancelRefetch: false });
       if (hasReturned || isOver) navigation.goBack();
-    }, [hasReturned, isOver, refetch, navigation]),
+    }, [appointmentId, hasReturned, isOver, refetch, navigation]),
   );
 
   function mayLoad(link) {

@@ -88,7 +88,7 @@ export default function Confirmation({ appointment }) {
         </Text>
       </Stack>
       <MoneyNews appointment={appointment} />
-      <ReminderSetup />
+      <ReminderSetup appointment={appointment} />
       <Card>
         <DoctorLine doctor={doctor} detail={how.filter(Boolean).join(', ')} />
       </Card>

@@ -6,7 +6,7 @@ import { Badge, ListRow, RowGroup } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { formatWhen } from '@i18n/format';
 import { useReadiness } from '@services/reminders/readiness';
-import { syncNotices } from '@services/reminders/sync';
+import { ensureAlarms } from '@services/reminders/sync';
 import { useFallback } from './useFallback';
 
 const DONE = { icon: mdiBellCheckOutline, tone: 'good' };
@@ -22,7 +22,7 @@ function stateOf(reminder, { now, notifications, fallback }) {
   return { ...(fallback === 'none' ? SILENT : AHEAD), key: `plannedBy.${fallback}` };
 }
 
-export default function ReminderList({ appointment: { status, startsAt, reminders } }) {
+export default function ReminderList({ appointment: { id, status, startsAt, reminders } }) {
   const { t } = useTranslation();
   const phone = {
     now: useNow(),
@@ -31,7 +31,7 @@ export default function ReminderList({ appointment: { status, startsAt, reminder
   };
   const isListed = status === 'confirmed' && reminders?.length > 0;
   // What is listed as planned must be set on the phone, even while the socket is down.
-  useEffect(() => void (isListed && syncNotices()), [isListed, startsAt]);
+  useEffect(() => void (isListed && ensureAlarms({ id, startsAt })), [isListed, id, startsAt]);
   if (!isListed) return null;
 
   return (

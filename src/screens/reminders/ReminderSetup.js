@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, RowGroup, Text } from '@components/ui';
 import { allowNotifications, useReadiness } from '@services/reminders/readiness';
-import { syncNotices } from '@services/reminders/sync';
+import { ensureAlarms } from '@services/reminders/sync';
 import { savePreferences, usePreferences } from '@store/preferences';
 
 function BatteryTip() {
@@ -28,12 +28,12 @@ function BatteryTip() {
 }
 
 /** After a confirmation: asks for notifications with the reason, and warns once of what may silence them. */
-export default function ReminderSetup() {
+export default function ReminderSetup({ appointment: { id, startsAt } }) {
   const { t } = useTranslation();
   const { notifications, alarms, battery } = useReadiness();
   const hasAsked = usePreferences(preferences => preferences.hasAskedNotifications);
   // The socket may be down, and the alarms must be set before the app is closed.
-  useEffect(() => void syncNotices(), []);
+  useEffect(() => void ensureAlarms({ id, startsAt }), [id, startsAt]);
 
   if (!notifications && !hasAsked) {
     return (

@@ -37,13 +37,19 @@ export function adoptWithdrawal(ledger, ids) {
     ledger[id] = { notice: { id, sendAt: 0 }, ...ledger[id], isWithdrawn: true };
 }
 
-/** The notices that an appointment's latest state makes untrue. */
-export const idsOutdatedBy = (ledger, { id, status, startsAt }) =>
+const planOf = (ledger, id) =>
   Object.values(ledger)
     .filter(({ isWithdrawn }) => !isWithdrawn)
     .map(({ notice }) => notice)
-    .filter(({ appointmentId, kind }) => appointmentId === id && PLAN_NOTICE_KINDS.includes(kind))
-    .filter(
-      ({ details }) => PAST_STATUSES.includes(status) || toMs(details.startsAt) !== toMs(startsAt),
-    )
+    .filter(({ appointmentId, kind }) => appointmentId === id && PLAN_NOTICE_KINDS.includes(kind));
+
+const isFor = (startsAt, { details }) => toMs(details.startsAt) === toMs(startsAt);
+
+export const holdsPlan = (ledger, { id, startsAt }) =>
+  planOf(ledger, id).some(notice => isFor(startsAt, notice) && ledger[notice.id].hasAlarm);
+
+/** The notices that an appointment's latest state makes untrue. */
+export const idsOutdatedBy = (ledger, { id, status, startsAt }) =>
+  planOf(ledger, id)
+    .filter(notice => PAST_STATUSES.includes(status) || !isFor(startsAt, notice))
     .map(notice => notice.id);

@@ -2,7 +2,7 @@ import { DAY, SECOND } from '@nogoya/rules';
 import { refreshAppointments } from '@api/appointments';
 import { api } from '@api/client';
 import { readLedger, withLedger } from './ledger';
-import { adoptList, adoptWithdrawal, idsOutdatedBy } from './news';
+import { adoptList, adoptWithdrawal, holdsPlan, idsOutdatedBy } from './news';
 import { isBeingOpened, reconcile } from './reconcile';
 
 // Whatever fails here is done again at the next sync, and the server's SMS covers the gap.
@@ -59,6 +59,11 @@ export function syncNotices() {
     return Boolean(list);
   });
   return waitingSync;
+}
+
+/** Sets a confirmed appointment's alarms, unless the socket has already brought them. */
+export async function ensureAlarms(appointment) {
+  if (!(await withLedger(ledger => holdsPlan(ledger, appointment)).catch(ignore))) syncNotices();
 }
 
 /** Follows a move or a cancellation from its own answer, since the link may die right after it. */
