@@ -63,7 +63,9 @@ scene('A video consultation', async ({ world, openApp, openDoctorPage, jump, sho
   await pressBack(app);
   await app.getByRole('button', { name: 'Montrez-moi' }).click();
   await expect(app.getByRole('textbox')).toBeVisible();
-  await app.clock.runFor(SECOND);
+  await expect
+    .poll(() => appointment.patient.get('/threads'))
+    .toMatchObject({ body: { unreadCount: 0 } });
   await shoot(app, 'call-floating');
   await expand();
 

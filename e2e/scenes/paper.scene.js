@@ -115,4 +115,8 @@ scene('Pages that a kill left unsent', async ({ world, openApp, shoot, t }) => {
   await app.reload();
   await tap(app, t('common.tabs.Record'), 'tab');
   await shoot(app, 'record-unsent-pages', t('record.pending.keepPages'));
+  await tap(app, t('common.tabs.Home'), 'tab');
+  await tap(app, t('profile.title'));
+  await tap(app, t('profile.signOut.action'));
+  await shoot(app, 'sign-out-unsent', t('profile.signOut.unsent', { count: 1 }));
 });
