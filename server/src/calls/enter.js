@@ -1,9 +1,11 @@
 import { MINUTE } from '@nogoya/rules';
+import { findReturn } from '../appointments/findReturn.js';
 import { applyEvent } from '../appointments/transition.js';
 import { fields, flag, uuid } from '../platform/input/shapes.js';
 import { limit } from '../platform/limits.js';
 import { socketChannel } from '../platform/socket/channels.js';
 import { admit } from './admission.js';
+import { takeRing } from './ring.js';
 import {
   announce,
   endSound,
@@ -29,16 +31,9 @@ async function startStay(ctx, appointmentId) {
   return id;
 }
 
-const hasComeBack = ({ db }, { id, choseChatAt }) =>
-  db
-    .selectFrom('callStays')
-    .select('id')
-    .where(eb => eb.and({ appointmentId: id, role: 'patient' }))
-    .where('startedAt', '>', choseChatAt)
-    .executeTakeFirst();
-
 async function awaitPatient(tx, appointment, { mine, theirs, resume }) {
-  const isWriting = appointment.choseChatAt && !theirs && !(await hasComeBack(tx, appointment));
+  const { id, choseChatAt } = appointment;
+  const isWriting = choseChatAt && !theirs && !(await findReturn(tx, id, choseChatAt));
   if (isWriting) tx.publish(socketChannel(tx.socket.id), presenceFrame(appointment, 'chat'));
   // A socket that comes back is no new call to a patient who has already answered the first.
   if (resume && isWriting) return;
@@ -90,6 +85,7 @@ export default {
       tx.publish(socketChannel(socketId), found);
       announce(tx, appointment, role, 'entered', seat);
       if (seat.standby) return;
+      takeRing(tx);
       if (role === 'doctor' && !isInCall(theirs))
         return awaitPatient(tx, appointment, { mine, theirs, resume });
       await endWaiting(tx, appointment);

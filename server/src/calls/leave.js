@@ -1,5 +1,6 @@
 import { joinState } from '@nogoya/rules';
-import { fields, oneOf, uuid } from '../platform/input/shapes.js';
+import { findReturn } from '../appointments/findReturn.js';
+import { fields, instant, oneOf, uuid } from '../platform/input/shapes.js';
 import { socketChannel } from '../platform/socket/channels.js';
 import { announce, PEER_ID, seatedSockets, seatsOf, vacate } from './seats.js';
 import { endWaiting } from './waiting.js';
@@ -23,12 +24,13 @@ export default {
   access: ['patient', 'doctor'],
   shape: fields(
     { appointmentId: uuid },
-    { peerId: PEER_ID, reason: oneOf(['left', 'chat', 'dropped']) },
+    { peerId: PEER_ID, reason: oneOf(['left', 'chat', 'dropped']), at: instant },
   ),
 
-  async handle(ctx, { appointmentId, peerId, reason = 'left' }) {
+  async handle(ctx, { appointmentId, peerId, reason = 'left', at }) {
     const { role } = ctx.caller;
     const appointment = await ctx.findOwn('appointments', appointmentId);
+    if (at && (await findReturn(ctx, appointmentId, at))) return;
     const { mine } = await seatsOf(ctx, appointmentId, role);
     const isOpen = joinState(appointment, ctx.now) === 'open';
 

@@ -10,7 +10,8 @@ async function tellDoctor(ctx, appointment, event) {
   if (theirs && !isInCall(mine)) announce(ctx, appointment, 'patient', event);
 }
 
-function takeRing({ socket }) {
+/** Forgets a socket's ring, and gives the appointment that it was for. */
+export function takeRing({ socket }) {
   const { appointmentId, timer } = rings.get(socket) ?? {};
   clearTimeout(timer);
   rings.delete(socket);

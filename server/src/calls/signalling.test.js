@@ -158,17 +158,35 @@ test('a patient who comes back to the call has no longer switched to chat', asyn
   expect((await back.settled()).map(({ event }) => event)).toEqual(['absent']);
 });
 
-test('the doctor’s message starts the consultation though she looked into the waiting room again', async () => {
+test('after her switch to chat, his message starts the consultation unless she is waiting again', async () => {
   const appointment = await dueNow();
   const patient = await enter(appointment, 'patient');
   patient.say('leave', { reason: 'chat' });
-  patient.say('enter', { peerId: 'again' });
-  patient.say('leave');
   await patient.settled();
+  await world.advance(1);
 
-  await say(await appointment.doctor.socket(), appointment, 'Je vous lis');
-  const { body } = await appointment.patient.get(`/appointments/${appointment.id}`);
-  expect(body.status).toBe('in_progress');
+  for (const [step, status] of [
+    ['enter', 'confirmed'],
+    ['leave', 'in_progress'],
+  ]) {
+    patient.say(step, { peerId: 'again' });
+    await patient.settled();
+    await say(await appointment.doctor.socket(), appointment, 'Je vous lis');
+    expect(await statusOf(appointment)).toBe(status);
+  }
+});
+
+test('a switch to chat that comes late does not overrule a phone that has joined since', async () => {
+  const appointment = await dueNow();
+  const at = world.now();
+  await world.advance(1);
+  const waiting = await connect(appointment, appointment.patient);
+  waiting.say('enter', { peerId: 'patient', standby: true });
+  await waiting.hears('absent');
+
+  const late = await connect(appointment, appointment.patient);
+  late.say('leave', { reason: 'chat', at });
+  expect([await late.settled(), await waiting.settled()]).toEqual([[], []]);
 });
 
 test('a phone that missed the end of the consultation learns how it ended', async () => {
@@ -200,6 +218,11 @@ test('a seat that only rings starts nothing, carries nothing and counts no sound
   expect(await statusOf(appointment)).toBe('in_progress');
 });
 
+function fakeTimers() {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  onTestFinished(vi.useRealTimers);
+}
+
 test.each([
   ['killed', patient => patient.close()],
   ['put to sleep', () => vi.advanceTimersByTime(RING_MS)],
@@ -207,13 +230,28 @@ test.each([
   const appointment = await dueNow();
   const doctor = await enter(appointment, 'doctor');
   const patient = await connect(appointment, appointment.patient);
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
-  onTestFinished(vi.useRealTimers);
+  fakeTimers();
   patient.say('ring', { ringing: true });
   await doctor.hears('ringing');
 
   await silence(patient);
   expect(await doctor.hears('unanswered')).toMatchObject({ appointmentId: appointment.id });
+});
+
+test('a ring that she answered is never told as unanswered', async () => {
+  const appointment = await dueNow();
+  const doctor = await enter(appointment, 'doctor');
+  const patient = await connect(appointment, appointment.patient);
+  fakeTimers();
+  patient.say('ring', { ringing: true });
+  patient.say('enter', { peerId: 'patient' });
+  patient.say('leave', { reason: 'dropped' });
+  await doctor.hears('dropped');
+
+  await vi.advanceTimersByTimeAsync(RING_MS);
+  patient.say('leave');
+  await doctor.hears('left');
+  expect((await doctor.settled()).map(({ event }) => event)).not.toContain('unanswered');
 });
 
 test('every phone hears that the doctor is waiting, until one of them answers in writing', async () => {

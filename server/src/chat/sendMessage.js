@@ -1,4 +1,5 @@
 import { cleanText, isInStartWindow, readMessage, Refusal } from '@nogoya/rules';
+import { findReturn } from '../appointments/findReturn.js';
 import { checkThreadIsOpen } from '../appointments/openThread.js';
 import { applyEvent } from '../appointments/transition.js';
 import { findDocument } from '../documents/document.js';
@@ -10,10 +11,13 @@ import { nudge } from './nudge.js';
 import { findMessage, insertMessage, tellThread } from './thread.js';
 
 /** Whether a message from the doctor, written now, starts the consultation. */
-const startsConsultation = (appointment, now) =>
-  appointment.status === 'confirmed' &&
-  isInStartWindow(appointment, now) &&
-  (appointment.mode === 'chat' || appointment.choseChatAt);
+async function startsConsultation(tx, appointment) {
+  const { id, status, mode, choseChatAt } = appointment;
+  if (status !== 'confirmed' || !isInStartWindow(appointment, tx.now)) return false;
+  if (!choseChatAt) return mode === 'chat';
+  const isWaitingAgain = (await findReturn(tx, id, choseChatAt))?.endedAt === null;
+  return !isWaitingAgain;
+}
 
 /** Gives the new message, or nothing when this one is already stored. */
 async function insert(tx, appointment, { clientTempId, body, attachmentId, replyToId }) {
@@ -58,7 +62,7 @@ async function store(tx, frame) {
   tellThread(tx, appointment, { type: 'message', message, notToSocket: tx.socket.id });
 
   if (tx.caller.role === 'doctor') {
-    if (startsConsultation(appointment, tx.now)) await applyEvent(tx, appointment, 'started');
+    if (await startsConsultation(tx, appointment)) await applyEvent(tx, appointment, 'started');
     await nudge(tx, appointment, message);
   }
   return message;

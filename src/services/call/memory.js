@@ -2,7 +2,7 @@ import { SECOND } from '@nogoya/rules';
 import { shallow } from 'zustand/vanilla/shallow';
 import { socket } from '@api/socket';
 import { savePreferences, usePreferences } from '@store/preferences';
-import { useSettings } from '@store/settings';
+import { serverNow, useSettings } from '@store/settings';
 import { sayGoodbye } from './engine/room';
 
 const CALLS_KEPT = 3;
@@ -34,11 +34,12 @@ export function remember({ appointmentId, store }) {
 }
 
 /** Keeps her switch to chat until the server has heard of it. */
-export const rememberChat = untoldChatId => save({ untoldChatId });
+export const rememberChat = appointmentId =>
+  save({ untoldChat: { appointmentId, reason: 'chat', at: new Date(serverNow()).toISOString() } });
 
 /** Tells of one that a kill has left untold. Gives the function that stops. */
 export function tellRememberedChat() {
-  const untold = () => usePreferences.getState().untoldChatId;
-  if (untold()) sayGoodbye(socket, { appointmentId: untold(), reason: 'chat' });
-  return socket.on('pong', () => untold() && save({ untoldChatId: null }));
+  const untold = () => usePreferences.getState().untoldChat;
+  if (untold()) sayGoodbye(socket, untold());
+  return socket.on('pong', () => untold() && save({ untoldChat: null }));
 }
