@@ -17,6 +17,11 @@ test('the search forgives typing, filters by city and loads more as it scrolls',
   for (let count = 0; count < 20; count++)
     await visit.slot(await world.doctor({ fullName: 'Yao Kouassi' }), 3 * DAY);
 
+  // A busy browser is never idle.
+  await app.addInitScript(() => {
+    window.requestIdleCallback = (work, { timeout } = {}) => timeout && setTimeout(work, timeout);
+  });
+  await app.reload();
   await tap(app, 'Doctors', 'tab');
   await expect(cards.first()).toContainText('Aminata Koné');
   await cards.first().hover();

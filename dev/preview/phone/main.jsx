@@ -1,3 +1,4 @@
+import './idle.js';
 import './radio.js';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
