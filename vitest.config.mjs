@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import aliases from './tools/aliases.js';
 
@@ -9,6 +10,7 @@ export default defineConfig({
     globalSetup: 'dev/testing/prepareImage.js',
     // Each file starts its own server, so files can share a worker and its compiled PGlite.
     isolate: false,
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     // Optimising PGlite's WebAssembly costs more than a test file's queries win back.
     execArgv: ['--liftoff-only'],
     testTimeout: 60_000,
