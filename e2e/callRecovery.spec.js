@@ -1,6 +1,6 @@
 import { plainCaller } from '@nogoya/dev/testing/plainCaller.js';
 import { startTurnServer } from '@nogoya/dev/testing/turnServer.js';
-import { SECOND } from '@nogoya/rules';
+import { MINUTE, SECOND } from '@nogoya/rules';
 import {
   chooseData,
   expectCapturing,
@@ -15,7 +15,7 @@ import {
   watchMedia,
 } from './support/call.js';
 import { expect } from './support/fixtures.js';
-import { pressBack, setSwitches, shown, tap } from './support/phone.js';
+import { button, pressBack, setSwitches, shown, tap } from './support/phone.js';
 
 // The pretend phone cannot stop its pings. On a path that is really dead, the doctor gets none.
 const hidePings = page =>
@@ -144,4 +144,35 @@ test('a console with an untouched RTCPeerConnection holds a call, and obeys Soun
   await tap(app, 'Close');
   await expectFlowing([app, desk]);
   await expect(app.getByRole('img', { name: 'The doctor’s picture' })).toBeVisible();
+});
+
+test('a cut during Show offers the chat, and the doctor hears of her choice even after a kill', async ({
+  app,
+  desk,
+}) => {
+  await startCall(app, desk);
+  await tap(app, 'Show');
+  await setSwitches(app, { online: false });
+  await tap(app, 'Switch to chat');
+  await expect(app.getByRole('textbox')).toBeVisible();
+
+  await app.reload();
+  await setSwitches(app, { online: true });
+  await expect(shown(desk, 'The patient switched to chat.')).toBeVisible();
+});
+
+test('her switch to chat reaches the doctor though her socket had died unnoticed', async ({
+  app,
+  desk,
+}) => {
+  await tap(desk, 'Join the call');
+  await expect(button(app, 'Write to the doctor')).toBeVisible();
+  await app.evaluate(() => {
+    WebSocket.prototype.send = function () {
+      this.send = this.onmessage = () => {};
+      delete WebSocket.prototype.send;
+    };
+  });
+  await tap(app, 'Write to the doctor');
+  await expect(shown(desk, 'The patient switched to chat.')).toBeVisible({ timeout: MINUTE });
 });

@@ -4,7 +4,7 @@ import { makeReport } from '@nogoya/dev/testing/pdfs.js';
 import { DAY, shift } from '@nogoya/rules';
 import { choose } from '../support/files.js';
 import { expect } from '../support/fixtures.js';
-import { pressBack, setSwitches, shown, tap } from '../support/phone.js';
+import { button, pressBack, setSwitches, shown, tap } from '../support/phone.js';
 import { scene, upset } from '../support/scenes.js';
 import { bubbles, composer, openThread, write } from '../support/thread.js';
 
@@ -16,7 +16,6 @@ const DRUG = {
 };
 
 const openInbox = app => app.getByRole('tab', { name: /^Messages/ }).click();
-const button = (app, name) => app.getByRole('button', { name, exact: true });
 
 scene('Inbox with nothing to show', async ({ world, openApp, shoot, t }) => {
   const app = await openApp({ patient: await world.patient(), switches: { online: false } });

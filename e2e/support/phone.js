@@ -60,3 +60,5 @@ export async function restartOffline(page) {
 
 /** The name of a time in a doctor's calendar, in either language. */
 export const SLOT_TIME = /^\d+(:|\sh\s)\d\d$/;
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
